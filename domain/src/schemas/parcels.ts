@@ -1,0 +1,80 @@
+import { z } from "zod";
+import { limits } from "../limits";
+import {
+  idSchema,
+  personNameSchema,
+  phoneTimeSchema,
+  timeSchema,
+  typedText,
+  writeSchema,
+} from "./basics";
+import {
+  confirmationSchema,
+  itemSchema,
+  serialSchema,
+  storedSerialsSchema,
+  tooManyHeadsets,
+} from "./custody";
+
+export const parcelStatusSchema = z.enum(["draft", "packed", "sent", "delivered"]);
+export type ParcelStatus = z.infer<typeof parcelStatusSchema>;
+
+const TOO_MANY = tooManyHeadsets("parcel", limits.serialsPerMove);
+
+/**
+ * POST /parcels packs a parcel: the draft that `draftId` names, or a new one whose id is `clientId`.
+ * POST /parcels/:id/unpack and POST /parcels/:id/delete take only a clientId.
+ */
+export const packRequestSchema = writeSchema.extend({
+  draftId: idSchema.optional(),
+  destinationSiteId: idSchema,
+  serials: z
+    .array(serialSchema)
+    .min(1, "A parcel needs at least one headset.")
+    .max(limits.serialsPerMove, TOO_MANY),
+  /** What was noted while packing. A serial without an item is Good. */
+  items: z.array(itemSchema).max(limits.serialsPerMove, TOO_MANY).optional(),
+});
+export type PackRequest = z.infer<typeof packRequestSchema>;
+
+export const cargoCompanySchema = typedText("The cargo company", 1, limits.nameLength);
+
+export const trackingNumberSchema = typedText(
+  "The tracking number",
+  limits.shortestTrackingNumber,
+  limits.trackingNumberLength,
+);
+
+/** POST /parcels/:id/sent */
+export const sendRequestSchema = confirmationSchema.safeExtend({
+  cargoCompany: cargoCompanySchema,
+  trackingNumber: trackingNumberSchema,
+});
+export type SendRequest = z.infer<typeof sendRequestSchema>;
+
+/** POST /parcels/:id/delivered. It has no fix, since the sender is not where the parcel is. */
+export const deliverRequestSchema = writeSchema.extend({
+  confirmedAt: phoneTimeSchema,
+  acceptedBy: personNameSchema,
+});
+export type DeliverRequest = z.infer<typeof deliverRequestSchema>;
+
+const parcelSchema = z.object({
+  id: idSchema,
+  status: parcelStatusSchema,
+  destinationSiteId: idSchema,
+  serials: storedSerialsSchema,
+  /** Only those with something noted: wear, damage, an override or a carton label. */
+  items: z.array(itemSchema),
+  cargoCompany: z.string().nullable(),
+  trackingNumber: z.string().nullable(),
+  sentAt: timeSchema.nullable(),
+  sentLat: z.number().nullable(),
+  sentLng: z.number().nullable(),
+  deliveredAt: timeSchema.nullable(),
+});
+export type Parcel = z.infer<typeof parcelSchema>;
+
+/** GET /parcels, with an ETag: the warehouse's own, newest first; the last 50 of those delivered. */
+export const parcelsSchema = z.object({ parcels: z.array(parcelSchema) });
+export type Parcels = z.infer<typeof parcelsSchema>;

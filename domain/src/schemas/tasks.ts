@@ -1,0 +1,59 @@
+import { z } from "zod";
+import { idSchema, timeSchema } from "./basics";
+import { flagSchema } from "./custody";
+import { counterpartSchema, directionSchema } from "./handoffs";
+
+export const taskTypeSchema = z.enum([
+  "receive_shipment",
+  "handoff",
+  "pack_parcel",
+  "review_damage",
+]);
+
+/** What a task's `refId` points at. */
+const subjectSchema = z.discriminatedUnion("kind", [
+  z.object({
+    kind: z.literal("shipment"),
+    reference: z.string(),
+    expectedCount: z.number(),
+    receivedCount: z.number(),
+  }),
+  z.object({
+    kind: z.literal("handoff"),
+    /** As the assignee sees it. */
+    direction: directionSchema,
+    counterpart: counterpartSchema,
+    counterpartName: z.string(),
+  }),
+  z.object({ kind: z.literal("parcel"), destinationName: z.string() }),
+  z.object({ kind: z.literal("discrepancy"), reference: z.string(), openDifferences: z.number() }),
+  z.object({
+    kind: z.literal("report"),
+    serial: z.string(),
+    /** Its first 80 characters. */
+    note: z.string(),
+    photoUrl: z.string(),
+    shipment: z.object({ id: idSchema, reference: z.string() }).nullable(),
+  }),
+]);
+export type TaskSubject = z.infer<typeof subjectSchema>;
+
+const taskSchema = z.object({
+  id: idSchema,
+  assigneeId: idSchema,
+  type: taskTypeSchema,
+  refId: idSchema,
+  dueAt: timeSchema.nullable(),
+  status: z.enum(["open", "done"]),
+  siteName: z.string().nullable(),
+  subject: subjectSchema,
+});
+export type Task = z.infer<typeof taskSchema>;
+
+/** GET /tasks: the user's open tasks. */
+export const tasksReplySchema = z.object({
+  tasks: z.array(taskSchema),
+  /** Flagged records that no manager has seen. None for the other roles. */
+  flagged: z.object({ count: z.number(), flags: z.array(flagSchema) }),
+});
+export type TasksReply = z.infer<typeof tasksReplySchema>;
