@@ -1,0 +1,23 @@
+// Expo's own fetch is native code. This leaves Node's in place, so that tests speak real HTTP.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+
+function project(platform, folders) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: folders.map(folder => `<rootDir>/${folder}/**/*.test.{ts,tsx}`),
+    setupFilesAfterEnv: ["<rootDir>/testing/setup.ts"],
+    modulePathIgnorePatterns: ["<rootDir>/dist"],
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } },
+      ],
+    },
+  };
+}
+
+module.exports = {
+  projects: [project("android", ["acceptance", "src"]), project("ios", ["acceptance"])],
+  testTimeout: 120_000,
+};

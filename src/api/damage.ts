@@ -1,0 +1,46 @@
+import {
+  mediaReplySchema,
+  reportDetailSchema,
+  reportsPageSchema,
+  type DecisionRequest,
+  type ReportDetail,
+  type ReportsPage,
+  type ReportStage,
+  type Saved,
+} from "@baton/domain";
+import type { Api } from "./client";
+import { pagedQuery, type PagedQueryOf, type QueryOf } from "./query";
+import { writeNow } from "./write";
+
+export function reportsQuery(
+  api: Api,
+  stage: ReportStage,
+  shipmentId?: string,
+): PagedQueryOf<ReportsPage> {
+  const filters: Record<string, string> = shipmentId ? { stage, shipmentId } : { stage };
+  return pagedQuery(api, "/damage-reports", filters, reportsPageSchema);
+}
+
+export function reportQuery(api: Api, id: string): QueryOf<ReportDetail> {
+  return {
+    queryKey: ["report", id],
+    queryFn: () => api.get(`/damage-reports/${id}`, reportDetailSchema),
+  };
+}
+
+export function decideReport(
+  api: Api,
+  id: string,
+  request: Omit<DecisionRequest, "clientId">,
+): Promise<Saved> {
+  return writeNow(api, "POST", `/damage-reports/${id}/decision`, request);
+}
+
+export async function uploadPhoto(api: Api, id: string, file: Blob): Promise<string> {
+  const form = new FormData();
+  form.append("clientId", id);
+  form.append("file", file);
+
+  const { url } = await api.upload("/media", form, mediaReplySchema);
+  return url;
+}

@@ -1,0 +1,52 @@
+import type { Counterpart, Direction, Doubt, Item, Occasion, Serial } from "@baton/domain";
+
+type Common = {
+  /** The clientId that it will be sent with. */
+  id: string;
+  /** The shipment, handoff, parcel or report that it is about. A task's `refId` matches this. */
+  subjectId: string;
+  title: string;
+};
+
+export type ReceiptDraft = Common & { kind: "receipt"; note: string; moreToCome: boolean };
+
+export type HandoffDraft = Common & {
+  kind: "handoff";
+  direction: Direction;
+  counterpart: Counterpart | null;
+  /** A counterpart's code, once verified. It covers these serials or fewer. */
+  acceptance: { token: string; name: string; serials: Serial[] } | null;
+};
+
+export type ParcelDraft = Common & { kind: "parcel"; destinationSiteId: string | null };
+
+export type ReportDraft = Common & {
+  kind: "report";
+  serial: Serial;
+  note: string;
+  photoIds: string[];
+  occasion: Occasion;
+  /** The draft whose row this report is about, unless it was begun on the headset's page. */
+  scanDraftId: string | null;
+};
+
+export type ScanDraft = ReceiptDraft | HandoffDraft | ParcelDraft;
+export type Draft = ScanDraft | ReportDraft;
+
+export type ScanRow = Item & {
+  doubt?: Doubt;
+  report?: { note: string; photoCount: number };
+};
+
+/** A draft's rows, oldest first. A change replaces only the page that it touches. */
+export type Pages = readonly (readonly ScanRow[])[];
+
+export const NO_PAGES: Pages = [];
+
+export function countRows(pages: Pages): number {
+  return pages.reduce((count, page) => count + page.length, 0);
+}
+
+export function itemOf({ serial, condition, damageReportId, override, fromCarton }: ScanRow): Item {
+  return { serial, condition, damageReportId, override, fromCarton };
+}

@@ -1,0 +1,128 @@
+import type { Serial } from "@baton/domain";
+import { Mutex } from "async-mutex";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { NO_PAGES, type Draft, type Pages, type ScanDraft, type ScanRow } from "./draft";
+import { draftDisk } from "./draft-disk";
+
+const ROWS_PER_PAGE = 100;
+
+export type DraftsState = { drafts: Draft[]; pages: Record<string, Pages | undefined> };
+
+/** One user's drafts. Each change is on disk before it is in `state`, and a failed one rejects. */
+export type Drafts = {
+  state: StoreApi<DraftsState>;
+  find: (id: string) => Draft | undefined;
+  pagesOf: (id: string) => Pages;
+  hasRow: (id: string, serial: Serial) => boolean;
+  /** Changes the stored draft, which starts as `draft` if there is none yet. */
+  save: <Kind extends Draft>(draft: Kind, changes?: Partial<Kind>) => Promise<void>;
+  /** Gives the rows that were not there already. */
+  addRows: (draft: ScanDraft, rows: ScanRow[]) => Promise<ScanRow[]>;
+  changeRows: (id: string, serials: Serial[], changes: Partial<ScanRow>) => Promise<void>;
+  removeRows: (id: string, serials: Serial[]) => Promise<void>;
+  remove: (id: string) => Promise<void>;
+};
+
+export async function openDrafts(userId: string): Promise<Drafts> {
+  const disk = draftDisk(userId);
+  const turns = new Mutex();
+  const state = createStore<DraftsState>(() => ({ drafts: [], pages: {} }));
+  // Changed in place, so that a duplicate is found as fast in a long draft as in a short one.
+  const scanned = new Map<string, Set<Serial>>();
+
+  const find: Drafts["find"] = id => state.getState().drafts.find(draft => draft.id === id);
+  const pagesOf: Drafts["pagesOf"] = id => state.getState().pages[id] ?? NO_PAGES;
+  const hasRow: Drafts["hasRow"] = (id, serial) => scanned.get(id)?.has(serial) ?? false;
+
+  function show(draft: Draft, pages: Pages): void {
+    scanned.set(draft.id, new Set(pages.flat().map(row => row.serial)));
+    state.setState(old => ({
+      drafts: [...old.drafts, draft],
+      pages: { ...old.pages, [draft.id]: pages },
+    }));
+  }
+
+  async function begin(draft: Draft): Promise<void> {
+    // Refused work is reopened under its old id, and a kill may have left pages behind under it.
+    await disk.remove(draft.id);
+    await disk.writeDraft(draft);
+    show(draft, NO_PAGES);
+  }
+
+  async function save<Kind extends Draft>(draft: Kind, changes?: Partial<Kind>): Promise<void> {
+    const stored = find(draft.id);
+    const changed = { ...draft, ...stored, ...changes };
+    if (!stored) return begin(changed);
+
+    await disk.writeDraft(changed);
+    state.setState(old => ({ drafts: old.drafts.map(each => (each === stored ? changed : each)) }));
+  }
+
+  async function replacePage(id: string, number: number, rows: ScanRow[]): Promise<void> {
+    await disk.writePage(id, number, rows);
+
+    const pages = [...pagesOf(id)];
+    const serials = scanned.get(id);
+    pages[number]?.forEach(row => serials?.delete(row.serial));
+    rows.forEach(row => serials?.add(row.serial));
+
+    pages[number] = rows;
+    state.setState(old => ({ pages: { ...old.pages, [id]: pages } }));
+  }
+
+  async function addRows(draft: ScanDraft, rows: ScanRow[]): Promise<ScanRow[]> {
+    if (!find(draft.id)) await begin(draft);
+
+    const added = rows.filter(row => !hasRow(draft.id, row.serial));
+    const unwritten = [...added];
+
+    for (let number = Math.max(0, pagesOf(draft.id).length - 1); unwritten.length > 0; number++) {
+      const page = pagesOf(draft.id)[number] ?? [];
+      const fitting = unwritten.splice(0, ROWS_PER_PAGE - page.length);
+      if (fitting.length > 0) await replacePage(draft.id, number, [...page, ...fitting]);
+    }
+
+    return added;
+  }
+
+  async function rewriteRows(
+    id: string,
+    serials: Serial[],
+    rewrite: (row: ScanRow) => ScanRow[],
+  ): Promise<void> {
+    const chosen = new Set(serials);
+
+    for (const [number, page] of pagesOf(id).entries()) {
+      if (!page.some(row => chosen.has(row.serial))) continue;
+
+      const rows = page.flatMap(row => (chosen.has(row.serial) ? rewrite(row) : [row]));
+      await replacePage(id, number, rows);
+    }
+  }
+
+  async function remove(id: string): Promise<void> {
+    // Memory goes first here: a confirmed draft must take no more rows, even if the disk fails.
+    scanned.delete(id);
+    state.setState(old => ({
+      drafts: old.drafts.filter(draft => draft.id !== id),
+      pages: { ...old.pages, [id]: undefined },
+    }));
+
+    await disk.remove(id);
+  }
+
+  for (const draft of await disk.readDrafts()) show(draft, await disk.readPages(draft.id));
+
+  return {
+    state,
+    find,
+    pagesOf,
+    hasRow,
+    save: (draft, changes) => turns.runExclusive(() => save(draft, changes)),
+    addRows: (draft, rows) => turns.runExclusive(() => addRows(draft, rows)),
+    changeRows: (id, serials, changes) =>
+      turns.runExclusive(() => rewriteRows(id, serials, row => [{ ...row, ...changes }])),
+    removeRows: (id, serials) => turns.runExclusive(() => rewriteRows(id, serials, () => [])),
+    remove: id => turns.runExclusive(() => remove(id)),
+  };
+}

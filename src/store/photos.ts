@@ -1,0 +1,48 @@
+import { Mutex } from "async-mutex";
+import { randomUUID } from "expo-crypto";
+import type { Device } from "../device/device";
+import { ignore } from "../lib/errors";
+import { isUnsent } from "../outbox/item";
+import { readEveryonesProgress } from "../outbox/outbox-disk";
+import { readEveryonesDrafts } from "./draft-disk";
+
+export type Photos = {
+  /** Keeps an image. `record` must store its id in a draft, or the next sweep deletes it. */
+  add: (temporaryUri: string, record: (id: string) => Promise<void>) => Promise<void>;
+  /** Deletes the photos that no draft or unsent item needs, whoever that belongs to. */
+  sweep: () => Promise<void>;
+};
+
+async function neededPhotoIds(): Promise<Set<string>> {
+  // Drafts are read first: a report that is being saved is in the outbox before it leaves them.
+  const drafts = await readEveryonesDrafts();
+  const items = await readEveryonesProgress();
+
+  return new Set([
+    ...drafts.flatMap(draft => (draft.kind === "report" ? draft.photoIds : [])),
+    ...items.filter(isUnsent).flatMap(item => item.photos.map(photo => photo.id)),
+  ]);
+}
+
+export function createPhotos({ photos }: Device): Photos {
+  const turns = new Mutex();
+
+  async function add(uri: string, record: (id: string) => Promise<void>): Promise<void> {
+    const id = randomUUID();
+    await photos.keep(id, uri);
+    await record(id);
+  }
+
+  async function sweep(): Promise<void> {
+    const needed = await neededPhotoIds();
+
+    for (const id of await photos.list()) {
+      if (!needed.has(id)) await photos.remove(id);
+    }
+  }
+
+  return {
+    add: (uri, record) => turns.runExclusive(() => add(uri, record)),
+    sweep: () => turns.runExclusive(sweep).catch(ignore),
+  };
+}

@@ -1,0 +1,112 @@
+import type { User, VerifyReply } from "@baton/domain";
+import { Mutex } from "async-mutex";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
+import { revokeToken } from "../api/auth";
+import { clearStoredCache } from "../api/cache";
+import { createApi } from "../api/client";
+import { readStored, removeStored, writeStored } from "../lib/disk";
+import { ignore, messageOf } from "../lib/errors";
+import { openWorkspace, type Phone, type Workspace } from "./workspace";
+
+// The keychain can outlive a reinstall, so a token counts only while this is stored beside it.
+const USER_KEY = "user";
+
+export type SignedIn = { user: User; workspace: Workspace };
+
+type SessionState =
+  | { status: "opening" }
+  | { status: "unreadable"; reason: string }
+  | { status: "signed_out"; wasRejected: boolean }
+  | ({ status: "signed_in"; token: string; life: AbortController } & SignedIn);
+
+export type Session = {
+  state: StoreApi<SessionState>;
+  /** Reads who is signed in, unless that is known already. */
+  restore: () => Promise<void>;
+  signIn: (reply: VerifyReply) => Promise<void>;
+  signOut: () => Promise<void>;
+};
+
+export function createSession(phone: Phone): Session {
+  const { device, connection } = phone;
+  const state = createStore<SessionState>(() => ({ status: "opening" }));
+  const turns = new Mutex();
+
+  function updateAccount(user: User): void {
+    const now = state.getState();
+    if (now.status !== "signed_in" || now.user.id !== user.id || shallow(now.user, user)) return;
+
+    state.setState({ ...now, user });
+    writeStored(USER_KEY, user).catch(ignore);
+  }
+
+  async function begin({ user, token }: VerifyReply): Promise<void> {
+    const life = new AbortController();
+
+    const workspace = await openWorkspace(phone, {
+      user,
+      token,
+      ended: life.signal,
+      onAccount: updateAccount,
+      onRejected: () => void turns.runExclusive(() => end(life, { wasRejected: true })),
+    });
+
+    state.setState({ status: "signed_in", user, token, life, workspace }, true);
+  }
+
+  /** Clears the token and every cache. Drafts and the outbox stay for their owner. */
+  async function end(life: AbortController, how: { wasRejected: boolean }): Promise<void> {
+    if (life.signal.aborted) return;
+    life.abort();
+
+    await Promise.allSettled([
+      removeStored([USER_KEY]),
+      device.keychain.remove(),
+      clearStoredCache(),
+      device.files.clear(),
+    ]);
+    state.setState({ status: "signed_out", ...how }, true);
+  }
+
+  async function restore(): Promise<void> {
+    const { status } = state.getState();
+    if (status !== "opening" && status !== "unreadable") return;
+
+    try {
+      await connection.restore();
+      const [user, token] = await Promise.all([readStored<User>(USER_KEY), device.keychain.read()]);
+
+      if (user && token) await begin({ user, token });
+      else state.setState({ status: "signed_out", wasRejected: false }, true);
+    } catch (error) {
+      state.setState({ status: "unreadable", reason: messageOf(error) }, true);
+    }
+  }
+
+  async function signIn(reply: VerifyReply): Promise<void> {
+    // A user stored beside someone else's token would send their work under that name.
+    await removeStored([USER_KEY]);
+    await device.keychain.write(reply.token);
+    await writeStored(USER_KEY, reply.user);
+    await begin(reply);
+  }
+
+  async function signOut(): Promise<void> {
+    const now = state.getState();
+    if (now.status !== "signed_in") return;
+
+    // Signing out must work without signal, so the server is told but not waited for.
+    const lastCall = { token: now.token, ended: new AbortController().signal, onRejected: ignore };
+    revokeToken(createApi(device, ignore, lastCall)).catch(ignore);
+
+    await end(now.life, { wasRejected: false });
+  }
+
+  return {
+    state,
+    restore: () => turns.runExclusive(restore),
+    signIn: reply => turns.runExclusive(() => signIn(reply)),
+    signOut: () => turns.runExclusive(signOut),
+  };
+}

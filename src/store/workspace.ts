@@ -1,0 +1,95 @@
+import type { User } from "@baton/domain";
+import type { QueryClient } from "@tanstack/react-query";
+import { openCache } from "../api/cache";
+import { createApi, type Api } from "../api/client";
+import { openCopies, type Copies } from "../api/copies";
+import { refetchAll } from "../api/refetch-all";
+import type { Device } from "../device/device";
+import { ignore } from "../lib/errors";
+import { oneAtATime } from "../lib/one-at-a-time";
+import type { Work } from "../outbox/item";
+import { openOutbox, type Outbox } from "../outbox/outbox";
+import { createSender } from "../outbox/sender";
+import { closeDraft } from "./close-draft";
+import type { Connection } from "./connection";
+import { openDrafts, type Drafts } from "./drafts";
+import type { Photos } from "./photos";
+
+/** All that belongs to one sign-in. The next user of the phone gets their own, and shares nothing. */
+export type Workspace = {
+  api: Api;
+  queryClient: QueryClient;
+  copies: Copies;
+  drafts: Drafts;
+  outbox: Outbox;
+  /** The one way for a screen to record something. Resolves once it is safe on this phone. */
+  submit: (work: Work) => Promise<void>;
+  /** Sends what can be sent. Never rejects. */
+  flush: () => Promise<void>;
+  /** Fetches what is on screen and what will be needed offline. Never rejects. */
+  refresh: () => Promise<void>;
+};
+
+export type Phone = { device: Device; connection: Connection; photos: Photos };
+
+type SignIn = {
+  user: User;
+  token: string;
+  ended: AbortSignal;
+  onRejected: () => void;
+  onAccount: (user: User) => void;
+};
+
+export async function openWorkspace(phone: Phone, signIn: SignIn): Promise<Workspace> {
+  const { device, connection, photos } = phone;
+  const { user, ended, onAccount } = signIn;
+
+  const api = createApi(device, connection.noteContact, signIn);
+  const [drafts, outbox, queryClient] = await Promise.all([
+    openDrafts(user.id),
+    openOutbox(user.id),
+    openCache(user.id, ended),
+  ]);
+  const copies = openCopies({ api, queryClient, files: device.files, userId: user.id, ended });
+
+  async function catchUp(): Promise<void> {
+    const sent = outbox.items().filter(item => item.state === "sent");
+    // An answer that is already on its way may be from before those were sent.
+    if (sent.length > 0) await queryClient.cancelQueries();
+
+    await refetchAll({ api, queryClient, copies, onAccount });
+
+    for (const { clientId } of sent) {
+      await closeDraft(drafts, clientId);
+      await outbox.remove(clientId);
+    }
+  }
+
+  const refresh = oneAtATime(() => catchUp().catch(ignore));
+
+  const flush = createSender({
+    api,
+    outbox,
+    device,
+    ended,
+    onAnswered() {
+      void photos.sweep();
+      void refresh();
+    },
+  });
+
+  async function submit(work: Work): Promise<void> {
+    await outbox.enqueue(work);
+    await closeDraft(drafts, work.payload.clientId).finally(() => void flush());
+  }
+
+  // The app may have been killed between queuing an item and closing its draft.
+  for (const { clientId, state } of outbox.items()) {
+    if (state !== "refused" && drafts.find(clientId)) {
+      await closeDraft(drafts, clientId).catch(ignore);
+    }
+  }
+  void photos.sweep();
+
+  return { api, queryClient, copies, drafts, outbox, submit, flush, refresh };
+}
