@@ -1,9 +1,9 @@
 import type { ZodType } from "zod";
 import type { Api } from "./client";
 
-export type QueryOf<Answer> = {
+export type QueryOf<Data> = {
   queryKey: readonly unknown[];
-  queryFn: () => Promise<Answer>;
+  queryFn: () => Promise<Data>;
   meta?: Record<string, unknown>;
   staleTime?: number;
   structuralSharing?: boolean;
@@ -33,4 +33,17 @@ export function pagedQuery<Page extends Paged>(
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
   };
+}
+
+/** As much of a query's state as a screen needs. */
+export type Answer<Data> = {
+  data: Data | undefined;
+  error: Error | null;
+  dataUpdatedAt: number;
+  refetch: () => Promise<unknown>;
+};
+
+export function mapAnswer<From, To>(answer: Answer<From>, map: (data: From) => To): Answer<To> {
+  const { data, error, dataUpdatedAt, refetch } = answer;
+  return { data: data === undefined ? undefined : map(data), error, dataUpdatedAt, refetch };
 }

@@ -8,6 +8,7 @@ import { outboxDisk, type StoredItem } from "./outbox-disk";
 export type Outbox = {
   state: StoreApi<{ items: StoredItem[] }>;
   items: () => OutboxItem[];
+  find: (clientId: string) => OutboxItem | undefined;
   /** Resolves once the work is on disk. Mended work takes the place of the item that was refused. */
   enqueue: (work: Work) => Promise<void>;
   note: (clientId: string, changes: Partial<Progress>) => Promise<void>;
@@ -77,6 +78,7 @@ export async function openOutbox(userId: string): Promise<Outbox> {
   return {
     state,
     items,
+    find,
     enqueue: work => turns.runExclusive(() => enqueue(work)),
     note: (clientId, changes) => turns.runExclusive(() => note(clientId, changes)),
     remove: clientId => turns.runExclusive(() => remove(clientId)),

@@ -14,6 +14,8 @@ export type Drafts = {
   find: (id: string) => Draft | undefined;
   pagesOf: (id: string) => Pages;
   hasRow: (id: string, serial: Serial) => boolean;
+  /** The draft as it stands once the changes already begun are stored. */
+  latest: <Kind extends Draft>(draft: Kind) => Promise<Kind>;
   /** Changes the stored draft, which starts as `draft` if there is none yet. */
   save: <Kind extends Draft>(draft: Kind, changes?: Partial<Kind>) => Promise<void>;
   /** Gives the rows that were not there already. */
@@ -118,6 +120,7 @@ export async function openDrafts(userId: string): Promise<Drafts> {
     find,
     pagesOf,
     hasRow,
+    latest: draft => turns.runExclusive(() => ({ ...draft, ...find(draft.id) })),
     save: (draft, changes) => turns.runExclusive(() => save(draft, changes)),
     addRows: (draft, rows) => turns.runExclusive(() => addRows(draft, rows)),
     changeRows: (id, serials, changes) =>

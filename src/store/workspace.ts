@@ -12,6 +12,7 @@ import { openOutbox, type Outbox } from "../outbox/outbox";
 import { createSender } from "../outbox/sender";
 import { closeDraft } from "./close-draft";
 import type { Connection } from "./connection";
+import { discardWork } from "./discard-work";
 import { openDrafts, type Drafts } from "./drafts";
 import type { Photos } from "./photos";
 
@@ -24,6 +25,8 @@ export type Workspace = {
   outbox: Outbox;
   /** The one way for a screen to record something. Resolves once it is safe on this phone. */
   submit: (work: Work) => Promise<void>;
+  /** Deletes a draft, or stuck work, or both when the one was reopened from the other. */
+  discard: (clientId: string) => Promise<void>;
   /** Sends what can be sent. Never rejects. */
   flush: () => Promise<void>;
   /** Fetches what is on screen and what will be needed offline. Never rejects. */
@@ -83,6 +86,12 @@ export async function openWorkspace(phone: Phone, signIn: SignIn): Promise<Works
     await closeDraft(drafts, work.payload.clientId).finally(() => void flush());
   }
 
+  async function discard(clientId: string): Promise<void> {
+    await discardWork(drafts, outbox, clientId);
+    void photos.sweep();
+    void flush();
+  }
+
   // The app may have been killed between queuing an item and closing its draft.
   for (const { clientId, state } of outbox.items()) {
     if (state !== "refused" && drafts.find(clientId)) {
@@ -91,5 +100,5 @@ export async function openWorkspace(phone: Phone, signIn: SignIn): Promise<Works
   }
   void photos.sweep();
 
-  return { api, queryClient, copies, drafts, outbox, submit, flush, refresh };
+  return { api, queryClient, copies, drafts, outbox, submit, discard, flush, refresh };
 }

@@ -1,0 +1,57 @@
+import { limits } from "@baton/domain";
+import type { ReactNode } from "react";
+import type { FixFailure } from "../../device/device";
+import type { FixSearch } from "../../hooks/useFix";
+import { useServices } from "../../hooks/useServices";
+import { nameAccuracy } from "../../lib/wording";
+import { Button } from "../ui/Button";
+import { Row } from "../ui/Row";
+import { Tile } from "../ui/Tile";
+
+const causes: Record<FixFailure, string> = {
+  denied: "Baton isn't allowed to use your location.",
+  switched_off: "Location is switched off. Turn it on in the phone's settings.",
+  approximate: "Baton may use only your approximate location. Turn on Precise location.",
+  no_fix: `No position within ${limits.fixAccuracyM} m was found. Try near a door or a window.`,
+};
+
+export function LocationRow({ search: { result, retry } }: { search: FixSearch }): ReactNode {
+  const { openSettings } = useServices().device;
+
+  if (!result) {
+    return (
+      <Row
+        lead={<Tile icon="crosshair" tone="neutral" />}
+        title="Finding your location"
+        subtitle={`This takes up to ${limits.fixWaitSeconds} seconds`}
+      />
+    );
+  }
+
+  if ("fix" in result) {
+    return (
+      <Row
+        lead={<Tile icon="map-pin" tone="good" />}
+        title="Location found"
+        subtitle={nameAccuracy(result.fix.accuracyM)}
+      />
+    );
+  }
+
+  const isInAppSettings = result.failure === "denied" || result.failure === "approximate";
+
+  return (
+    <Row
+      lead={<Tile icon="map-pin" tone="warning" />}
+      title="Location unavailable"
+      subtitle={causes[result.failure]}
+      remark={{ label: "You can confirm without it. A manager will see that.", tone: "warning" }}
+      buttons={
+        <>
+          {isInAppSettings && <Button small label="Open settings" onPress={openSettings} />}
+          <Button small label="Try again" spokenLabel="Try location again" onPress={retry} />
+        </>
+      }
+    />
+  );
+}

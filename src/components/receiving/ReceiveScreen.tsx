@@ -1,0 +1,69 @@
+import type { PackingList } from "@baton/domain";
+import { randomUUID } from "expo-crypto";
+import { useState, type ReactNode } from "react";
+import { useDraft } from "../../hooks/useDraft";
+import { useFleet } from "../../hooks/useFleet";
+import { useWorkInEffect } from "../../hooks/useOutbox";
+import { usePackingList, usePackingLists } from "../../hooks/usePackingLists";
+import { receiptRules } from "../../lib/receiving/receipt-rules";
+import { viewShipment } from "../../lib/receiving/shipment-view";
+import { facts } from "../../lib/wording";
+import type { ReceiptDraft } from "../../store/draft";
+import { ClosingStep } from "../confirming/ClosingStep";
+import { ScanStep } from "../scanning/ScanStep";
+import { NoAnswerScreen } from "../ui/Loaded";
+import { ReviewStep } from "./ReviewStep";
+
+export function ReceiveScreen({ shipmentId }: { shipmentId: string }): ReactNode {
+  const list = usePackingList(shipmentId);
+  if (!list.data) return <NoAnswerScreen title="Receive shipment" answer={list} />;
+
+  return <ReceiveFlow list={list.data} />;
+}
+
+function ReceiveFlow({ list }: { list: PackingList }): ReactNode {
+  const [isReviewing, setIsReviewing] = useState(false);
+  const { draft, isSubmitted } = useDraft(
+    (each): each is ReceiptDraft => each.kind === "receipt" && each.subjectId === list.id,
+    () => ({
+      kind: "receipt",
+      id: randomUUID(),
+      subjectId: list.id,
+      title: list.reference,
+      note: "",
+      moreToCome: false,
+    }),
+  );
+
+  const unsentWork = useWorkInEffect();
+  const allLists = usePackingLists();
+  const fleet = useFleet();
+  const shipment = viewShipment(list, unsentWork);
+  const rules = receiptRules(shipment, allLists, fleet);
+
+  if (isSubmitted) {
+    const subtitle = facts(list.reference, list.siteName);
+    return <ClosingStep clientId={draft.id} title="Receipt" subtitle={subtitle} />;
+  }
+
+  if (isReviewing) {
+    return (
+      <ReviewStep
+        draft={draft}
+        shipment={shipment}
+        rules={rules}
+        onBack={() => setIsReviewing(false)}
+      />
+    );
+  }
+
+  return (
+    <ScanStep
+      draft={draft}
+      rules={rules}
+      subtitle={list.siteName}
+      nextLabel="Review and confirm"
+      onNext={() => setIsReviewing(true)}
+    />
+  );
+}

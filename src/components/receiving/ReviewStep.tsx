@@ -1,0 +1,122 @@
+import { figure, limits } from "@baton/domain";
+import { useState, type ReactNode } from "react";
+import { useConfirmReceipt } from "../../hooks/useConfirmReceipt";
+import { usePages } from "../../hooks/useDraft";
+import { useDraftNote } from "../../hooks/useDraftNote";
+import { useFix } from "../../hooks/useFix";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { forecast, summarise } from "../../lib/receiving/receipt-summary";
+import type { ShipmentView } from "../../lib/receiving/shipment-view";
+import type { ScanRules } from "../../lib/scanning/scan-rules";
+import { facts } from "../../lib/wording";
+import type { ReceiptDraft } from "../../store/draft";
+import { LocationRow } from "../confirming/LocationRow";
+import { ActionBar } from "../ui/ActionBar";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { Field } from "../ui/Field";
+import { Header } from "../ui/Header";
+import { Panel } from "../ui/Panel";
+import { Row } from "../ui/Row";
+import { Body, Screen } from "../ui/Screen";
+import { SwitchRow } from "../ui/SwitchRow";
+import { Tile } from "../ui/Tile";
+import { ReviewFindings } from "./ReviewFindings";
+import { SerialsStep, type SerialGroup } from "./SerialsStep";
+
+type Props = { draft: ReceiptDraft; shipment: ShipmentView; rules: ScanRules; onBack: () => void };
+
+export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode {
+  const { drafts } = useWorkspace();
+  const pages = usePages(draft.id);
+  const [note, writeNote] = useDraftNote(draft);
+  const search = useFix();
+  const confirm = useConfirmReceipt(draft, shipment, rules, search);
+  const [opened, setOpened] = useState<SerialGroup | null>(null);
+
+  const summary = summarise(shipment, pages.flat());
+  const { received, missing, unexpected, damaged, short, over } = summary;
+  const { reference, siteName, expectedSerials, expectedCount, receivedBy } = shipment;
+
+  function opener(title: string, serials: string[]): (() => void) | undefined {
+    return serials.length > 0 ? () => setOpened({ title, serials }) : undefined;
+  }
+
+  if (opened)
+    return <SerialsStep group={opened} subtitle={reference} onBack={() => setOpened(null)} />;
+
+  return (
+    <Screen>
+      <Header title="Confirm receipt" subtitle={facts(reference, siteName)} onBack={onBack} />
+
+      <Body>
+        <Panel
+          caption={facts(
+            "Scanned",
+            receivedBy.size > 0 && `${figure(receivedBy.size)} of them earlier`,
+          )}
+          count={received.length}
+          unit={`of ${figure(expectedCount)} expected`}
+          onPress={opener("Scanned", received)}
+          boxes={[
+            {
+              label: "Missing",
+              count: missing.length + short,
+              onPress: opener("Missing", missing),
+            },
+            expectedSerials
+              ? {
+                  label: "Unexpected",
+                  count: unexpected.length,
+                  onPress: opener("Unexpected", unexpected),
+                }
+              : { label: "Extra", count: over },
+            { label: "Damaged", count: damaged.length, onPress: opener("Damaged", damaged) },
+          ]}
+        />
+
+        <ReviewFindings draft={draft} summary={summary} rules={rules} onOpen={setOpened} />
+
+        <Card>
+          <LocationRow search={search} />
+          {shipment.status !== "received" && (
+            <SwitchRow
+              lead={<Tile icon="clock" tone="info" />}
+              title="More to come"
+              subtitle="Keep the shipment open"
+              value={draft.moreToCome}
+              onChange={moreToCome => drafts.save(draft, { moreToCome })}
+            />
+          )}
+          {expectedSerials && (
+            <Row
+              chevron
+              lead={<Tile icon="list" tone="neutral" />}
+              title="Expected serials"
+              subtitle={`${figure(expectedSerials.length)} on the list`}
+              onPress={opener("Expected", expectedSerials)}
+            />
+          )}
+        </Card>
+
+        <Field
+          icon="message-square"
+          label="Note for the manager (optional)"
+          value={note}
+          maxLength={limits.noteLength}
+          onChangeText={writeNote}
+        />
+      </Body>
+
+      <ActionBar hint={forecast(summary, draft.moreToCome)}>
+        <Button label="Keep scanning" onPress={onBack} />
+        <Button
+          look="main"
+          label="Confirm"
+          disabled={summary.doubtful.length > 0}
+          onPress={confirm}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}

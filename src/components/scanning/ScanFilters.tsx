@@ -1,0 +1,32 @@
+import { figure } from "@baton/domain";
+import type { ReactNode } from "react";
+import type { Filter } from "../../lib/scanning/listing";
+import type { ScanRules, Tally } from "../../lib/scanning/scan-rules";
+import { Chip, ChipLine } from "../ui/Chip";
+
+type Props = { tally: Tally; rules: ScanRules; chosen: Filter; onChoose: (filter: Filter) => void };
+
+export function ScanFilters({ tally, rules, chosen, onChoose }: Props): ReactNode {
+  const outstanding = rules.goal?.outstanding;
+
+  function chip(filter: Filter, label: string, count: number): ReactNode {
+    return (
+      <Chip
+        label={`${label} ${figure(count)}`}
+        selected={chosen === filter}
+        onPress={() => onChoose(filter)}
+      />
+    );
+  }
+
+  return (
+    <ChipLine>
+      {chip("scanned", "Scanned", tally.rows)}
+      {(tally.doubtful > 0 || chosen === "doubtful") && chip("doubtful", "Check", tally.doubtful)}
+      {outstanding &&
+        chip("not_scanned", "Not scanned", outstanding.length - tally.added + tally.unexpected)}
+      {outstanding && chip("unexpected", "Unexpected", tally.unexpected)}
+      {chip("damaged", "Damaged", tally.damaged)}
+    </ChipLine>
+  );
+}

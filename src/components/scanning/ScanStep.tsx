@@ -1,0 +1,115 @@
+import { figure } from "@baton/domain";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Action } from "../../hooks/useAction";
+import { usePages } from "../../hooks/useDraft";
+import { useDraftEditing } from "../../hooks/useDraftEditing";
+import { useKeyboardShown } from "../../hooks/useKeyboardShown";
+import { useScanning } from "../../hooks/useScanning";
+import { leave } from "../../lib/leave";
+import type { Filter } from "../../lib/scanning/listing";
+import { headsetsSoFar, tallyRows, type ScanRules } from "../../lib/scanning/scan-rules";
+import type { ScanDraft } from "../../store/draft";
+import { space } from "../../theme/theme";
+import { ActionBar } from "../ui/ActionBar";
+import { Button } from "../ui/Button";
+import { asTyped, Field } from "../ui/Field";
+import { Header } from "../ui/Header";
+import { Progress } from "../ui/Progress";
+import { RoundButton } from "../ui/RoundButton";
+import { Pinned, Screen } from "../ui/Screen";
+import { Text } from "../ui/Text";
+import { ScanFilters } from "./ScanFilters";
+import { ScanList } from "./ScanList";
+import { SerialField } from "./SerialField";
+import { Viewfinder } from "./Viewfinder";
+
+type Props = {
+  draft: ScanDraft;
+  rules: ScanRules;
+  subtitle: string;
+  nextLabel: string;
+  onNext: Action;
+  onBack?: () => void;
+};
+
+/** The scanning step of a receipt, a handoff or a parcel. */
+export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: Props): ReactNode {
+  const pages = usePages(draft.id);
+  const { outcome, scan, undo } = useScanning(draft, rules);
+  const { discardDraft } = useDraftEditing(draft);
+  const [filter, setFilter] = useState<Filter>("scanned");
+  const [search, setSearch] = useState<string | null>(null);
+  const isTyping = useKeyboardShown();
+
+  const { goal } = rules;
+  const tally = tallyRows(pages, rules);
+  const count = headsetsSoFar(tally, rules);
+  const needsAScan = !goal && tally.rows === 0;
+
+  async function discard(): Promise<void> {
+    if (await discardDraft()) leave();
+  }
+
+  return (
+    <Screen>
+      <Header title={draft.title} subtitle={subtitle} onBack={onBack}>
+        <Text variant="rowTitle" ink="neutral" maxFontSizeMultiplier={1.3}>
+          <Text variant="tabTitle" maxFontSizeMultiplier={1.3}>
+            {figure(count)}
+          </Text>
+          {goal ? ` of ${figure(goal.expected)}` : " scanned"}
+        </Text>
+      </Header>
+
+      <Pinned>
+        {goal && <Progress done={count} total={goal.expected} />}
+        <Viewfinder labels={rules.labels} outcome={outcome} onScan={scan} onUndo={undo} />
+
+        <View style={styles.tools}>
+          <View style={styles.field}>
+            {search === null ? (
+              <SerialField onEntry={scan} />
+            ) : (
+              <Field
+                {...asTyped}
+                autoFocus
+                icon="search"
+                label="Search this list"
+                onChangeText={setSearch}
+              />
+            )}
+          </View>
+
+          <RoundButton
+            icon={search === null ? "search" : "x"}
+            label={search === null ? "Search" : "Stop searching"}
+            onPress={() => setSearch(search === null ? "" : null)}
+          />
+          <RoundButton icon="trash-2" label="Discard draft" onPress={discard} />
+        </View>
+      </Pinned>
+
+      <ScanFilters tally={tally} rules={rules} chosen={filter} onChoose={setFilter} />
+      <ScanList
+        key={filter}
+        draft={draft}
+        pages={pages}
+        rules={rules}
+        filter={filter}
+        search={search?.trim().toUpperCase() ?? ""}
+      />
+
+      {!isTyping && (
+        <ActionBar hint={needsAScan ? "Scan at least one headset." : undefined}>
+          <Button look="main" label={nextLabel} disabled={needsAScan} onPress={onNext} />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: "row", alignItems: "center", marginRight: -space.xs },
+  field: { flex: 1, marginRight: space.xs },
+});

@@ -1,0 +1,69 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { Keyboard, type TextInput } from "react-native";
+import { useStore } from "zustand";
+import { createTypedEntry } from "../../lib/scanning/typed-entry";
+import { questions } from "../../store/question";
+import { asTyped, Field } from "../ui/Field";
+import { RoundButton } from "../ui/RoundButton";
+
+type Props = { onEntry: (text: string) => void };
+
+/**
+ * Holds the focus without a keyboard on screen, so that a hardware scanner can type one serial
+ * after another. A tap brings the keyboard up.
+ */
+export function SerialField({ onEntry }: Props): ReactNode {
+  const input = useRef<TextInput>(null);
+  const [entry] = useState(createTypedEntry);
+  const [wantsKeyboard, setWantsKeyboard] = useState(false);
+  const isAsking = useStore(questions, state => state.open !== null);
+  const isInCharge = useIsFocused() && !isAsking;
+
+  useEffect(() => {
+    if (!isInCharge) return;
+
+    // Whether a keyboard shows is settled as the focus arrives, so a change needs a new focus.
+    const field = input.current;
+    field?.focus();
+    return () => field?.blur();
+  }, [isInCharge, wantsKeyboard]);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidHide", () => setWantsKeyboard(false));
+    return () => subscription.remove();
+  }, []);
+
+  function submit(text: string): void {
+    const typed = entry.submitted(text);
+
+    input.current?.clear();
+    if (typed !== null) onEntry(typed);
+  }
+
+  // The field is uncontrolled: a scanner types faster than a controlled one can follow.
+  return (
+    <Field
+      {...asTyped}
+      ref={input}
+      icon="edit-3"
+      label="Type a serial"
+      showSoftInputOnFocus={wantsKeyboard}
+      submitBehavior="submit"
+      enterKeyHint="enter"
+      onPressIn={() => setWantsKeyboard(true)}
+      onChangeText={entry.changed}
+      onSubmitEditing={event => submit(event.nativeEvent.text)}
+      end={
+        wantsKeyboard && (
+          <RoundButton
+            look="bare"
+            icon="chevron-down"
+            label="Hide keyboard"
+            onPress={() => setWantsKeyboard(false)}
+          />
+        )
+      }
+    />
+  );
+}

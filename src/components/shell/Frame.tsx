@@ -1,0 +1,35 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useStore } from "zustand";
+import { questions } from "../../store/question";
+import { themedStyles } from "../../theme/theme";
+import { QuestionSheet } from "../ui/QuestionSheet";
+import { Toast } from "../ui/Toast";
+
+/** What surrounds every screen: room for the keyboard, the open question and the toast. */
+export function Frame({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const question = useStore(questions, state => state.open);
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <StatusBar style="auto" />
+
+      {/* Android draws edge to edge, so the keyboard doesn't shrink the window there either. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <View aria-hidden={question !== null} style={styles.fill}>
+            {children}
+          </View>
+
+          {question && <QuestionSheet key={question.number} question={question} />}
+          <Toast />
+        </View>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles(palette => ({ fill: { flex: 1, backgroundColor: palette.canvas } }));

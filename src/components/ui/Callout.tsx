@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { radius, space, tint, usePalette, type Tone } from "../../theme/theme";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+export function Callout({ tone, message }: { tone: Tone; message: string }): ReactNode {
+  const backgroundColor = tint(usePalette()[tone]);
+
+  return (
+    <View accessible role="alert" aria-live="polite" style={[styles.callout, { backgroundColor }]}>
+      <Icon name={tone === "danger" ? "alert-circle" : "info"} ink={tone} size={16} />
+      <Text variant="strongLabel" ink={tone} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.input,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { IconName } from "../../lib/icon-name";
+import { space, type Tone } from "../../theme/theme";
+import { Buttons } from "./Button";
+import { Text } from "./Text";
+import { Tile } from "./Tile";
+
+type Props = { icon: IconName; tone?: Tone; title: string; message: string; children?: ReactNode };
+
+export function EmptyState({ icon, tone = "accent", title, message, children }: Props): ReactNode {
+  return (
+    <View style={styles.empty}>
+      <Tile large icon={icon} tone={tone} />
+
+      <View accessible aria-live="polite" style={styles.words}>
+        <Text variant="heading" style={styles.centred}>
+          {title}
+        </Text>
+        <Text ink="neutral" style={styles.centred}>
+          {message}
+        </Text>
+      </View>
+
+      {children && <Buttons>{children}</Buttons>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.lg,
+    padding: space.xxxl,
+  },
+  words: { gap: space.xs },
+  centred: { textAlign: "center" },
+});

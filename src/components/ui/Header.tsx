@@ -1,0 +1,71 @@
+import { useIsFocused } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useAndroidBack } from "../../hooks/useAndroidBack";
+import { leave } from "../../lib/leave";
+import { GUTTER, space } from "../../theme/theme";
+import { RoundButton } from "./RoundButton";
+import { Text } from "./Text";
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  mono?: "title" | "subtitle";
+  /** Goes one step back within a flow, for Android's back button too. Without it, back leaves. */
+  onBack?: () => void;
+  isModal?: boolean;
+  children?: ReactNode;
+};
+
+export function Header({ title, subtitle, mono, onBack, isModal, children }: Props): ReactNode {
+  const goBack = onBack ?? leave;
+  useAndroidBack(useIsFocused() && onBack !== undefined, goBack);
+
+  return (
+    <View style={styles.header}>
+      <RoundButton
+        look="bare"
+        icon={isModal ? "x" : "arrow-left"}
+        label={isModal ? "Close" : "Back"}
+        onPress={goBack}
+      />
+
+      <View accessible role="heading" style={styles.words}>
+        <Text variant={subtitle ? "heading" : "title"} mono={mono === "title"} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="label" ink="neutral" mono={mono === "subtitle"} numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+
+      {children}
+    </View>
+  );
+}
+
+export function TabHeader({ title, children }: Pick<Props, "title" | "children">): ReactNode {
+  return (
+    <View style={[styles.header, styles.tabHeader]}>
+      <Text variant="tabTitle" role="heading" style={styles.words}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: 56,
+    paddingLeft: space.xs,
+    paddingRight: space.md,
+    paddingVertical: space.xs,
+  },
+  tabHeader: { paddingLeft: GUTTER },
+  words: { flex: 1, paddingRight: space.sm },
+});

@@ -1,0 +1,97 @@
+import { figure } from "@baton/domain";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { fixed, radius, space, themedStyles } from "../../theme/theme";
+import { Tap } from "./Tap";
+import { Text } from "./Text";
+
+type Box = { label: string; count: number; onPress?: () => void; selected?: boolean };
+
+type Props = { caption: string; count: number; unit: string; onPress?: () => void; boxes: Box[] };
+
+/** The screen's one summary: a large figure over a line of smaller ones. */
+export function Panel({ caption, count, unit, onPress, boxes }: Props): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.panel}>
+      <Part look="head" spoken={`${caption}: ${figure(count)} ${unit}`} onPress={onPress}>
+        <Text variant="label" ink="onDarkQuiet">
+          {caption}
+        </Text>
+        <View style={styles.figure}>
+          <Text variant="figure" ink="onDark">
+            {figure(count)}
+          </Text>
+          <Text variant="input" ink="onDarkQuiet">
+            {unit}
+          </Text>
+        </View>
+      </Part>
+
+      <View style={styles.boxes}>
+        {boxes.map(box => (
+          <Part
+            key={box.label}
+            look="box"
+            spoken={`${box.label}: ${figure(box.count)}`}
+            onPress={box.onPress}
+            selected={box.selected}
+          >
+            <Text variant="label" ink="onDark">
+              {box.label}
+            </Text>
+            <Text variant="smallFigure" ink="onDark">
+              {figure(box.count)}
+            </Text>
+          </Part>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+type PartProps = Pick<Box, "onPress" | "selected"> & {
+  look: "head" | "box";
+  spoken: string;
+  children: ReactNode;
+};
+
+function Part({ look, spoken, onPress, selected, children }: PartProps): ReactNode {
+  const styles = useStyles();
+  const style = [styles[look], selected && styles.selected];
+
+  return onPress ? (
+    <Tap shrinks onPress={onPress} aria-label={spoken} aria-selected={selected} style={style}>
+      {children}
+    </Tap>
+  ) : (
+    <View accessible aria-label={spoken} style={style}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  panel: {
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.panel,
+    borderCurve: "continuous",
+    backgroundColor: palette.panel,
+  },
+  head: { paddingHorizontal: space.sm, paddingTop: space.xs },
+  figure: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.sm },
+  boxes: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  box: {
+    flexGrow: 1,
+    minWidth: "30%",
+    paddingHorizontal: 9,
+    paddingVertical: 6,
+    borderWidth: 2,
+    borderColor: "transparent",
+    borderRadius: radius.button,
+    backgroundColor: fixed.panelBox,
+  },
+  selected: { borderColor: palette.action },
+}));

@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { useAndroidBack } from "../../hooks/useAndroidBack";
+import { useBottomInset } from "../../hooks/useBottomInset";
+import { inputError } from "../../lib/input-error";
+import { cancelQuestion, type Choice, type OpenQuestion } from "../../store/question";
+import { fixed, radius, space, themedStyles } from "../../theme/theme";
+import { Button, Buttons } from "./Button";
+import { Field } from "./Field";
+import { Text } from "./Text";
+
+// A view over the whole app rather than a Modal: iOS won't show a picker while a Modal is closing.
+export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNode {
+  const { title, message, field, choices, cancelLabel = "Cancel", answer } = question;
+  const styles = useStyles();
+  const paddingBottom = useBottomInset() + space.lg;
+  const [text, setText] = useState("");
+  const [error, setError] = useState<string>();
+
+  useAndroidBack(true, cancelQuestion);
+
+  function lookOf(choice: Choice): "danger" | "main" | "plain" {
+    if (choice.isDestructive) return "danger";
+    return choice === choices.at(-1) ? "main" : "plain";
+  }
+
+  function choose(choice: Choice): void {
+    const mistake = field && inputError(field.schema, text);
+
+    setError(mistake);
+    if (!mistake) answer(choice, text.trim());
+  }
+
+  return (
+    <Animated.View entering={FadeIn.duration(160)} role="dialog" aria-modal style={styles.layer}>
+      <Pressable aria-hidden onPress={cancelQuestion} style={styles.backdrop} />
+
+      <View style={[styles.sheet, { paddingBottom }]}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.words}>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {message ? <Text ink="neutral">{message}</Text> : null}
+          {field && <Field label={field.label} value={text} onChangeText={setText} error={error} />}
+        </ScrollView>
+
+        <Buttons>
+          <Button label={cancelLabel} onPress={cancelQuestion} />
+          {choices.map(choice => (
+            <Button
+              key={choice.label}
+              label={choice.label}
+              look={lookOf(choice)}
+              onPress={() => choose(choice)}
+            />
+          ))}
+        </Buttons>
+      </View>
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  layer: { ...StyleSheet.absoluteFill, justifyContent: "flex-end" },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: fixed.backdrop },
+  sheet: {
+    maxHeight: "88%",
+    gap: space.xl,
+    padding: space.xl,
+    paddingTop: space.xxl,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.bar,
+  },
+  words: { gap: space.md },
+}));

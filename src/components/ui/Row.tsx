@@ -1,0 +1,106 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Action } from "../../hooks/useAction";
+import type { Worded } from "../../lib/wording";
+import { space } from "../../theme/theme";
+import { Buttons } from "./Button";
+import { Icon } from "./Icon";
+import { Pill } from "./Pill";
+import { Tap } from "./Tap";
+import { Text } from "./Text";
+
+type Props = {
+  title: string;
+  mono?: boolean;
+  bold?: boolean;
+  subtitle?: string;
+  /** A coloured line that gives a reason. */
+  remark?: Worded;
+  /** A tile or a thumbnail. */
+  lead?: ReactNode;
+  pill?: Worded;
+  chevron?: boolean;
+  onPress?: Action;
+  /** A control of its own at the row's end. */
+  end?: ReactNode;
+  /** Small buttons under the row. */
+  buttons?: ReactNode;
+  /** More to show under the subtitle. */
+  children?: ReactNode;
+};
+
+export function Row(props: Props): ReactNode {
+  const { title, mono, bold, subtitle, remark, lead, pill, chevron, onPress, end, buttons } = props;
+
+  const content = (
+    <>
+      {lead}
+
+      <View style={styles.words}>
+        <Text variant={bold ? "button" : "rowTitle"} mono={mono}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="label" ink="neutral" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {remark?.label ? (
+          <Text variant="strongLabel" ink={remark.tone}>
+            {remark.label}
+          </Text>
+        ) : null}
+        {props.children}
+      </View>
+
+      {pill && <Pill {...pill} />}
+      {chevron && <Icon name="chevron-right" ink="neutral" />}
+    </>
+  );
+
+  return (
+    <View>
+      <View style={styles.line}>
+        {onPress ? (
+          <Tap onPress={onPress} style={styles.main}>
+            {content}
+          </Tap>
+        ) : (
+          <View accessible style={styles.main}>
+            {content}
+          </View>
+        )}
+        {end && <View style={styles.end}>{end}</View>}
+      </View>
+
+      {buttons && (
+        <View style={styles.buttons}>
+          <Buttons>{buttons}</Buttons>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export const ROW_HEIGHT = 62;
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center" },
+  main: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    minHeight: ROW_HEIGHT,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, gap: 1 },
+  end: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginLeft: -space.md,
+    paddingRight: space.sm,
+  },
+  buttons: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -1,0 +1,44 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useState, useSyncExternalStore } from "react";
+import { useStore } from "zustand";
+import { ignore } from "../lib/errors";
+import { NO_PAGES, type Draft, type Pages } from "../store/draft";
+import type { DraftsState } from "../store/drafts";
+import { useWorkspace } from "./useWorkspace";
+
+type FlowDraft<Kind> = { draft: Kind; isStored: boolean; isSubmitted: boolean };
+
+/**
+ * The draft that a flow works on: the stored one that `matches`, or else a blank one. A blank one
+ * reaches the disk with its first change, so merely opening a flow leaves nothing behind.
+ */
+export function useDraft<Kind extends Draft>(
+  matches: (draft: Draft) => draft is Kind,
+  makeBlank: () => Kind,
+): FlowDraft<Kind> {
+  const { drafts, outbox } = useWorkspace();
+  const stored = useStore(drafts.state, state => state.drafts.find(matches));
+  const [first] = useState(() => stored ?? makeBlank());
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  useEffect(() => {
+    return outbox.state.subscribe(() => {
+      if (outbox.find(first.id)?.state === "queued") setIsSubmitted(true);
+    });
+  }, [outbox, first.id]);
+
+  return { draft: stored ?? first, isStored: stored !== undefined, isSubmitted };
+}
+
+export function usePages(draftId: string | null): Pages {
+  const { drafts } = useWorkspace();
+  return useStore(drafts.state, state => (draftId && state.pages[draftId]) || NO_PAGES);
+}
+
+const neverNotify = (): (() => void) => ignore;
+
+/** For a screen that lies under the scanning one: it catches up on return, not on every scan. */
+export function useDraftsWhileFocused(): DraftsState {
+  const { state } = useWorkspace().drafts;
+  return useSyncExternalStore(useIsFocused() ? state.subscribe : neverNotify, state.getState);
+}

@@ -1,0 +1,75 @@
+import { countOf, type Serial } from "@baton/domain";
+import { nameDoubt } from "../lib/scanning/row-words";
+import type { ScanDraft, ScanRow } from "../store/draft";
+import { agrees, ask } from "../store/question";
+import { useReportWithdrawal } from "./useReportWithdrawal";
+import { useWorkspace } from "./useWorkspace";
+
+/** Each of these that gives a boolean gives false when the user thinks better of it. */
+export type DraftEditing = {
+  removeRows: (serials: Serial[]) => Promise<boolean>;
+  askToRemove: (serial: Serial) => Promise<void>;
+  keepRows: (serials: Serial[]) => Promise<void>;
+  settleDoubt: (row: ScanRow) => Promise<void>;
+  discardDraft: () => Promise<boolean>;
+};
+
+export function useDraftEditing(draft: ScanDraft): DraftEditing {
+  const { drafts, discard } = useWorkspace();
+  const askAboutReports = useReportWithdrawal();
+
+  const allRows = (): ScanRow[] => drafts.pagesOf(draft.id).flat();
+
+  async function removeRows(serials: Serial[]): Promise<boolean> {
+    const chosen = new Set(serials);
+    if (!(await askAboutReports(allRows().filter(row => chosen.has(row.serial))))) return false;
+
+    await drafts.removeRows(draft.id, serials);
+    return true;
+  }
+
+  async function askToRemove(serial: Serial): Promise<void> {
+    if (await agrees({ title: `Remove ${serial}?`, label: "Remove", isDestructive: true })) {
+      await removeRows([serial]);
+    }
+  }
+
+  function keepRows(serials: Serial[]): Promise<void> {
+    return drafts.changeRows(draft.id, serials, { doubt: undefined });
+  }
+
+  async function correct(row: ScanRow, serial: Serial): Promise<void> {
+    await drafts.addRows(draft, [{ serial, condition: row.condition }]);
+    await drafts.removeRows(draft.id, [row.serial]);
+  }
+
+  async function settleDoubt(row: ScanRow): Promise<void> {
+    const suggestions = row.doubt?.suggestion ? [row.doubt.suggestion] : [];
+
+    const answer = await ask({
+      title: `Check ${row.serial}`,
+      message: row.doubt && nameDoubt(row.doubt),
+      choices: [
+        { label: "Remove", isDestructive: true, run: () => removeRows([row.serial]) },
+        { label: "Keep", run: () => keepRows([row.serial]) },
+        ...suggestions.map(serial => ({ label: `Use ${serial}`, run: () => correct(row, serial) })),
+      ],
+    });
+    await answer?.choice.run();
+  }
+
+  async function discardDraft(): Promise<boolean> {
+    const isSure = await agrees({
+      title: "Discard this draft?",
+      message: `Its ${countOf(allRows().length, "scan")} will be deleted from this phone.`,
+      label: "Discard",
+      isDestructive: true,
+    });
+    if (!isSure || !(await askAboutReports(allRows()))) return false;
+
+    await discard(draft.id);
+    return true;
+  }
+
+  return { removeRows, askToRemove, keepRows, settleDoubt, discardDraft };
+}

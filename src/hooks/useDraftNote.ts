@@ -1,0 +1,17 @@
+import { useState } from "react";
+import type { ReceiptDraft, ReportDraft } from "../store/draft";
+import { showFailure } from "../store/toast";
+import { useWorkspace } from "./useWorkspace";
+
+/** A draft's note as it is typed. The stored one trails it by a write, too late for a text field. */
+export function useDraftNote(draft: ReceiptDraft | ReportDraft): [string, (note: string) => void] {
+  const { drafts } = useWorkspace();
+  const [note, setNote] = useState(draft.note);
+
+  function write(text: string): void {
+    setNote(text);
+    drafts.save(draft, { note: text }).catch(showFailure);
+  }
+
+  return [note, write];
+}

@@ -1,0 +1,75 @@
+import { codeSchema, emailSchema, type Acceptance, type VerifyReply } from "@baton/domain";
+import { useRef, useState } from "react";
+import { requestCode, verifyCode } from "../api/auth";
+import type { Api } from "../api/client";
+import { isFailure } from "../api/failure";
+import { messageOf } from "../lib/errors";
+import { inputError } from "../lib/input-error";
+
+export type EmailCode = {
+  /** Where the code went, once one has been sent. */
+  sentTo: string | null;
+  isBusy: boolean;
+  error: string | undefined;
+  /** The last call failed through no fault of the user's. */
+  isServerAway: boolean;
+  send: (email: string) => Promise<boolean>;
+  verify: (code: string) => Promise<boolean>;
+  startOver: () => void;
+};
+
+/** The two calls behind both signing in and a counterpart's acceptance. */
+export function useEmailCode(
+  api: Api,
+  onVerified: (reply: VerifyReply) => Promise<void>,
+  acceptance?: Acceptance,
+): EmailCode {
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [isBusy, setIsBusy] = useState(false);
+  const [failure, setFailure] = useState<unknown>(null);
+  // The sixth digit and a tap on the button can come together, and a code works only once.
+  const isCalling = useRef(false);
+
+  async function call(mistake: string | undefined, work: () => Promise<void>): Promise<boolean> {
+    if (isCalling.current) return false;
+
+    setFailure(mistake ? new Error(mistake) : null);
+    if (mistake) return false;
+
+    isCalling.current = true;
+    setIsBusy(true);
+
+    const error = await work().then(
+      () => null,
+      (reason: unknown) => reason,
+    );
+
+    isCalling.current = false;
+    setIsBusy(false);
+    setFailure(error);
+    return error === null;
+  }
+
+  return {
+    sentTo,
+    isBusy,
+    error: failure ? messageOf(failure) : undefined,
+    isServerAway: isFailure(failure, "unreachable") || isFailure(failure, "try_later"),
+
+    send: email =>
+      call(inputError(emailSchema, email), async () => {
+        await requestCode(api, { email, acceptance });
+        setSentTo(emailSchema.parse(email));
+      }),
+
+    verify: code =>
+      call(inputError(codeSchema, code), async () => {
+        await onVerified(await verifyCode(api, { email: sentTo ?? "", code, acceptance }));
+      }),
+
+    startOver() {
+      setSentTo(null);
+      setFailure(null);
+    },
+  };
+}

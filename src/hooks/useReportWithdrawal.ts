@@ -1,0 +1,44 @@
+import { nameSerials } from "@baton/domain";
+import { randomUUID } from "expo-crypto";
+import type { ScanRow } from "../store/draft";
+import { ask } from "../store/question";
+import { useWorkspace } from "./useWorkspace";
+
+type Fate = "kept" | "withdrawn";
+
+/** Gives the function that asks what becomes of these rows' damage reports. Null is Cancel. */
+export function useReportWithdrawal(): (rows: ScanRow[]) => Promise<Fate | null> {
+  const { outbox, submit, discard } = useWorkspace();
+
+  async function withdraw(serial: string, reportId: string): Promise<void> {
+    // The server has no record of a report that it refused.
+    if (outbox.find(reportId)?.state === "refused") return discard(reportId);
+
+    await submit({
+      kind: "withdraw_report",
+      payload: { clientId: randomUUID() },
+      subjectId: reportId,
+      title: serial,
+      serials: [serial],
+    });
+  }
+
+  return async rows => {
+    const reported = rows.filter(row => row.damageReportId);
+    if (reported.length === 0) return "kept";
+
+    const report = reported.length === 1 ? "report" : "reports";
+    const answer = await ask({
+      title: `Withdraw the damage ${report} too?`,
+      message: `You reported damage to ${nameSerials(reported.map(row => row.serial))}. A withdrawn report stays on record, but no manager has to decide it.`,
+      choices: [{ label: `Keep ${report}` }, { label: "Withdraw", isDestructive: true }],
+    });
+    if (!answer) return null;
+    if (!answer.choice.isDestructive) return "kept";
+
+    for (const { serial, damageReportId } of reported) {
+      if (damageReportId) await withdraw(serial, damageReportId);
+    }
+    return "withdrawn";
+  };
+}

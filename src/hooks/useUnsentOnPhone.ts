@@ -1,0 +1,15 @@
+import { useEffect, useState } from "react";
+import { isUnsent } from "../outbox/item";
+import { readEveryonesProgress } from "../outbox/outbox-disk";
+import { showFailure } from "../store/toast";
+
+/** How many items wait on this phone, whoever they belong to. */
+export function useUnsentOnPhone(): number {
+  const [count, setCount] = useState(0);
+
+  useEffect(() => {
+    readEveryonesProgress().then(items => setCount(items.filter(isUnsent).length), showFailure);
+  }, []);
+
+  return count;
+}

@@ -1,0 +1,20 @@
+import type { Serial } from "@baton/domain";
+import type { Draft } from "../store/draft";
+
+export function conditionLink(serial: Serial, scanDraftId: string | null): string {
+  return `/condition?serial=${serial}${scanDraftId ? `&scanDraftId=${scanDraftId}` : ""}`;
+}
+
+/** Where work on a draft goes on. */
+export function draftLink(draft: Draft): string {
+  switch (draft.kind) {
+    case "receipt":
+      return `/receive/${draft.subjectId}`;
+    case "handoff":
+      return `/handoff/${draft.subjectId}`;
+    case "parcel":
+      return `/pack/${draft.subjectId}`;
+    case "report":
+      return conditionLink(draft.serial, draft.scanDraftId);
+  }
+}

@@ -1,0 +1,9 @@
+export const privacy = {
+  title: "What Baton records",
+  message: [
+    "When you confirm a receipt or a handoff, or mark a parcel as sent, Baton records your name, the time and where this phone is.",
+    "It looks for your location only while such a confirmation is on screen. It never follows you in between, or in the background.",
+    "Company staff see these records in each headset's history, with your damage reports and their photos. They are kept for good, on the company's own server.",
+    "You can confirm without a location. A device manager then sees that the record has none.",
+  ].join("\n\n"),
+};

@@ -1,0 +1,32 @@
+import { compareWithExpected, countOf, type Comparison, type Serial } from "@baton/domain";
+import type { ScanRow } from "../../store/draft";
+import type { ShipmentView } from "./shipment-view";
+
+/** The whole shipment as it will stand once these rows are confirmed. */
+export type ReceiptSummary = Comparison & {
+  received: Serial[];
+  damaged: Serial[];
+  doubtful: ScanRow[];
+};
+
+export function summarise(shipment: ShipmentView, rows: ScanRow[]): ReceiptSummary {
+  const received = [...new Set([...rows.map(row => row.serial), ...shipment.receivedBy.keys()])];
+
+  return {
+    ...compareWithExpected(shipment, received),
+    received,
+    damaged: rows.filter(row => row.condition === "damaged").map(row => row.serial),
+    doubtful: rows.filter(row => row.doubt),
+  };
+}
+
+/** What pressing Confirm will do, or why it is off. */
+export function forecast(summary: ReceiptSummary, moreToCome: boolean): string {
+  const { doubtful, missing, unexpected, short, over } = summary;
+  const differences = missing.length + unexpected.length + (short + over > 0 ? 1 : 0);
+
+  if (doubtful.length > 0) return `Keep or remove ${countOf(doubtful.length, "scan")} first.`;
+  if (moreToCome) return "The shipment stays open for the rest.";
+  if (differences === 0) return "Everything matches. This closes the shipment.";
+  return `A manager will be asked to review ${countOf(differences, "difference")}.`;
+}

@@ -1,0 +1,44 @@
+import { countOf } from "@baton/domain";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { isThisYear } from "date-fns/isThisYear";
+import { isToday } from "date-fns/isToday";
+import { isYesterday } from "date-fns/isYesterday";
+import type { Worded } from "./wording";
+
+type Time = string | number;
+
+/** "today", "yesterday", "14 Dec" or "14 Dec 2025". */
+export function dayOf(time: Time): string {
+  if (isToday(time)) return "today";
+  if (isYesterday(time)) return "yesterday";
+  return format(time, isThisYear(time) ? "d MMM" : "d MMM yyyy");
+}
+
+/** "today 09:41" or "14 Dec 09:41". */
+export function dayAndTime(time: Time): string {
+  return `${dayOf(time)} ${format(time, "HH:mm")}`;
+}
+
+/** As `dayAndTime`, but today goes without saying. */
+export function recentTime(time: Time): string {
+  return isToday(time) ? format(time, "HH:mm") : dayAndTime(time);
+}
+
+/** For a document, which is read on another day and in another time zone. */
+export function fullTime(time: Time): string {
+  return format(time, "d MMM yyyy, HH:mm O");
+}
+
+export function daysUntil(time: Time, today: Date): number {
+  return differenceInCalendarDays(time, today);
+}
+
+export function dueWords(dueAt: Time, today: Date): Worded {
+  const days = daysUntil(dueAt, today);
+
+  if (days < 0) return { label: `${countOf(-days, "day")} overdue`, tone: "danger" };
+  if (days === 0) return { label: "Due today", tone: "warning" };
+  if (days === 1) return { label: "Tomorrow", tone: "neutral" };
+  return { label: format(dueAt, "EEE d MMM"), tone: "neutral" };
+}

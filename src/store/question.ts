@@ -1,0 +1,57 @@
+import { Keyboard } from "react-native";
+import type { ZodString } from "zod";
+import { createStore } from "zustand/vanilla";
+
+export type Choice = { label: string; isDestructive?: boolean };
+
+type Question<Option extends Choice> = {
+  title: string;
+  message?: string;
+  field?: { label: string; schema: ZodString };
+  choices: Option[];
+  cancelLabel?: string;
+};
+
+export type OpenQuestion = Question<Choice> & {
+  number: number;
+  answer: (choice: Choice | null, text?: string) => void;
+};
+
+export const questions = createStore<{ open: OpenQuestion | null }>(() => ({ open: null }));
+
+let asked = 0;
+
+export function isAsking(): boolean {
+  return questions.getState().open !== null;
+}
+
+export function cancelQuestion(): void {
+  questions.getState().open?.answer(null);
+}
+
+/** Puts a question in a bottom sheet, one at a time. Gives null when the user cancels. */
+export function ask<Option extends Choice>(
+  question: Question<Option>,
+): Promise<{ choice: Option; text: string } | null> {
+  cancelQuestion();
+  Keyboard.dismiss();
+  asked += 1;
+
+  return new Promise(resolve => {
+    function answer(chosen: Choice | null, text = ""): void {
+      const choice = question.choices.find(each => each === chosen);
+
+      questions.setState({ open: null });
+      resolve(choice ? { choice, text } : null);
+    }
+
+    questions.setState({ open: { ...question, number: asked, answer } });
+  });
+}
+
+type YesOrNo = Omit<Question<Choice>, "choices" | "field"> & Choice;
+
+export async function agrees({ label, isDestructive, ...question }: YesOrNo): Promise<boolean> {
+  const answer = await ask({ ...question, choices: [{ label, isDestructive }] });
+  return answer !== null;
+}
