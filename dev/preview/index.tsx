@@ -1,0 +1,22 @@
+import { registerRootComponent } from "expo";
+import type { ReactElement } from "react";
+
+import { App } from "../../src/App";
+import { createServices } from "../../src/services";
+import { showsControls } from "./address";
+import { Controls } from "./Controls";
+import { previewDevice } from "./preview-device";
+import "./preview.css";
+
+const services = createServices(previewDevice);
+
+function Preview(): ReactElement {
+  return (
+    <>
+      <App services={services} />
+      {showsControls && <Controls />}
+    </>
+  );
+}
+
+registerRootComponent(Preview);
