@@ -20,3 +20,6 @@ export { doubtSchema, type Doubt } from "./labels/doubts";
 export * from "./labels/listed-serials";
 export * from "./labels/read-label";
 export * from "./labels/tidy";
+export * from "./rules/custody-replay";
+export * from "./rules/damage-decisions";
+export * from "./rules/discrepancy";
