@@ -1,0 +1,128 @@
+import {
+  conditionSchema,
+  flagSchema,
+  headsetStatusSchema,
+  holderTypeSchema,
+  moveKindSchema,
+  namedHolderSchema,
+} from "@baton/domain";
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { holdsSerial, instant, NOW } from "./columns";
+import { staffUsers } from "./directory";
+import { inboundShipments } from "./shipments";
+
+export const headsetStatus = pgEnum("headset_status", headsetStatusSchema.enum);
+export const retiredReason = pgEnum("retired_reason", ["written_off", "scanned_in_error"]);
+export const holderType = pgEnum("holder_type", holderTypeSchema.enum);
+export const holderKind = pgEnum("holder_kind", namedHolderSchema.shape.kind.enum);
+export const headsetCondition = pgEnum("headset_condition", conditionSchema.enum);
+export const moveKind = pgEnum("move_kind", moveKindSchema.enum);
+export const moveFlag = pgEnum("move_flag", flagSchema.enum);
+
+/** No column that a move changes is indexed or is a foreign key, which keeps big moves quick. */
+export const headsets = pgTable(
+  "headsets",
+  {
+    serial: text().primaryKey(),
+    model: text(),
+    status: headsetStatus().notNull(),
+    holderType: holderType().notNull(),
+    holderId: uuid().notNull(),
+    lastLat: doublePrecision(),
+    lastLng: doublePrecision(),
+    lastEventAt: instant().notNull(),
+    /** The time of the latest event that the replay passed over. */
+    lastPassedOverAt: instant(),
+    /** The packed parcel that it lies in, until that is sent. */
+    packedIn: uuid(),
+    /** When a manager sent it to repair or retired it. */
+    outOfServiceSince: instant(),
+    retiredReason: retiredReason(),
+  },
+  headset => [
+    check("headset_has_a_serial", holdsSerial(headset.serial)),
+    index("headsets_by_part_of_serial")
+      .using("gin", headset.serial.op("gin_trgm_ops"))
+      // Every search reads the whole pending list, which by default grows to 4 MB.
+      .with({ gin_pending_list_limit: 512 }),
+  ],
+);
+export type HeadsetRow = typeof headsets.$inferSelect;
+
+/** One confirmation: all that its custody events have in common. */
+export const moves = pgTable(
+  "moves",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Rises in order of arrival. */
+    number: bigint({ mode: "number" }).notNull().unique().generatedAlwaysAsIdentity(),
+    kind: moveKind().notNull(),
+    fromType: holderType(),
+    fromId: uuid(),
+    toType: holderType().notNull(),
+    toId: uuid().notNull(),
+    toKind: holderKind().notNull(),
+    shipmentId: uuid().references(() => inboundShipments.id),
+    performedBy: uuid().references(() => staffUsers.id),
+    acceptedBy: text(),
+    confirmedAt: instant().notNull(),
+    arrivedAt: instant().notNull().default(NOW),
+    /** The phone's fix. */
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    accuracyM: doublePrecision(),
+    /** The point that the move gives its headsets: the fix, or the site's own. */
+    headsetLat: doublePrecision(),
+    headsetLng: doublePrecision(),
+    headsetCount: integer().notNull(),
+    flags: moveFlag().array().notNull().default([]),
+    /** The first few, for the list of flagged records. */
+    flaggedSerials: text().array().notNull().default([]),
+    awaitsManager: boolean().notNull().default(false),
+    seenBy: uuid().references(() => staffUsers.id),
+    seenAt: instant(),
+  },
+  move => [
+    index("moves_by_shipment")
+      .on(move.shipmentId)
+      .where(sql`${move.shipmentId} is not null`),
+    index("moves_awaiting_a_manager")
+      .on(move.confirmedAt, move.id)
+      .where(sql`${move.awaitsManager}`),
+  ],
+);
+export type MoveRow = typeof moves.$inferSelect;
+
+/** Millions of rows, written thousands at a time: hence one index and no foreign keys. */
+export const custodyEvents = pgTable(
+  "custody_events",
+  {
+    moveNumber: bigint({ mode: "number" }).notNull(),
+    /** Null when nobody checked it, as in an import or a delivery. */
+    condition: headsetCondition(),
+    serial: text().notNull(),
+    creates: boolean().notNull().default(false),
+    override: boolean().notNull().default(false),
+    holderMismatch: boolean().notNull().default(false),
+    fromCarton: boolean().notNull().default(false),
+    damageReportId: uuid(),
+  },
+  event => [primaryKey({ columns: [event.serial, event.moveNumber] })],
+);
+export type EventRow = typeof custodyEvents.$inferSelect;
+
+/** Written by a trigger whenever the fleet's snapshot changes. Its ids make up the ETag. */
+export const fleetChanges = pgTable("fleet_changes", { id: uuid().primaryKey().defaultRandom() });

@@ -1,0 +1,59 @@
+import { type Item, limits, parcelStatusSchema } from "@baton/domain";
+import { sql } from "drizzle-orm";
+import {
+  check,
+  doublePrecision,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { hasLength, instant, NOW } from "./columns";
+import { sites } from "./directory";
+
+export const parcelStatus = pgEnum("parcel_status", parcelStatusSchema.enum);
+
+export const parcels = pgTable(
+  "parcels",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    originSiteId: uuid()
+      .notNull()
+      .references(() => sites.id),
+    destinationSiteId: uuid()
+      .notNull()
+      .references(() => sites.id),
+    status: parcelStatus().notNull().default("draft"),
+    serials: text().array().notNull().default([]),
+    /** Only those with something noted while packing. */
+    items: jsonb().$type<Item[]>().notNull().default([]),
+    cargoCompany: text(),
+    trackingNumber: text(),
+    createdAt: instant().notNull().default(NOW),
+    packedAt: instant(),
+    sentAt: instant(),
+    sentLat: doublePrecision(),
+    sentLng: doublePrecision(),
+    deliveredAt: instant(),
+  },
+  parcel => [
+    index("parcels_by_warehouse").on(parcel.originSiteId, parcel.status, parcel.deliveredAt),
+    check("parcel_goes_elsewhere", sql`${parcel.originSiteId} <> ${parcel.destinationSiteId}`),
+    check(
+      "packed_parcel_holds_a_headset",
+      sql`${parcel.status} = 'draft' or cardinality(${parcel.serials}) > 0`,
+    ),
+    check(
+      "sent_parcel_can_be_traced",
+      sql`${parcel.status} in ('draft', 'packed')
+        or num_nulls(${parcel.cargoCompany}, ${parcel.trackingNumber}, ${parcel.sentAt}) = 0`,
+    ),
+    check(
+      "tracking_number_fits",
+      hasLength(parcel.trackingNumber, limits.shortestTrackingNumber, limits.trackingNumberLength),
+    ),
+  ],
+);
+export type ParcelRow = typeof parcels.$inferSelect;

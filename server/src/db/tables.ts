@@ -1,0 +1,21 @@
+import { is } from "drizzle-orm";
+import { PgTable } from "drizzle-orm/pg-core";
+import * as schema from "./schema";
+import type { TableOf } from "./table";
+
+type Schema = typeof schema;
+type TableName = {
+  [Name in keyof Schema]: Schema[Name] extends PgTable ? Name : never;
+}[keyof Schema];
+
+/** Every table of the schema, under the name that the schema exports it by. */
+export type Tables = { [Name in TableName]: TableOf<Schema[Name]> };
+
+const definitions = Object.entries(schema).flatMap(([name, definition]) =>
+  is(definition, PgTable) ? [{ name, definition }] : [],
+);
+
+export function openTables(open: (definition: PgTable) => unknown): Tables {
+  const tables = definitions.map(({ name, definition }) => [name, open(definition)]);
+  return Object.fromEntries(tables) as Tables;
+}

@@ -1,0 +1,34 @@
+import type { Holder, HolderKind } from "@baton/domain";
+import { sql } from "drizzle-orm";
+import type { Database } from "../db/postgres-table";
+
+/** A parcel's name is its destination's, and a shipment's is its reference. */
+export type NameRow = {
+  type: Holder["type"] | "shipment";
+  id: string;
+  name: string;
+  kind: HolderKind | null;
+};
+
+export type DirectoryQueries = { findNames(ids: string[]): Promise<NameRow[]> };
+
+export function directoryQueries(db: Database): DirectoryQueries {
+  return {
+    async findNames(ids) {
+      if (ids.length === 0) return [];
+
+      const wanted = sql`any(${sql.param(ids)})`;
+      const { rows } = await db.execute<NameRow>(sql`
+        select 'site' as type, id, name, kind::text from sites where id = ${wanted}
+        union all
+        select 'staff', id, display_name, 'staff' from staff_users where id = ${wanted}
+        union all
+        select 'parcel', id, (select name from sites where id = destination_site_id), 'parcel'
+        from parcels where id = ${wanted}
+        union all
+        select 'shipment', id, reference, null from inbound_shipments where id = ${wanted}`);
+
+      return rows;
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import type { Serial } from "@baton/domain";
+import { sql } from "drizzle-orm";
+import type { Database } from "../db/postgres-table";
+
+type Listing = { serial: Serial; reference: string };
+
+export type ShipmentQueries = {
+  /** The shipments whose lists name these serials, oldest first. */
+  findListings(serials: Serial[]): Promise<Listing[]>;
+};
+
+export function shipmentQueries(db: Database): ShipmentQueries {
+  return {
+    async findListings(serials) {
+      if (serials.length === 0) return [];
+
+      const { rows } = await db.execute<Listing>(sql`
+        select serial, reference
+        from inbound_shipments, unnest(expected_serials) as serial
+        where serial = any(${sql.param(serials)})
+        order by created_at`);
+
+      return rows;
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { randomBytes } from "node:crypto";
+import { config } from "dotenv";
+import { withConnection } from "../src/db/connection";
+import { migrateDatabase } from "../src/db/migrate";
+
+export type ThrowawayDatabase = { url: string; drop(): Promise<void> };
+
+const WHAT_TO_SET_UP =
+  "The tests need PostgreSQL 15 or newer. Start it, and set DATABASE_URL (in the environment " +
+  "or in .env) to a role on it that may create databases.";
+
+/** Runs a statement on the server that DATABASE_URL names, from outside any throwaway database. */
+export async function administer(statement: string): Promise<void> {
+  await withConnection(serverUrl(), client => client.query(statement));
+}
+
+function serverUrl(): string {
+  config({ quiet: true });
+
+  if (!process.env.DATABASE_URL) throw new Error(WHAT_TO_SET_UP);
+  return process.env.DATABASE_URL;
+}
+
+/** An empty, migrated database on the server that DATABASE_URL names. */
+export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+  const name = `baton_test_${randomBytes(8).toString("hex")}`;
+  const url = new URL(serverUrl());
+  url.pathname = name;
+
+  await administer(`create database ${name}`).catch((cause: unknown) => {
+    throw new Error(WHAT_TO_SET_UP, { cause });
+  });
+  const drop = (): Promise<void> => administer(`drop database if exists ${name} with (force)`);
+
+  try {
+    await migrateDatabase(url.href);
+  } catch (error) {
+    await drop();
+    throw error;
+  }
+
+  return { url: url.href, drop };
+}
