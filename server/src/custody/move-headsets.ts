@@ -1,0 +1,90 @@
+import type { Serial } from "@baton/domain";
+import type { Records } from "../db/store";
+import { groupBy, serialsOf } from "../lib/lists";
+import { lockHeadsets, obstacleAt, refuseBlocked, staysPut, wasScannedInError } from "./admission";
+import { appendEvents } from "./append-events";
+import { type Effect, effectsOf } from "./effects";
+import { leaveParcels } from "./leave-parcels";
+import { factsOf, type Move, type MoveFacts, type MoveItem, whereaboutsAfter } from "./move";
+
+type MoveResult = {
+  /** The time and place as recorded, which may differ from what the phone said. */
+  facts: MoveFacts;
+  moved: Serial[];
+  /** Known headsets that the move went ahead without. */
+  stayed: Serial[];
+};
+
+async function createUnknown(
+  tx: Records,
+  facts: MoveFacts,
+  items: MoveItem[],
+): Promise<Set<Serial>> {
+  if (facts.kind !== "receipt" && facts.kind !== "import") return new Set();
+
+  const wanted = items.map(({ serial, model }) => ({ serial, model: model ?? null }));
+  return new Set(await tx.createHeadsets(wanted, whereaboutsAfter(facts)));
+}
+
+/** The real unit has arrived, so a record that was scanned in error starts afresh. */
+async function bringBack(tx: Records, facts: MoveFacts, items: MoveItem[]): Promise<void> {
+  const inService = { ...whereaboutsAfter(facts), retiredReason: null, outOfServiceSince: null };
+
+  for (const [model, ofModel] of groupBy(items, item => item.model ?? null)) {
+    await tx.headsets.update({ serial: serialsOf(ofModel) }, { ...inService, model });
+  }
+}
+
+async function applyEffects(tx: Records, facts: MoveFacts, effects: Effect[]): Promise<void> {
+  const changes = effects.map(effect => effect.change);
+  const relocated = effects.filter(effect => effect.decisive).map(effect => effect.headset);
+
+  await tx.changeHeadsets(changes);
+  await leaveParcels(tx, facts, relocated);
+}
+
+/** Every move of a headset goes through here. `move.items` names each serial once. */
+export async function moveHeadsets(tx: Records, move: Move): Promise<MoveResult> {
+  const facts = factsOf(move);
+
+  const created = await createUnknown(tx, facts, move.items);
+  const others = serialsOf(move.items).filter(serial => !created.has(serial));
+  const known = await lockHeadsets(tx, others);
+
+  if (move.kind === "handoff" || move.kind === "parcel_sent") {
+    const destination = move.boundFor ?? move.to.kind;
+    refuseBlocked(others, serial => obstacleAt(facts.confirmedAt, known.get(serial), destination));
+  }
+
+  const headsets = [...known.values()];
+  const stayed = new Set(serialsOf(headsets.filter(headset => staysPut(facts, headset))));
+  const moving = headsets.filter(headset => !stayed.has(headset.serial));
+  const items = move.items.filter(item => !stayed.has(item.serial));
+
+  const result = { facts, moved: serialsOf(items), stayed: [...stayed] };
+  if (move.kind === "import" && items.length === 0) return result;
+
+  const revived = new Set(serialsOf(moving.filter(wasScannedInError)));
+  const revivedItems = items.filter(item => revived.has(item.serial));
+  await bringBack(tx, facts, revivedItems);
+
+  const inUse = moving.filter(headset => !revived.has(headset.serial));
+  const effects = await effectsOf(tx, facts, inUse);
+  await applyEffects(tx, facts, effects);
+
+  const mismatched = new Set(
+    effects.filter(each => each.holderMismatch).map(each => each.headset.serial),
+  );
+  const events = items.map(item => ({
+    serial: item.serial,
+    condition: item.condition ?? null,
+    creates: created.has(item.serial) || revived.has(item.serial),
+    override: item.override ?? false,
+    holderMismatch: mismatched.has(item.serial),
+    fromCarton: item.fromCarton ?? false,
+    damageReportId: item.damageReportId ?? null,
+  }));
+  await appendEvents(tx, facts, events);
+
+  return result;
+}

@@ -1,0 +1,22 @@
+import { type Directory, directorySchema, meReplySchema } from "@baton/domain";
+import type { Records } from "../db/store";
+import type { Api } from "../http/api";
+import { findUsers } from "./staff";
+
+async function readDirectory(db: Records): Promise<Directory> {
+  const companies = await db.cargoCompanies.find({}, { by: ["name"] });
+
+  return {
+    sites: await db.sites.find({}, { by: ["name"] }),
+    staff: await findUsers(db, { active: true }),
+    cargoCompanies: companies.map(company => company.name),
+  };
+}
+
+export function directoryRoutes(api: Api): void {
+  api.get("/me", { schema: { response: { 200: meReplySchema } } }, ({ user }) => ({ user }));
+
+  api.get("/directory", { schema: { response: { 200: directorySchema } } }, () =>
+    readDirectory(api.store.read),
+  );
+}

@@ -1,0 +1,46 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import type { FastifyLoggerOptions } from "fastify";
+
+export type LogOptions = Pick<FastifyLoggerOptions, "level" | "stream">;
+
+type LoggedError = { type: string; message: string; stack: string; cause?: LoggedError };
+
+const TELLING_FIELDS = ["code", "responseCode", "table", "column", "constraint", "routine"];
+
+/**
+ * A failed query's message lists its parameters, and the database and the mail server quote what
+ * they were sent. Their errors all have a code, which says enough.
+ */
+function safeMessage(error: Error): string {
+  if (error instanceof DrizzleQueryError) return `Failed query: ${error.query}`;
+  if (!("code" in error)) return error.message;
+
+  return Object.entries(error)
+    .filter(([field, value]) => TELLING_FIELDS.includes(field) && value !== undefined)
+    .map(([field, value]) => `${field} ${String(value)}`)
+    .join(", ");
+}
+
+function describeError(error: Error): LoggedError {
+  return {
+    type: error.constructor.name,
+    message: safeMessage(error),
+    stack:
+      (error.stack ?? "")
+        .replace(error.message, "")
+        .match(/^ +at .*/gm)
+        ?.join("\n") ?? "",
+    cause: error.cause instanceof Error ? describeError(error.cause) : undefined,
+  };
+}
+
+/** Logs say what was called and how it went, and never what was sent. */
+export function withoutSecrets(options: LogOptions | true): FastifyLoggerOptions {
+  return {
+    ...(options === true ? {} : options),
+    serializers: {
+      err: describeError,
+      req: ({ method, url, ip }) => ({ method, url: url.replace(/\?.*/, ""), remoteAddress: ip }),
+    },
+  };
+}
