@@ -1,0 +1,53 @@
+import type { CustodyEvent, HeadsetDetail, Serial } from "@baton/domain";
+import { holderFlagOf } from "../custody/append-events";
+import { describeMove, idsNamedBy } from "../custody/describe-move";
+import { type PastEvent, replayHeadset } from "../custody/history";
+import { holderOf } from "../custody/move";
+import { reportsOn } from "../damage/list-reports";
+import type { Records } from "../db/store";
+import { lookUpNames, type Names } from "../directory/names";
+import { distinct } from "../lib/lists";
+import { notFound } from "../lib/refusal";
+
+function describeEvent(event: PastEvent, passedOver: boolean, names: Names): CustodyEvent {
+  // The move carries these two when any of its headsets does, which says nothing of this one.
+  const shared = event.move.flags.filter(flag => flag !== "override" && flag !== "holder_mismatch");
+
+  return {
+    ...describeMove(event.move, names),
+    flags: distinct([...shared, holderFlagOf(event)]),
+    condition: event.condition,
+    fromCarton: event.fromCarton,
+    passedOver,
+  };
+}
+
+export async function readHeadset(db: Records, serial: Serial): Promise<HeadsetDetail> {
+  const [headset, { steps, decisive }, reports, corrections] = await Promise.all([
+    db.headsets.first({ serial }),
+    replayHeadset(db, serial),
+    reportsOn(db, serial),
+    db.shipmentDifferences.find(
+      { serial, outcome: "scanned_in_error" },
+      { by: ["settledAt"], descending: true },
+    ),
+  ]);
+  if (!headset) throw notFound(`No headset has the serial ${serial}.`);
+
+  const names = await lookUpNames(db, [
+    headset.holderId,
+    ...steps.flatMap(step => idsNamedBy(step.event.move)),
+    ...corrections.map(correction => correction.settledBy),
+  ]);
+
+  return {
+    ...headset,
+    holderName: names.holder(holderOf(headset)).name,
+    lastSiteName: decisive ? describeMove(decisive.move, names).siteName : null,
+    events: steps.map(step => describeEvent(step.event, step.passedOver, names)).reverse(),
+    reports,
+    corrections: corrections.flatMap(({ settledAt, settledBy, note }) =>
+      settledAt && settledBy ? [{ at: settledAt, byName: names.person(settledBy), note }] : [],
+    ),
+  };
+}

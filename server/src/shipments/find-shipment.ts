@@ -1,0 +1,22 @@
+import type { User } from "@baton/domain";
+import { requireKeeperOf } from "../auth/permissions";
+import type { ShipmentRow } from "../db/schema";
+import type { Records } from "../db/store";
+import { notFound } from "../lib/refusal";
+
+function visibleTo(user: User, shipment: ShipmentRow | undefined): ShipmentRow {
+  if (!shipment) throw notFound("That shipment isn't on record. Ask operations.");
+  if (user.role !== "manager") requireKeeperOf(user, shipment.siteId);
+
+  return shipment;
+}
+
+export async function readShipment(db: Records, user: User, id: string): Promise<ShipmentRow> {
+  return visibleTo(user, await db.inboundShipments.first({ id }));
+}
+
+/** Receipts and settlements of one shipment take turns, so each sees all that came before it. */
+export async function lockShipment(tx: Records, user: User, id: string): Promise<ShipmentRow> {
+  const [shipment] = await tx.inboundShipments.lock({ id });
+  return visibleTo(user, shipment);
+}

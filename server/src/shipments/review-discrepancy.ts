@@ -1,0 +1,37 @@
+import { findDifferences, type Serial, updateDiscrepancy } from "@baton/domain";
+import type { DifferenceRow, ShipmentRow } from "../db/schema";
+import type { Records } from "../db/store";
+import { idsOf } from "../lib/lists";
+import { now } from "../lib/time";
+import { askManagersToReview, closeTasks } from "../tasks/assignments";
+
+type Contents = { received: Serial[]; writtenOff: Serial[] };
+
+/** Compares a closed shipment with what it should hold, and opens or closes the managers' task. */
+export async function reviewDiscrepancy(
+  tx: Records,
+  shipment: ShipmentRow,
+  { received, writtenOff }: Contents,
+  onRecord: DifferenceRow[],
+): Promise<void> {
+  const findings = findDifferences(shipment, received, writtenOff);
+  if (findings.length === 0 && onRecord.length === 0) return;
+
+  const { opened, recounted, ended } = updateDiscrepancy(onRecord, findings);
+  const differences = tx.shipmentDifferences;
+
+  await differences.insertMany(opened, { shipmentId: shipment.id });
+  for (const { id, count } of recounted) await differences.update({ id }, { count });
+
+  const arrived = ended.filter(({ kind }) => kind === "missing" || kind === "short");
+  await differences.update({ id: idsOf(arrived) }, { outcome: "arrived_later", settledAt: now() });
+  // A surplus ends only when operations add it to what was expected.
+  await differences.update(
+    { id: idsOf(ended), outcome: null },
+    { outcome: "kept", settledAt: now() },
+  );
+
+  const stillOpen = await differences.first({ shipmentId: shipment.id, outcome: null });
+  if (stillOpen) await askManagersToReview(tx, shipment.id);
+  else await closeTasks(tx, "review_damage", shipment.id);
+}

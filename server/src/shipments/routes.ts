@@ -1,0 +1,63 @@
+import {
+  packingListSchema,
+  packingListsSchema,
+  receiptRequestSchema,
+  settleRequestSchema,
+  shipmentDetailSchema,
+  shipmentsPageSchema,
+  shipmentsQuerySchema,
+} from "@baton/domain";
+import { type Api, idParams, savedResponse } from "../http/api";
+import { withEtags } from "../http/etags";
+import { saveOnce } from "../http/save-once";
+import { confirmReceipt } from "./confirm-receipt";
+import { listShipments } from "./list-shipments";
+import { listPackingLists, readPackingList } from "./packing-lists";
+import { settleDifferences } from "./settle-differences";
+import { readShipmentDetail } from "./shipment-detail";
+
+export function shipmentRoutes(api: Api): void {
+  const db = api.store.read;
+
+  api.get(
+    "/shipments",
+    { schema: { querystring: shipmentsQuerySchema, response: { 200: shipmentsPageSchema } } },
+    ({ user, query }) => listShipments(db, user, query),
+  );
+
+  api.get(
+    "/shipments/:id",
+    { schema: { params: idParams, response: { 200: shipmentDetailSchema } } },
+    ({ user, params }) => readShipmentDetail(db, user, params.id),
+  );
+
+  api.get(
+    "/shipments/:id/packing-list",
+    { schema: { params: idParams, response: { 200: packingListSchema } } },
+    ({ user, params }) => readPackingList(db, user, params.id),
+  );
+
+  withEtags(api, tagged => {
+    tagged.get(
+      "/packing-lists",
+      { schema: { response: { 200: packingListsSchema } } },
+      async ({ user }) => ({
+        packingLists: await listPackingLists(db, user),
+      }),
+    );
+  });
+
+  api.post(
+    "/shipments/:id/confirm",
+    { schema: { params: idParams, body: receiptRequestSchema, response: savedResponse } },
+    request =>
+      saveOnce(request, tx => confirmReceipt(tx, request.user, request.params.id, request.body)),
+  );
+
+  api.post(
+    "/shipments/:id/settle",
+    { schema: { params: idParams, body: settleRequestSchema, response: savedResponse } },
+    request =>
+      saveOnce(request, tx => settleDifferences(tx, request.user, request.params.id, request.body)),
+  );
+}

@@ -1,0 +1,91 @@
+import {
+  allowedSettlements,
+  nameSerials,
+  type Saved,
+  type Settlement,
+  type SettleRequest,
+  type User,
+} from "@baton/domain";
+import { requireManager } from "../auth/permissions";
+import { lockHeadsets } from "../custody/admission";
+import type { DifferenceRow } from "../db/schema";
+import type { Records } from "../db/store";
+import { lookUpNames } from "../directory/names";
+import { groupBy, idsOf, serialsOf } from "../lib/lists";
+import { refused } from "../lib/refusal";
+import { now } from "../lib/time";
+import { closeTasks } from "../tasks/assignments";
+import { lockShipment } from "./find-shipment";
+import { findRetractable } from "./scanned-in-error";
+
+type Choice = DifferenceRow & { settlement: Settlement };
+
+function choicesIn({ settlements }: SettleRequest, differences: DifferenceRow[]): Choice[] {
+  const chosen = new Map(settlements.map(({ differenceId, outcome }) => [differenceId, outcome]));
+
+  const choices = differences.flatMap(difference => {
+    const settlement = chosen.get(difference.id);
+    return settlement ? [{ ...difference, settlement }] : [];
+  });
+  if (choices.length < chosen.size)
+    throw refused("unknown_difference", "That difference isn't on this shipment.");
+
+  return choices;
+}
+
+async function refuseSettled(tx: Records, choices: Choice[]): Promise<void> {
+  const settled = choices.filter(choice => choice.outcome !== null);
+  if (settled.length === 0) return;
+
+  const managerId = settled.find(choice => choice.settledBy)?.settledBy;
+  const names = await lookUpNames(tx, [managerId]);
+  const who = managerId ? names.person(managerId) : "A later receipt";
+
+  throw refused("already_settled", `${who} has already settled this.`, serialsOf(settled));
+}
+
+function refuseUnfitting(choices: Choice[], retractable: Set<string | null>): void {
+  const unfitting = choices.filter(({ kind, serial, settlement }) => {
+    return !allowedSettlements({ kind, mayBeScannedInError: retractable.has(serial) }).includes(
+      settlement,
+    );
+  });
+  if (unfitting.length === 0) return;
+
+  const serials = serialsOf(unfitting);
+  const what = serials.length > 0 ? nameSerials(serials) : "The count";
+  throw refused("settlement_not_allowed", `${what} can't be settled that way.`, serials);
+}
+
+export async function settleDifferences(
+  tx: Records,
+  user: User,
+  shipmentId: string,
+  request: SettleRequest,
+): Promise<Saved> {
+  requireManager(user);
+  const shipment = await lockShipment(tx, user, shipmentId);
+
+  const differences = await tx.shipmentDifferences.find({ shipmentId });
+  const choices = choicesIn(request, differences);
+  await refuseSettled(tx, choices);
+
+  const inError = serialsOf(choices.filter(choice => choice.settlement === "scanned_in_error"));
+  await lockHeadsets(tx, inError);
+  refuseUnfitting(choices, await findRetractable(tx, shipmentId, inError));
+
+  const settled = { settledBy: user.id, settledAt: now(), note: request.note || null };
+  for (const [outcome, alike] of groupBy(choices, choice => choice.settlement)) {
+    await tx.shipmentDifferences.update({ id: idsOf(alike) }, { outcome, ...settled });
+  }
+
+  await tx.headsets.update(
+    { serial: inError },
+    { status: "retired", retiredReason: "scanned_in_error", outOfServiceSince: settled.settledAt },
+  );
+
+  const openBefore = differences.filter(difference => difference.outcome === null);
+  if (choices.length === openBefore.length) await closeTasks(tx, "review_damage", shipmentId);
+
+  return { id: shipmentId, status: shipment.status };
+}
