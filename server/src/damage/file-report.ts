@@ -1,0 +1,24 @@
+import type { ReportRequest, Saved, User } from "@baton/domain";
+import type { Records } from "../db/store";
+import { distinct } from "../lib/lists";
+import { notInFuture, now } from "../lib/time";
+import { requireUploaded } from "../media/photos";
+import { askManagersToReview } from "../tasks/assignments";
+
+export async function fileReport(tx: Records, user: User, request: ReportRequest): Promise<Saved> {
+  const { clientId: id, createdAt = now(), ...content } = request;
+
+  const photoUrls = distinct(content.photoUrls);
+  await requireUploaded(tx, photoUrls);
+
+  await tx.damageReports.insert({
+    ...content,
+    id,
+    photoUrls,
+    reportedBy: user.id,
+    createdAt: notInFuture(createdAt),
+  });
+  await askManagersToReview(tx, id);
+
+  return { id, status: "open" };
+}

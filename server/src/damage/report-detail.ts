@@ -1,0 +1,89 @@
+import { isSameHolder, type Replay, type ReportDetail } from "@baton/domain";
+import { idsNamedBy } from "../custody/describe-move";
+import { type PastEvent, replayHeadset } from "../custody/history";
+import { holderOf, sidesOf } from "../custody/move";
+import type { ReportRow } from "../db/schema";
+import type { Records } from "../db/store";
+import { lookUpNames, type Names } from "../directory/names";
+import { noSuchReport } from "./decide-report";
+import { describeReports, reportsOn } from "./list-reports";
+
+/** A phone knows a handoff by its draft's id, or by its clientId, which is the id of its move. */
+async function nameHandoff(db: Records, id: string): Promise<string | null> {
+  const handoff = (await db.handoffs.first({ id })) ?? (await db.moves.first({ id }));
+  if (!handoff) return null;
+
+  const { from, to } = sidesOf(handoff);
+  const names = await lookUpNames(db, [from?.id, to.id]);
+  return from && `${names.holder(from).name} to ${names.holder(to).name}`;
+}
+
+async function nameRecord(db: Records, id: string): Promise<string | null> {
+  const [record] = await db.findNames([id]);
+  return record?.name ?? null;
+}
+
+async function occasionOf(db: Records, report: ReportRow): Promise<ReportDetail["during"]> {
+  const { shipmentId, handoffId, parcelId } = report;
+
+  if (shipmentId) return { kind: "shipment", name: await nameRecord(db, shipmentId) };
+  if (handoffId) return { kind: "handoff", name: await nameHandoff(db, handoffId) };
+  if (parcelId) return { kind: "parcel", name: await nameRecord(db, parcelId) };
+  return null;
+}
+
+function lastGoodBefore(
+  time: string,
+  { steps }: Replay<PastEvent>,
+  names: Names,
+): ReportDetail["lastGood"] {
+  const check = steps.findLast(
+    ({ event }) => event.condition === "good" && event.confirmedAt <= time,
+  );
+  if (!check?.event.performedBy) return null;
+
+  const holders = steps
+    .slice(steps.indexOf(check))
+    .map(({ event, passedOver, heldBefore }) => (passedOver && heldBefore ? heldBefore : event.to));
+  const changesOfHands = holders.filter((holder, index) => {
+    const previous = holders[index - 1];
+    return !previous || !isSameHolder(previous, holder);
+  });
+
+  return {
+    at: check.event.confirmedAt,
+    checkedByName: names.person(check.event.performedBy),
+    holderNames: changesOfHands.map(holder => names.holder(holder).name),
+  };
+}
+
+export async function readReport(db: Records, id: string): Promise<ReportDetail> {
+  const [report] = await describeReports(db, await db.damageReports.find({ id }));
+  if (!report) throw noSuchReport();
+
+  const [headset, replay, reports, during] = await Promise.all([
+    db.headsets.first({ serial: report.serial }),
+    replayHeadset(db, report.serial),
+    reportsOn(db, report.serial),
+    occasionOf(db, report),
+  ]);
+  const names = await lookUpNames(db, [
+    headset?.holderId,
+    ...replay.steps.flatMap(step => idsNamedBy(step.event.move)),
+  ]);
+
+  return {
+    ...report,
+    during,
+    headset: headset
+      ? {
+          status: headset.status,
+          holder: names.holder(holderOf(headset)),
+          heldSince: headset.lastEventAt,
+        }
+      : null,
+    lastGood: lastGoodBefore(report.createdAt, replay, names),
+    eventCount: replay.steps.length,
+    earlierReports: reports.slice(reports.findIndex(each => each.id === id) + 1),
+  };
+}

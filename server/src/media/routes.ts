@@ -1,0 +1,51 @@
+import { limits, mediaReplySchema, type Saved } from "@baton/domain";
+import multipart from "@fastify/multipart";
+import type { FastifyRequest } from "fastify";
+import { type Api, idParams } from "../http/api";
+import { findStoredReply, saveOnceAs } from "../http/save-once";
+import { photoUrl, readPhoto } from "./photos";
+import { readUpload } from "./read-upload";
+import { redrawPhoto } from "./redraw-photo";
+
+async function savePhoto(request: FastifyRequest): Promise<Saved> {
+  const { clientId: id, file } = await readUpload(request);
+
+  const stored = await findStoredReply(request.server.store.read, request, id);
+  if (stored) return stored;
+
+  // Before the transaction, so that no connection is held while the picture is decoded.
+  const pictures = await redrawPhoto(file);
+
+  return saveOnceAs(request, id, async tx => {
+    await tx.photos.insert({ id, uploadedBy: request.user.id, ...pictures });
+    return { id };
+  });
+}
+
+/** A plugin of its own, so that no other route takes multipart bodies. */
+export async function mediaRoutes(api: Api): Promise<void> {
+  const db = api.store.read;
+
+  await api.register(multipart, {
+    limits: { fileSize: limits.photoBytes, fieldSize: 1024, parts: 10 },
+  });
+
+  api.post(
+    "/media",
+    {
+      schema: {
+        description: "Takes a multipart form: `clientId`, then a JPEG as `file`.",
+        response: { 200: mediaReplySchema },
+      },
+    },
+    async request => ({ url: photoUrl((await savePhoto(request)).id) }),
+  );
+
+  api.get("/media/:id", { schema: { params: idParams } }, async ({ params }, reply) =>
+    reply.type("image/jpeg").send(await readPhoto(db, params.id, "image")),
+  );
+
+  api.get("/media/:id/thumbnail", { schema: { params: idParams } }, async ({ params }, reply) =>
+    reply.type("image/jpeg").send(await readPhoto(db, params.id, "thumbnail")),
+  );
+}
