@@ -1,0 +1,51 @@
+import { flagSchema, type FlagsPage, type Saved, type TasksReply, type User } from "@baton/domain";
+import { requireManager } from "../auth/permissions";
+import { describeMove, idsNamedBy } from "../custody/describe-move";
+import type { Records } from "../db/store";
+import { lookUpNames } from "../directory/names";
+import { cutPage, pageFrom } from "../http/paging";
+import { notFound } from "../lib/refusal";
+import { now } from "../lib/time";
+
+export async function summariseFlags(db: Records, user: User): Promise<TasksReply["flagged"]> {
+  if (user.role !== "manager") return { count: 0, flags: [] };
+
+  const counts = await db.moves.countBy("flags", { awaitsManager: true });
+  const raised = new Set([...counts.keys()].flat());
+
+  return {
+    count: [...counts.values()].reduce((sum, count) => sum + count, 0),
+    flags: flagSchema.options.filter(flag => raised.has(flag)),
+  };
+}
+
+export async function listFlagged(db: Records, user: User, cursor?: string): Promise<FlagsPage> {
+  requireManager(user);
+
+  const found = await db.moves.find(
+    { awaitsManager: true },
+    { by: ["confirmedAt", "id"], descending: true, ...pageFrom(cursor) },
+  );
+  const { rows, nextCursor } = cutPage(found, move => move.confirmedAt);
+  const names = await lookUpNames(db, rows.flatMap(idsNamedBy));
+
+  const records = rows.map(move => ({
+    ...describeMove(move, names),
+    headsetCount: move.headsetCount,
+    serials: move.flaggedSerials,
+  }));
+
+  return { records, nextCursor };
+}
+
+export async function markSeen(tx: Records, user: User, id: string): Promise<Saved> {
+  requireManager(user);
+  if (!(await tx.moves.first({ id }))) throw notFound("That record doesn't exist.");
+
+  await tx.moves.update(
+    { id, awaitsManager: true },
+    { awaitsManager: false, seenBy: user.id, seenAt: now() },
+  );
+
+  return { id };
+}

@@ -1,0 +1,84 @@
+import type { Notice, NoticeContent, NoticeRequest, Saved, User } from "@baton/domain";
+import { requireManager } from "../auth/permissions";
+import type { Records } from "../db/store";
+import { lookUpNames } from "../directory/names";
+import { clientIdReused } from "../http/save-once";
+import { distinct, idsOf } from "../lib/lists";
+import { forbidden, notFound } from "../lib/refusal";
+import { now } from "../lib/time";
+
+const NOTICES_SHOWN = 200;
+
+export async function listNotices(db: Records, user: User): Promise<Notice[]> {
+  const notices = await db.findNoticesFor(user, NOTICES_SHOWN);
+  const authorIds = notices.map(notice => notice.authorId);
+  const names = await lookUpNames(db, authorIds);
+
+  const reads = await db.noticeReads.pick(["noticeId"], {
+    noticeId: idsOf(notices),
+    userId: user.id,
+  });
+  const read = new Set(reads.map(each => each.noticeId));
+
+  return notices.map(notice => ({
+    ...notice,
+    authorName: names.person(notice.authorId),
+    read: notice.authorId === user.id || read.has(notice.id),
+  }));
+}
+
+/** It comes from an outbox, so a notice that was deleted or re-addressed since is no error. */
+export async function markRead(tx: Records, user: User, id: string): Promise<Saved> {
+  const [notice] = await tx.notices.lock({ id });
+  if (!notice?.audienceRoles.includes(user.role)) return { id };
+
+  const read = { noticeId: id, userId: user.id };
+  if (!(await tx.noticeReads.first(read))) await tx.noticeReads.insert(read);
+
+  return { id };
+}
+
+function contentOf({ title, body, audienceRoles }: NoticeRequest): NoticeContent {
+  return { title, body, audienceRoles: distinct(audienceRoles) };
+}
+
+export async function publishNotice(
+  tx: Records,
+  user: User,
+  request: NoticeRequest,
+): Promise<Saved> {
+  requireManager(user);
+
+  const id = request.clientId;
+  if (await tx.notices.first({ id })) throw clientIdReused();
+
+  await tx.notices.insert({ id, authorId: user.id, publishedAt: now(), ...contentOf(request) });
+  return { id };
+}
+
+async function requireAuthor(tx: Records, user: User, id: string): Promise<void> {
+  requireManager(user);
+
+  const [notice] = await tx.notices.lock({ id });
+  if (!notice) throw notFound("That notice has been deleted.");
+  if (notice.authorId !== user.id) throw forbidden("Only its author can change a notice.");
+}
+
+export async function editNotice(
+  tx: Records,
+  user: User,
+  id: string,
+  request: NoticeRequest,
+): Promise<Saved> {
+  await requireAuthor(tx, user, id);
+  await tx.notices.update({ id }, contentOf(request));
+
+  return { id };
+}
+
+export async function deleteNotice(tx: Records, user: User, id: string): Promise<Saved> {
+  await requireAuthor(tx, user, id);
+  await tx.notices.delete({ id });
+
+  return { id };
+}
