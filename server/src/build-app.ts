@@ -1,0 +1,70 @@
+import compress from "@fastify/compress";
+import helmet from "@fastify/helmet";
+import Fastify, { type FastifyInstance } from "fastify";
+import { serializerCompiler } from "fastify-type-provider-zod";
+import type { Store } from "./db/store";
+import { addStandardHeaders, LARGEST_BODY_MB, sendError } from "./http/errors";
+import { type LogOptions, withoutSecrets } from "./http/logging";
+import { validateWithZod } from "./http/validation";
+import { forbidden, notFound } from "./lib/refusal";
+import { MINUTE } from "./lib/time";
+import type { Mailer } from "./mail/mailer";
+import { apiRoutes } from "./routes";
+
+export type AppOptions = {
+  store: Store;
+  mailer: Mailer;
+  /** Silent when left out. */
+  logger?: LogOptions | boolean;
+  tls?: { cert: Buffer; key: Buffer };
+  /** The address of the proxy that ends TLS. What didn't reach it as HTTPS is then refused. */
+  trustProxy?: string;
+  /** For each account, and for each address before sign-in. */
+  requestsPerMinute?: number;
+  /** Hooks added here run before the API's own, and routes added here need no token. */
+  beforeApi?: (app: FastifyInstance) => Promise<void> | void;
+};
+
+/** The caller listens, and closes the store after the app. */
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  const { store, mailer, logger, tls, trustProxy, requestsPerMinute = 6_000 } = options;
+
+  const app: FastifyInstance = Fastify({
+    https: tls ?? null,
+    trustProxy,
+    logger: logger ? withoutSecrets(logger) : false,
+    bodyLimit: LARGEST_BODY_MB * 1024 * 1024,
+    requestTimeout: 2 * MINUTE,
+    frameworkErrors: sendError,
+  });
+
+  app.decorate("store", store);
+  app.decorate("mailer", mailer);
+
+  app.removeContentTypeParser("text/plain");
+  app.setValidatorCompiler(validateWithZod);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw notFound("This server has no such call.");
+  });
+
+  app.addHook("onRequest", (request, _reply, done) => {
+    const inTheClear = trustProxy !== undefined && request.protocol !== "https";
+    done(inTheClear ? forbidden("This server answers only over HTTPS.") : undefined);
+  });
+  app.addHook("onSend", (_request, reply, _payload, done) => {
+    addStandardHeaders(reply);
+    done();
+  });
+
+  await options.beforeApi?.(app);
+
+  await app.register(async api => {
+    await api.register(helmet);
+    await api.register(compress, { encodings: ["gzip"], globalDecompression: false });
+    await api.register(apiRoutes, { requestsPerMinute });
+  });
+
+  return app;
+}
