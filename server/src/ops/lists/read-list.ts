@@ -1,0 +1,54 @@
+import { figure, limits, tooManyHeadsets, type Serial } from "@baton/domain";
+import { OpsError, stopOnProblems } from "../ops-error";
+import { describeList } from "./describe-list";
+import { entriesOf, type Entry } from "./entries";
+import { findTables, findTablesByColumn } from "./find-tables";
+import {
+  lostLeadingZeros,
+  repeatedSerials,
+  serialsLeftOut,
+  strayEntries,
+  unreadableEntries,
+} from "./problems";
+import { readSheets } from "./read-sheets";
+
+export type ListedHeadset = { serial: Serial; model: string | null };
+
+export type List = {
+  headsets: ListedHeadset[];
+  /** What was understood, for a person to check against the file. */
+  description: string[];
+};
+
+function checkCount(entries: Entry[]): void {
+  if (entries.length === 0) {
+    throw new OpsError('Found no serials. Head their column "Serial", or name it with --column.');
+  }
+
+  if (entries.length > limits.serialsPerShipment) {
+    const limit = tooManyHeadsets("list", limits.serialsPerShipment);
+    throw new OpsError(`${limit} This one has ${figure(entries.length)}.`);
+  }
+}
+
+/** Reads the whole list or throws: no row that might be a headset is dropped or guessed at. */
+export async function readList(path: string, column?: string): Promise<List> {
+  const sheets = await readSheets(path);
+  const rows = sheets.flat();
+  const tables = column ? findTablesByColumn(sheets, column) : findTables(sheets);
+  const entries = tables.flatMap(entriesOf);
+
+  checkCount(entries);
+  stopOnProblems(unreadableEntries(entries));
+  stopOnProblems([
+    ...repeatedSerials(entries),
+    ...lostLeadingZeros(entries),
+    ...strayEntries(entries),
+    ...(column ? [] : serialsLeftOut(entries, rows)),
+  ]);
+
+  return {
+    headsets: entries.map(({ cell, model }) => ({ serial: cell.value, model })),
+    description: describeList(entries, tables, rows),
+  };
+}
