@@ -1,5 +1,6 @@
 import { SERVER_TIME_HEADER } from "@baton/domain";
-import type { ZodType } from "zod";
+import { fromByteArray } from "base64-js";
+import { z, type ZodType } from "zod";
 import type { Device } from "../device/device";
 import { failureOf, foreignReply, noReply, timedOut } from "./failure";
 
@@ -12,6 +13,8 @@ type Call = {
   headers?: Record<string, string>;
   body?: string | FormData;
   timeoutMs?: number;
+  /** How to read a successful reply, if it isn't JSON. */
+  decode?: (response: Response) => Promise<unknown>;
 };
 
 type Reply = { status: number; etag: string | null; body: unknown };
@@ -24,8 +27,17 @@ export type Api = {
   getIfChanged: <T>(path: string, schema: ZodType<T>, held?: Tagged<T>) => Promise<Tagged<T>>;
   send: <T>(method: Call["method"], path: string, body: object, schema: ZodType<T>) => Promise<T>;
   upload: <T>(path: string, form: FormData, schema: ZodType<T>) => Promise<T>;
+  /** Gives a data URI. */
+  getJpeg: (path: string) => Promise<string>;
   imageSource: (path: string) => { uri: string; headers: Record<string, string> };
 };
+
+async function asJpegUri(response: Response): Promise<string> {
+  return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(await response.arrayBuffer()))}`;
+}
+
+// "/9j/" is how every JPEG begins in base64, and a Wi-Fi login page doesn't.
+const jpegUriSchema = z.string().startsWith("data:image/jpeg;base64,/9j/");
 
 type Session = { token: string; ended: AbortSignal; onRejected: () => void };
 
@@ -39,7 +51,8 @@ export function createApi(
     ? { authorization: `Bearer ${session.token}` }
     : {};
 
-  async function exchange({ method, path, headers, body, timeoutMs }: Call): Promise<Reply> {
+  async function exchange(call: Call): Promise<Reply> {
+    const { method, path, headers, body, timeoutMs, decode } = call;
     const deadline = AbortSignal.timeout(timeoutMs ?? CALL_TIMEOUT_MS);
 
     try {
@@ -49,10 +62,11 @@ export function createApi(
         headers: { ...authorization, ...headers },
         signal: session ? AbortSignal.any([deadline, session.ended]) : deadline,
       });
-      const json: unknown = await response.json().catch(() => undefined);
+      const reading = decode && response.ok ? decode(response) : response.json();
+      const content: unknown = await reading.catch(() => undefined);
 
       onContact(response.headers.get(SERVER_TIME_HEADER));
-      return { status: response.status, etag: response.headers.get("etag"), body: json };
+      return { status: response.status, etag: response.headers.get("etag"), body: content };
     } catch {
       if (!session?.ended.aborted) onContact(null);
       throw deadline.aborted ? timedOut() : noReply();
@@ -91,6 +105,10 @@ export function createApi(
     async upload(path, body, schema) {
       const reply = await exchange({ method: "POST", path, body, timeoutMs: UPLOAD_TIMEOUT_MS });
       return read(reply, schema);
+    },
+
+    async getJpeg(path) {
+      return read(await exchange({ method: "GET", path, decode: asJpegUri }), jpegUriSchema);
     },
 
     imageSource: path => ({ uri: device.apiUrl + path, headers: authorization }),

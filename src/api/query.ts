@@ -9,7 +9,7 @@ export type QueryOf<Data> = {
   structuralSharing?: boolean;
 };
 
-type Paged = { nextCursor: string | null };
+export type Paged = { nextCursor: string | null };
 
 export type PagedQueryOf<Page extends Paged> = {
   queryKey: readonly unknown[];
@@ -42,8 +42,3 @@ export type Answer<Data> = {
   dataUpdatedAt: number;
   refetch: () => Promise<unknown>;
 };
-
-export function mapAnswer<From, To>(answer: Answer<From>, map: (data: From) => To): Answer<To> {
-  const { data, error, dataUpdatedAt, refetch } = answer;
-  return { data: data === undefined ? undefined : map(data), error, dataUpdatedAt, refetch };
-}

@@ -6,7 +6,7 @@ import { NO_PAGES, type Draft, type Pages } from "../store/draft";
 import type { DraftsState } from "../store/drafts";
 import { useWorkspace } from "./useWorkspace";
 
-type FlowDraft<Kind> = { draft: Kind; isStored: boolean; isSubmitted: boolean };
+export type FlowDraft<Kind> = { draft: Kind; isStored: boolean; isSubmitted: boolean };
 
 /**
  * The draft that a flow works on: the stored one that `matches`, or else a blank one. A blank one

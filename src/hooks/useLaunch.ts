@@ -1,10 +1,12 @@
 import { useFonts } from "expo-font";
-import { hide } from "expo-splash-screen";
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { ignore } from "../lib/errors";
 import { fonts } from "../theme/type";
 import { useServices } from "./useServices";
+
+void preventAutoHideAsync();
 
 /** Reads what the first screen needs, all of it from the phone itself. True once that is done. */
 export function useLaunch(): boolean {

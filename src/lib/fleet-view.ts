@@ -20,7 +20,8 @@ export type FleetView = {
   /** Moved by work that the phone's copy doesn't include yet. */
   wasMovedHere: (serial: Serial) => boolean;
   heldBy: (holder: Holder) => Serial[];
-  search: (part: string) => Serial[];
+  /** The first `limit` serials that contain `part`, an exact match first. */
+  search: (part: string, limit: number) => Serial[];
 };
 
 const NO_FLEET: Fleet = { groups: [], withOpenReport: [], scannedInError: [] };
@@ -57,9 +58,21 @@ export function viewFleet(copy: Fleet | undefined, unsentWork: Work[]): FleetVie
     }
   }
 
-  function serialsWhere(groups: Fleet["groups"], matches: (serial: Serial) => boolean): Serial[] {
-    const lists = [[...moved.keys()], ...groups.map(group => group.serials)];
-    return [...new Set(lists.flatMap(serials => serials.filter(matches)))].sort();
+  function heldBy(holder: Holder): Serial[] {
+    const groups = fleet.groups.filter(group => isSameHolder(group.holder, holder));
+    const candidates = new Set([...moved.keys(), ...groups.flatMap(group => group.serials)]);
+
+    return [...candidates].filter(serial => find(serial)?.holder.id === holder.id).sort();
+  }
+
+  function search(part: string, limit: number): Serial[] {
+    const lists = [[...moved.keys()], ...fleet.groups.map(group => group.serials)];
+    const found = lists.flatMap(serials =>
+      serials.filter(each => each.includes(part)).slice(0, limit),
+    );
+    const exact = find(part) ? [part] : [];
+
+    return [...new Set([...exact, ...found.sort()])].slice(0, limit);
   }
 
   return {
@@ -67,13 +80,7 @@ export function viewFleet(copy: Fleet | undefined, unsentWork: Work[]): FleetVie
     hasOpenReport: serial => reported.has(serial),
     wasScannedInError: serial => inError.has(serial),
     wasMovedHere: serial => moved.has(serial),
-    search: part => serialsWhere(fleet.groups, serial => serial.includes(part)),
-
-    heldBy(holder) {
-      const groups = fleet.groups.filter(group => isSameHolder(group.holder, holder));
-      return serialsWhere(groups, serial =>
-        isSameHolder(moved.get(serial)?.holder ?? holder, holder),
-      );
-    },
+    heldBy,
+    search,
   };
 }

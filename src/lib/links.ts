@@ -18,3 +18,7 @@ export function draftLink(draft: Draft): string {
       return conditionLink(draft.serial, draft.scanDraftId);
   }
 }
+
+export function reportLink(reportId: string, shipmentId?: string): string {
+  return `/report/${reportId}${shipmentId ? `?shipmentId=${shipmentId}` : ""}`;
+}

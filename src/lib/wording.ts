@@ -23,6 +23,10 @@ export const roleNames: Record<Role, string> = {
   manager: "Device manager",
 };
 
+export function audienceName(role: Role): string {
+  return `${roleNames[role]}s`;
+}
+
 export const statusWords: Record<HeadsetStatus, Pictured> = {
   in_warehouse: { label: "In warehouse", tone: "good", icon: "home" },
   with_carrier: { label: "With carrier", tone: "info", icon: "user" },

@@ -3,9 +3,11 @@ import type { Draft, Pages, ScanRow } from "./draft";
 
 const DRAFTS = "draft/";
 
-export type DraftDisk = {
+/** A draft is written after its pages and removed before them, so a kill never leaves half of one. */
+type DraftDisk = {
   readDrafts: () => Promise<Draft[]>;
   readPages: (draftId: string) => Promise<Pages>;
+  create: (draft: Draft, pages: Pages) => Promise<void>;
   writeDraft: (draft: Draft) => Promise<void>;
   writePage: (draftId: string, pageNumber: number, rows: readonly ScanRow[]) => Promise<void>;
   remove: (draftId: string) => Promise<void>;
@@ -15,7 +17,7 @@ export function draftDisk(userId: string): DraftDisk {
   const ownDrafts = `${DRAFTS}${userId}/`;
   const pagesOf = (draftId: string): string => `draft-page/${userId}/${draftId}/`;
 
-  return {
+  const disk: DraftDisk = {
     readDrafts: () => readAllStored<Draft>(ownDrafts),
 
     async readPages(draftId) {
@@ -27,16 +29,25 @@ export function draftDisk(userId: string): DraftDisk {
       return pages;
     },
 
+    async create(draft, pages) {
+      // Refused work is reopened under its old id, and a kill may have left pages under that.
+      await disk.remove(draft.id);
+
+      for (const [number, page] of pages.entries()) await disk.writePage(draft.id, number, page);
+      await disk.writeDraft(draft);
+    },
+
     writeDraft: draft => writeStored(ownDrafts + draft.id, draft),
 
     writePage: (draftId, pageNumber, rows) => writeStored(`${pagesOf(draftId)}${pageNumber}`, rows),
 
     async remove(draftId) {
-      // The draft goes first, so that a kill in between can't leave it with only some of its rows.
       await removeStored([ownDrafts + draftId]);
       await removeStored(await storedKeys(pagesOf(draftId)));
     },
   };
+
+  return disk;
 }
 
 export function readEveryonesDrafts(): Promise<Draft[]> {

@@ -48,5 +48,13 @@ export function countRows(pages: Pages): number {
 }
 
 export function itemOf({ serial, condition, damageReportId, override, fromCarton }: ScanRow): Item {
-  return { serial, condition, damageReportId, override, fromCarton };
+  // A row remembers a report that was kept when its condition changed, but no longer names it.
+  const report = condition === "damaged" ? { damageReportId } : {};
+
+  return { serial, condition, ...report, override, fromCarton };
+}
+
+/** The draft record on the server that this one fills in. One begun on the phone has none. */
+export function serverDraftId({ id, subjectId }: HandoffDraft | ParcelDraft): string | undefined {
+  return id === subjectId ? undefined : subjectId;
 }

@@ -18,6 +18,8 @@ export type Drafts = {
   latest: <Kind extends Draft>(draft: Kind) => Promise<Kind>;
   /** Changes the stored draft, which starts as `draft` if there is none yet. */
   save: <Kind extends Draft>(draft: Kind, changes?: Partial<Kind>) => Promise<void>;
+  /** Stores a draft together with its rows: all of them, or nothing. */
+  restore: (draft: Draft, rows: ScanRow[]) => Promise<void>;
   /** Gives the rows that were not there already. */
   addRows: (draft: ScanDraft, rows: ScanRow[]) => Promise<ScanRow[]>;
   changeRows: (id: string, serials: Serial[], changes: Partial<ScanRow>) => Promise<void>;
@@ -44,11 +46,15 @@ export async function openDrafts(userId: string): Promise<Drafts> {
     }));
   }
 
-  async function begin(draft: Draft): Promise<void> {
-    // Refused work is reopened under its old id, and a kill may have left pages behind under it.
-    await disk.remove(draft.id);
-    await disk.writeDraft(draft);
-    show(draft, NO_PAGES);
+  async function begin(draft: Draft, rows: ScanRow[] = []): Promise<void> {
+    if (find(draft.id)) return;
+
+    const pages = Array.from({ length: Math.ceil(rows.length / ROWS_PER_PAGE) }, (_, number) =>
+      rows.slice(number * ROWS_PER_PAGE, (number + 1) * ROWS_PER_PAGE),
+    );
+
+    await disk.create(draft, pages);
+    show(draft, pages);
   }
 
   async function save<Kind extends Draft>(draft: Kind, changes?: Partial<Kind>): Promise<void> {
@@ -73,7 +79,7 @@ export async function openDrafts(userId: string): Promise<Drafts> {
   }
 
   async function addRows(draft: ScanDraft, rows: ScanRow[]): Promise<ScanRow[]> {
-    if (!find(draft.id)) await begin(draft);
+    await begin(draft);
 
     const added = rows.filter(row => !hasRow(draft.id, row.serial));
     const unwritten = [...added];
@@ -122,6 +128,7 @@ export async function openDrafts(userId: string): Promise<Drafts> {
     hasRow,
     latest: draft => turns.runExclusive(() => ({ ...draft, ...find(draft.id) })),
     save: (draft, changes) => turns.runExclusive(() => save(draft, changes)),
+    restore: (draft, rows) => turns.runExclusive(() => begin(draft, rows)),
     addRows: (draft, rows) => turns.runExclusive(() => addRows(draft, rows)),
     changeRows: (id, serials, changes) =>
       turns.runExclusive(() => rewriteRows(id, serials, row => [{ ...row, ...changes }])),

@@ -28,6 +28,8 @@ export const type = StyleSheet.create({
   button: face("Manrope_700Bold", 16, 22),
   input: face("Manrope_500Medium", 16, 22),
   rowTitle: face("Manrope_600SemiBold", 15, 21),
+  quietRowTitle: face("Manrope_500Medium", 15, 21),
+  boldRowTitle: face("Manrope_800ExtraBold", 15, 21),
   body: face("Manrope_400Regular", 14, 20),
   label: face("Manrope_500Medium", 13, 18),
   strongLabel: face("Manrope_600SemiBold", 13, 18),

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useOutbox } from "../../hooks/useOutbox";
 import { leave } from "../../lib/leave";
+import { describeItem } from "../../lib/outbox-words";
 import type { OutboxItem } from "../../outbox/item";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
@@ -35,15 +36,15 @@ function Fate({ item }: { item: OutboxItem | undefined }): ReactNode {
   );
 }
 
-type Props = { clientId: string; title: string; subtitle: string };
-
 /** Ends a flow, and follows its work from this phone to the server. */
-export function ClosingStep({ clientId, title, subtitle }: Props): ReactNode {
+export function ClosingStep({ clientId }: { clientId: string }): ReactNode {
   const item = useOutbox().find(each => each.clientId === clientId);
+  // The item leaves the outbox soon after it is sent.
+  const [heading] = useState(item && { title: item.work.title, subtitle: describeItem(item) });
 
   return (
     <Screen>
-      <Header isModal title={title} subtitle={subtitle} />
+      <Header isModal title={heading?.title ?? "Confirmed"} subtitle={heading?.subtitle} />
       <Body>
         <Fate item={item} />
       </Body>

@@ -7,7 +7,6 @@ import { useWorkInEffect } from "../../hooks/useOutbox";
 import { usePackingList, usePackingLists } from "../../hooks/usePackingLists";
 import { receiptRules } from "../../lib/receiving/receipt-rules";
 import { viewShipment } from "../../lib/receiving/shipment-view";
-import { facts } from "../../lib/wording";
 import type { ReceiptDraft } from "../../store/draft";
 import { ClosingStep } from "../confirming/ClosingStep";
 import { ScanStep } from "../scanning/ScanStep";
@@ -41,10 +40,7 @@ function ReceiveFlow({ list }: { list: PackingList }): ReactNode {
   const shipment = viewShipment(list, unsentWork);
   const rules = receiptRules(shipment, allLists, fleet);
 
-  if (isSubmitted) {
-    const subtitle = facts(list.reference, list.siteName);
-    return <ClosingStep clientId={draft.id} title="Receipt" subtitle={subtitle} />;
-  }
+  if (isSubmitted) return <ClosingStep clientId={draft.id} />;
 
   if (isReviewing) {
     return (

@@ -10,7 +10,7 @@ import { Card } from "../ui/Card";
 import { Heading } from "../ui/Heading";
 import { Row } from "../ui/Row";
 import { Tile } from "../ui/Tile";
-import type { SerialGroup } from "./SerialsStep";
+import type { SerialGroup } from "../headsets/SerialsStep";
 
 const ROWS_SHOWN = 3;
 

@@ -22,7 +22,7 @@ import { Body, Screen } from "../ui/Screen";
 import { SwitchRow } from "../ui/SwitchRow";
 import { Tile } from "../ui/Tile";
 import { ReviewFindings } from "./ReviewFindings";
-import { SerialsStep, type SerialGroup } from "./SerialsStep";
+import { SerialsStep, type SerialGroup } from "../headsets/SerialsStep";
 
 type Props = { draft: ReceiptDraft; shipment: ShipmentView; rules: ScanRules; onBack: () => void };
 

@@ -1,3 +1,4 @@
+import { figure } from "@baton/domain";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,6 +10,11 @@ import { CardSlice } from "./Card";
 import { Heading } from "./Heading";
 
 export type Section<Item> = { title?: string; aside?: string; items: readonly Item[] };
+
+/** A section whose heading says how many rows it has. */
+export function countedSection<Item>(title: string, items: readonly Item[]): Section<Item> {
+  return { title, aside: figure(items.length), items };
+}
 
 type Entry<Item> =
   | { kind: "heading"; key: string; title: string; aside?: string }

@@ -17,16 +17,22 @@ export function Loaded<Data>({ answer, children }: Props<Data>): ReactNode {
 
   return (
     <>
-      {answer.error && (
-        <Pinned>
-          <Callout
-            tone="warning"
-            message={`Couldn't refresh. Loaded ${dayAndTime(answer.dataUpdatedAt)}.`}
-          />
-        </Pinned>
-      )}
+      <Staleness answer={answer} />
       {children(answer.data)}
     </>
+  );
+}
+
+export function Staleness({ answer }: { answer: Answer<unknown> }): ReactNode {
+  if (!answer.error) return null;
+
+  return (
+    <Pinned>
+      <Callout
+        tone="warning"
+        message={`Couldn't refresh. Loaded ${dayAndTime(answer.dataUpdatedAt)}.`}
+      />
+    </Pinned>
   );
 }
 
@@ -57,6 +63,20 @@ export function NoAnswerScreen(props: { title: string; answer: Answer<unknown> }
     <Screen>
       <Header title={props.title} />
       <NoAnswer answer={props.answer} />
+    </Screen>
+  );
+}
+
+export function GoneScreen({ title }: { title: string }): ReactNode {
+  return (
+    <Screen>
+      <Header title={title} />
+      <EmptyState
+        icon="slash"
+        tone="neutral"
+        title="No longer here"
+        message="It may have been deleted."
+      />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { Text } from "./Text";
 type Props = {
   title: string;
   mono?: boolean;
-  bold?: boolean;
+  titleVariant?: "quietRowTitle" | "boldRowTitle";
   subtitle?: string;
   /** A coloured line that gives a reason. */
   remark?: Worded;
@@ -30,14 +30,14 @@ type Props = {
 };
 
 export function Row(props: Props): ReactNode {
-  const { title, mono, bold, subtitle, remark, lead, pill, chevron, onPress, end, buttons } = props;
+  const { title, mono, subtitle, remark, lead, pill, chevron, onPress, end, buttons } = props;
 
   const content = (
     <>
       {lead}
 
       <View style={styles.words}>
-        <Text variant={bold ? "button" : "rowTitle"} mono={mono}>
+        <Text variant={props.titleVariant ?? "rowTitle"} mono={mono}>
           {title}
         </Text>
         {subtitle ? (

@@ -1,0 +1,1 @@
+export { HeadsetsScreen as default } from "../../../src/components/headsets/HeadsetsScreen";

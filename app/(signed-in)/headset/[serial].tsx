@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { HeadsetScreen } from "../../../src/components/headsets/HeadsetScreen";
+
+export default function HeadsetRoute(): ReactNode {
+  const { serial } = useLocalSearchParams<{ serial: string }>();
+  return <HeadsetScreen serial={serial} />;
+}

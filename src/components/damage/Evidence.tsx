@@ -1,0 +1,98 @@
+import { countOf, figure, type ReportDetail } from "@baton/domain";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { dayAndTime, dayOf } from "../../lib/when";
+import { facts, statusWords } from "../../lib/wording";
+import { Card } from "../ui/Card";
+import { Heading } from "../ui/Heading";
+import { Quote } from "../ui/Quote";
+import { Row } from "../ui/Row";
+import { Tile } from "../ui/Tile";
+import { DecisionRow } from "./DecisionRow";
+import { ReportRow } from "./ReportRow";
+
+function nameOccasion({ during }: ReportDetail): string | null {
+  if (!during) return null;
+  if (during.kind === "shipment") return `while receiving ${during.name ?? "a shipment"}`;
+
+  const occasion = during.kind === "handoff" ? "during a handoff" : "while packing a parcel";
+  return during.name ? `${occasion} (${during.name})` : occasion;
+}
+
+/** What a manager needs to know beside the photos. */
+export function Evidence({ report }: { report: ReportDetail }): ReactNode {
+  const { headset, lastGood, earlierReports } = report;
+  const earlier = earlierReports.length;
+
+  return (
+    <>
+      <Card>
+        <Quote
+          text={report.note}
+          source={facts(
+            `Reported by ${report.reportedByName}`,
+            dayAndTime(report.createdAt),
+            nameOccasion(report),
+          )}
+        />
+        {report.decisions.map(decision => (
+          <DecisionRow key={decision.kind} decision={decision} />
+        ))}
+      </Card>
+
+      {headset ? (
+        <Card>
+          <Row
+            lead={<Tile {...statusWords[headset.status]} />}
+            title={`Now held by ${headset.holder.name}`}
+            subtitle={facts(
+              statusWords[headset.status].label,
+              `since ${dayAndTime(headset.heldSince)}`,
+            )}
+          />
+          <Row
+            lead={<Tile icon="thumbs-up" tone="info" />}
+            title={lastGood ? `Last checked Good ${dayOf(lastGood.at)}` : "Never checked Good"}
+            subtitle={
+              lastGood
+                ? facts(
+                    `By ${lastGood.checkedByName}`,
+                    `held since by ${lastGood.holderNames.join(", then ")}`,
+                  )
+                : "No earlier check found it sound"
+            }
+          />
+          <Row
+            chevron
+            lead={<Tile icon="clock" tone="neutral" />}
+            title="Full history"
+            subtitle={facts(
+              countOf(report.eventCount, "event"),
+              earlier > 0 ? countOf(earlier, "earlier report") : "no earlier damage",
+            )}
+            onPress={() => router.navigate(`/headset/${report.serial}`)}
+          />
+        </Card>
+      ) : (
+        <Card>
+          <Row
+            lead={<Tile icon="download" tone="warning" />}
+            title="Not received yet"
+            subtitle="The headset's record begins when its shipment is confirmed."
+          />
+        </Card>
+      )}
+
+      {earlier > 0 && (
+        <>
+          <Heading title="Earlier reports" aside={figure(earlier)} />
+          <Card>
+            {earlierReports.map(each => (
+              <ReportRow key={each.id} report={each} />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}

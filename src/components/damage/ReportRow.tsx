@@ -1,0 +1,34 @@
+import type { Report } from "@baton/domain";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { reportLink } from "../../lib/links";
+import { dayAndTime } from "../../lib/when";
+import { facts, reportWords } from "../../lib/wording";
+import { Thumbnail } from "../ui/Photo";
+import { Row } from "../ui/Row";
+import { Text } from "../ui/Text";
+
+type Props = {
+  report: Report;
+  /** In place of the serial, on a page that is about that headset anyway. */
+  title?: string;
+  /** Deciding the report then leads on to the next one from this shipment. */
+  shipmentId?: string;
+};
+
+export function ReportRow({ report, title, shipmentId }: Props): ReactNode {
+  return (
+    <Row
+      mono={!title}
+      lead={<Thumbnail photoUrl={report.photoUrls[0]} />}
+      title={title ?? report.serial}
+      subtitle={report.note}
+      pill={reportWords(report)}
+      onPress={() => router.navigate(reportLink(report.id, shipmentId))}
+    >
+      <Text variant="label" ink="neutral">
+        {facts(report.reportedByName, dayAndTime(report.createdAt))}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,60 @@
+import { useQuery } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { reportQuery } from "../../api/damage";
+import { useReportQueue } from "../../hooks/useReportQueue";
+import { useUser, useWorkspace } from "../../hooks/useWorkspace";
+import { leave } from "../../lib/leave";
+import { facts, reportWords } from "../../lib/wording";
+import { Header } from "../ui/Header";
+import { NoAnswerScreen, Staleness } from "../ui/Loaded";
+import { Pill } from "../ui/Pill";
+import { Body, Screen } from "../ui/Screen";
+import { DecisionBar } from "./DecisionBar";
+import { Evidence } from "./Evidence";
+import { PhotoPager } from "./PhotoPager";
+import { PhotoViewer } from "./PhotoViewer";
+
+export function ReportScreen({ id, shipmentId }: { id: string; shipmentId?: string }): ReactNode {
+  const { api } = useWorkspace();
+  const isManager = useUser().role === "manager";
+  const answer = useQuery(reportQuery(api, id));
+  const queue = useReportQueue(id, shipmentId);
+  const [enlarged, setEnlarged] = useState<number | null>(null);
+
+  const report = answer.data;
+  if (!report) return <NoAnswerScreen title="Damage report" answer={answer} />;
+
+  const sources = report.photoUrls.map(api.imageSource);
+
+  if (enlarged !== null) {
+    return (
+      <PhotoViewer
+        serial={report.serial}
+        sources={sources}
+        first={enlarged}
+        onBack={() => setEnlarged(null)}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <Header title={report.serial} mono="title" subtitle={facts("Damage report", queue.position)}>
+        <Pill {...reportWords(report)} />
+      </Header>
+      <Staleness answer={answer} />
+
+      <Body>
+        <PhotoPager sources={sources} onOpen={setEnlarged} />
+        <Evidence report={report} />
+      </Body>
+
+      {isManager && (
+        <DecisionBar
+          report={report}
+          onDecided={report.status === "open" ? queue.goToNext : leave}
+        />
+      )}
+    </Screen>
+  );
+}

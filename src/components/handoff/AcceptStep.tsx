@@ -1,0 +1,130 @@
+import { conditionSchema, limits, personNameSchema, type Sides } from "@baton/domain";
+import { useState, type ReactNode } from "react";
+import { usePages } from "../../hooks/useDraft";
+import { useFix } from "../../hooks/useFix";
+import { useServices } from "../../hooks/useServices";
+import { useUser, useWorkspace } from "../../hooks/useWorkspace";
+import type { Party } from "../../lib/handoff";
+import { inputError } from "../../lib/input-error";
+import { conditionWords } from "../../lib/wording";
+import { itemOf, serverDraftId, type HandoffDraft } from "../../store/draft";
+import { LocationRow } from "../confirming/LocationRow";
+import { ActionBar } from "../ui/ActionBar";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { CardList, countedSection } from "../ui/CardList";
+import { Field } from "../ui/Field";
+import { Header } from "../ui/Header";
+import { Panel } from "../ui/Panel";
+import { Row } from "../ui/Row";
+import { Screen } from "../ui/Screen";
+import { CodeAcceptance } from "./CodeAcceptance";
+
+type Props = { draft: HandoffDraft; party: Party; sides: Sides; onBack: () => void };
+
+/** Shown to the counterpart: what they accept, and their way to accept it. */
+export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
+  const { connection } = useServices();
+  const { submit } = useWorkspace();
+  const user = useUser();
+  const search = useFix();
+  const items = usePages(draft.id).flat().map(itemOf);
+  const isBorrower = party.holder.kind === "borrower";
+  const [goesByName, setGoesByName] = useState(party.acceptors.length === 0);
+  const [typedName, setTypedName] = useState("");
+
+  const serials = items.map(item => item.serial);
+  const covered = new Set(draft.acceptance?.serials);
+  const acceptance = serials.every(serial => covered.has(serial)) ? draft.acceptance : null;
+  const acceptedBy = acceptance?.name ?? typedName.trim();
+  const isAccepted = inputError(personNameSchema, acceptedBy) === undefined;
+
+  function hint(): string {
+    if (isAccepted) return `${sides.to.name} becomes the holder.`;
+    return goesByName
+      ? "Type the name of the person who accepts."
+      : `${party.name} has to accept first.`;
+  }
+
+  async function confirm(): Promise<void> {
+    const place = await search.settle();
+    if (!place) return;
+
+    await submit({
+      kind: "handoff",
+      draft,
+      subjectId: draft.subjectId,
+      title: draft.title,
+      serials,
+      movesTo: sides.to,
+      payload: {
+        clientId: draft.id,
+        confirmedAt: connection.now(),
+        ...place,
+        direction: draft.direction,
+        counterpart: party.counterpart,
+        acceptedBy,
+        items,
+        acceptanceToken: acceptance?.token,
+        draftId: serverDraftId(draft),
+        siteId: user.role === "keeper" ? (user.siteId ?? undefined) : undefined,
+      },
+    });
+  }
+
+  return (
+    <Screen>
+      <Header title="Confirm handoff" subtitle={draft.title} onBack={onBack} />
+
+      <CardList
+        above={
+          <>
+            <Panel
+              caption={`From ${sides.from.name} to ${sides.to.name}`}
+              count={items.length}
+              unit={items.length === 1 ? "headset" : "headsets"}
+              boxes={conditionSchema.options.map(condition => ({
+                label: conditionWords[condition].label,
+                count: items.filter(item => item.condition === condition).length,
+              }))}
+            />
+
+            {goesByName && !acceptance ? (
+              <Field
+                label={
+                  isBorrower
+                    ? "Contact's name"
+                    : "Their name (a manager will see that no code was given)"
+                }
+                value={typedName}
+                onChangeText={setTypedName}
+                maxLength={limits.nameLength}
+                autoCapitalize="words"
+                autoCorrect={false}
+              />
+            ) : (
+              <CodeAcceptance
+                draft={draft}
+                party={party}
+                serials={serials}
+                acceptedBy={acceptance?.name}
+                onGoByName={() => setGoesByName(true)}
+              />
+            )}
+
+            <Card>
+              <LocationRow search={search} />
+            </Card>
+          </>
+        }
+        sections={[countedSection("Headsets", items)]}
+        keyOf={item => item.serial}
+        renderRow={item => <Row mono title={item.serial} pill={conditionWords[item.condition]} />}
+      />
+
+      <ActionBar hint={hint()}>
+        <Button look="main" label="Confirm" disabled={!isAccepted} onPress={confirm} />
+      </ActionBar>
+    </Screen>
+  );
+}

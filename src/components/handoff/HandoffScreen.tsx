@@ -1,0 +1,79 @@
+import { handoffSides, staffAsHolder } from "@baton/domain";
+import { useState, type ReactNode } from "react";
+import { useBatchQuestions } from "../../hooks/useBatchQuestions";
+import { useDirectory } from "../../hooks/useDirectory";
+import { useFleet } from "../../hooks/useFleet";
+import { useHandoffDraft } from "../../hooks/useHandoffDraft";
+import { useUser } from "../../hooks/useWorkspace";
+import { findParty, type Party } from "../../lib/handoff";
+import { moveRules } from "../../lib/scanning/move-rules";
+import { serverDraftId, type HandoffDraft } from "../../store/draft";
+import { ClosingStep } from "../confirming/ClosingStep";
+import { ScanStep } from "../scanning/ScanStep";
+import { NoAnswerScreen } from "../ui/Loaded";
+import { AcceptStep } from "./AcceptStep";
+import { CounterpartStep } from "./CounterpartStep";
+
+export function HandoffScreen({ handoffId }: { handoffId: string }): ReactNode {
+  const directory = useDirectory();
+  const { draft, isSubmitted } = useHandoffDraft(handoffId);
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  if (isSubmitted) return <ClosingStep clientId={draft.id} />;
+  if (!directory.data) return <NoAnswerScreen title="Handoff" answer={directory} />;
+
+  const party = findParty(directory.data, draft.counterpart);
+
+  if (!party || isChoosing) {
+    return (
+      <CounterpartStep
+        draft={draft}
+        directory={directory.data}
+        onChosen={() => setIsChoosing(false)}
+      />
+    );
+  }
+
+  const isFromTask = serverDraftId(draft) !== undefined;
+  return (
+    <ScanAndAccept
+      draft={draft}
+      party={party}
+      onBack={isFromTask ? undefined : () => setIsChoosing(true)}
+    />
+  );
+}
+
+type Props = { draft: HandoffDraft; party: Party; onBack?: () => void };
+
+function ScanAndAccept({ draft, party, onBack }: Props): ReactNode {
+  const user = useUser();
+  const fleet = useFleet();
+  const [isAccepting, setIsAccepting] = useState(false);
+
+  const sides = handoffSides(draft.direction, staffAsHolder(user), party.holder);
+  const rules = moveRules({
+    record: "handoff",
+    from: sides.from,
+    destination: sides.to.kind,
+    fleet,
+  });
+  const askBatchQuestions = useBatchQuestions(draft, rules);
+
+  if (isAccepting) {
+    return (
+      <AcceptStep draft={draft} party={party} sides={sides} onBack={() => setIsAccepting(false)} />
+    );
+  }
+
+  return (
+    <ScanStep
+      draft={draft}
+      rules={rules}
+      subtitle={party.about}
+      nextLabel="Review and confirm"
+      onNext={() => askBatchQuestions().then(setIsAccepting)}
+      onBack={onBack}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import type { Serial } from "@baton/domain";
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { headsetQuery } from "../../api/headsets";
+import { useFleet } from "../../hooks/useFleet";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { conditionLink } from "../../lib/links";
+import { dayAndTime } from "../../lib/when";
+import { namePlace, statusWords } from "../../lib/wording";
+import { ActionBar } from "../ui/ActionBar";
+import { Button } from "../ui/Button";
+import { Callout } from "../ui/Callout";
+import { Card } from "../ui/Card";
+import { CardList } from "../ui/CardList";
+import { Detail } from "../ui/Detail";
+import { EmptyState } from "../ui/EmptyState";
+import { Header } from "../ui/Header";
+import { NoAnswerScreen } from "../ui/Loaded";
+import { Pill } from "../ui/Pill";
+import { Screen } from "../ui/Screen";
+import { Skeleton } from "../ui/Skeleton";
+import { CopyAge } from "./CopyAge";
+import { timelineOf } from "./timeline";
+
+export function HeadsetScreen({ serial }: { serial: Serial }): ReactNode {
+  const answer = useQuery(headsetQuery(useWorkspace().api, serial));
+  const fleet = useFleet();
+
+  const headset = answer.data;
+  const known = fleet.find(serial);
+  const onPhone = known && { status: known.status, holderName: known.holder.name };
+  const isAhead = fleet.wasMovedHere(serial) && known?.holder.id !== headset?.holderId;
+  const now = isAhead ? onPhone : (headset ?? onPhone);
+
+  if (!now) return <NoAnswerScreen title={serial} answer={answer} />;
+
+  return (
+    <Screen>
+      <Header title={serial} mono="title" subtitle={headset?.model ?? "Headset"}>
+        <Pill {...statusWords[now.status]} />
+      </Header>
+
+      <CardList
+        above={
+          <>
+            {answer.isError && <CopyAge />}
+            {isAhead && (
+              <Callout tone="info" message="Your last move of it is not in its history yet." />
+            )}
+            {fleet.hasOpenReport(serial) && (
+              <Callout tone="danger" message="It has an open damage report." />
+            )}
+
+            <Card>
+              <Detail label="Holder" value={now.holderName} />
+              {headset && (
+                <Detail
+                  label="Last place"
+                  value={
+                    headset.lastSiteName ??
+                    namePlace({ lat: headset.lastLat, lng: headset.lastLng, accuracyM: null })
+                  }
+                />
+              )}
+              {headset && <Detail label="Last moved" value={dayAndTime(headset.lastEventAt)} />}
+            </Card>
+          </>
+        }
+        sections={[{ title: "History", items: headset ? timelineOf(headset) : [] }]}
+        keyOf={moment => moment.key}
+        renderRow={moment => moment.row}
+        empty={
+          answer.isError ? (
+            <EmptyState
+              icon="clock"
+              title="No history to show"
+              message="It comes from the server, once that can be reached."
+            />
+          ) : (
+            <Skeleton />
+          )
+        }
+        onRefresh={answer.refetch}
+      />
+
+      {now.status !== "retired" && (
+        <ActionBar>
+          <Button
+            icon="camera"
+            label="Report damage"
+            onPress={() => router.navigate(conditionLink(serial, null))}
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { limits, tidySerial } from "@baton/domain";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useDeferredValue, useState, type ReactNode } from "react";
+import { headsetSearchQuery } from "../../api/headsets";
+import { useFleet, useFleetCheckedAt } from "../../hooks/useFleet";
+import { useIsOffline } from "../../hooks/useIsOffline";
+import { useOnReturn } from "../../hooks/useOnReturn";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { CardList } from "../ui/CardList";
+import { EmptyState } from "../ui/EmptyState";
+import { asTyped, Field } from "../ui/Field";
+import { TabHeader } from "../ui/Header";
+import { NoAnswer } from "../ui/Loaded";
+import { RoundButton } from "../ui/RoundButton";
+import { Pinned, Screen } from "../ui/Screen";
+import { Text } from "../ui/Text";
+import { CopyAge } from "./CopyAge";
+import { HeadsetRow, type HeadsetLine } from "./HeadsetRow";
+
+export function HeadsetsScreen(): ReactNode {
+  const { api, refresh } = useWorkspace();
+  const fleet = useFleet();
+  const hasCopy = useFleetCheckedAt() !== null;
+  const isOffline = useIsOffline();
+  const [typed, setTyped] = useState("");
+
+  const part = useDeferredValue(tidySerial(typed));
+  const answer = useQuery({
+    ...headsetSearchQuery(api, part),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  const usesCopy = hasCopy && (isOffline || answer.isError);
+  useOnReturn(() => void answer.refetch());
+
+  function asKnownHere(serial: string): HeadsetLine[] {
+    const known = fleet.find(serial);
+    return known ? [{ serial, status: known.status, holderName: known.holder.name }] : [];
+  }
+
+  const lines = usesCopy
+    ? fleet.search(part, limits.searchResults).flatMap(asKnownHere)
+    : answer.data?.headsets.flatMap(found =>
+        fleet.wasMovedHere(found.serial) ? asKnownHere(found.serial) : [found],
+      );
+
+  return (
+    <Screen>
+      <TabHeader title="Headsets">
+        <RoundButton
+          look="lit"
+          icon="maximize"
+          label="Scan to find"
+          onPress={() => router.navigate("/find")}
+        />
+      </TabHeader>
+
+      <Pinned>
+        <Field
+          {...asTyped}
+          icon="search"
+          label="Any part of a serial"
+          maxLength={32}
+          onChangeText={setTyped}
+        />
+        {usesCopy && <CopyAge />}
+      </Pinned>
+
+      {lines ? (
+        <CardList
+          sections={[{ items: lines }]}
+          keyOf={line => line.serial}
+          renderRow={line => <HeadsetRow {...line} />}
+          empty={
+            <EmptyState
+              icon="headphones"
+              title="No headset found"
+              message={
+                part
+                  ? `No serial contains ${part}.`
+                  : "Headsets appear here once a shipment is received."
+              }
+            />
+          }
+          below={
+            lines.length >= limits.searchResults && (
+              <Text variant="label" ink="neutral">
+                These are the first {limits.searchResults}. Type more of the serial to see others.
+              </Text>
+            )
+          }
+          onRefresh={refresh}
+        />
+      ) : (
+        <NoAnswer answer={answer} />
+      )}
+    </Screen>
+  );
+}

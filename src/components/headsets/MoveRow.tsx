@@ -1,0 +1,47 @@
+import type { CustodyEvent, FlaggedRecord } from "@baton/domain";
+import type { ReactNode } from "react";
+import { dayAndTime } from "../../lib/when";
+import { facts, moveWords, nameFlags, namePlace, type Worded } from "../../lib/wording";
+import { Row } from "../ui/Row";
+import { Text } from "../ui/Text";
+import { Tile } from "../ui/Tile";
+
+type Props = {
+  move: CustodyEvent | FlaggedRecord;
+  /** A further line, about the headsets. */
+  detail?: string;
+  pill?: Worded;
+  buttons?: ReactNode;
+};
+
+/** One confirmed record: who, when, where, and its flags in words. */
+export function MoveRow({ move, detail, pill, buttons }: Props): ReactNode {
+  const { kind, fromName, toName, performedByName, acceptedBy, confirmedAt, flags } = move;
+
+  const more = facts(
+    acceptedBy && `Accepted by ${acceptedBy}`,
+    move.lat !== null && namePlace(move),
+    detail,
+  );
+
+  return (
+    <Row
+      lead={<Tile {...moveWords[kind]} />}
+      title={fromName ? `${fromName} to ${toName}` : toName}
+      subtitle={facts(
+        moveWords[kind].label,
+        dayAndTime(confirmedAt),
+        performedByName && `by ${performedByName}`,
+      )}
+      remark={{ label: nameFlags(flags), tone: "warning" }}
+      pill={pill}
+      buttons={buttons}
+    >
+      {more ? (
+        <Text variant="label" ink="neutral">
+          {more}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}

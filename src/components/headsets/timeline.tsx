@@ -1,0 +1,62 @@
+import type { CustodyEvent, HeadsetDetail, Report } from "@baton/domain";
+import type { ReactNode } from "react";
+import { dayAndTime } from "../../lib/when";
+import { conditionWords, facts } from "../../lib/wording";
+import { DecisionRow } from "../damage/DecisionRow";
+import { ReportRow } from "../damage/ReportRow";
+import { Row } from "../ui/Row";
+import { Tile } from "../ui/Tile";
+import { MoveRow } from "./MoveRow";
+
+type Moment = { key: string; at: string; row: ReactNode };
+
+function eventMoment(event: CustodyEvent): Moment {
+  const detail = facts(
+    event.fromCarton && "Read from a carton label",
+    event.passedOver && "Recorded by both parties, counted once",
+  );
+  const pill = event.condition ? conditionWords[event.condition] : undefined;
+
+  return {
+    key: event.id,
+    at: event.confirmedAt,
+    row: <MoveRow move={event} detail={detail} pill={pill} />,
+  };
+}
+
+function reportMoments(report: Report): Moment[] {
+  return [
+    {
+      key: report.id,
+      at: report.createdAt,
+      row: <ReportRow report={report} title="Damage reported" />,
+    },
+    ...report.decisions.map(decision => ({
+      key: `${report.id}/${decision.kind}`,
+      at: decision.decidedAt,
+      row: <DecisionRow decision={decision} />,
+    })),
+  ];
+}
+
+function correctionMoment({ at, byName, note }: HeadsetDetail["corrections"][number]): Moment {
+  const row = (
+    <Row
+      lead={<Tile icon="slash" tone="neutral" />}
+      title="Retired as scanned in error"
+      subtitle={facts(byName, dayAndTime(at), note)}
+    />
+  );
+
+  return { key: at, at, row };
+}
+
+/** All that has happened to a headset, newest first. */
+export function timelineOf({ events, reports, corrections }: HeadsetDetail): Moment[] {
+  const moments = [
+    ...events.map(eventMoment),
+    ...reports.flatMap(reportMoments),
+    ...corrections.map(correctionMoment),
+  ];
+  return moments.sort((one, other) => Date.parse(other.at) - Date.parse(one.at));
+}

@@ -1,0 +1,120 @@
+import { figure } from "@baton/domain";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useHome } from "../../hooks/useHome";
+import { useLocalDay } from "../../hooks/useLocalDay";
+import { useNotices } from "../../hooks/useNotices";
+import { useUser, useWorkspace } from "../../hooks/useWorkspace";
+import { SECTIONS, type HomeRow } from "../../lib/home/home-row";
+import { mostPressing } from "../../lib/home/home-rows";
+import { daysUntil, recentTime } from "../../lib/when";
+import { facts, roleNames } from "../../lib/wording";
+import { Button } from "../ui/Button";
+import { CardList, type Section } from "../ui/CardList";
+import { EmptyState } from "../ui/EmptyState";
+import { TabHeader } from "../ui/Header";
+import { NoAnswer } from "../ui/Loaded";
+import { Panel } from "../ui/Panel";
+import { RoundButton } from "../ui/RoundButton";
+import { Screen } from "../ui/Screen";
+import { FlaggedCard, HeldCard } from "./HomeCards";
+import { HomeActions } from "./HomeActions";
+import { TaskRow } from "./TaskRow";
+
+type DueFilter = "Overdue" | "Due today";
+
+function countTasks(rows: HomeRow[]): number {
+  return rows.reduce((count, row) => count + row.taskCount, 0);
+}
+
+function sectionsOf(rows: HomeRow[]): Section<HomeRow>[] {
+  return SECTIONS.map(title => {
+    const items = rows.filter(row => row.section === title);
+    const count = items.reduce((sum, row) => sum + Math.max(1, row.taskCount), 0);
+
+    return { title, aside: figure(count), items };
+  });
+}
+
+export function HomeScreen(): ReactNode {
+  const user = useUser();
+  const { refresh } = useWorkspace();
+  const { answer, rows } = useHome();
+  const unread = useNotices().data?.filter(notice => !notice.read).length ?? 0;
+  const today = useLocalDay();
+  const [filter, setFilter] = useState<DueFilter | null>(null);
+
+  const waiting = countTasks(rows);
+  const toDo = rows.filter(row => row.taskCount > 0);
+  const due: Record<DueFilter, HomeRow[]> = {
+    Overdue: toDo.filter(row => row.dueAt && daysUntil(row.dueAt, today) < 0),
+    "Due today": toDo.filter(row => row.dueAt && daysUntil(row.dueAt, today) === 0),
+  };
+
+  const openNotices = (): void => router.navigate("/notices");
+
+  const dueBoxes = (["Overdue", "Due today"] as const).map(label => ({
+    label,
+    count: countTasks(due[label]),
+    selected: filter === label,
+    onPress: () => setFilter(filter === label ? null : label),
+  }));
+
+  const empty = filter ? (
+    <EmptyState
+      icon="calendar"
+      title={`Nothing ${filter.toLowerCase()}`}
+      message="Other tasks are hidden by this filter."
+    >
+      <Button label="Show all" onPress={() => setFilter(null)} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="check"
+      tone="good"
+      title="Nothing waiting for you."
+      message="New tasks will appear here."
+    />
+  );
+
+  return (
+    <Screen>
+      <TabHeader title="Today">
+        <RoundButton
+          icon="bell"
+          label={`Notices, ${unread} unread`}
+          badge={unread}
+          onPress={openNotices}
+        />
+      </TabHeader>
+
+      <CardList
+        above={
+          <>
+            {answer.data && (
+              <Panel
+                caption={facts(
+                  user.siteName ?? roleNames[user.role],
+                  `${answer.error ? "not updated since" : "updated"} ${recentTime(answer.dataUpdatedAt)}`,
+                )}
+                count={waiting}
+                unit={waiting === 1 ? "task waiting" : "tasks waiting"}
+                boxes={[...dueBoxes, { label: "Unread", count: unread, onPress: openNotices }]}
+              />
+            )}
+            <HomeActions pressing={mostPressing(rows)} />
+            {user.role === "carrier" && <HeldCard />}
+          </>
+        }
+        sections={sectionsOf(filter ? due[filter] : rows)}
+        keyOf={row => row.key}
+        renderRow={row => <TaskRow row={row} today={today} />}
+        empty={answer.data && empty}
+        below={
+          answer.data ? <FlaggedCard flagged={answer.data.flagged} /> : <NoAnswer answer={answer} />
+        }
+        onRefresh={refresh}
+      />
+    </Screen>
+  );
+}

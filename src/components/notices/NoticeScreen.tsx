@@ -1,0 +1,74 @@
+import type { Notice } from "@baton/domain";
+import { randomUUID } from "expo-crypto";
+import { router } from "expo-router";
+import { useEffect, useState, type ReactNode } from "react";
+import { deleteNotice } from "../../api/notices";
+import { useNotices } from "../../hooks/useNotices";
+import { useUser, useWorkspace } from "../../hooks/useWorkspace";
+import { leave } from "../../lib/leave";
+import { dayAndTime } from "../../lib/when";
+import { audienceName, facts } from "../../lib/wording";
+import { agrees } from "../../store/question";
+import { showFailure } from "../../store/toast";
+import { ActionBar } from "../ui/ActionBar";
+import { Button } from "../ui/Button";
+import { Header } from "../ui/Header";
+import { GoneScreen, NoAnswerScreen } from "../ui/Loaded";
+import { Body, Screen } from "../ui/Screen";
+import { Text } from "../ui/Text";
+
+export function NoticeScreen({ id }: { id: string }): ReactNode {
+  const answer = useNotices();
+  if (!answer.data) return <NoAnswerScreen title="Notice" answer={answer} />;
+
+  const notice = answer.data.find(each => each.id === id);
+  return notice ? <OpenNotice notice={notice} /> : <GoneScreen title="Notice" />;
+}
+
+function OpenNotice({ notice }: { notice: Notice }): ReactNode {
+  const { id, title, body, authorId, authorName, audienceRoles, publishedAt, read } = notice;
+  const { api, submit, refresh } = useWorkspace();
+  const user = useUser();
+  const [clientId] = useState(() => randomUUID());
+
+  useEffect(() => {
+    if (read) return;
+
+    const payload = { clientId };
+    submit({ kind: "read_notice", payload, subjectId: id, title, serials: [] }).catch(showFailure);
+  }, [read, clientId, id, title, submit]);
+
+  async function remove(): Promise<void> {
+    const question = { title: "Delete this notice?", message: "It goes for everyone." };
+    if (!(await agrees({ ...question, label: "Delete", isDestructive: true }))) return;
+
+    await deleteNotice(api, id);
+    void refresh();
+    leave();
+  }
+
+  return (
+    <Screen>
+      <Header title="Notice" subtitle={facts(authorName, dayAndTime(publishedAt))} />
+
+      <Body>
+        <Text variant="smallFigure" role="heading">
+          {title}
+        </Text>
+        <Text variant="input" selectable>
+          {body}
+        </Text>
+        <Text variant="label" ink="neutral">
+          For {audienceRoles.map(audienceName).join(", ").toLowerCase()}
+        </Text>
+      </Body>
+
+      {user.role === "manager" && user.id === authorId && (
+        <ActionBar>
+          <Button look="danger" label="Delete" onPress={remove} />
+          <Button icon="edit" label="Edit" onPress={() => router.navigate(`/compose?id=${id}`)} />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}

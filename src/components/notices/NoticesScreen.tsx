@@ -1,0 +1,68 @@
+import type { Notice } from "@baton/domain";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useNotices } from "../../hooks/useNotices";
+import { useUser } from "../../hooks/useWorkspace";
+import { dayAndTime } from "../../lib/when";
+import { facts } from "../../lib/wording";
+import { CardList } from "../ui/CardList";
+import { EmptyState } from "../ui/EmptyState";
+import { Header } from "../ui/Header";
+import { Loaded } from "../ui/Loaded";
+import { RoundButton } from "../ui/RoundButton";
+import { Row } from "../ui/Row";
+import { Screen } from "../ui/Screen";
+import { Tile } from "../ui/Tile";
+
+function NoticeRow({ notice }: { notice: Notice }): ReactNode {
+  const { id, title, authorName, publishedAt, read } = notice;
+
+  return (
+    <Row
+      lead={<Tile icon="bell" tone={read ? "neutral" : "accent"} />}
+      title={title}
+      titleVariant={read ? "quietRowTitle" : "boldRowTitle"}
+      subtitle={facts(authorName, dayAndTime(publishedAt))}
+      pill={read ? undefined : { label: "Unread", tone: "accent" }}
+      onPress={() => router.navigate(`/notices/${id}`)}
+    />
+  );
+}
+
+export function NoticesScreen(): ReactNode {
+  const answer = useNotices();
+  const isManager = useUser().role === "manager";
+
+  return (
+    <Screen>
+      <Header title="Notices">
+        {isManager && (
+          <RoundButton
+            look="lit"
+            icon="edit"
+            label="Compose"
+            onPress={() => router.navigate("/compose")}
+          />
+        )}
+      </Header>
+
+      <Loaded answer={answer}>
+        {notices => (
+          <CardList
+            sections={[{ items: notices }]}
+            keyOf={notice => notice.id}
+            renderRow={notice => <NoticeRow notice={notice} />}
+            empty={
+              <EmptyState
+                icon="bell"
+                title="No notices"
+                message="News from the operations team appears here."
+              />
+            }
+            onRefresh={answer.refetch}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

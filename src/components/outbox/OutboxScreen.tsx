@@ -1,0 +1,91 @@
+import { countOf } from "@baton/domain";
+import type { ReactNode } from "react";
+import { useOutbox } from "../../hooks/useOutbox";
+import { useOutboxActions } from "../../hooks/useOutboxActions";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { describeItem, whyUnsent, workWords } from "../../lib/outbox-words";
+import { recentTime } from "../../lib/when";
+import { facts } from "../../lib/wording";
+import { isStuck, maySetAside, type OutboxItem } from "../../outbox/item";
+import { findBlockers } from "../../outbox/order";
+import { ActionBar } from "../ui/ActionBar";
+import { Button } from "../ui/Button";
+import { CardList, countedSection } from "../ui/CardList";
+import { EmptyState } from "../ui/EmptyState";
+import { Header } from "../ui/Header";
+import { Row } from "../ui/Row";
+import { Screen } from "../ui/Screen";
+import { Tile } from "../ui/Tile";
+
+function ItemRow({ item, blocker }: { item: OutboxItem; blocker?: OutboxItem }): ReactNode {
+  const actions = useOutboxActions();
+
+  const buttons = isStuck(item) ? (
+    <>
+      {item.refusal && <Button small label="Fix" onPress={() => actions.fix(item)} />}
+      <Button small label="Retry" onPress={() => actions.retry(item)} />
+      <Button small look="danger" label="Discard" onPress={() => actions.discard(item)} />
+    </>
+  ) : (
+    maySetAside(item) && (
+      <Button small label="Set aside so the rest can go" onPress={() => actions.setAside(item)} />
+    )
+  );
+
+  return (
+    <Row
+      lead={<Tile {...workWords[item.work.kind]} />}
+      title={item.work.title}
+      subtitle={facts(
+        describeItem(item),
+        `saved ${recentTime(item.queuedAt)}`,
+        item.attempts > 0 && countOf(item.attempts, "attempt"),
+      )}
+      remark={whyUnsent(item, blocker)}
+      buttons={buttons}
+    />
+  );
+}
+
+export function OutboxScreen(): ReactNode {
+  const { flush } = useWorkspace();
+  const items = useOutbox();
+  const blockers = findBlockers(items);
+  const queued = items.filter(item => item.state === "queued");
+
+  return (
+    <Screen>
+      <Header title="Outbox" />
+
+      <CardList
+        sections={[
+          countedSection(
+            "Refused",
+            items.filter(item => item.state === "refused"),
+          ),
+          countedSection(
+            "Set aside",
+            items.filter(item => item.state === "set_aside"),
+          ),
+          countedSection("Waiting to send", queued),
+        ]}
+        keyOf={item => item.clientId}
+        renderRow={item => <ItemRow item={item} blocker={blockers.get(item.clientId)} />}
+        empty={
+          <EmptyState
+            icon="check"
+            tone="good"
+            title="Everything is sent"
+            message="Work that you do without signal waits here."
+          />
+        }
+      />
+
+      {queued.length > 0 && (
+        <ActionBar hint="This is safe on the phone, and is sent by itself, in order.">
+          <Button look="main" icon="upload-cloud" label="Send now" onPress={flush} />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}

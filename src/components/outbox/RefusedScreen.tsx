@@ -1,0 +1,98 @@
+import { figure } from "@baton/domain";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useOutboxActions } from "../../hooks/useOutboxActions";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { leave } from "../../lib/leave";
+import { describeItem } from "../../lib/outbox-words";
+import { conditionWords } from "../../lib/wording";
+import type { OutboxItem } from "../../outbox/item";
+import { itemsOf, withoutSerials } from "../../outbox/mend";
+import { ActionBar } from "../ui/ActionBar";
+import { Button } from "../ui/Button";
+import { Callout } from "../ui/Callout";
+import { CardList, countedSection } from "../ui/CardList";
+import { Header } from "../ui/Header";
+import { Row } from "../ui/Row";
+import { Screen } from "../ui/Screen";
+import { OutboxScreen } from "./OutboxScreen";
+
+/** Refused work, whole, with the ways to put it right. */
+export function RefusedScreen({ clientId }: { clientId: string }): ReactNode {
+  const { outbox } = useWorkspace();
+  const [item] = useState(() => outbox.find(clientId));
+  if (!item?.refusal) return <OutboxScreen />;
+
+  const named = new Set(item.refusal.serials);
+  const rows = itemsOf(item.work);
+
+  return (
+    <Screen>
+      <Header title={item.work.title} subtitle={describeItem(item)} />
+
+      <CardList
+        above={<Callout tone="danger" message={item.refusal.message} />}
+        sections={[
+          countedSection(
+            "Refused",
+            rows.filter(row => named.has(row.serial)),
+          ),
+          countedSection(
+            named.size > 0 ? "The rest" : "Headsets",
+            rows.filter(row => !named.has(row.serial)),
+          ),
+        ]}
+        keyOf={row => row.serial}
+        renderRow={row => <Row mono title={row.serial} pill={conditionWords[row.condition]} />}
+      />
+
+      <Remedies item={item} named={[...named]} />
+    </Screen>
+  );
+}
+
+function Remedies({ item, named }: { item: OutboxItem; named: string[] }): ReactNode {
+  const { submit, discard } = useWorkspace();
+  const actions = useOutboxActions();
+  const { work } = item;
+  const mended = withoutSerials(work, named);
+
+  const thenLeave = (isDone: boolean): void => (isDone ? leave() : undefined);
+
+  async function backToParcel(): Promise<void> {
+    await discard(item.clientId);
+    router.replace(`/parcel/${work.subjectId}`);
+  }
+
+  return (
+    <ActionBar
+      hint={
+        mended ? "The rest keep their original time and place." : "Nothing of it has been recorded."
+      }
+      secondLine={
+        <>
+          {"draft" in work && (
+            <Button label="Edit" onPress={() => actions.reopen(item, work.draft)} />
+          )}
+          <Button label="Retry" onPress={() => actions.retry(item).then(thenLeave)} />
+          <Button
+            look="danger"
+            label="Discard"
+            onPress={() => actions.discard(item).then(thenLeave)}
+          />
+        </>
+      }
+    >
+      {mended && (
+        <Button
+          look="main"
+          label={`Remove ${figure(named.length)} and resend`}
+          onPress={() => submit(mended).then(leave)}
+        />
+      )}
+      {work.kind === "send_parcel" && (
+        <Button look="main" label="Undo Mark sent to repack" onPress={backToParcel} />
+      )}
+    </ActionBar>
+  );
+}

@@ -1,0 +1,55 @@
+import { countOf } from "@baton/domain";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useIsOffline } from "../../hooks/useIsOffline";
+import { useOutbox } from "../../hooks/useOutbox";
+import { facts } from "../../lib/wording";
+import { isStuck } from "../../outbox/item";
+import { space, tint, usePalette } from "../../theme/theme";
+import { Icon } from "../ui/Icon";
+import { Tap } from "../ui/Tap";
+import { Text } from "../ui/Text";
+
+export function SyncBanner(): ReactNode {
+  const palette = usePalette();
+  const items = useOutbox();
+  const isOffline = useIsOffline();
+
+  const queued = items.filter(item => item.state === "queued");
+  const stuck = items.filter(isStuck).length;
+  const tone = stuck > 0 ? "danger" : "warning";
+
+  // Work that goes at the first attempt needs no banner.
+  if (!isOffline && stuck === 0 && queued.every(item => item.attempts === 0)) return null;
+
+  return (
+    <Tap
+      onPress={() => router.navigate("/outbox")}
+      hitSlop={space.sm}
+      style={[styles.banner, { backgroundColor: tint(palette[tone]) }]}
+    >
+      <Icon name={isOffline ? "wifi-off" : "upload-cloud"} ink={tone} size={15} />
+      <Text variant="strongLabel" aria-live="polite" style={styles.words}>
+        {facts(
+          isOffline && "Offline",
+          queued.length > 0 && countOf(queued.length, "queued item"),
+          stuck > 0 && `${countOf(stuck, "item")} to fix`,
+        )}
+      </Text>
+      <Icon name="chevron-right" size={15} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+    minHeight: 32,
+    paddingHorizontal: space.lg,
+  },
+  words: { flexShrink: 1 },
+});

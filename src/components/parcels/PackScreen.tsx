@@ -1,0 +1,108 @@
+import { staffAsHolder, type Item, type Site } from "@baton/domain";
+import { Redirect } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useBatchQuestions } from "../../hooks/useBatchQuestions";
+import { useDirectory } from "../../hooks/useDirectory";
+import { useFleet } from "../../hooks/useFleet";
+import { useParcelDraft } from "../../hooks/useParcelDraft";
+import { useParcels } from "../../hooks/useParcels";
+import { useUser, useWorkspace } from "../../hooks/useWorkspace";
+import { serialsInParcels, type ParcelView } from "../../lib/parcel-view";
+import { moveRules } from "../../lib/scanning/move-rules";
+import { itemOf, serverDraftId, type ParcelDraft } from "../../store/draft";
+import { ScanStep } from "../scanning/ScanStep";
+import { NoAnswerScreen } from "../ui/Loaded";
+import { DestinationStep } from "./DestinationStep";
+
+export function PackScreen({ parcelId }: { parcelId: string }): ReactNode {
+  const directory = useDirectory();
+  const { answer, parcels } = useParcels();
+
+  if (!directory.data) return <NoAnswerScreen title="Pack parcel" answer={directory} />;
+  if (!answer.data) return <NoAnswerScreen title="Pack parcel" answer={answer} />;
+
+  return <PackFlow parcelId={parcelId} parcels={parcels} sites={directory.data.sites} />;
+}
+
+type FlowProps = { parcelId: string; parcels: ParcelView[]; sites: Site[] };
+
+function PackFlow({ parcelId, parcels, sites }: FlowProps): ReactNode {
+  const known = parcels.find(parcel => parcel.id === parcelId);
+  const { draft, isSubmitted } = useParcelDraft(parcelId, known, sites);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const destination = sites.find(site => site.id === draft.destinationSiteId);
+
+  if (isSubmitted) return <Redirect href={`/parcel/${parcelId}`} />;
+
+  if (!destination || isChoosing) {
+    return <DestinationStep draft={draft} sites={sites} onChosen={() => setIsChoosing(false)} />;
+  }
+
+  return (
+    <Packing
+      draft={draft}
+      destination={destination}
+      otherParcels={parcels.filter(parcel => parcel !== known)}
+      onBack={known ? undefined : () => setIsChoosing(true)}
+    />
+  );
+}
+
+function hasSomethingNoted(item: Item): boolean {
+  return item.condition !== "good" || item.override === true || item.fromCarton === true;
+}
+
+type PackingProps = {
+  draft: ParcelDraft;
+  destination: Site;
+  otherParcels: ParcelView[];
+  onBack?: () => void;
+};
+
+function Packing({ draft, destination, otherParcels, onBack }: PackingProps): ReactNode {
+  const { drafts, submit } = useWorkspace();
+  const user = useUser();
+  const fleet = useFleet();
+
+  const rules = moveRules({
+    record: "parcel",
+    from: staffAsHolder(user),
+    destination: destination.kind,
+    fleet,
+    inOtherParcels: serialsInParcels(otherParcels, fleet),
+  });
+  const askBatchQuestions = useBatchQuestions(draft, rules);
+
+  async function markPacked(): Promise<void> {
+    if (!(await askBatchQuestions())) return;
+
+    const items = drafts.pagesOf(draft.id).flat().map(itemOf);
+    const serials = items.map(item => item.serial);
+
+    await submit({
+      kind: "pack_parcel",
+      draft,
+      subjectId: draft.subjectId,
+      title: draft.title,
+      serials,
+      payload: {
+        clientId: draft.id,
+        draftId: serverDraftId(draft),
+        destinationSiteId: destination.id,
+        serials,
+        items: items.filter(hasSomethingNoted),
+      },
+    });
+  }
+
+  return (
+    <ScanStep
+      draft={draft}
+      rules={rules}
+      subtitle={destination.city}
+      nextLabel="Mark packed"
+      onNext={markPacked}
+      onBack={onBack}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { Site } from "@baton/domain";
+import type { ReactNode } from "react";
+import type { ParcelView } from "../../lib/parcel-view";
+import { dayAndTime } from "../../lib/when";
+import { namePlace } from "../../lib/wording";
+import { Callout } from "../ui/Callout";
+import { Card } from "../ui/Card";
+import { Detail } from "../ui/Detail";
+
+export function ParcelDetails({
+  parcel,
+  destination,
+}: {
+  parcel: ParcelView;
+  destination: Site;
+}): ReactNode {
+  const { status, cargoCompany, trackingNumber, sentAt, sentLat, sentLng, deliveredAt, unsent } =
+    parcel;
+
+  return (
+    <>
+      {unsent && (
+        <Callout tone="warning" message="Saved on this phone. The server doesn't have it yet." />
+      )}
+
+      {status === "sent" && destination.kind === "warehouse" && (
+        <Callout
+          tone="info"
+          message={`It counts as delivered when ${destination.name} scans it in.`}
+        />
+      )}
+
+      {sentAt && (
+        <Card>
+          <Detail label="Cargo company" value={cargoCompany ?? ""} />
+          <Detail mono label="Tracking number" value={trackingNumber ?? ""} />
+          <Detail label="Sent" value={dayAndTime(sentAt)} />
+          <Detail
+            label="Sent from"
+            value={namePlace({ lat: sentLat, lng: sentLng, accuracyM: null })}
+          />
+          {deliveredAt && <Detail label="Delivered" value={dayAndTime(deliveredAt)} />}
+        </Card>
+      )}
+    </>
+  );
+}

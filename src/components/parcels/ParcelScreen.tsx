@@ -1,0 +1,109 @@
+import type { Site } from "@baton/domain";
+import { Redirect, router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useDirectory } from "../../hooks/useDirectory";
+import { useOutbox } from "../../hooks/useOutbox";
+import { useParcels } from "../../hooks/useParcels";
+import { useParcelSteps } from "../../hooks/useParcelSteps";
+import { leave } from "../../lib/leave";
+import type { ParcelView } from "../../lib/parcel-view";
+import { conditionWords, parcelWords } from "../../lib/wording";
+import { parcelItems } from "../../outbox/mend";
+import { ActionBar } from "../ui/ActionBar";
+import { Button } from "../ui/Button";
+import { CardList, countedSection } from "../ui/CardList";
+import { EmptyState } from "../ui/EmptyState";
+import { Header } from "../ui/Header";
+import { GoneScreen, NoAnswerScreen } from "../ui/Loaded";
+import { Pill } from "../ui/Pill";
+import { Row } from "../ui/Row";
+import { Screen } from "../ui/Screen";
+import { ParcelDetails } from "./ParcelDetails";
+import { SendStep } from "./SendStep";
+
+export function ParcelScreen({ parcelId }: { parcelId: string }): ReactNode {
+  const directory = useDirectory();
+  const { answer, parcels } = useParcels();
+  const refused = useOutbox().find(item => item.refusal && item.work.subjectId === parcelId);
+
+  const parcel = parcels.find(each => each.id === parcelId);
+  const destination = directory.data?.sites.find(site => site.id === parcel?.destinationSiteId);
+
+  if (refused) return <Redirect href={`/outbox/${refused.clientId}`} />;
+  if (!directory.data) return <NoAnswerScreen title="Parcel" answer={directory} />;
+  if (!answer.data) return <NoAnswerScreen title="Parcel" answer={answer} />;
+  if (!parcel || !destination) return <GoneScreen title="Parcel" />;
+
+  return <KnownParcel parcel={parcel} destination={destination} />;
+}
+
+function KnownParcel({
+  parcel,
+  destination,
+}: {
+  parcel: ParcelView;
+  destination: Site;
+}): ReactNode {
+  const steps = useParcelSteps(parcel, destination);
+  const [isSending, setIsSending] = useState(false);
+  const { id, status } = parcel;
+  const title = `To ${destination.name}`;
+
+  if (isSending && status === "packed") {
+    return <SendStep subtitle={title} onSend={steps.markSent} onBack={() => setIsSending(false)} />;
+  }
+
+  async function deleteDraft(): Promise<void> {
+    if (await steps.deleteDraft()) leave();
+  }
+
+  return (
+    <Screen>
+      <Header title={title} subtitle={destination.city}>
+        <Pill {...parcelWords[status]} />
+      </Header>
+
+      <CardList
+        above={<ParcelDetails parcel={parcel} destination={destination} />}
+        sections={[countedSection("Headsets", parcelItems(parcel.serials, parcel.items))]}
+        keyOf={item => item.serial}
+        renderRow={({ serial, condition }) => (
+          <Row
+            mono
+            chevron
+            title={serial}
+            pill={conditionWords[condition]}
+            onPress={() => router.navigate(`/headset/${serial}`)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="package"
+            title="Nothing in it yet"
+            message="Scan headsets to fill it."
+          />
+        }
+      />
+
+      {status === "draft" && (
+        <ActionBar>
+          <Button look="danger" label="Delete draft" onPress={deleteDraft} />
+          <Button look="main" label="Scan headsets" onPress={() => router.replace(`/pack/${id}`)} />
+        </ActionBar>
+      )}
+
+      {status === "packed" && (
+        <ActionBar>
+          <Button label="Unpack" onPress={steps.unpack} />
+          <Button look="main" label="Mark sent" onPress={() => setIsSending(true)} />
+        </ActionBar>
+      )}
+
+      {status === "sent" && destination.kind === "borrower" && (
+        <ActionBar>
+          <Button look="main" label="Mark delivered" onPress={steps.markDelivered} />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { cargoCompanySchema, trackingNumberSchema } from "@baton/domain";
+import { randomUUID } from "expo-crypto";
+import { useState, type ReactNode } from "react";
+import { useDirectory } from "../../hooks/useDirectory";
+import { useFix } from "../../hooks/useFix";
+import type { Consignment } from "../../hooks/useParcelSteps";
+import { inputError } from "../../lib/input-error";
+import { agrees } from "../../store/question";
+import { LocationRow } from "../confirming/LocationRow";
+import { ActionBar } from "../ui/ActionBar";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { Chip, ChipCloud } from "../ui/Chip";
+import { asTyped, Field } from "../ui/Field";
+import { Header } from "../ui/Header";
+import { Heading } from "../ui/Heading";
+import { Body, Screen } from "../ui/Screen";
+
+const OTHER = "Other";
+
+const DROP_NUMBER = {
+  title: "Discard the tracking number?",
+  label: "Discard",
+  isDestructive: true,
+};
+
+type Props = {
+  subtitle: string;
+  onSend: (consignment: Consignment) => Promise<void>;
+  onBack: () => void;
+};
+
+export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
+  const companies = useDirectory().data?.cargoCompanies ?? [];
+  const search = useFix();
+  const [clientId] = useState(() => randomUUID());
+  const [chosen, setChosen] = useState<string | null>(null);
+  const [otherCompany, setOtherCompany] = useState("");
+  const [tracking, setTracking] = useState("");
+
+  const cargoCompany = (chosen === OTHER ? otherCompany : (chosen ?? "")).trim();
+  const trackingNumber = tracking.trim();
+
+  const missing = chosen
+    ? (inputError(cargoCompanySchema, cargoCompany) ??
+      inputError(trackingNumberSchema, trackingNumber))
+    : "Choose a cargo company.";
+
+  async function send(): Promise<void> {
+    const place = await search.settle();
+    if (place) await onSend({ ...place, clientId, cargoCompany, trackingNumber });
+  }
+
+  async function goBack(): Promise<void> {
+    if (trackingNumber === "" || (await agrees(DROP_NUMBER))) onBack();
+  }
+
+  return (
+    <Screen>
+      <Header title="Send parcel" subtitle={subtitle} onBack={() => void goBack()} />
+
+      <Body>
+        <Heading title="Cargo company" />
+        <ChipCloud>
+          {[...new Set([...companies, OTHER])].map(name => (
+            <Chip
+              key={name}
+              label={name}
+              selected={name === chosen}
+              onPress={() => setChosen(name)}
+            />
+          ))}
+        </ChipCloud>
+
+        {chosen === OTHER && (
+          <Field
+            label="Company's name"
+            value={otherCompany}
+            onChangeText={setOtherCompany}
+            autoCapitalize="words"
+          />
+        )}
+        <Field
+          {...asTyped}
+          mono
+          label="Tracking number"
+          value={tracking}
+          onChangeText={setTracking}
+        />
+
+        <Card>
+          <LocationRow search={search} />
+        </Card>
+      </Body>
+
+      <ActionBar hint={missing ?? "Its headsets will be in transit."}>
+        <Button look="main" label="Mark sent" disabled={missing !== undefined} onPress={send} />
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Difference } from "@baton/domain";
+import type { ReactNode } from "react";
+import {
+  explainDifference,
+  nameDifference,
+  outcomeWords,
+} from "../../lib/shipments/difference-words";
+import { dayAndTime } from "../../lib/when";
+import { facts } from "../../lib/wording";
+import { Row } from "../ui/Row";
+
+type Props = { difference: Difference; onDecide?: (difference: Difference) => Promise<void> };
+
+export function DifferenceRow({ difference, onDecide }: Props): ReactNode {
+  const { serial, outcome, settledByName, settledAt, note } = difference;
+  const name = { title: nameDifference(difference), mono: serial !== null };
+
+  if (outcome) {
+    const subtitle = facts(settledByName, settledAt && dayAndTime(settledAt), note);
+    return <Row {...name} subtitle={subtitle} pill={outcomeWords[outcome]} />;
+  }
+
+  return (
+    <Row
+      {...name}
+      subtitle={explainDifference(difference)}
+      pill={{ label: onDecide ? "Decide" : "Open", tone: "warning" }}
+      chevron={onDecide !== undefined}
+      onPress={onDecide && (() => onDecide(difference))}
+    />
+  );
+}

@@ -1,0 +1,138 @@
+import {
+  countOf,
+  differenceKindSchema,
+  figure,
+  type Difference,
+  type Receipt,
+  type Report,
+} from "@baton/domain";
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { shipmentQuery } from "../../api/shipments";
+import { useSettling } from "../../hooks/useSettling";
+import { useShareClaim } from "../../hooks/useShareClaim";
+import { useUser, useWorkspace } from "../../hooks/useWorkspace";
+import { differenceHeadings, forecastSettlement } from "../../lib/shipments/difference-words";
+import { dayAndTime } from "../../lib/when";
+import { facts, namePlace, shipmentWords } from "../../lib/wording";
+import { ReportRow } from "../damage/ReportRow";
+import { SerialsStep } from "../headsets/SerialsStep";
+import { ActionBar } from "../ui/ActionBar";
+import { Button } from "../ui/Button";
+import { CardList, countedSection } from "../ui/CardList";
+import { EmptyState } from "../ui/EmptyState";
+import { Header } from "../ui/Header";
+import { NoAnswerScreen, Staleness } from "../ui/Loaded";
+import { RoundButton } from "../ui/RoundButton";
+import { Row } from "../ui/Row";
+import { Screen } from "../ui/Screen";
+import { Tile } from "../ui/Tile";
+import { DifferenceRow } from "./DifferenceRow";
+import { ShipmentSummaryPanel } from "./ShipmentSummaryPanel";
+
+type Line = Difference | Report | Receipt;
+
+/** A shipment's record. For a manager it is also where its differences are settled. */
+export function ShipmentScreen({ id }: { id: string }): ReactNode {
+  const isManager = useUser().role === "manager";
+  const answer = useQuery(shipmentQuery(useWorkspace().api, id));
+  const { settleOne, settleRest } = useSettling(id);
+  const share = useShareClaim();
+  const [opened, setOpened] = useState<Receipt | null>(null);
+
+  const shipment = answer.data;
+  if (!shipment) return <NoAnswerScreen title="Shipment" answer={answer} />;
+
+  const { reference, siteName, status, receivedAt, differences, reports, receipts } = shipment;
+  const open = differences.filter(difference => difference.outcome === null);
+
+  if (opened) {
+    return (
+      <SerialsStep
+        group={{ title: `Received by ${opened.receivedByName}`, serials: opened.serials }}
+        subtitle={reference}
+        onOpen={serial => router.navigate(`/headset/${serial}`)}
+        onBack={() => setOpened(null)}
+      />
+    );
+  }
+
+  function renderLine(line: Line): ReactNode {
+    if ("outcome" in line)
+      return <DifferenceRow difference={line} onDecide={isManager ? settleOne : undefined} />;
+    if ("photoUrls" in line) return <ReportRow report={line} shipmentId={id} />;
+
+    return (
+      <Row
+        chevron
+        lead={<Tile icon="download" tone="accent" />}
+        title={`${countOf(line.serials.length, "headset")} by ${line.receivedByName}`}
+        subtitle={facts(dayAndTime(line.confirmedAt), namePlace(line))}
+        onPress={() => setOpened(line)}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <Header
+        title={reference}
+        subtitle={facts(
+          receivedAt ? `Received ${dayAndTime(receivedAt)}` : shipmentWords[status].label,
+          siteName,
+        )}
+      >
+        {receipts.length > 0 && (
+          <RoundButton icon="share" label="Share report" onPress={() => share(shipment)} />
+        )}
+      </Header>
+      <Staleness answer={answer} />
+
+      <CardList<Line>
+        above={<ShipmentSummaryPanel shipment={shipment} />}
+        sections={[
+          ...differenceKindSchema.options.map(kind =>
+            countedSection(
+              differenceHeadings[kind],
+              differences.filter(each => each.kind === kind),
+            ),
+          ),
+          countedSection("Damaged", reports),
+          countedSection("Receipts", receipts),
+        ]}
+        keyOf={line => line.id}
+        renderRow={renderLine}
+        empty={
+          <EmptyState
+            icon="download"
+            title="Nothing received yet"
+            message="Each confirmed receipt will be listed here."
+          />
+        }
+        onRefresh={answer.refetch}
+      />
+
+      {isManager && open.length > 0 && (
+        <ActionBar hint={forecastSettlement(open)}>
+          <Button
+            look="main"
+            label={`Settle the remaining ${figure(open.length)}`}
+            onPress={() => settleRest(open)}
+          />
+        </ActionBar>
+      )}
+
+      {!isManager && (
+        <ActionBar>
+          <Button
+            look="main"
+            icon="maximize"
+            label={status === "received" ? "Add a late carton" : "Scan headsets"}
+            onPress={() => router.navigate(`/receive/${id}`)}
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}

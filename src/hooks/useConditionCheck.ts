@@ -1,0 +1,126 @@
+import type { Condition, Occasion, Serial } from "@baton/domain";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import type { Draft, ReportDraft, ScanRow } from "../store/draft";
+import { agrees, ask } from "../store/question";
+import { useDraft, usePages } from "./useDraft";
+import { useExitQuestion } from "./useExitQuestion";
+import { useReportWithdrawal } from "./useReportWithdrawal";
+import { useServices } from "./useServices";
+import { useWorkspace } from "./useWorkspace";
+
+function occasionOf(scanDraft: Draft | undefined): Occasion {
+  if (scanDraft?.kind === "receipt") return { shipmentId: scanDraft.subjectId };
+  if (scanDraft?.kind === "handoff") return { handoffId: scanDraft.subjectId };
+  if (scanDraft?.kind === "parcel") return { parcelId: scanDraft.subjectId };
+  return {};
+}
+
+type ConditionCheck = {
+  /** Missing when the check was opened from a headset's page. */
+  row: ScanRow | undefined;
+  draft: ReportDraft;
+  /** The row's report, if it has been saved already. */
+  savedReportId: string | undefined;
+  condition: Condition;
+  choose: (condition: Condition) => void;
+  save: () => Promise<void>;
+};
+
+export function useConditionCheck(serial: Serial, scanDraftId: string | null): ConditionCheck {
+  const { now } = useServices().connection;
+  const { drafts, outbox, submit, discard } = useWorkspace();
+  const askAboutReports = useReportWithdrawal();
+  const row = usePages(scanDraftId)
+    .flat()
+    .find(each => each.serial === serial);
+
+  const { draft, isStored, isSubmitted } = useDraft(
+    (each): each is ReportDraft =>
+      each.kind === "report" && each.serial === serial && each.scanDraftId === scanDraftId,
+    () => {
+      const id = randomUUID();
+      const occasion = occasionOf(drafts.find(scanDraftId ?? ""));
+
+      return {
+        kind: "report",
+        id,
+        subjectId: id,
+        title: serial,
+        serial,
+        note: "",
+        photoIds: [],
+        occasion,
+        scanDraftId,
+      };
+    },
+  );
+
+  const [condition, choose] = useState(isStored || !row ? "damaged" : row.condition);
+  const isBegun = isStored && (draft.photoIds.length > 0 || draft.note.trim() !== "");
+  const savedReportId = isStored || isSubmitted ? undefined : row?.damageReportId;
+
+  const finish = useExitQuestion(isStored, async () => {
+    const answer = isBegun
+      ? await ask({
+          title: "Leave without saving?",
+          message: "No manager will see this report until you save it.",
+          choices: [{ label: "Discard", isDestructive: true }, { label: "Finish later" }],
+        })
+      : { choice: { isDestructive: outbox.find(draft.id) === undefined } };
+
+    if (answer?.choice.isDestructive) await discard(draft.id);
+    return answer !== null;
+  });
+
+  async function queueReport(): Promise<void> {
+    const latest = await drafts.latest(draft);
+    const createdAt = now();
+
+    await submit({
+      kind: "damage_report",
+      draft: latest,
+      subjectId: draft.id,
+      title: serial,
+      serials: [serial],
+      payload: {
+        clientId: draft.id,
+        serial,
+        note: latest.note.trim(),
+        createdAt,
+        ...draft.occasion,
+      },
+    });
+  }
+
+  async function markUndamaged(): Promise<boolean> {
+    const dropPhotos = {
+      title: "Discard the photos and note?",
+      label: "Discard",
+      isDestructive: true,
+    };
+    if (isBegun && !(await agrees(dropPhotos))) return false;
+    if (isStored) await discard(draft.id);
+
+    const fate =
+      savedReportId && row?.condition === "damaged" ? await askAboutReports([row]) : "kept";
+    if (!fate) return false;
+
+    const report = fate === "withdrawn" ? { damageReportId: undefined, report: undefined } : {};
+    await drafts.changeRows(scanDraftId ?? "", [serial], { condition, ...report });
+    return true;
+  }
+
+  async function save(): Promise<void> {
+    if (condition !== "damaged") {
+      if (await markUndamaged()) finish();
+      return;
+    }
+
+    if (savedReportId) await drafts.changeRows(scanDraftId ?? "", [serial], { condition });
+    else await queueReport();
+    finish();
+  }
+
+  return { row, draft, savedReportId, condition, choose, save };
+}

@@ -1,0 +1,42 @@
+import type { TasksReply } from "@baton/domain";
+import { randomUUID } from "expo-crypto";
+import { tasksQuery } from "../api/tasks";
+import { handoffTitle } from "../lib/handoff";
+import type { HandoffDraft } from "../store/draft";
+import { useDraft, type FlowDraft } from "./useDraft";
+import { useWorkspace } from "./useWorkspace";
+
+/** A handoff's draft, with all that its task knows filled in. */
+export function useHandoffDraft(handoffId: string): FlowDraft<HandoffDraft> {
+  const { api, queryClient } = useWorkspace();
+
+  function blank(): HandoffDraft {
+    const reply = queryClient.getQueryData<TasksReply>(tasksQuery(api).queryKey);
+    const subject = reply?.tasks.find(task => task.refId === handoffId)?.subject;
+    const common = { kind: "handoff", subjectId: handoffId, acceptance: null } as const;
+
+    if (subject?.kind !== "handoff") {
+      return {
+        ...common,
+        id: handoffId,
+        title: "New handoff",
+        direction: "give",
+        counterpart: null,
+      };
+    }
+
+    const { direction, counterpart, counterpartName } = subject;
+    return {
+      ...common,
+      id: randomUUID(),
+      title: handoffTitle(direction, counterpartName),
+      direction,
+      counterpart,
+    };
+  }
+
+  return useDraft(
+    (draft): draft is HandoffDraft => draft.kind === "handoff" && draft.subjectId === handoffId,
+    blank,
+  );
+}

@@ -1,0 +1,42 @@
+import type { TasksReply } from "@baton/domain";
+import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useEffect } from "react";
+import type { Answer } from "../api/query";
+import { tasksQuery } from "../api/tasks";
+import type { HomeRow } from "../lib/home/home-row";
+import { homeRows } from "../lib/home/home-rows";
+import { useDraftsWhileFocused } from "./useDraft";
+import { useOnReturn } from "./useOnReturn";
+import { useOutbox } from "./useOutbox";
+import { usePackingLists } from "./usePackingLists";
+import { useParcels } from "./useParcels";
+import { useWorkspace } from "./useWorkspace";
+
+const REFRESH_EVERY_MS = 60_000;
+
+/** Home's rows, kept fresh while Home is on screen. */
+export function useHome(): { answer: Answer<TasksReply>; rows: HomeRow[] } {
+  const { api, refresh } = useWorkspace();
+  const answer = useQuery(tasksQuery(api));
+  const drafts = useDraftsWhileFocused();
+  const items = useOutbox();
+  const packingLists = usePackingLists();
+  const { parcels } = useParcels();
+  const isFocused = useIsFocused();
+
+  useOnReturn(() => void refresh());
+
+  useEffect(() => {
+    if (!isFocused) return;
+
+    const timer = setInterval(() => void refresh(), REFRESH_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [isFocused, refresh]);
+
+  const tasks = answer.data?.tasks;
+  return {
+    answer,
+    rows: homeRows({ ...drafts, tasks: tasks ?? [], items, packingLists, parcels }),
+  };
+}

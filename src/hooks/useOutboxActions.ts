@@ -1,0 +1,65 @@
+import { router } from "expo-router";
+import { draftLink } from "../lib/links";
+import { describeItem } from "../lib/outbox-words";
+import type { OutboxItem } from "../outbox/item";
+import { itemsOf } from "../outbox/mend";
+import type { Draft } from "../store/draft";
+import { agrees } from "../store/question";
+import { useWorkspace } from "./useWorkspace";
+
+type OutboxActions = {
+  fix: (item: OutboxItem) => void;
+  retry: (item: OutboxItem) => Promise<boolean>;
+  setAside: (item: OutboxItem) => Promise<void>;
+  discard: (item: OutboxItem) => Promise<boolean>;
+  /** Makes refused work a draft again. It keeps its place in the queue meanwhile. */
+  reopen: (item: OutboxItem, draft: Draft) => Promise<void>;
+};
+
+export function useOutboxActions(): OutboxActions {
+  const { drafts, outbox, flush, discard } = useWorkspace();
+
+  return {
+    fix({ clientId }) {
+      const reopened = drafts.find(clientId);
+      router.navigate(reopened ? draftLink(reopened) : `/outbox/${clientId}`);
+    },
+
+    async retry({ clientId }) {
+      const dropChanges = {
+        title: "Send it as it was?",
+        message: "The changes that you have made to it since will be lost.",
+        label: "Retry",
+        isDestructive: true,
+      };
+      if (drafts.find(clientId) && !(await agrees(dropChanges))) return false;
+
+      await drafts.remove(clientId);
+      await outbox.note(clientId, { state: "queued", refusal: null });
+      void flush();
+      return true;
+    },
+
+    async setAside({ clientId }) {
+      await outbox.note(clientId, { state: "set_aside" });
+      void flush();
+    },
+
+    async discard(item) {
+      const isSure = await agrees({
+        title: `Discard "${item.work.title}"?`,
+        message: `${describeItem(item)}. The server has no record of it, and it will be deleted from this phone.`,
+        label: "Discard",
+        isDestructive: true,
+      });
+
+      if (isSure) await discard(item.clientId);
+      return isSure;
+    },
+
+    async reopen({ work }, draft) {
+      await drafts.restore(draft, itemsOf(work));
+      router.replace(draftLink(draft));
+    },
+  };
+}

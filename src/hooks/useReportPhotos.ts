@@ -1,0 +1,67 @@
+import { limits } from "@baton/domain";
+import { useEffect, useEffectEvent, useState } from "react";
+import type { ReportDraft } from "../store/draft";
+import { showFailure } from "../store/toast";
+import { useServices } from "./useServices";
+import { useWorkspace } from "./useWorkspace";
+
+export type ReportPhotos = {
+  isFull: boolean;
+  /** Those whose file has gone from the phone. */
+  missingIds: string[];
+  add: (temporaryUri: string, replacedId?: string) => Promise<void>;
+  addFromGallery: () => Promise<void>;
+  remove: (id: string) => Promise<void>;
+};
+
+export function useReportPhotos(draft: ReportDraft): ReportPhotos {
+  const { device, photos } = useServices();
+  const { drafts } = useWorkspace();
+  const [goneIds, setGoneIds] = useState<string[]>([]);
+  const room = limits.photosPerReport - draft.photoIds.length;
+
+  async function changeIds(change: (ids: string[]) => string[]): Promise<void> {
+    const { photoIds } = await drafts.latest(draft);
+
+    await drafts.save(draft, { photoIds: change(photoIds).slice(0, limits.photosPerReport) });
+    void photos.sweep();
+  }
+
+  function add(uri: string, replacedId?: string): Promise<void> {
+    return photos.add(uri, id =>
+      changeIds(ids =>
+        replacedId ? ids.map(old => (old === replacedId ? id : old)) : [...ids, id],
+      ),
+    );
+  }
+
+  async function addAll(uris: string[]): Promise<void> {
+    // One at a time, to spare memory. A picture that can't be read doesn't cost the others.
+    for (const uri of uris) await add(uri).catch(showFailure);
+  }
+
+  async function addFromGallery(): Promise<void> {
+    // Android may destroy the app behind the picker, and the picks then need a draft to return to.
+    await drafts.save(draft);
+    await addAll(await device.gallery.pick(room));
+  }
+
+  const resume = useEffectEvent(async () => {
+    const files = await Promise.all(draft.photoIds.map(device.photos.read));
+    setGoneIds(draft.photoIds.filter((_, index) => files[index] === null));
+
+    if (drafts.find(draft.id)) await addAll(await device.gallery.recoverPicks());
+  });
+
+  useEffect(() => {
+    resume().catch(showFailure);
+  }, []);
+
+  return {
+    isFull: room <= 0,
+    missingIds: goneIds.filter(id => draft.photoIds.includes(id)),
+    add,
+    addFromGallery,
+    remove: id => changeIds(ids => ids.filter(each => each !== id)),
+  };
+}

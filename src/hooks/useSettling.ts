@@ -1,0 +1,81 @@
+import {
+  allowedSettlements,
+  countOf,
+  noteSchema,
+  usualSettlement,
+  type Difference,
+  type SettleRequest,
+  type Settlement,
+} from "@baton/domain";
+import { settleDifferences, shipmentQuery } from "../api/shipments";
+import {
+  explainDifference,
+  forecastSettlement,
+  nameDifference,
+} from "../lib/shipments/difference-words";
+import { ask } from "../store/question";
+import { useWorkspace } from "./useWorkspace";
+
+const labels: Record<Settlement, string> = {
+  not_delivered: "Not delivered",
+  kept: "Keep in stock",
+  scanned_in_error: "Scanned in error",
+  stays_retired: "Leave it retired",
+};
+
+const field = { label: "Note (optional)", schema: noteSchema };
+
+type Settling = {
+  settleOne: (difference: Difference) => Promise<void>;
+  settleRest: (open: Difference[]) => Promise<void>;
+};
+
+export function useSettling(shipmentId: string): Settling {
+  const { api, queryClient } = useWorkspace();
+
+  async function settle(settlements: SettleRequest["settlements"], note: string): Promise<void> {
+    const { queryKey } = shipmentQuery(api, shipmentId);
+
+    await settleDifferences(api, shipmentId, { settlements, note: note || undefined }).finally(() =>
+      queryClient.invalidateQueries({ queryKey }),
+    );
+  }
+
+  async function settleOne(difference: Difference): Promise<void> {
+    const allowed = allowedSettlements(difference);
+    const warning = allowed.includes("scanned_in_error")
+      ? " Scanned in error retires its record."
+      : "";
+
+    const answer = await ask({
+      title: nameDifference(difference),
+      message: `${explainDifference(difference)}.${warning}`,
+      field,
+      choices: allowed.reverse().map(outcome => ({
+        outcome,
+        label: labels[outcome],
+        isDestructive: outcome === "scanned_in_error",
+      })),
+    });
+
+    if (answer)
+      await settle([{ differenceId: difference.id, outcome: answer.choice.outcome }], answer.text);
+  }
+
+  async function settleRest(open: Difference[]): Promise<void> {
+    const answer = await ask({
+      title: `Settle ${countOf(open.length, "difference")}?`,
+      message: forecastSettlement(open),
+      field,
+      choices: [{ label: "Settle" }],
+    });
+
+    const settlements = open.map(({ id, kind }) => ({
+      differenceId: id,
+      outcome: usualSettlement[kind],
+    }));
+    if (answer) await settle(settlements, answer.text);
+  }
+
+  return { settleOne, settleRest };
+}
