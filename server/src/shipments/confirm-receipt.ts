@@ -12,12 +12,11 @@ import { moveHeadsets } from "../custody/move-headsets";
 import type { ShipmentRow } from "../db/schema";
 import type { Records } from "../db/store";
 import { requireSite } from "../directory/sites";
-import { serialsOf } from "../lib/lists";
 import { tooLarge } from "../lib/refusal";
 import { closeTasks } from "../tasks/assignments";
 import { lockShipment } from "./find-shipment";
-import { oncePerSerial, struckOffBefore } from "./new-items";
 import { reviewDiscrepancy } from "./review-discrepancy";
+import { tallyReceipt } from "./tally-receipt";
 
 async function moveInto(
   tx: Records,
@@ -46,73 +45,61 @@ async function moveInto(
   };
 }
 
+/** A shipment keeps the time at which it first closed, whatever arrives later. */
+async function closeShipment(
+  tx: Records,
+  shipment: ShipmentRow,
+  receivedCount: number,
+  confirmedAt: string,
+): Promise<void> {
+  const { id, parcelId } = shipment;
+  const receivedAt = shipment.receivedAt ?? confirmedAt;
+
+  await tx.inboundShipments.update({ id }, { status: "received", receivedCount, receivedAt });
+  await closeTasks(tx, "receive_shipment", id);
+
+  if (parcelId) {
+    await tx.parcels.update({ id: parcelId }, { status: "delivered", deliveredAt: receivedAt });
+  }
+}
+
 export async function confirmReceipt(
   tx: Records,
   user: User,
-  shipmentId: string,
+  id: string,
   receipt: ReceiptRequest,
 ): Promise<Saved> {
   requireKeeper(user);
-  const shipment = await lockShipment(tx, user, shipmentId);
+  const shipment = await lockShipment(tx, user, id);
 
-  const isFirst = shipment.status === "expected";
-  const earlier = isFirst ? [] : await tx.receipts.find({ shipmentId });
-  const differences = isFirst ? [] : await tx.shipmentDifferences.find({ shipmentId });
-
-  const onShipment = new Set(earlier.flatMap(each => each.serials));
-  const stillRetired = await tx.headsets.find({
-    serial: struckOffBefore(receipt, differences),
-    retiredReason: "scanned_in_error",
-  });
-  const struckOff = new Set(serialsOf(stillRetired));
-
-  const items = oncePerSerial(receipt.items).filter(
-    ({ serial }) => !onShipment.has(serial) || struckOff.has(serial),
+  const { items, added, broughtBack, received, writtenOffEarlier } = await tallyReceipt(
+    tx,
+    shipment,
+    receipt,
   );
-  const added = serialsOf(items).filter(serial => !onShipment.has(serial));
-  const received = [...onShipment, ...added];
-
-  if (received.length > limits.serialsPerShipment) {
+  const receivedCount = received.length;
+  if (receivedCount > limits.serialsPerShipment) {
     throw tooLarge(tooManyHeadsets("shipment", limits.serialsPerShipment));
   }
 
   const move = await moveInto(tx, shipment, user, { ...receipt, items });
-  const { facts, moved, stayed } = await moveHeadsets(tx, move);
+  const { facts, stayed } = await moveHeadsets(tx, move);
   await tx.receipts.insert({
     id: receipt.clientId,
-    shipmentId,
+    shipmentId: id,
     note: receipt.note || null,
     serials: added,
     writtenOffSerials: stayed,
   });
 
   if (receipt.moreToCome && shipment.status !== "received") {
-    await tx.inboundShipments.update(
-      { id: shipmentId },
-      { status: "receiving", receivedCount: received.length },
-    );
-    return { id: shipmentId, status: "receiving" };
+    await tx.inboundShipments.update({ id }, { status: "receiving", receivedCount });
+    return { id, status: "receiving" };
   }
 
-  const receivedAt = shipment.receivedAt ?? facts.confirmedAt;
-  await tx.inboundShipments.update(
-    { id: shipmentId },
-    { status: "received", receivedCount: received.length, receivedAt },
-  );
-  await closeTasks(tx, "receive_shipment", shipmentId);
+  const writtenOff = [...writtenOffEarlier, ...stayed];
+  await closeShipment(tx, shipment, receivedCount, facts.confirmedAt);
+  await reviewDiscrepancy(tx, shipment, { received, writtenOff, broughtBack });
 
-  if (shipment.parcelId) {
-    await tx.parcels.update(
-      { id: shipment.parcelId },
-      { status: "delivered", deliveredAt: receivedAt },
-    );
-  }
-
-  // A record that came back is a new difference, whatever was settled about the mistaken scan.
-  const broughtBack = new Set(moved.filter(serial => struckOff.has(serial)));
-  const standing = differences.filter(({ serial }) => serial === null || !broughtBack.has(serial));
-  const writtenOff = [...earlier.flatMap(each => each.writtenOffSerials), ...stayed];
-  await reviewDiscrepancy(tx, shipment, { received, writtenOff }, standing);
-
-  return { id: shipmentId, status: "received" };
+  return { id, status: "received" };
 }

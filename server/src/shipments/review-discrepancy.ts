@@ -5,20 +5,31 @@ import { idsOf } from "../lib/lists";
 import { now } from "../lib/time";
 import { askManagersToReview, closeTasks } from "../tasks/assignments";
 
-type Contents = { received: Serial[]; writtenOff: Serial[] };
+type Contents = { received: Serial[]; writtenOff: Serial[]; broughtBack: Serial[] };
+
+/** A record that came back is a new difference, whatever was settled about the mistaken scan. */
+function stillStanding(differences: DifferenceRow[], broughtBack: Serial[]): DifferenceRow[] {
+  const open = differences.filter(difference => difference.outcome === null);
+  const inQuestion = new Set([...broughtBack, ...open.map(difference => difference.serial)]);
+
+  return differences.filter(
+    ({ outcome, serial }) => outcome !== "scanned_in_error" || !inQuestion.has(serial),
+  );
+}
 
 /** Compares a closed shipment with what it should hold, and opens or closes the managers' task. */
 export async function reviewDiscrepancy(
   tx: Records,
   shipment: ShipmentRow,
-  { received, writtenOff }: Contents,
-  onRecord: DifferenceRow[],
+  { received, writtenOff, broughtBack }: Contents,
 ): Promise<void> {
+  const differences = tx.shipmentDifferences;
+
+  const onRecord = stillStanding(await differences.find({ shipmentId: shipment.id }), broughtBack);
   const findings = findDifferences(shipment, received, writtenOff);
   if (findings.length === 0 && onRecord.length === 0) return;
 
   const { opened, recounted, ended } = updateDiscrepancy(onRecord, findings);
-  const differences = tx.shipmentDifferences;
 
   await differences.insertMany(opened, { shipmentId: shipment.id });
   for (const { id, count } of recounted) await differences.update({ id }, { count });
