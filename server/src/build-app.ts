@@ -25,6 +25,14 @@ export type AppOptions = {
   beforeApi?: (app: FastifyInstance) => Promise<void> | void;
 };
 
+/** A connection that was busy at shutdown would otherwise be kept alive, and the process with it. */
+function hangUpWhenClosing(app: FastifyInstance): void {
+  app.addHook("onResponse", (_request, _reply, done) => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+    done();
+  });
+}
+
 /** The caller listens, and closes the store after the app. */
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const { store, mailer, logger, tls, trustProxy, requestsPerMinute = 6_000 } = options;
@@ -57,6 +65,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     addStandardHeaders(reply);
     done();
   });
+
+  hangUpWhenClosing(app);
 
   await options.beforeApi?.(app);
 

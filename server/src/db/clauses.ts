@@ -15,7 +15,7 @@ function commaSeparated(parts: SQL[]): SQL {
   return sql.join(parts, sql`, `);
 }
 
-export function columnNames(keys: string[]): SQL {
+function columnNames(keys: string[]): SQL {
   return commaSeparated(keys.map(key => sql`${sql.identifier(toSnakeCase(key))}`));
 }
 

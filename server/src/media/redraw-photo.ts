@@ -4,9 +4,7 @@ import { refused, tooLarge } from "../lib/refusal";
 
 const THUMBNAIL_LONG_SIDE = 320;
 
-// No other format's decoder ever sees an upload.
-sharp.block({ operation: ["VipsForeignLoad"] });
-sharp.unblock({ operation: ["VipsForeignLoadJpegBuffer"] });
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 function refuseAsNotJpeg(): never {
   throw refused("not_a_jpeg", "That file isn't a whole JPEG photo. Take the photo again.");
@@ -22,7 +20,8 @@ function redraw(photo: Buffer, longSide: number): Promise<Buffer> {
 }
 
 export async function redrawPhoto(upload: Buffer): Promise<{ image: Buffer; thumbnail: Buffer }> {
-  if (upload.length === 0) refuseAsNotJpeg();
+  // Sharp would just as readily open an SVG or a TIFF.
+  if (!JPEG_SIGNATURE.equals(upload.subarray(0, JPEG_SIGNATURE.length))) refuseAsNotJpeg();
 
   const header = await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseAsNotJpeg);
   if (header.width * header.height > limits.photoPixels) {
