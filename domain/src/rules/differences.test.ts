@@ -1,0 +1,39 @@
+import { expect, it } from "vitest";
+import { allowedSettlements, compareWithExpected } from "./differences";
+
+const none = { missing: [], unexpected: [], short: 0, over: 0 };
+const listOfTwo = { expectedSerials: ["UNIT-1", "UNIT-2"], expectedCount: 2 };
+
+it("finds nothing when the list arrives in another order", () => {
+  expect(compareWithExpected(listOfTwo, ["UNIT-2", "UNIT-1"])).toEqual(none);
+});
+
+it("finds a swapped serial even though the counts match", () => {
+  expect(compareWithExpected(listOfTwo, ["UNIT-1", "UNIT-9"])).toEqual({
+    ...none,
+    missing: ["UNIT-2"],
+    unexpected: ["UNIT-9"],
+  });
+});
+
+it("calls nothing unexpected without a list", () => {
+  const countOnly = { expectedSerials: null, expectedCount: 1 };
+
+  expect(compareWithExpected(countOnly, ["UNIT-8", "UNIT-9"])).toEqual({ ...none, over: 1 });
+});
+
+it("counts as short what the list doesn't name", () => {
+  expect(compareWithExpected({ ...listOfTwo, expectedCount: 5 }, ["UNIT-1"])).toEqual({
+    ...none,
+    missing: ["UNIT-2"],
+    short: 3,
+  });
+});
+
+it("offers scanned in error only for a record that can still be taken back", () => {
+  expect(allowedSettlements({ kind: "unexpected", mayBeScannedInError: true })).toEqual([
+    "kept",
+    "scanned_in_error",
+  ]);
+  expect(allowedSettlements({ kind: "unexpected", mayBeScannedInError: false })).toEqual(["kept"]);
+});
