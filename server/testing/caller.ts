@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { Problem, Saved, VerifyReply } from "@baton/domain";
+import type { Acceptance, Problem, Saved, VerifyReply } from "@baton/domain";
 import type { FastifyInstance, InjectOptions, LightMyRequestResponse } from "fastify";
 import type { z } from "zod";
 
@@ -42,6 +42,20 @@ export class Caller {
     if (status !== 200) throw new Error(`GET ${url} was answered with ${status}: ${body.message}`);
 
     return schema.parse(body);
+  }
+
+  /** Fetches it, and gives a way to ask the server whether that copy is still current. */
+  async keepCopyOf(url: string): Promise<() => Promise<boolean>> {
+    const headers = { "if-none-match": (await this.inject({ url })).headers.etag };
+    return async () => (await this.inject({ url, headers })).statusCode === 304;
+  }
+
+  askForCode(email: string, acceptance?: Acceptance): Promise<Reply> {
+    return this.post("/auth/code", { email, acceptance });
+  }
+
+  enterCode(email: string, code: string, acceptance?: Acceptance): Promise<Reply> {
+    return this.post("/auth/verify", { email, code, acceptance });
   }
 
   upload(file: Buffer, clientId: string = randomUUID()): Promise<Reply> {

@@ -35,9 +35,17 @@ export function hoursAgo(hours: number): { confirmedAt: string } {
   return { confirmedAt: ago(hours * HOUR) };
 }
 
-/** Moves the server's clock on, until the test ends. */
+/** Moves the server's clock on, and stops it there until the test ends. */
 export function letTimePass(milliseconds: number): void {
   vi.setSystemTime(Date.now() + milliseconds);
+}
+
+/** Does something this many times, all at once. */
+export function times<Result>(
+  count: number,
+  act: (index: number) => Promise<Result>,
+): Promise<Result[]> {
+  return Promise.all(Array.from({ length: count }, (_, index) => act(index)));
 }
 
 export function picture(width = 64, height = 48): Sharp {

@@ -79,10 +79,4 @@ export class Operations {
       return draft;
     });
   }
-
-  /** Has the keeper receive these headsets, as a shipment with no discrepancy. */
-  async stock(site: SiteRow, keeper: Person, serials: Serial[]): Promise<void> {
-    const { status } = await keeper.confirm(await this.expectShipment(site, serials), serials);
-    if (status !== 200) throw new Error(`The receipt was answered with ${status}.`);
-  }
 }

@@ -134,7 +134,7 @@ onBothStores(() => {
     keeper,
     farKeeper,
   }) => {
-    await operations.stock(farWarehouse, farKeeper, [C, D]);
+    await farKeeper.confirm(await operations.expectShipment(farWarehouse, 2), [C, D]);
     const shipment = await operations.expectShipment(warehouse, [A, C, D]);
 
     await keeper.confirm(shipment, [A, { serial: C, condition: "good", override: true }, D]);
