@@ -1,5 +1,5 @@
 import { countOf, figure } from "@baton/domain";
-import { firstFew } from "../ops-error";
+import { firstFew } from "./first-few";
 import type { Entry } from "./entries";
 import { filledCells, nameRow, quote, type Row } from "./sheet";
 import { nameColumn, type Table } from "./table";

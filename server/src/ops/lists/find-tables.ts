@@ -1,5 +1,4 @@
 import { tidySerial } from "@baton/domain";
-import { OpsError } from "../ops-error";
 import { tablesUnder, tablesUnderSerialHeadings } from "./headed-tables";
 import { columnLetter, quote, type Sheet } from "./sheet";
 import type { Table } from "./table";
@@ -25,5 +24,5 @@ export function findTablesByColumn(sheets: Sheet[], name: string): Table[] {
   );
   if (lettered.length > 0) return lettered;
 
-  throw new OpsError(`No column of serials has the heading or letter ${quote(name)}.`);
+  throw new Error(`No column of serials has the heading or letter ${quote(name)}.`);
 }

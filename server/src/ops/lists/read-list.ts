@@ -1,8 +1,8 @@
 import { figure, limits, tooManyHeadsets, type Serial } from "@baton/domain";
-import { OpsError, stopOnProblems } from "../ops-error";
 import { describeList } from "./describe-list";
 import { entriesOf, type Entry } from "./entries";
 import { findTables, findTablesByColumn } from "./find-tables";
+import { firstFew } from "./first-few";
 import {
   lostLeadingZeros,
   repeatedSerials,
@@ -22,13 +22,17 @@ export type List = {
 
 function checkCount(entries: Entry[]): void {
   if (entries.length === 0) {
-    throw new OpsError('Found no serials. Head their column "Serial", or name it with --column.');
+    throw new Error('Found no serials. Head their column "Serial", or name it with --column.');
   }
 
   if (entries.length > limits.serialsPerShipment) {
     const limit = tooManyHeadsets("list", limits.serialsPerShipment);
-    throw new OpsError(`${limit} This one has ${figure(entries.length)}.`);
+    throw new Error(`${limit} This one has ${figure(entries.length)}.`);
   }
+}
+
+function stopOnProblems(problems: string[]): void {
+  if (problems.length > 0) throw new Error(firstFew(problems, "problem").join("\n"));
 }
 
 /** Reads the whole list or throws: no row that might be a headset is dropped or guessed at. */

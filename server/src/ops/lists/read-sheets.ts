@@ -3,7 +3,6 @@ import { extname } from "node:path";
 import { limits } from "@baton/domain";
 import { parse } from "csv-parse/sync";
 import readExcelFile from "read-excel-file/node";
-import { OpsError } from "../ops-error";
 import { sheetOf, textCell, type Cell, type Sheet } from "./sheet";
 
 const WORKBOOK_ENDINGS = [".xlsx", ".xlsm"];
@@ -77,6 +76,6 @@ export async function readSheets(path: string): Promise<Sheet[]> {
     return await readByEnding(path);
   } catch (error) {
     if (!(error instanceof Error)) throw error;
-    throw new OpsError(`Can't read ${path}. ${error.message}`, { cause: error });
+    throw new Error(`Can't read ${path}. ${error.message}`, { cause: error });
   }
 }

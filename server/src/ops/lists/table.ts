@@ -1,4 +1,3 @@
-import { OpsError } from "../ops-error";
 import { cellAt, columnLetter, quote, valuesIn, type Row } from "./sheet";
 
 /** A run of rows with serials in the same columns. A sheet may hold several. */
@@ -17,7 +16,7 @@ export function isGarbled(text: string): boolean {
   return text.includes("\uFFFD");
 }
 
-export function askForColumn(candidates: Table[]): OpsError {
+export function askForColumn(candidates: Table[]): Error {
   const choices = candidates.flatMap(table =>
     table.serialColumns.map(column => {
       const [first = ""] = valuesIn(table.rows, column);
@@ -25,7 +24,7 @@ export function askForColumn(candidates: Table[]): OpsError {
     }),
   );
 
-  return new OpsError(
+  return new Error(
     [
       "More than one column could hold the serials:",
       ...choices,

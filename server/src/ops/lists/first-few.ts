@@ -1,8 +1,5 @@
 import { countOf } from "@baton/domain";
 
-/** Something that the person at the console can put right. It is shown without a stack trace. */
-export class OpsError extends Error {}
-
 const LINES_SHOWN = 10;
 
 /** As many lines as a person will read, and a count of the rest. */
@@ -11,8 +8,4 @@ export function firstFew(lines: string[], noun: string): string[] {
   if (rest <= 0) return lines;
 
   return [...lines.slice(0, LINES_SHOWN), `And ${countOf(rest, `more ${noun}`)}.`];
-}
-
-export function stopOnProblems(problems: string[]): void {
-  if (problems.length > 0) throw new OpsError(firstFew(problems, "problem").join("\n"));
 }

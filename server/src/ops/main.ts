@@ -1,0 +1,62 @@
+import { type Command, program } from "commander";
+import { config } from "dotenv";
+import { DrizzleQueryError } from "drizzle-orm";
+import { migrateDatabase } from "../db/migrate";
+import { readDatabaseUrl } from "../settings";
+import { parseDueDate, parseReference } from "./arguments";
+import { importHeadsets } from "./import-headsets";
+import { importShipment, type ShipmentOptions } from "./import-shipment";
+import { runImport, type Importer, type ImportOptions } from "./run-import";
+
+function fail(error: unknown): void {
+  // A failed query's own message lists every value sent, and the database's reason is its cause.
+  const reason = error instanceof DrizzleQueryError ? error.cause : error;
+
+  console.error(reason instanceof Error ? reason.message : reason);
+  process.exitCode = 1;
+}
+
+async function importFile(file: string, options: ImportOptions, importer: Importer): Promise<void> {
+  try {
+    const lines = await runImport(readDatabaseUrl(process.env), file, options, importer);
+    console.log(lines.join("\n"));
+  } catch (error) {
+    fail(error);
+    console.error("Nothing was imported.");
+  }
+}
+
+function importCommand(name: string): Command {
+  return program
+    .command(name)
+    .argument("<file>", "an .xlsx, .csv or text list of serials")
+    .option("--column <name>", "the heading or letter of the column that holds the serials")
+    .option("--dry-run", "show what would happen, and save nothing");
+}
+
+program.name("npm run ops --").description("Works on the database that DATABASE_URL names.");
+
+program
+  .command("migrate")
+  .description("bring the database up to date")
+  .action(async () => {
+    await migrateDatabase(readDatabaseUrl(process.env));
+    console.log("The database is up to date.");
+  });
+
+importCommand("import-shipment")
+  .description("expect a shipment from a supplier's list, with a task for the site's keepers")
+  .requiredOption("--reference <ref>", "what keepers will know the shipment by", parseReference)
+  .requiredOption("--site <name>", "the warehouse that will receive it")
+  .option("--due <date>", "the day that it is due, such as 2027-03-15", parseDueDate)
+  .action((file: string, options: ImportOptions & ShipmentOptions) =>
+    importFile(file, options, (tx, site, headsets) => importShipment(tx, site, headsets, options)),
+  );
+
+importCommand("import-headsets")
+  .description("record headsets that the company already owns")
+  .requiredOption("--site <name>", "the warehouse or borrower that holds them")
+  .action((file: string, options: ImportOptions) => importFile(file, options, importHeadsets));
+
+config({ quiet: true });
+await program.parseAsync().catch(fail);
