@@ -35,18 +35,18 @@ const lens = (x: number): string =>
   stroke(`M ${x + 22} 462 a 64 64 0 0 1 40 44`, "#ffffff66", 8);
 
 /** A headset on a workbench, seen from the wearer's side. */
-function drawing(damage: Damage, viewBox: string, tilt: number): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="1000" height="750" viewBox="${viewBox}">
+function drawing(damage: Damage): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900">
     <radialGradient id="bench"><stop stop-color="#d9bd93"/><stop offset="1" stop-color="#a07d52"/></radialGradient>
     <radialGradient id="glass" cx=".4" cy=".35"><stop stop-color="#4f8296"/><stop offset="1" stop-color="#0b1a24"/></radialGradient>
     <linearGradient id="shell" x2="0" y2="1"><stop stop-color="#f7f8f8"/><stop offset="1" stop-color="#b9c1c5"/></linearGradient>
     <pattern id="grain" width="1200" height="46" patternUnits="userSpaceOnUse">${stroke("M 0 12 q 300 22 600 4 t 600 -4 M 0 36 q 500 -12 1200 0", "#5c402022", 3)}</pattern>
-    <filter id="soft" y="-40%" height="180%"><feGaussianBlur stdDeviation="16"/></filter>
+    <radialGradient id="shadow"><stop offset=".6" stop-opacity=".55"/><stop offset="1" stop-opacity="0"/></radialGradient>
     <filter id="ragged" x="-30%" y="-30%" width="160%" height="160%"><feTurbulence baseFrequency=".02"/><feDisplacementMap in="SourceGraphic" scale="30"/></filter>
     <rect width="1200" height="900" fill="url(#bench)"/>
     <rect width="1200" height="900" fill="url(#grain)"/>
-    <g transform="rotate(${tilt} 600 450)">
-      <rect x="275" y="400" width="670" height="320" rx="130" opacity=".5" filter="url(#soft)"/>
+    <g transform="rotate(-6 600 450)">
+      <ellipse cx="612" cy="570" rx="410" ry="190" fill="url(#shadow)"/>
       ${stroke(damage === "broken_strap" ? TORN_STRAP : STRAP, "#3a4146", 64)}
       <rect x="265" y="360" width="670" height="330" rx="130" fill="url(#shell)"/>
       <path d="M 430 412 h 340 q 115 0 115 115 t -115 115 h -90 q -35 0 -50 -45 q -30 -60 -60 0 q -15 45 -50 45 h -90 q -115 0 -115 -115 t 115 -115" fill="#14181b" stroke="#2c3236" stroke-width="30"/>
@@ -56,7 +56,10 @@ function drawing(damage: Damage, viewBox: string, tilt: number): string {
 }
 
 /** The whole headset, and a closer look. */
-export function photosOf(damage: Damage): Promise<Buffer[]> {
-  const views = [drawing(damage, "0 0 1200 900", -6), drawing(damage, "190 80 840 630", 5)];
-  return Promise.all(views.map(svg => sharp(Buffer.from(svg)).jpeg().toBuffer()));
+export async function photosOf(damage: Damage): Promise<Buffer[]> {
+  const svg = Buffer.from(drawing(damage));
+  const whole = await sharp(svg).jpeg().toBuffer();
+  const closer = sharp(whole).extract({ left: 200, top: 120, width: 800, height: 600 });
+
+  return [whole, await closer.toBuffer()];
 }
