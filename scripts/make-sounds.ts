@@ -1,8 +1,8 @@
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
-// Node finds no named exports in this library's build.
-const { WaveFile } = (await import("wavefile")).default;
+// A static import finds no named exports in this library's UMD build.
+const { WaveFile } = await import("wavefile");
 
 const SOUNDS = join(import.meta.dirname, "../assets/sounds");
 const SAMPLES_PER_SECOND = 22_050;
