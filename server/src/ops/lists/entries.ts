@@ -1,6 +1,6 @@
 import { cellAt, type Cell, type Row } from "./sheet";
 import type { Table } from "./table";
-import { isModelHeading, isTotalRow, looksLikeSerial, seriesPrefix } from "./vocabulary";
+import { isModelHeading, looksLikeSerial, mentionsTotal, seriesPrefix } from "./vocabulary";
 
 /** A cell that stands where a serial should. */
 export type Entry = {
@@ -20,18 +20,26 @@ function serialValues(row: Row, { serialColumns }: Table): string[] {
 }
 
 /** Text after the last serial is a footer only past a gap. Right below, it may be a mistyped one. */
-function withoutFooter(rows: Row[], table: Table): Row[] {
-  const serials = rows.flatMap(row => serialValues(row, table)).filter(looksLikeSerial);
-  const prefixes = new Set(serials.map(seriesPrefix));
-
-  const last = rows.findLastIndex(row =>
-    serialValues(row, table).some(value => prefixes.has(seriesPrefix(value))),
-  );
+function withoutFooter(rows: Row[], holdsSerial: (row: Row) => boolean): Row[] {
+  const last = Math.max(rows.findLastIndex(holdsSerial), 0);
   const footer = rows.findIndex(
-    (row, index) => index > Math.max(last, 0) && !isRightBelow(row, rows[index - 1]),
+    (row, index) => index > last && !isRightBelow(row, rows[index - 1]),
   );
 
   return footer === -1 ? rows : rows.slice(0, footer);
+}
+
+function bodyOf(table: Table): Row[] {
+  const filled = table.rows.filter(row => serialValues(row, table).length > 0);
+  const serials = filled.flatMap(row => serialValues(row, table)).filter(looksLikeSerial);
+  const prefixes = new Set(serials.map(seriesPrefix));
+
+  // Going by the prefix keeps a mistyped serial in, so that it is reported.
+  const holdsSerial = (row: Row): boolean =>
+    serialValues(row, table).some(value => prefixes.has(seriesPrefix(value)));
+
+  const withoutTotals = filled.filter(row => holdsSerial(row) || !mentionsTotal(row));
+  return withoutFooter(withoutTotals, holdsSerial);
 }
 
 /** Blocks side by side each have their own model column. Otherwise one serves the whole row. */
@@ -50,8 +58,7 @@ function modelAt(row: Row, column: number | undefined): string | null {
 }
 
 export function entriesOf(table: Table): Entry[] {
-  const filled = table.rows.filter(row => !isTotalRow(row) && serialValues(row, table).length > 0);
-  const rows = withoutFooter(filled, table);
+  const rows = bodyOf(table);
   const modelColumns = modelColumnsOf(table);
 
   const entries = rows.flatMap((row, index) =>
@@ -63,5 +70,8 @@ export function entriesOf(table: Table): Entry[] {
     })),
   );
 
-  return entries.filter(entry => entry.cell.value !== "");
+  const filled = entries.filter(entry => entry.cell.value !== "");
+  const endsWithItsCount = filled.at(-1)?.cell.value === String(filled.length - 1);
+
+  return endsWithItsCount ? filled.slice(0, -1) : filled;
 }

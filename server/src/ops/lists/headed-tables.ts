@@ -1,6 +1,6 @@
 import { cellAt, valuesIn, type Row, type Sheet } from "./sheet";
 import { askForColumn, type Table } from "./table";
-import { headingStem, isSerialHeading, isTotalRow } from "./vocabulary";
+import { headingStem, isSerialHeading, mentionsTotal } from "./vocabulary";
 
 type HeadedTable = Table & { heading: Row };
 
@@ -22,7 +22,7 @@ export function tablesUnder(sheet: Sheet, isHeading: (value: string) => boolean)
 
 /** On many packing lists "Serial No." heads the line numbers: 1, 2, 3. */
 function countsLines(rows: Row[], column: number): boolean {
-  const lines = rows.filter(row => !isTotalRow(row));
+  const lines = rows.filter(row => !mentionsTotal(row));
   const values = valuesIn(lines, column);
   const lineNumbers = values.filter(value => /^\d{1,5}$/.test(value));
 

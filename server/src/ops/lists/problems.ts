@@ -3,7 +3,7 @@ import type { Entry } from "./entries";
 import { nameRow, quote, type Row } from "./sheet";
 import { isGarbled } from "./table";
 import { tally } from "./tally";
-import { isRoundedNumber, looksLikeSerial, seriesPrefix } from "./vocabulary";
+import { isRoundedNumber, looksLikeSerial, seriesOf } from "./vocabulary";
 
 const ASK_FOR_TEXT = "Ask for the list again with that column formatted as text.";
 
@@ -77,7 +77,6 @@ export function strayEntries(entries: Entry[]): string[] {
 
 /** Catches a row that slipped sideways, and a second sheet that carries on without a heading. */
 export function serialsLeftOut(entries: Entry[], rows: Row[]): string[] {
-  const seriesOf = (value: string): string => `${value.length} ${seriesPrefix(value)}`;
   const serials = new Set(entries.map(entry => entry.cell.value));
   const series = new Set([...serials].map(seriesOf));
   const advice = "Move it there, or name the column with --column to leave it out.";

@@ -35,7 +35,7 @@ function stopOnProblems(problems: string[]): void {
   if (problems.length > 0) throw new Error(firstFew(problems, "problem").join("\n"));
 }
 
-/** Reads the whole list or throws: no row that might be a headset is dropped or guessed at. */
+/** Reads the whole list, or throws with the rows at fault. */
 export async function readList(path: string, column?: string): Promise<List> {
   const sheets = await readSheets(path);
   const rows = sheets.flat();

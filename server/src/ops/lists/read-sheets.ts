@@ -1,4 +1,5 @@
-import { readFile, stat } from "node:fs/promises";
+import { statSync } from "node:fs";
+import { readFile } from "node:fs/promises";
 import { extname } from "node:path";
 import { limits } from "@baton/domain";
 import { parse } from "csv-parse/sync";
@@ -61,7 +62,9 @@ async function readByEnding(path: string): Promise<Sheet[]> {
   const ending = extname(path).toLowerCase();
   if (UNREADABLE_ENDINGS.includes(ending)) throw new Error("Save it as .xlsx or .csv first.");
 
-  const { size } = await stat(path);
+  const size = statSync(path, { throwIfNoEntry: false })?.size;
+  if (size === undefined) throw new Error("There is no such file.");
+  if (size === 0) throw new Error("It is empty, so it holds no serials.");
   if (size > limits.supplierFileBytes) {
     throw new Error(`A list's file can be at most ${limits.supplierFileBytes / 1024 ** 2} MB.`);
   }

@@ -1,3 +1,4 @@
+import { firstFew } from "./first-few";
 import { cellAt, columnLetter, quote, valuesIn, type Row } from "./sheet";
 
 /** A run of rows with serials in the same columns. A sheet may hold several. */
@@ -27,7 +28,7 @@ export function askForColumn(candidates: Table[]): Error {
   return new Error(
     [
       "More than one column could hold the serials:",
-      ...choices,
+      ...firstFew(choices, "column"),
       "Choose one with --column and its heading or letter. If they all do, head them SN1, SN2 and so on.",
     ].join("\n"),
   );

@@ -1,6 +1,6 @@
 import { cellAt, filledCells, valuesIn, type Row, type Sheet } from "./sheet";
 import { askForColumn, type Table } from "./table";
-import { headsOtherCodes, looksLikeSerial, seriesPrefix } from "./vocabulary";
+import { headsOtherCodes, looksLikeSerial, seriesOf, seriesPrefix } from "./vocabulary";
 
 export function columnsOf(sheet: Sheet): number[] {
   const width = sheet.reduce((widest, row) => Math.max(widest, row.cells.length), 0);
@@ -22,19 +22,37 @@ function isTitle(row: Row): boolean {
   return cells.length === 1 && cells.some(cell => /\d/.test(cell.value));
 }
 
-/** Models and carton numbers pass for serials too, but they repeat. */
-function mayHoldSerials({ heading, rows }: Table, column: number): boolean {
+function valuesOf({ rows, serialColumns }: Table): string[] {
+  return serialColumns.flatMap(column => valuesIn(rows, column));
+}
+
+function mayHoldSerials(table: Table, column: number): boolean {
+  const { heading } = table;
   if (heading && !isTitle(heading) && headsOtherCodes(cellAt(heading, column).value)) return false;
 
-  const values = valuesIn(rows, column);
-  return new Set(values.filter(looksLikeSerial)).size >= values.length / 2;
+  const values = valuesOf(table);
+  return values.filter(looksLikeSerial).length >= values.length / 2;
+}
+
+/** Models and carton numbers pass for serials too, but they repeat. */
+function isMostlyDistinct(table: Table): boolean {
+  const values = valuesOf(table).filter(looksLikeSerial);
+  return new Set(values).size > values.length / 2;
+}
+
+/** As in a text file with one carton's serials on each line. */
+function isOneSeriesThroughout(sheet: Sheet): boolean {
+  return new Set(sheet.flatMap(filledCells).map(cell => seriesOf(cell.value))).size === 1;
 }
 
 export function likeliestTable(sheet: Sheet): Table[] {
-  const candidates = columnsOf(sheet).flatMap(column =>
+  const possible = columnsOf(sheet).flatMap(column =>
     tableInColumn(sheet, column).filter(table => mayHoldSerials(table, column)),
   );
-  if (candidates.length > 1) throw askForColumn(candidates);
+  const candidates = possible.length > 1 ? possible.filter(isMostlyDistinct) : possible;
 
-  return candidates;
+  if (candidates.length <= 1) return candidates;
+  if (!isOneSeriesThroughout(sheet)) throw askForColumn(candidates);
+
+  return [{ heading: undefined, rows: sheet, serialColumns: columnsOf(sheet) }];
 }

@@ -1,5 +1,5 @@
 import { isSerial } from "@baton/domain";
-import { filledCells, type Row } from "./sheet";
+import type { Row } from "./sheet";
 
 const SERIAL_WORD = /SERIALS?|SN|序列[号號]/;
 
@@ -35,8 +35,8 @@ export function headsOtherCodes(value: string): boolean {
   return OTHER_CODE_HEADING.test(value) || isModelHeading(value);
 }
 
-export function isTotalRow(row: Row): boolean {
-  return TOTAL.test(filledCells(row)[0]?.value ?? "");
+export function mentionsTotal(row: Row): boolean {
+  return row.cells.some(cell => TOTAL.test(cell.value));
 }
 
 export function isRoundedNumber(value: string): boolean {
@@ -51,4 +51,8 @@ export function looksLikeSerial(value: string): boolean {
 /** One maker's serials start alike. */
 export function seriesPrefix(value: string): string {
   return value.slice(0, SERIES_PREFIX_LENGTH);
+}
+
+export function seriesOf(value: string): string {
+  return `${seriesPrefix(value)} ${value.length}`;
 }

@@ -1,0 +1,113 @@
+import { describe, expect, it } from "vitest";
+import { csv, fileWith, workbook } from "../testing/list-files";
+import { readList } from "./read-list";
+
+const [A, B, C] = ["QM4C100017", "QM4C100018", "QM4C100019"];
+
+async function serialsIn(file, column) {
+  return (await readList(await file, column)).headsets.map(headset => headset.serial);
+}
+
+describe("a text list", () => {
+  it.each([",", ";", "\t", "|"])("may be separated by %j", async separator => {
+    const lines = ["Model,Serial", `Q4,${A}`, `Q5,${B}`].map(line => line.replace(",", separator));
+
+    expect((await readList(csv(...lines))).headsets).toEqual([
+      { serial: A, model: "Q4" },
+      { serial: B, model: "Q5" },
+    ]);
+  });
+
+  it("keeps commas that are not its separator", async () => {
+    const { headsets } = await readList(csv("kg;Model;SN", `0,5;Q4, black;${A}`));
+
+    expect(headsets).toEqual([{ serial: A, model: "Q4, black" }]);
+  });
+
+  it.each([
+    ["Windows line ends and a byte-order mark", `\uFEFFSN\r\n${A}\r\n${B}\r\n`],
+    ["mixed line ends", `SN\r${A}\r\n${B}\n`],
+    ["lower case and spaces", ` s/n \n ${A.toLowerCase()} \n${B}\u00A0`],
+    ["Excel's Unicode text", Buffer.from(`\uFEFFNo.\tSN\r\n1\t${A}\r\n2\t${B}\r\n`, "utf16le")],
+    ["a heading in GBK", Buffer.from(`\xB1\xE0,\xBA\xC5\n${A},BOX-001\n${B},BOX-001`, "latin1")],
+  ])("is read through %s", async (_, content) => {
+    expect(await serialsIn(fileWith(content))).toEqual([A, B]);
+  });
+
+  it("keeps leading zeros, however they were guarded", async () => {
+    const file = csv("SN", "00730516", '="00730517"', "'00730518");
+
+    expect(await serialsIn(file)).toEqual(["00730516", "00730517", "00730518"]);
+  });
+});
+
+describe("the serials are found", () => {
+  it.each([
+    ["with no heading", [A, B, C]],
+    ["with no heading and several to a line", [`${A},${B}`, C]],
+    ["under a heading in another language", ["Seriennummer", A, B, C]],
+    ["beside dates, with no heading", [`2026-03-01,${A}`, `2026-03-02,${B}`, `2026-03-03,${C}`]],
+    ["between blank rows", ["", "SN", "", A, "", "", B, C, ""]],
+    ["below titles", ["Serial number list", "PO-88-1204", "", "Serial", A, B, C]],
+    ["above a total", ["SN", A, B, C, "Total: 3"]],
+    ["above a bare count", ["SN", A, B, C, "3"]],
+    ["around subtotals", ["SN,", A, B, "2,Subtotal", C, "1,Subtotal", "3,合计"]],
+    ["above a footer", ["SN", A, B, C, "", "Packed by Wen", "Approved"]],
+    ["under a heading that repeats", ["Serial", A, B, "Serial", C]],
+    ["a carton to a row", ["Carton,SN 1,SN 2", `BOX-001,${A},${B}`, `BOX-002,${C},`]],
+    ["beside other parts' serials", ["Battery SN,SN", `BT900001,${A}`, `BT900002,${B}`, `,${C}`]],
+    ['when "Serial No." counts the lines', ["Serial No.,Barcode", `1,${A}`, `2,${B}`, `3,${C}`]],
+    ["beside a remark about a total", ["SN,Remark", A, `${B},Total refit`, C]],
+  ])("%s", async (_, lines) => {
+    expect(await serialsIn(csv(...lines))).toEqual([A, B, C]);
+  });
+
+  it.each(["inner code", "b"])("in the column named %j", async column => {
+    const file = csv("Outer code,Inner code", `ZT900044,${A}`, `ZT900045,${B}`);
+
+    expect(await serialsIn(file, column)).toEqual([A, B]);
+  });
+});
+
+describe("a workbook", () => {
+  it("is read across its sheets, less those without a list", async () => {
+    const file = workbook({
+      Cover: [["Invoice"], ["INV-88-1204"]],
+      One: [["序列号"], [A], [B]],
+      Two: [["序列号"], [C]],
+    });
+
+    expect(await serialsIn(file)).toEqual([A, B, C]);
+  });
+
+  it("keeps the leading zeros of text cells", async () => {
+    expect(await serialsIn(workbook({ List: [["SN"], ["00730516"]] }))).toEqual(["00730516"]);
+  });
+
+  it("gives every digit of a number, and warns that zeros may be gone", async () => {
+    const list = await readList(await workbook({ List: [["SN"], [352099001761481]] }));
+
+    expect(list.headsets).toMatchObject([{ serial: "352099001761481" }]);
+    expect(list.description).toContainEqual(expect.stringContaining("leading zeros"));
+  });
+});
+
+it("gives blocks that stand side by side their own models", async () => {
+  const { headsets } = await readList(csv("SN,Model,SN,Model", `${A},Q4,${B},Q5`));
+
+  expect(headsets.map(headset => headset.model)).toEqual(["Q4", "Q5"]);
+});
+
+it("says what it understood, and what it passed over", async () => {
+  const file = csv("Packing list", "Model,SN", `Q4,${A}`, "Q4,", `Q4,${B}`, ",ZT900044", "Total,3");
+
+  expect((await readList(file)).description).toEqual([
+    `Read 3 serials from column B ("SN"): ${A} to ZT900044.`,
+    'Model "Q4": 2.',
+    "No model: 1.",
+    "The serials differ in length: 2 of 10 characters, 1 of 8 characters.",
+    'Passed over row 1: "Packing list".',
+    'Passed over row 4: "Q4".',
+    'Passed over row 7: "Total | 3".',
+  ]);
+});
