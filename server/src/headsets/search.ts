@@ -6,23 +6,24 @@ import { lookUpNames } from "../directory/names";
 
 const PART_OF_A_SERIAL = /^[A-Z0-9-]*$/;
 
-async function findExactFirst(db: Records, part: string): Promise<HeadsetRow[]> {
-  const matches = await db.searchHeadsets(part, limits.searchResults);
-  const others = matches.filter(headset => headset.serial !== part);
+/** Serials that start with the text come first, so an exact match leads. */
+async function findMatches(db: Records, part: string): Promise<HeadsetRow[]> {
+  const limit = limits.searchResults;
 
-  // A full page may have cut the exact match off.
-  const exact =
-    others.length === limits.searchResults
-      ? await db.headsets.find({ serial: part })
-      : matches.filter(headset => headset.serial === part);
+  const onwards = await db.headsets.find({ serial: { atLeast: part } }, { by: ["serial"], limit });
+  const starting = onwards.filter(headset => headset.serial.startsWith(part));
+  if (starting.length === limit) return starting;
 
-  return [...exact, ...others].slice(0, limits.searchResults);
+  const containing = await db.searchHeadsets(part, limit);
+  const others = containing.filter(headset => !headset.serial.startsWith(part));
+
+  return [...starting, ...others].slice(0, limit);
 }
 
 export async function searchHeadsets(db: Records, part: string): Promise<Headset[]> {
   if (!PART_OF_A_SERIAL.test(part)) return [];
 
-  const headsets = await findExactFirst(db, part);
+  const headsets = await findMatches(db, part);
   const holderIds = headsets.map(headset => headset.holderId);
   const names = await lookUpNames(db, holderIds);
 
