@@ -2,6 +2,7 @@ import { config } from "dotenv";
 import { buildApp } from "./build-app";
 import { requireMigrated } from "./db/migrate";
 import { createPostgresStore } from "./db/store";
+import { explain } from "./lib/explain";
 import { createSmtpMailer } from "./mail/smtp-mailer";
 import { readSettings } from "./settings";
 
@@ -27,11 +28,6 @@ async function start(): Promise<void> {
   await app.listen({ host: settings.HOST, port: settings.PORT }).catch((cause: unknown) => {
     throw new Error("The server can't listen on that HOST and PORT.", { cause });
   });
-}
-
-function explain(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  return error.cause ? `${error.message}\n${explain(error.cause)}` : error.message;
 }
 
 await start().catch((error: unknown) => {

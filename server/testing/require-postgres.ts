@@ -1,7 +1,13 @@
+import { explain } from "../src/lib/explain";
 import { createThrowawayDatabase } from "./throwaway-database";
 
 /** Stops the run with one sentence, rather than letting every test fail on its own. */
 export async function setup(): Promise<void> {
-  const database = await createThrowawayDatabase();
+  const database = await createThrowawayDatabase().catch((error: unknown) => {
+    // Vitest would report an error thrown here under "No test files found".
+    console.error(explain(error));
+    process.exit(1);
+  });
+
   await database.drop();
 }

@@ -1,6 +1,7 @@
+import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
 import type { Company } from "../../testing/company";
-import { letTimePass, times } from "../../testing/inputs";
+import { A, letTimePass, party, times } from "../../testing/inputs";
 import { onBothStores } from "../../testing/stores";
 import { DAY, HOUR, MINUTE } from "../lib/time";
 
@@ -56,6 +57,19 @@ onBothStores(() => {
     await guessWrong(company, 30);
 
     expect((await company.keeper.get("/tasks")).status).toBe(200);
+  });
+
+  it("still lets an account that is locked out of sign-in accept a handoff", async company => {
+    await guessWrong(company, 30);
+
+    const reply = await company.carrier.askForCode(email, {
+      clientId: randomUUID(),
+      direction: "give",
+      counterpart: party(company.keeper),
+      serials: [A],
+    });
+
+    expect(reply.status).toBe(200);
   });
 
   it("starts counting afresh after a right code", async company => {
