@@ -17,6 +17,12 @@ describe("a list is refused", () => {
     ["one rounded in Europe", ["No.;SN", "1;3,52099E+17"], "In row 2, a spreadsheet rounded"],
     ["a mistyped serial", ["SN", A, "n/a", B], 'In row 3, "n/a" is not a headset serial'],
     ["a mistyped first serial", ["QM4C 100016", A, B], 'In row 1, "QM4C 100016" is not'],
+    [
+      "a word as first serial",
+      ["Code,Box", "tbd,BOX-001", `${A},BOX-001`, `${B},BOX-001`],
+      'In row 2, "tbd" is not',
+    ],
+    ["being pasted twice", [A, B, A, B], `${A} is listed twice`],
     ["a mistyped last serial", ["SN", A, "", "QM4C_100018"], 'In row 4, "QM4C_100018" is not'],
     ["an order number on top", ["PO-88-12045", A, B], 'In row 1, "PO-88-12045" is unlike'],
     ["a word among the serials", ["SN", A, "missing", B], 'In row 3, "missing" is unlike'],

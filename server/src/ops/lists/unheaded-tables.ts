@@ -7,12 +7,24 @@ export function columnsOf(sheet: Sheet): number[] {
   return Array.from({ length: width }, (_, column) => column);
 }
 
+/** Rows of one list have a model, a quantity or some other code in common. A heading has none. */
+function areAlike(row: Row, other: Row): boolean {
+  return row.cells.some(({ value }, column) => {
+    const otherValue = cellAt(other, column).value;
+    return value !== "" && (value === otherValue || [value, otherValue].every(looksLikeSerial));
+  });
+}
+
 /** One column from its first serial down. A mistyped first serial is not taken for a heading. */
 export function tableInColumn(sheet: Sheet, column: number): Table[] {
-  const serial = valuesIn(sheet, column).find(looksLikeSerial);
-  if (serial === undefined) return [];
+  const first = sheet.find(row => looksLikeSerial(cellAt(row, column).value));
+  if (!first) return [];
 
-  const start = sheet.findIndex(row => cellAt(row, column).value.startsWith(seriesPrefix(serial)));
+  const prefix = seriesPrefix(cellAt(first, column).value);
+  const start = sheet.findIndex(
+    row => cellAt(row, column).value.includes(prefix) || areAlike(row, first),
+  );
+
   return [{ heading: sheet[start - 1], rows: sheet.slice(start), serialColumns: [column] }];
 }
 
@@ -46,13 +58,14 @@ function isOneSeriesThroughout(sheet: Sheet): boolean {
 }
 
 export function likeliestTable(sheet: Sheet): Table[] {
-  const possible = columnsOf(sheet).flatMap(column =>
+  const columns = columnsOf(sheet);
+  const possible = columns.flatMap(column =>
     tableInColumn(sheet, column).filter(table => mayHoldSerials(table, column)),
   );
-  const candidates = possible.length > 1 ? possible.filter(isMostlyDistinct) : possible;
+  const candidates = columns.length > 1 ? possible.filter(isMostlyDistinct) : possible;
 
   if (candidates.length <= 1) return candidates;
   if (!isOneSeriesThroughout(sheet)) throw askForColumn(candidates);
 
-  return [{ heading: undefined, rows: sheet, serialColumns: columnsOf(sheet) }];
+  return [{ heading: undefined, rows: sheet, serialColumns: columns }];
 }

@@ -12,7 +12,9 @@ const OTHER_CODE_HEADING =
   /\b(MAC|IMEI|EAN|UPC|GTIN|SKU|CARTON|BOX|PALLET|ORDER|INVOICE|TRACKING|PHONE)\b|箱号/;
 
 const TOTAL = /^((SUB-?|GRAND )?TOTALS?($|[\s:(])|[合总小共]计)/;
-const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$|^\d[.,]\d+E\d+$/;
+
+/** Such as 8.6E+19, and big enough to have been a serial. */
+const ROUNDED_NUMBER = /^\d(E\+|[.,]\d+E\+?)(0?[5-9]|[1-9]\d)$/;
 const DATE = /^(\d{4}-\d\d?-\d\d?|\d\d?-(\d\d?|[A-Z]{3})-\d{2,4})$/;
 
 const SERIES_PREFIX_LENGTH = 4;
