@@ -34,6 +34,8 @@ export const packRequestSchema = writeSchema.extend({
     .max(limits.serialsPerMove, TOO_MANY),
   /** What was noted while packing. A serial without an item is Good. */
   items: z.array(itemSchema).max(limits.serialsPerMove, TOO_MANY).optional(),
+  /** When the keeper tapped Mark packed. The time of arrival stands in when it is left out. */
+  packedAt: phoneTimeSchema.optional(),
 });
 export type PackRequest = z.infer<typeof packRequestSchema>;
 
