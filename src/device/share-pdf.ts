@@ -6,14 +6,11 @@ import { folders } from "./folders";
 // A4, in points. Only iOS reads these margins; Android takes them from the page's CSS.
 const PAGE = { width: 595, height: 842, margins: { top: 36, right: 36, bottom: 36, left: 36 } };
 
-const UNSAFE_IN_FILE_NAME = /[^\w .-]/g;
-
 export async function sharePdf(html: string, fileName: string): Promise<void> {
   const printed = await printToFileAsync({ html, ...PAGE });
 
   // The recipient sees the file's name, and the printed file has a random one.
-  const title = fileName.replace(/\.pdf$/, "").replace(UNSAFE_IN_FILE_NAME, "-");
-  const report = new File(folders.reports, `${title}.pdf`);
+  const report = new File(folders.reports, fileName);
 
   folders.reports.create({ idempotent: true });
   await new File(printed.uri).move(report, { overwrite: true });
