@@ -7,6 +7,9 @@ import { findUnshippable } from "./unshippable";
 const ROOT = join(import.meta.dirname, "..");
 const EXPORT = "dist/phones";
 
+// Hermes's compiler has no build for Linux on Arm.
+const BYTECODE = process.platform === "linux" && process.arch === "arm64" ? "--no-bytecode" : "";
+
 const env = {
   ...process.env,
   EXPO_OFFLINE: "1",
@@ -47,7 +50,7 @@ function check(name: string, entry: string, sources: string[]): void {
 }
 
 for (const command of [
-  `npx expo export -p android -p ios --source-maps --output-dir ${EXPORT}`,
+  `npx expo export -p android -p ios --source-maps ${BYTECODE} --output-dir ${EXPORT}`,
   "npm run server:build",
 ]) {
   execSync(command, { cwd: ROOT, env, stdio: "inherit" });
