@@ -3,7 +3,7 @@ import { PhotoCamera } from "./PhotoCamera";
 import { Scanner } from "./Scanner";
 import { useSwitches } from "./switches";
 
-const FIX = { lat: 51.9225, lng: 4.4792, accuracyM: 12 };
+const FIX = { lat: 53.7774, lng: -1.5245, accuracyM: 12 };
 const SEARCH_MS = 600;
 
 export const camera: Device["camera"] = {
