@@ -19,5 +19,7 @@ function project(platform, folders) {
 
 module.exports = {
   projects: [project("android", ["acceptance", "src"]), project("ios", ["acceptance"])],
+  globalSetup: "<rootDir>/testing/start-server-host.ts",
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import "react-native-gesture-handler/jestSetup";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -7,3 +8,17 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+
+// Nothing has a size under Jest. This is FlashList's own jestSetup, less a line that breaks in 2.0.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const sized = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: sized(700),
+    measureFirstChildLayout: sized(700),
+    measureItemLayout: sized(62),
+  };
+});
+
+beforeEach(() => AsyncStorage.clear());

@@ -53,14 +53,15 @@ export function createApi(
 
   async function exchange(call: Call): Promise<Reply> {
     const { method, path, headers, body, timeoutMs, decode } = call;
-    const deadline = AbortSignal.timeout(timeoutMs ?? CALL_TIMEOUT_MS);
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(), timeoutMs ?? CALL_TIMEOUT_MS);
 
     try {
       const response = await device.network.fetch(device.apiUrl + path, {
         method,
         body,
         headers: { ...authorization, ...headers },
-        signal: session ? AbortSignal.any([deadline, session.ended]) : deadline,
+        signal: session ? AbortSignal.any([deadline.signal, session.ended]) : deadline.signal,
       });
       const reading = decode && response.ok ? decode(response) : response.json();
       const content: unknown = await reading.catch(() => undefined);
@@ -69,7 +70,11 @@ export function createApi(
       return { status: response.status, etag: response.headers.get("etag"), body: content };
     } catch {
       if (!session?.ended.aborted) onContact(null);
-      throw deadline.aborted ? timedOut() : noReply();
+      throw deadline.signal.aborted ? timedOut() : noReply();
+    } finally {
+      clearTimeout(timer);
+      // The call is over. This only takes its listener off the session's signal.
+      deadline.abort();
     }
   }
 

@@ -46,16 +46,16 @@ export function useReportPhotos(draft: ReportDraft): ReportPhotos {
     await addAll(await device.gallery.pick(room));
   }
 
-  const resume = useEffectEvent(async () => {
-    const files = await Promise.all(draft.photoIds.map(device.photos.read));
-    setGoneIds(draft.photoIds.filter((_, index) => files[index] === null));
+  const takeUpWhereItWasLeft = useEffectEvent(() => {
+    const { photoIds } = draft;
 
-    if (drafts.find(draft.id)) await addAll(await device.gallery.recoverPicks());
+    Promise.all(photoIds.map(device.photos.read))
+      .then(files => setGoneIds(photoIds.filter((_, index) => files[index] === null)))
+      .catch(showFailure);
+
+    if (drafts.find(draft.id)) device.gallery.recoverPicks().then(addAll).catch(showFailure);
   });
-
-  useEffect(() => {
-    resume().catch(showFailure);
-  }, []);
+  useEffect(() => takeUpWhereItWasLeft(), []);
 
   return {
     isFull: room <= 0,

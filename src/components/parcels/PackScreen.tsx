@@ -6,6 +6,7 @@ import { useDirectory } from "../../hooks/useDirectory";
 import { useFleet } from "../../hooks/useFleet";
 import { useParcelDraft } from "../../hooks/useParcelDraft";
 import { useParcels } from "../../hooks/useParcels";
+import { useServices } from "../../hooks/useServices";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { serialsInParcels, type ParcelView } from "../../lib/parcel-view";
 import { moveRules } from "../../lib/scanning/move-rules";
@@ -60,6 +61,7 @@ type PackingProps = {
 };
 
 function Packing({ draft, destination, otherParcels, onBack }: PackingProps): ReactNode {
+  const { connection } = useServices();
   const { drafts, submit } = useWorkspace();
   const user = useUser();
   const fleet = useFleet();
@@ -88,6 +90,7 @@ function Packing({ draft, destination, otherParcels, onBack }: PackingProps): Re
       payload: {
         clientId: draft.id,
         draftId: serverDraftId(draft),
+        packedAt: connection.now(),
         destinationSiteId: destination.id,
         serials,
         items: items.filter(hasSomethingNoted),

@@ -1,0 +1,19 @@
+import { createServices } from "../src/services";
+
+let running = null;
+
+/** Stops the app's timers and calls without telling it, as the system does when it kills an app. */
+export function killServices() {
+  running?.session.state.getState().life?.abort();
+  running = null;
+}
+
+/** Starts the app without its screens, as a launch or the background task does. */
+export function startServices(phone) {
+  killServices();
+  running = createServices(phone.device);
+
+  return running;
+}
+
+afterEach(killServices);

@@ -1,0 +1,60 @@
+// Runs beside Jest, whose React Native presets can't load the server. Each POST starts one real
+// server on a database of its own, with a few more routes that stand for operations' console.
+import Fastify from "fastify";
+import { buildApp } from "../../server/src/build-app";
+import { withConnection } from "../../server/src/db/connection";
+import { createPostgresStore } from "../../server/src/db/store";
+import { Mailbox } from "../../server/testing/mailbox";
+import { setup as requirePostgres } from "../../server/testing/require-postgres";
+import { createThrowawayDatabase } from "../../server/testing/throwaway-database";
+
+const running = new Map<string, () => Promise<void>>();
+
+async function startServer() {
+  const database = await createThrowawayDatabase();
+  const store = createPostgresStore(database.url);
+  const mailer = new Mailbox();
+
+  const app = await buildApp({
+    store,
+    mailer,
+    beforeApi(routes) {
+      routes.post("/console/mail", () => mailer.received);
+
+      routes.post<{ Body: { text: string; values: unknown[] } }>(
+        "/console/sql",
+        async ({ body }) => {
+          const result = await withConnection(database.url, client => client.query(body));
+          return result.rows;
+        },
+      );
+    },
+  });
+
+  const url = await app.listen({ host: "127.0.0.1", port: 0 });
+
+  running.set(url, async () => {
+    running.delete(url);
+    app.server.closeAllConnections();
+    await app.close();
+    await store.close();
+    await database.drop();
+  });
+  return { url };
+}
+
+await requirePostgres();
+
+const host = Fastify({ forceCloseConnections: true });
+host.post("/start", startServer);
+host.post<{ Body: { url: string } }>("/stop", async ({ body }) => {
+  await running.get(body.url)?.();
+  return {};
+});
+
+process.send?.(await host.listen({ host: "127.0.0.1", port: 0 }));
+
+process.once("disconnect", async () => {
+  await Promise.all([...running.values()].map(stop => stop()));
+  await host.close();
+});

@@ -1,0 +1,95 @@
+// What a person does with the app, and what they see.
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+/** Lets what a touch has started, such as a write to disk, finish and be drawn. */
+export function moment(ms = 10) {
+  return new Promise(resolve => setTimeout(resolve, ms));
+}
+
+function textOf(element) {
+  return typeof element === "string" ? element : element.children.map(textOf).join("");
+}
+
+/** Waits until the check passes. If it never does, the error says what was on screen. */
+export function eventually(check) {
+  return waitFor(check, {
+    interval: 20,
+    onTimeout(error) {
+      error.message += `\n\nOn screen: ${screen.queryAllByText(/\w/).map(textOf).join(" | ")}`;
+      return error;
+    },
+  });
+}
+
+function found(elements, what) {
+  if (elements.length === 0) throw new Error(`Can't find ${what}.`);
+  return elements.at(-1);
+}
+
+export function see(text: string | RegExp) {
+  return eventually(() => found(screen.queryAllByText(text), text));
+}
+
+export function seeNo(text: string | RegExp) {
+  return eventually(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+/** The control with this name. Of several, the lowest on the screen. */
+export function button(name: string | RegExp) {
+  return found(screen.queryAllByRole(/^(button|tab|radio)$/, { name }), name);
+}
+
+export async function tap(name: string | RegExp) {
+  await eventually(() => {
+    const candidate = button(name);
+    const { disabled, busy } = candidate.props.accessibilityState;
+
+    if (disabled || busy) throw new Error(`${name} is off.`);
+    fireEvent.press(candidate);
+  });
+
+  await moment();
+}
+
+export async function type(label: string | RegExp, text: string) {
+  const field = await eventually(() => found(screen.queryAllByLabelText(label), label));
+
+  fireEvent.changeText(field, text);
+  await moment();
+  return field;
+}
+
+export async function enterSerial(text: string) {
+  fireEvent(await type("Type a serial", text), "submitEditing", { nativeEvent: { text } });
+  await moment();
+}
+
+/** One camera frame with this label in it. */
+export function showLabel(phone, text: string, mayMisread = false) {
+  phone.cameras.forEach(camera => camera.onBarcode({ text, mayMisread }));
+}
+
+export async function scan(phone, ...labels: string[]) {
+  await eventually(() => expect(phone.cameras.size).toBe(1));
+
+  for (const label of labels) {
+    showLabel(phone, label);
+    await moment();
+  }
+}
+
+export async function signIn(company, person) {
+  await type("Work e-mail", person.email);
+  await tap("Send code");
+  await see("Enter the code");
+  await type("Six-digit code", await company.codeFor(person));
+  await see("Today");
+}
+
+export async function signOut() {
+  await tap("Profile");
+  await tap("Sign out");
+  await see("Sign out?");
+  await tap("Sign out");
+  await see("Sign in");
+}
