@@ -100,11 +100,12 @@ export function memoryQueries(db: Tables): Queries {
         .slice(0, limit);
     },
 
-    async findListings(serials) {
+    async findListings(serials, exceptShipmentId) {
       const wanted = new Set(serials);
       const shipments = await db.inboundShipments.find({}, { by: ["createdAt"] });
+      const others = shipments.filter(shipment => shipment.id !== exceptShipmentId);
 
-      return shipments.flatMap(({ expectedSerials, reference }) =>
+      return others.flatMap(({ expectedSerials, reference }) =>
         (expectedSerials ?? [])
           .filter(serial => wanted.has(serial))
           .map(serial => ({ serial, reference })),

@@ -1,14 +1,20 @@
+import type { Item, Serial } from "@baton/domain";
 import type { HeadsetRow, ParcelRow } from "../db/schema";
 import type { Records } from "../db/store";
 import { distinct, idsOf, serialsOf } from "../lib/lists";
 import type { MoveFacts } from "./move";
 
-/** A late record of how a headset reached the warehouse where it was then packed. */
-function ledUpToPacking(move: MoveFacts, { originSiteId, packedAt }: ParcelRow): boolean {
-  return move.toId === originSiteId && packedAt !== null && move.confirmedAt < packedAt;
+type Contents = Pick<ParcelRow, "status" | "serials" | "items">;
+
+/** An unsent parcel with only these serials left in it. With none, it is a draft again. */
+export function parcelHolding(serials: Serial[], noted: Item[]): Contents {
+  const held = new Set(serials);
+  const items = noted.filter(item => held.has(item.serial));
+
+  return { status: serials.length > 0 ? "packed" : "draft", serials, items };
 }
 
-/** Takes headsets that have moved off the lists of the packed parcels that they lay in. */
+/** Takes headsets that have moved off the lists of the parcels that were packed before the move. */
 export async function leaveParcels(
   tx: Records,
   move: MoveFacts,
@@ -19,14 +25,11 @@ export async function leaveParcels(
 
   const ids = distinct(packed.map(headset => headset.packedIn));
   const parcels = await tx.parcels.lock({ id: ids }, { by: ["id"] });
-  const opened = parcels.filter(parcel => !ledUpToPacking(move, parcel));
+  const opened = parcels.filter(({ packedAt }) => !packedAt || packedAt <= move.confirmedAt);
 
-  for (const parcel of opened) {
-    const serials = parcel.serials.filter(serial => !leaving.has(serial));
-    const items = parcel.items.filter(item => !leaving.has(item.serial));
-    const status = serials.length > 0 ? "packed" : "draft";
-
-    await tx.parcels.update({ id: parcel.id }, { serials, items, status });
+  for (const { id, serials, items } of opened) {
+    const staying = serials.filter(serial => !leaving.has(serial));
+    await tx.parcels.update({ id }, parcelHolding(staying, items));
   }
 
   await tx.headsets.update({ serial: [...leaving], packedIn: idsOf(opened) }, { packedIn: null });

@@ -3,7 +3,7 @@ import type { Records } from "../db/store";
 import { groupBy, serialsOf } from "../lib/lists";
 import { lockHeadsets, obstacleAt, refuseBlocked, staysPut, wasScannedInError } from "./admission";
 import { appendEvents } from "./append-events";
-import { type Effect, effectsOf } from "./effects";
+import { effectsOf } from "./effects";
 import { leaveParcels } from "./leave-parcels";
 import { factsOf, type Move, type MoveFacts, type MoveItem, whereaboutsAfter } from "./move";
 
@@ -35,14 +35,6 @@ async function bringBack(tx: Records, facts: MoveFacts, items: MoveItem[]): Prom
   }
 }
 
-async function applyEffects(tx: Records, facts: MoveFacts, effects: Effect[]): Promise<void> {
-  const changes = effects.map(effect => effect.change);
-  const relocated = effects.filter(effect => effect.decisive).map(effect => effect.headset);
-
-  await tx.changeHeadsets(changes);
-  await leaveParcels(tx, facts, relocated);
-}
-
 /** Every move of a headset goes through here. `move.items` names each serial once. */
 export async function moveHeadsets(tx: Records, move: Move): Promise<MoveResult> {
   const facts = factsOf(move);
@@ -64,13 +56,17 @@ export async function moveHeadsets(tx: Records, move: Move): Promise<MoveResult>
   const result = { facts, moved: serialsOf(items), stayed: [...stayed] };
   if (move.kind === "import" && items.length === 0) return result;
 
-  const revived = new Set(serialsOf(moving.filter(wasScannedInError)));
+  const struckOff = moving.filter(wasScannedInError);
+  const revived = new Set(serialsOf(struckOff));
   const revivedItems = items.filter(item => revived.has(item.serial));
   await bringBack(tx, facts, revivedItems);
 
   const inUse = moving.filter(headset => !revived.has(headset.serial));
   const effects = await effectsOf(tx, facts, inUse);
-  await applyEffects(tx, facts, effects);
+  await tx.changeHeadsets(effects.map(effect => effect.change));
+
+  const relocated = effects.filter(effect => effect.decisive).map(effect => effect.headset);
+  await leaveParcels(tx, facts, [...struckOff, ...relocated]);
 
   const mismatched = new Set(
     effects.filter(each => each.holderMismatch).map(each => each.headset.serial),

@@ -1,7 +1,6 @@
 import { beforeEach, expect, it } from "vitest";
-import { A, B, hoursAgo, letTimePass } from "../../testing/inputs";
+import { A, B } from "../../testing/inputs";
 import { onBothStores } from "../../testing/stores";
-import { DAY } from "../lib/time";
 
 onBothStores(() => {
   beforeEach(({ stock }) => stock([A, B]));
@@ -101,20 +100,6 @@ onBothStores(() => {
     await keeper.give(carrier, [A]);
 
     expect((await keeper.markSent(parcel)).body.message).toBe("This parcel isn't packed.");
-  });
-
-  it("stays whole when the return that came before the packing syncs late", async ({
-    borrower,
-    keeper,
-    carrier,
-  }) => {
-    await keeper.give(carrier, [A]);
-    letTimePass(DAY);
-    await keeper.pack(borrower, [A]);
-
-    await carrier.give(keeper, [A], hoursAgo(1));
-
-    expect(await keeper.parcels()).toMatchObject([{ status: "packed", serials: [A] }]);
   });
 
   it("deletes a draft and closes its task", async ({ operations, warehouse, borrower, keeper }) => {

@@ -1,52 +1,22 @@
-import {
-  type Item,
-  obstacleToMove,
-  type PackRequest,
-  type Saved,
-  type Serial,
-  type User,
-} from "@baton/domain";
+import type { Item, PackRequest, Saved, User } from "@baton/domain";
 import { requireKeeper } from "../auth/permissions";
-import { lockHeadsets, refuseBlocked, refuseRepeats } from "../custody/admission";
-import type { SiteRow } from "../db/schema";
+import { lockHeadsets, refuseRepeats } from "../custody/admission";
+import { parcelHolding } from "../custody/leave-parcels";
 import type { Records } from "../db/store";
 import { requireSite } from "../directory/sites";
-import { distinct, idsOf, serialsOf } from "../lib/lists";
+import { serialsOf } from "../lib/lists";
 import { refused } from "../lib/refusal";
-import { now } from "../lib/time";
+import { notInFuture, now } from "../lib/time";
 import { closeTasks } from "../tasks/assignments";
 import { claimKnownParcel, claimParcel, wrongStep } from "./claim-parcel";
+import { admitToParcel } from "./packable";
 
-function notedItems({ serials, items = [] }: PackRequest): Item[] {
-  const packed = new Set(serials);
-
-  return items
-    .filter(item => packed.has(item.serial))
-    .filter(item => item.condition !== "good" || item.override || item.fromCarton);
-}
-
-async function refuseUnpackable(
-  tx: Records,
-  serials: Serial[],
-  destination: SiteRow,
-): Promise<void> {
-  const headsets = await lockHeadsets(tx, serials);
-
-  // A delivered parcel still holds what went missing from it, and that may turn up again.
-  const holderIds = distinct([...headsets.values()].map(headset => headset.holderId));
-  const onTheirWay = idsOf(await tx.parcels.pick(["id"], { id: holderIds, status: "sent" }));
-
-  refuseBlocked(serials, serial => {
-    const headset = headsets.get(serial);
-    if (headset && (headset.packedIn || onTheirWay.includes(headset.holderId)))
-      return "in_another_parcel";
-
-    return obstacleToMove(headset?.status, destination.kind);
-  });
+function hasSomethingNoted({ condition, override = false, fromCarton = false }: Item): boolean {
+  return condition !== "good" || override || fromCarton;
 }
 
 export async function packParcel(tx: Records, user: User, request: PackRequest): Promise<Saved> {
-  const { serials, destinationSiteId } = request;
+  const { destinationSiteId, items = [] } = request;
   const originSiteId = requireKeeper(user);
 
   // A draft that was deleted meanwhile comes back under its id, which the queued steps name.
@@ -57,23 +27,21 @@ export async function packParcel(tx: Records, user: User, request: PackRequest):
   if (destinationSiteId === originSiteId) {
     throw refused("same_holder", "A parcel can't go to the warehouse that sends it.");
   }
-  refuseRepeats(serials);
-  refuseRepeats(serialsOf(request.items ?? []));
-  await refuseUnpackable(tx, serials, await requireSite(tx, destinationSiteId));
+  refuseRepeats(request.serials);
+  refuseRepeats(serialsOf(items));
 
-  const packed = {
-    status: "packed" as const,
-    destinationSiteId,
-    serials,
-    items: notedItems(request),
-    packedAt: now(),
-  };
+  const packedAt = notInFuture(request.packedAt ?? now());
+  const destination = await requireSite(tx, destinationSiteId);
+  const serials = await admitToParcel(tx, request.serials, packedAt, destination.kind);
+
+  const contents = parcelHolding(serials, items.filter(hasSomethingNoted));
+  const packed = { ...contents, destinationSiteId, packedAt };
 
   if (draft) await tx.parcels.update({ id }, packed);
   else await tx.parcels.insert({ id, originSiteId, ...packed });
   await tx.headsets.update({ serial: serials }, { packedIn: id });
 
-  return { id, status: "packed" };
+  return { id, status: packed.status };
 }
 
 /** The draft keeps its list, ready to be changed and packed again. */

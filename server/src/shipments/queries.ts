@@ -5,19 +5,19 @@ import type { Database } from "../db/postgres-table";
 type Listing = { serial: Serial; reference: string };
 
 export type ShipmentQueries = {
-  /** The shipments whose lists name these serials, oldest first. */
-  findListings(serials: Serial[]): Promise<Listing[]>;
+  /** The other shipments whose lists name these serials, oldest first. */
+  findListings(serials: Serial[], exceptShipmentId: string): Promise<Listing[]>;
 };
 
 export function shipmentQueries(db: Database): ShipmentQueries {
   return {
-    async findListings(serials) {
+    async findListings(serials, exceptShipmentId) {
       if (serials.length === 0) return [];
 
       const { rows } = await db.execute<Listing>(sql`
         select serial, reference
         from inbound_shipments, unnest(expected_serials) as serial
-        where serial = any(${sql.param(serials)})
+        where serial = any(${sql.param(serials)}) and id <> ${exceptShipmentId}
         order by created_at`);
 
       return rows;

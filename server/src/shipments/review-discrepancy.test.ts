@@ -99,6 +99,18 @@ onBothStores(() => {
     ]);
   });
 
+  it("doesn't call the shipment's own corrected list another shipment's", async ({
+    store,
+    receive,
+    manager,
+  }) => {
+    const { id } = await receive([A], [A, X]);
+
+    await store.transaction(tx => tx.inboundShipments.update({ id }, { expectedSerials: [A, X] }));
+
+    expect((await manager.shipment({ id })).differences).toMatchObject([{ listedOn: null }]);
+  });
+
   it("leaves a written-off headset as it is, and lists it", async ({ stock, receive, manager }) => {
     await stock([X]);
     await manager.decide(await manager.report(X), "write_off");

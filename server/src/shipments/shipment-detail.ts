@@ -15,7 +15,7 @@ async function describeDifferences(db: Records, shipmentId: string): Promise<Dif
   const names = await lookUpNames(db, managerIds);
 
   const unexpected = serialsOf(differences.filter(({ kind }) => kind === "unexpected"));
-  const listings = await db.findListings(unexpected);
+  const listings = await db.findListings(unexpected, shipmentId);
   const listedOn = new Map(listings.map(({ serial, reference }) => [serial, reference]));
   const retractable = await findRetractable(db, shipmentId, unexpected);
 
