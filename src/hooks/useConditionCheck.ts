@@ -1,7 +1,7 @@
 import type { Condition, Occasion, Serial } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import type { Draft, ReportDraft, ScanRow } from "../store/draft";
+import { isEmpty, type Draft, type ReportDraft, type ScanRow } from "../store/draft";
 import { agrees, ask } from "../store/question";
 import { useDraft, usePages } from "./useDraft";
 import { useExitQuestion } from "./useExitQuestion";
@@ -29,7 +29,7 @@ type ConditionCheck = {
 
 export function useConditionCheck(serial: Serial, scanDraftId: string | null): ConditionCheck {
   const { now } = useServices().connection;
-  const { drafts, outbox, submit, discard } = useWorkspace();
+  const { drafts, submit, discard } = useWorkspace();
   const askAboutReports = useReportWithdrawal();
   const row = usePages(scanDraftId)
     .flat()
@@ -57,17 +57,15 @@ export function useConditionCheck(serial: Serial, scanDraftId: string | null): C
   );
 
   const [condition, choose] = useState(isStored || !row ? "damaged" : row.condition);
-  const isBegun = isStored && (draft.photoIds.length > 0 || draft.note.trim() !== "");
+  const isBegun = isStored && !isEmpty(draft);
   const savedReportId = isStored || isSubmitted ? undefined : row?.damageReportId;
 
-  const finish = useExitQuestion(isStored, async () => {
-    const answer = isBegun
-      ? await ask({
-          title: "Leave without saving?",
-          message: "No manager will see this report until you save it.",
-          choices: [{ label: "Discard", isDestructive: true }, { label: "Finish later" }],
-        })
-      : { choice: { isDestructive: outbox.find(draft.id) === undefined } };
+  const finish = useExitQuestion(isBegun, async () => {
+    const answer = await ask({
+      title: "Leave without saving?",
+      message: "No manager will see this report until you save it.",
+      choices: [{ label: "Discard", isDestructive: true }, { label: "Finish later" }],
+    });
 
     if (answer?.choice.isDestructive) await discard(draft.id);
     return answer !== null;

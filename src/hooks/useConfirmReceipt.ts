@@ -4,8 +4,7 @@ import type { ScanRules } from "../lib/scanning/scan-rules";
 import { countRows, itemOf, type ReceiptDraft } from "../store/draft";
 import { agrees } from "../store/question";
 import { useBatchQuestions } from "./useBatchQuestions";
-import type { FixSearch } from "./useFix";
-import { useServices } from "./useServices";
+import type { Confirming } from "./useConfirmation";
 import { useWorkspace } from "./useWorkspace";
 
 const EMPTY_RECEIPT = {
@@ -19,9 +18,8 @@ export function useConfirmReceipt(
   draft: ReceiptDraft,
   shipment: ShipmentView,
   rules: ScanRules,
-  search: FixSearch,
+  confirming: Confirming,
 ): () => Promise<void> {
-  const { connection } = useServices();
   const { drafts, submit } = useWorkspace();
   const askBatchQuestions = useBatchQuestions(draft, rules);
 
@@ -30,8 +28,8 @@ export function useConfirmReceipt(
     if (isEmpty && !(await agrees(EMPTY_RECEIPT))) return;
     if (!(await askBatchQuestions())) return;
 
-    const place = await search.settle();
-    if (!place) return;
+    const confirmation = await confirming.stamp();
+    if (!confirmation) return;
 
     // The keeper may have gone on writing the note while the fix was sought.
     const latest = await drafts.latest(draft);
@@ -45,9 +43,7 @@ export function useConfirmReceipt(
       serials: items.map(item => item.serial).filter(serial => !shipment.receivedBy.has(serial)),
       movesTo: siteAsHolder({ id: shipment.siteId, name: shipment.siteName, kind: "warehouse" }),
       payload: {
-        clientId: draft.id,
-        confirmedAt: connection.now(),
-        ...place,
+        ...confirmation,
         items,
         moreToCome: latest.moreToCome,
         note: latest.note.trim() || undefined,

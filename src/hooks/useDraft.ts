@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useState, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { ignore } from "../lib/errors";
-import { NO_PAGES, type Draft, type Pages } from "../store/draft";
+import { isEmpty, NO_PAGES, type Draft, type Pages } from "../store/draft";
 import type { DraftsState } from "../store/drafts";
 import { useWorkspace } from "./useWorkspace";
 
@@ -10,7 +10,7 @@ export type FlowDraft<Kind> = { draft: Kind; isStored: boolean; isSubmitted: boo
 
 /**
  * The draft that a flow works on: the stored one that `matches`, or else a blank one. A blank one
- * reaches the disk with its first change, so merely opening a flow leaves nothing behind.
+ * reaches the disk with its first change, and one that is left empty is removed again.
  */
 export function useDraft<Kind extends Draft>(
   matches: (draft: Draft) => draft is Kind,
@@ -26,6 +26,13 @@ export function useDraft<Kind extends Draft>(
       if (outbox.find(first.id)?.state === "queued") setIsSubmitted(true);
     });
   }, [outbox, first.id]);
+
+  useEffect(() => {
+    return () => {
+      const left = drafts.find(first.id);
+      if (left && isEmpty(left, drafts.pagesOf(left.id))) drafts.remove(left.id).catch(ignore);
+    };
+  }, [drafts, first.id]);
 
   return { draft: stored ?? first, isStored: stored !== undefined, isSubmitted };
 }

@@ -3,7 +3,7 @@ import {
   personNameSchema,
   siteAsHolder,
   type Parcel,
-  type Place,
+  type SendRequest,
   type Site,
 } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
@@ -12,15 +12,9 @@ import { useFleet } from "./useFleet";
 import { useServices } from "./useServices";
 import { useWorkspace } from "./useWorkspace";
 
-export type Consignment = Place & {
-  clientId: string;
-  cargoCompany: string;
-  trackingNumber: string;
-};
-
 type ParcelSteps = {
   unpack: () => Promise<void>;
-  markSent: (consignment: Consignment) => Promise<void>;
+  markSent: (request: SendRequest) => Promise<void>;
   markDelivered: () => Promise<void>;
   deleteDraft: () => Promise<boolean>;
 };
@@ -45,8 +39,7 @@ export function useParcelSteps(parcel: Parcel, destination: Site): ParcelSteps {
       await submit({ ...step, kind: "unpack_parcel", payload: { clientId: randomUUID() } });
     },
 
-    markSent(consignment) {
-      const payload = { ...consignment, confirmedAt: connection.now() };
+    markSent(payload) {
       return submit({ ...step, kind: "send_parcel", movesTo: asHolder, payload });
     },
 

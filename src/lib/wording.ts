@@ -89,6 +89,18 @@ export function facts(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
 
+const LONGEST_UNBROKEN_FACT = 20;
+
+/** Makes a line of facts wrap between them rather than inside a short one. */
+export function unbroken(line: string): string {
+  const parts = line.split(" · ");
+  return facts(
+    ...parts.map(fact =>
+      fact.length > LONGEST_UNBROKEN_FACT ? fact : fact.replaceAll(" ", "\u00A0"),
+    ),
+  );
+}
+
 export function nameFlags(flags: Flag[]): string {
   return facts(...flags.map(flag => flagNames[flag]));
 }

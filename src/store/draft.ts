@@ -47,6 +47,14 @@ export function countRows(pages: Pages): number {
   return pages.reduce((count, page) => count + page.length, 0);
 }
 
+/** Whether deleting this draft would lose no scan, photo or word. */
+export function isEmpty(draft: Draft, pages: Pages = NO_PAGES): boolean {
+  const hasNote = "note" in draft && draft.note.trim() !== "";
+  const hasPhotos = draft.kind === "report" && draft.photoIds.length > 0;
+
+  return !hasNote && !hasPhotos && countRows(pages) === 0;
+}
+
 export function itemOf({ serial, condition, damageReportId, override, fromCarton }: ScanRow): Item {
   // A row remembers a report that was kept when its condition changed, but no longer names it.
   const report = condition === "damaged" ? { damageReportId } : {};

@@ -4,6 +4,8 @@ export type Palette = {
   canvas: string;
   card: string;
   bar: string;
+  button: string;
+  banner: string;
   divider: string;
   outline: string;
   text: string;
@@ -18,6 +20,8 @@ export const light: Palette = {
   canvas: "#F0F4F5",
   card: "#FFFFFF",
   bar: "#E7EDEF",
+  button: "#FFFFFF",
+  banner: "#F0E5C6",
   divider: "#E3EAEC",
   outline: "#7C8F95",
   text: "#122126",
@@ -37,6 +41,8 @@ export const dark: Palette = {
   canvas: "#14191B",
   card: "#1D2427",
   bar: "#1D2427",
+  button: "#2C363A",
+  banner: "#3A3320",
   divider: "#2C363A",
   outline: "#71848B",
   text: "#E8EEF0",

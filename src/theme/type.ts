@@ -16,13 +16,16 @@ export const fonts = {
 };
 
 function face(fontFamily: keyof typeof fonts, fontSize: number, lineHeight: number): TextStyle {
-  return { fontFamily, fontSize, lineHeight, fontVariant: ["tabular-nums"] };
+  return { fontFamily, fontSize, lineHeight };
 }
 
+// A count that is going up keeps its width.
+const tabular: TextStyle = { fontVariant: ["tabular-nums"] };
+
 export const type = StyleSheet.create({
-  figure: face("Manrope_800ExtraBold", 33, 41),
-  tabTitle: face("Manrope_800ExtraBold", 28, 36),
-  smallFigure: face("Manrope_800ExtraBold", 22, 28),
+  figure: { ...face("Manrope_800ExtraBold", 33, 41), ...tabular },
+  tabTitle: { ...face("Manrope_800ExtraBold", 28, 36), ...tabular },
+  smallFigure: { ...face("Manrope_800ExtraBold", 22, 28), ...tabular },
   title: face("Manrope_700Bold", 20, 26),
   heading: face("Manrope_700Bold", 17, 23),
   button: face("Manrope_700Bold", 16, 22),

@@ -1,9 +1,9 @@
 import { limits } from "@baton/domain";
 import type { ReactNode } from "react";
 import type { FixFailure } from "../../device/device";
-import type { FixSearch } from "../../hooks/useFix";
-import { useServices } from "../../hooks/useServices";
-import { nameAccuracy } from "../../lib/wording";
+import type { Confirming } from "../../hooks/useConfirmation";
+import { dayAndTime } from "../../lib/when";
+import { facts, nameAccuracy, namePlace } from "../../lib/wording";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Row";
 import { Tile } from "../ui/Tile";
@@ -15,8 +15,18 @@ const causes: Record<FixFailure, string> = {
   no_fix: `No position within ${limits.fixAccuracyM} m was found. Try near a door or a window.`,
 };
 
-export function LocationRow({ search: { result, retry } }: { search: FixSearch }): ReactNode {
-  const { openSettings } = useServices().device;
+export function LocationRow({ confirming }: { confirming: Confirming }): ReactNode {
+  const { original, result, retry, openSettings } = confirming;
+
+  if (original) {
+    return (
+      <Row
+        lead={<Tile icon="clock" tone="info" />}
+        title="Keeps its original time and place"
+        subtitle={facts(dayAndTime(original.confirmedAt), namePlace(original))}
+      />
+    );
+  }
 
   if (!result) {
     return (

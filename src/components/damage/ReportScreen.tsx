@@ -7,7 +7,6 @@ import { leave } from "../../lib/leave";
 import { facts, reportWords } from "../../lib/wording";
 import { Header } from "../ui/Header";
 import { NoAnswerScreen, Staleness } from "../ui/Loaded";
-import { Pill } from "../ui/Pill";
 import { Body, Screen } from "../ui/Screen";
 import { DecisionBar } from "./DecisionBar";
 import { Evidence } from "./Evidence";
@@ -39,9 +38,12 @@ export function ReportScreen({ id, shipmentId }: { id: string; shipmentId?: stri
 
   return (
     <Screen>
-      <Header title={report.serial} mono="title" subtitle={facts("Damage report", queue.position)}>
-        <Pill {...reportWords(report)} />
-      </Header>
+      <Header
+        title={report.serial}
+        mono="title"
+        subtitle={facts("Damage report", queue.position)}
+        pill={reportWords(report)}
+      />
       <Staleness answer={answer} />
 
       <Body>

@@ -1,8 +1,7 @@
 import { conditionSchema, limits, personNameSchema, type Sides } from "@baton/domain";
 import { useState, type ReactNode } from "react";
+import { useConfirmation } from "../../hooks/useConfirmation";
 import { usePages } from "../../hooks/useDraft";
-import { useFix } from "../../hooks/useFix";
-import { useServices } from "../../hooks/useServices";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import type { Party } from "../../lib/handoff";
 import { inputError } from "../../lib/input-error";
@@ -24,10 +23,9 @@ type Props = { draft: HandoffDraft; party: Party; sides: Sides; onBack: () => vo
 
 /** Shown to the counterpart: what they accept, and their way to accept it. */
 export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
-  const { connection } = useServices();
   const { submit } = useWorkspace();
   const user = useUser();
-  const search = useFix();
+  const confirming = useConfirmation(draft.id);
   const items = usePages(draft.id).flat().map(itemOf);
   const isBorrower = party.holder.kind === "borrower";
   const [goesByName, setGoesByName] = useState(party.acceptors.length === 0);
@@ -47,8 +45,8 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
   }
 
   async function confirm(): Promise<void> {
-    const place = await search.settle();
-    if (!place) return;
+    const confirmation = await confirming.stamp();
+    if (!confirmation) return;
 
     await submit({
       kind: "handoff",
@@ -58,9 +56,7 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
       serials,
       movesTo: sides.to,
       payload: {
-        clientId: draft.id,
-        confirmedAt: connection.now(),
-        ...place,
+        ...confirmation,
         direction: draft.direction,
         counterpart: party.counterpart,
         acceptedBy,
@@ -113,7 +109,7 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
             )}
 
             <Card>
-              <LocationRow search={search} />
+              <LocationRow confirming={confirming} />
             </Card>
           </>
         }

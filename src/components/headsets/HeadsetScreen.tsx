@@ -17,7 +17,6 @@ import { Detail } from "../ui/Detail";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
 import { NoAnswerScreen } from "../ui/Loaded";
-import { Pill } from "../ui/Pill";
 import { Screen } from "../ui/Screen";
 import { Skeleton } from "../ui/Skeleton";
 import { CopyAge } from "./CopyAge";
@@ -37,9 +36,12 @@ export function HeadsetScreen({ serial }: { serial: Serial }): ReactNode {
 
   return (
     <Screen>
-      <Header title={serial} mono="title" subtitle={headset?.model ?? "Headset"}>
-        <Pill {...statusWords[now.status]} />
-      </Header>
+      <Header
+        title={serial}
+        mono="title"
+        subtitle={headset?.model ?? "Headset"}
+        pill={statusWords[now.status]}
+      />
 
       <CardList
         above={

@@ -20,7 +20,7 @@ export function MoveRow({ move, detail, pill, buttons }: Props): ReactNode {
 
   const more = facts(
     acceptedBy && `Accepted by ${acceptedBy}`,
-    move.lat !== null && namePlace(move),
+    !move.siteName && move.lat !== null && namePlace(move),
     detail,
   );
 

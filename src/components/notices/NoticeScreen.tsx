@@ -2,6 +2,7 @@ import type { Notice } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { deleteNotice } from "../../api/notices";
 import { useNotices } from "../../hooks/useNotices";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
@@ -10,8 +11,10 @@ import { dayAndTime } from "../../lib/when";
 import { audienceName, facts } from "../../lib/wording";
 import { agrees } from "../../store/question";
 import { showFailure } from "../../store/toast";
+import { space } from "../../theme/theme";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
 import { Header } from "../ui/Header";
 import { GoneScreen, NoAnswerScreen } from "../ui/Loaded";
 import { Body, Screen } from "../ui/Screen";
@@ -52,15 +55,19 @@ function OpenNotice({ notice }: { notice: Notice }): ReactNode {
       <Header title="Notice" subtitle={facts(authorName, dayAndTime(publishedAt))} />
 
       <Body>
-        <Text variant="smallFigure" role="heading">
-          {title}
-        </Text>
-        <Text variant="input" selectable>
-          {body}
-        </Text>
-        <Text variant="label" ink="neutral">
-          For {audienceRoles.map(audienceName).join(", ").toLowerCase()}
-        </Text>
+        <Card>
+          <View style={styles.notice}>
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            <Text variant="input" selectable>
+              {body}
+            </Text>
+            <Text variant="label" ink="neutral">
+              For {audienceRoles.map(audienceName).join(", ").toLowerCase()}
+            </Text>
+          </View>
+        </Card>
       </Body>
 
       {user.role === "manager" && user.id === authorId && (
@@ -72,3 +79,5 @@ function OpenNotice({ notice }: { notice: Notice }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notice: { gap: space.md, padding: space.xl } });

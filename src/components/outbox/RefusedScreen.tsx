@@ -66,9 +66,7 @@ function Remedies({ item, named }: { item: OutboxItem; named: string[] }): React
 
   return (
     <ActionBar
-      hint={
-        mended ? "The rest keep their original time and place." : "Nothing of it has been recorded."
-      }
+      hint="Nothing of it is recorded yet. Resent, it keeps its original time and place."
       secondLine={
         <>
           {"draft" in work && (

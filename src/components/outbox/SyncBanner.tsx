@@ -19,6 +19,7 @@ export function SyncBanner(): ReactNode {
   const queued = items.filter(item => item.state === "queued");
   const stuck = items.filter(isStuck).length;
   const tone = stuck > 0 ? "danger" : "warning";
+  const backgroundColor = stuck > 0 ? tint(palette.danger) : palette.banner;
 
   // Work that goes at the first attempt needs no banner.
   if (!isOffline && stuck === 0 && queued.every(item => item.attempts === 0)) return null;
@@ -27,7 +28,7 @@ export function SyncBanner(): ReactNode {
     <Tap
       onPress={() => router.navigate("/outbox")}
       hitSlop={space.sm}
-      style={[styles.banner, { backgroundColor: tint(palette[tone]) }]}
+      style={[styles.banner, { backgroundColor }]}
     >
       <Icon name={isOffline ? "wifi-off" : "upload-cloud"} ink={tone} size={15} />
       <Text variant="strongLabel" aria-live="polite" style={styles.words}>

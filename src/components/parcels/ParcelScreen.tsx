@@ -15,7 +15,6 @@ import { CardList, countedSection } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
 import { GoneScreen, NoAnswerScreen } from "../ui/Loaded";
-import { Pill } from "../ui/Pill";
 import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { ParcelDetails } from "./ParcelDetails";
@@ -59,9 +58,7 @@ function KnownParcel({
 
   return (
     <Screen>
-      <Header title={title} subtitle={destination.city}>
-        <Pill {...parcelWords[status]} />
-      </Header>
+      <Header title={title} subtitle={destination.city} pill={parcelWords[status]} />
 
       <CardList
         above={<ParcelDetails parcel={parcel} destination={destination} />}

@@ -1,9 +1,8 @@
-import { cargoCompanySchema, trackingNumberSchema } from "@baton/domain";
+import { cargoCompanySchema, trackingNumberSchema, type SendRequest } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
+import { useConfirmation } from "../../hooks/useConfirmation";
 import { useDirectory } from "../../hooks/useDirectory";
-import { useFix } from "../../hooks/useFix";
-import type { Consignment } from "../../hooks/useParcelSteps";
 import { inputError } from "../../lib/input-error";
 import { agrees } from "../../store/question";
 import { LocationRow } from "../confirming/LocationRow";
@@ -26,14 +25,14 @@ const DROP_NUMBER = {
 
 type Props = {
   subtitle: string;
-  onSend: (consignment: Consignment) => Promise<void>;
+  onSend: (request: SendRequest) => Promise<void>;
   onBack: () => void;
 };
 
 export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
   const companies = useDirectory().data?.cargoCompanies ?? [];
-  const search = useFix();
   const [clientId] = useState(() => randomUUID());
+  const confirming = useConfirmation(clientId);
   const [chosen, setChosen] = useState<string | null>(null);
   const [otherCompany, setOtherCompany] = useState("");
   const [tracking, setTracking] = useState("");
@@ -47,8 +46,8 @@ export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
     : "Choose a cargo company.";
 
   async function send(): Promise<void> {
-    const place = await search.settle();
-    if (place) await onSend({ ...place, clientId, cargoCompany, trackingNumber });
+    const confirmation = await confirming.stamp();
+    if (confirmation) await onSend({ ...confirmation, cargoCompany, trackingNumber });
   }
 
   async function goBack(): Promise<void> {
@@ -89,7 +88,7 @@ export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
         />
 
         <Card>
-          <LocationRow search={search} />
+          <LocationRow confirming={confirming} />
         </Card>
       </Body>
 

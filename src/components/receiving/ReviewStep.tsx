@@ -1,9 +1,9 @@
 import { figure, limits } from "@baton/domain";
 import { useState, type ReactNode } from "react";
+import { useConfirmation } from "../../hooks/useConfirmation";
 import { useConfirmReceipt } from "../../hooks/useConfirmReceipt";
 import { usePages } from "../../hooks/useDraft";
 import { useDraftNote } from "../../hooks/useDraftNote";
-import { useFix } from "../../hooks/useFix";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { forecast, summarise } from "../../lib/receiving/receipt-summary";
 import type { ShipmentView } from "../../lib/receiving/shipment-view";
@@ -30,8 +30,8 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
   const { drafts } = useWorkspace();
   const pages = usePages(draft.id);
   const [note, writeNote] = useDraftNote(draft);
-  const search = useFix();
-  const confirm = useConfirmReceipt(draft, shipment, rules, search);
+  const confirming = useConfirmation(draft.id);
+  const confirm = useConfirmReceipt(draft, shipment, rules, confirming);
   const [opened, setOpened] = useState<SerialGroup | null>(null);
 
   const summary = summarise(shipment, pages.flat());
@@ -78,7 +78,7 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
         <ReviewFindings draft={draft} summary={summary} rules={rules} onOpen={setOpened} />
 
         <Card>
-          <LocationRow search={search} />
+          <LocationRow confirming={confirming} />
           {shipment.status !== "received" && (
             <SwitchRow
               lead={<Tile icon="clock" tone="info" />}

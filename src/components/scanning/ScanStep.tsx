@@ -54,7 +54,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
   return (
     <Screen>
       <Header title={draft.title} subtitle={subtitle} onBack={onBack}>
-        <Text variant="rowTitle" ink="neutral" maxFontSizeMultiplier={1.3}>
+        <Text variant="rowTitle" ink="neutral" maxFontSizeMultiplier={1.3} style={styles.count}>
           <Text variant="tabTitle" maxFontSizeMultiplier={1.3}>
             {figure(count)}
           </Text>
@@ -110,6 +110,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
 }
 
 const styles = StyleSheet.create({
+  count: { marginRight: space.xs },
   tools: { flexDirection: "row", alignItems: "center", marginRight: -space.xs },
   field: { flex: 1, marginRight: space.xs },
 });

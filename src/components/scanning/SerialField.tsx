@@ -2,6 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Keyboard, type TextInput } from "react-native";
 import { useStore } from "zustand";
+import { useKeyboardShown } from "../../hooks/useKeyboardShown";
 import { createTypedEntry } from "../../lib/scanning/typed-entry";
 import { questions } from "../../store/question";
 import { asTyped, Field } from "../ui/Field";
@@ -17,6 +18,7 @@ export function SerialField({ onEntry }: Props): ReactNode {
   const input = useRef<TextInput>(null);
   const [entry] = useState(createTypedEntry);
   const [wantsKeyboard, setWantsKeyboard] = useState(false);
+  const isTyping = useKeyboardShown();
   const isAsking = useStore(questions, state => state.open !== null);
   const isInCharge = useIsFocused() && !isAsking;
 
@@ -30,9 +32,11 @@ export function SerialField({ onEntry }: Props): ReactNode {
   }, [isInCharge, wantsKeyboard]);
 
   useEffect(() => {
+    if (!isTyping) return;
+
     const subscription = Keyboard.addListener("keyboardDidHide", () => setWantsKeyboard(false));
     return () => subscription.remove();
-  }, []);
+  }, [isTyping]);
 
   function submit(text: string): void {
     const typed = entry.submitted(text);
@@ -50,6 +54,7 @@ export function SerialField({ onEntry }: Props): ReactNode {
       label="Type a serial"
       showSoftInputOnFocus={wantsKeyboard}
       submitBehavior="submit"
+      blurOnSubmit={false}
       enterKeyHint="enter"
       onPressIn={() => setWantsKeyboard(true)}
       onChangeText={entry.changed}

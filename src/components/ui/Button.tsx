@@ -70,7 +70,7 @@ const useStyles = themedStyles(palette => ({
     borderCurve: "continuous",
   },
   main: { backgroundColor: palette.action },
-  plain: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.divider },
+  plain: { backgroundColor: palette.button, borderWidth: 1, borderColor: palette.divider },
   danger: { backgroundColor: tint(palette.danger) },
   link: { flexGrow: 0, flexShrink: 0, minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
   small: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md, borderRadius: radius.input },

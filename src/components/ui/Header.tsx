@@ -3,7 +3,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAndroidBack } from "../../hooks/useAndroidBack";
 import { leave } from "../../lib/leave";
+import type { Worded } from "../../lib/wording";
 import { GUTTER, space } from "../../theme/theme";
+import { Pill } from "./Pill";
 import { RoundButton } from "./RoundButton";
 import { Text } from "./Text";
 
@@ -14,10 +16,12 @@ type Props = {
   /** Goes one step back within a flow, for Android's back button too. Without it, back leaves. */
   onBack?: () => void;
   isModal?: boolean;
+  pill?: Worded;
   children?: ReactNode;
 };
 
-export function Header({ title, subtitle, mono, onBack, isModal, children }: Props): ReactNode {
+export function Header(props: Props): ReactNode {
+  const { title, subtitle, mono, onBack, isModal, pill, children } = props;
   const goBack = onBack ?? leave;
   useAndroidBack(useIsFocused() && onBack !== undefined, goBack);
 
@@ -41,6 +45,11 @@ export function Header({ title, subtitle, mono, onBack, isModal, children }: Pro
         ) : null}
       </View>
 
+      {pill && (
+        <View style={styles.pill}>
+          <Pill {...pill} />
+        </View>
+      )}
       {children}
     </View>
   );
@@ -64,8 +73,10 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingLeft: space.xs,
     paddingRight: space.md,
-    paddingVertical: space.xs,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
   },
   tabHeader: { paddingLeft: GUTTER },
+  pill: { marginRight: space.xs },
   words: { flex: 1, paddingRight: space.sm },
 });

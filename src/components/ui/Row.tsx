@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Action } from "../../hooks/useAction";
-import type { Worded } from "../../lib/wording";
+import { unbroken, type Worded } from "../../lib/wording";
 import { space } from "../../theme/theme";
 import { Buttons } from "./Button";
 import { Icon } from "./Icon";
@@ -42,7 +42,7 @@ export function Row(props: Props): ReactNode {
         </Text>
         {subtitle ? (
           <Text variant="label" ink="neutral" numberOfLines={3}>
-            {subtitle}
+            {unbroken(subtitle)}
           </Text>
         ) : null}
         {remark?.label ? (

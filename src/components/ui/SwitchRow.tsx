@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { Switch } from "react-native";
+import { StyleSheet, Switch } from "react-native";
 import { showFailure } from "../../store/toast";
-import { fixed, usePalette } from "../../theme/theme";
+import { fixed, space, usePalette } from "../../theme/theme";
 import { Row } from "./Row";
 
 type Props = {
@@ -25,8 +25,11 @@ export function SwitchRow({ value, onChange, ...row }: Props): ReactNode {
           onValueChange={next => onChange(next).catch(showFailure)}
           trackColor={{ true: palette.accent, false: palette.outline }}
           thumbColor={fixed.onDark}
+          style={styles.switch}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ switch: { marginHorizontal: space.sm } });

@@ -55,7 +55,7 @@ function handoffRow(task: Task, subject: Subject<"handoff">, { pages }: TaskCont
     section: "Handoff",
     tile: workWords.handoff,
     title,
-    subtitle: facts(task.siteName, scannedFact(pages)),
+    subtitle: facts(task.siteName && `At ${task.siteName}`, scannedFact(pages)),
     link: `/handoff/${task.refId}`,
     action: pages ? "Continue handoff" : title,
   };

@@ -1,0 +1,90 @@
+import { confirmationSchema, NO_PLACE, type Confirmation, type Place } from "@baton/domain";
+import { useEffect, useRef, useState } from "react";
+import type { FixResult } from "../device/device";
+import { startFixSearch, type FixSearch } from "../lib/fix-search";
+import { agrees } from "../store/question";
+import { useOnForeground } from "./useOnForeground";
+import { useServices } from "./useServices";
+import { useWorkspace } from "./useWorkspace";
+
+// Someone may open a confirmation in one place and press Confirm in another.
+const FIX_KEEPS_FOR_MS = 120_000;
+
+const WITHOUT_FIX = {
+  title: "Location unavailable",
+  message: "You can confirm without it. A manager will see that this record has no location.",
+  label: "Confirm without it",
+};
+
+export type Confirming = {
+  /** Refused work that is being corrected keeps the time and place at which it really happened. */
+  original: Confirmation | undefined;
+  /** Null while searching. */
+  result: FixResult | null;
+  retry: () => void;
+  openSettings: () => Promise<void>;
+  /** The time and place to record, after waiting for the search. Null when the user backs out. */
+  stamp: () => Promise<Confirmation | null>;
+};
+
+/** Looks for the phone's position from the moment that a confirmation is on screen. */
+export function useConfirmation(clientId: string): Confirming {
+  const { device, connection } = useServices();
+  const { outbox } = useWorkspace();
+  const [original] = useState(
+    () => confirmationSchema.safeParse(outbox.find(clientId)?.work.payload).data,
+  );
+  const [result, setResult] = useState<FixResult | null>(null);
+  const search = useRef<FixSearch>(null);
+  const isInSettings = useRef(false);
+
+  useEffect(() => {
+    if (!original) search.current = startFixSearch(device, setResult);
+    return () => search.current?.stop.abort();
+  }, [device, original]);
+
+  function searchAgain(): FixSearch {
+    search.current?.stop.abort();
+    search.current = startFixSearch(device, setResult);
+    setResult(null);
+
+    return search.current;
+  }
+
+  // The system's permission prompt also ends in a return to the app, and must not start another.
+  useOnForeground(() => {
+    const wasSwitchedOff =
+      result !== null && "failure" in result && result.failure === "switched_off";
+
+    if (isInSettings.current || wasSwitchedOff) searchAgain();
+    isInSettings.current = false;
+  });
+
+  function openSettings(): Promise<void> {
+    isInSettings.current = true;
+    return device.openSettings();
+  }
+
+  async function findPlace(): Promise<Place | null> {
+    // The screen has already said that no location will be recorded.
+    if (result && "failure" in result) return NO_PLACE;
+
+    const last = search.current;
+    const current = last && Date.now() - last.startedAt < FIX_KEEPS_FOR_MS ? last : searchAgain();
+
+    const found = await current.result;
+    if (current.stop.signal.aborted) return null;
+    if ("fix" in found) return found.fix;
+
+    return (await agrees(WITHOUT_FIX)) ? NO_PLACE : null;
+  }
+
+  async function stamp(): Promise<Confirmation | null> {
+    if (original) return original;
+
+    const place = await findPlace();
+    return place && { clientId, confirmedAt: connection.now(), ...place };
+  }
+
+  return { original, result, retry: () => void searchAgain(), openSettings, stamp };
+}
