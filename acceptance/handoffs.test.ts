@@ -1,5 +1,6 @@
 import { openAs } from "../testing/app";
 import { startCompany } from "../testing/company";
+import { loseFirstReply } from "../testing/faults";
 import { acceptWithCode, giveToClinic, startHandoff } from "../testing/flows";
 import { A, B, FIX } from "../testing/inputs";
 import { scan, see, tap } from "../testing/user";
@@ -34,16 +35,11 @@ it("7. queues a handoff in airplane mode, and stores it once although it is sent
   await giveToClinic(phone, [A]);
   await see("Offline · 1 queued item");
 
-  let sendings = 0;
-  phone.intercept = async ({ path }, pass) => {
-    const response = await pass();
-    if (path === "/handoffs" && ++sendings === 1) throw new Error("The reply was lost.");
-    return response;
-  };
+  loseFirstReply(phone, "/handoffs");
   phone.setSignal(true);
   await see("Sent");
 
-  expect(sendings).toBe(2);
+  expect(phone.callsTo("/handoffs")).toHaveLength(2);
   expect(await company.sql("select id from handoffs")).toHaveLength(1);
 });
 

@@ -24,6 +24,15 @@ export function silence({ signal }) {
   );
 }
 
+/** The server does the work of the first such call, and its reply never arrives. */
+export function loseFirstReply(phone, path) {
+  phone.intercept = async (call, pass) => {
+    const response = await pass();
+    if (call === phone.callsTo(path)[0]) throw new Error("fetch failed");
+    return response;
+  };
+}
+
 const setItem = jest.mocked(AsyncStorage.setItem);
 const workingSetItem = setItem.getMockImplementation();
 

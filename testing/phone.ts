@@ -28,6 +28,8 @@ export function createPhone(apiUrl = "https://server.test") {
     sharedPages: [] as string[],
     settingsOpened: 0,
 
+    callsTo: (path: string) => phone.calls.filter(call => call.path === path),
+
     setSignal(hasSignal: boolean) {
       phone.hasSignal = hasSignal;
       networkListeners.forEach(listener => listener(hasSignal));

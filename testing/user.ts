@@ -1,5 +1,6 @@
 // What a person does with the app, and what they see.
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AppState, DeviceEventEmitter } from "react-native";
 
 /** Lets what a touch has started, such as a write to disk, finish and be drawn. */
 export function moment(ms = 10) {
@@ -76,6 +77,31 @@ export async function scan(phone, ...labels: string[]) {
     showLabel(phone, label);
     await moment();
   }
+}
+
+/** The serials in the scanning list, from the top. */
+export function scannedRows() {
+  const buttons = screen.queryAllByLabelText(/^Remove [A-Z0-9-]{6,}$/);
+  const topOf = element => element.props.style?.top ?? topOf(element.parent);
+
+  // The list recycles its rows, so their order in the tree says nothing.
+  buttons.sort((one, other) => topOf(one) - topOf(other));
+  return buttons.map(each => each.props.accessibilityLabel.replace("Remove ", ""));
+}
+
+export async function pressAndroidBack() {
+  DeviceEventEmitter.emit("hardwareBackPress");
+  await moment();
+}
+
+export async function returnToApp() {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+
+  calls.forEach(([event, listener], index) => {
+    if (event === "change" && results[index].value.remove.mock.calls.length === 0)
+      listener("active");
+  });
+  await moment();
 }
 
 export async function signIn(company, person) {

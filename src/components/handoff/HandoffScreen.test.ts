@@ -1,0 +1,113 @@
+import { screen } from "@testing-library/react-native";
+import { openAs } from "../../../testing/app";
+import { startCompany } from "../../../testing/company";
+import { acceptAsBorrower, acceptWithCode, startHandoff } from "../../../testing/flows";
+import { A, B } from "../../../testing/inputs";
+import { eventually, scan, see, seeNo, tap, type } from "../../../testing/user";
+
+let company;
+
+beforeEach(async () => {
+  company = await startCompany();
+  await company.stock([A, B]);
+});
+
+async function offerToCarrier() {
+  const phone = await openAs(company, company.keeper);
+  await startHandoff("Give", "Cas Visser");
+  await scan(phone, A);
+  await tap("Review and confirm");
+  return phone;
+}
+
+it("opens from a task straight at the scanner, and closes the task", async () => {
+  const { east, carrier, keeper } = company;
+  const sides = { from_type: "site", from_id: east.id, to_type: "staff", to_id: carrier.id };
+  await company.assign(carrier, "handoff", await company.insert("handoffs", sides));
+  const phone = await openAs(company, carrier);
+
+  await tap("Receive from East Depot");
+  await scan(phone, A);
+  await tap("Review and confirm");
+  await acceptWithCode(company, keeper);
+  await tap("Confirm");
+  await see("Sent");
+
+  expect(await carrier.tasks()).toEqual([]);
+});
+
+it("finds a keeper by their warehouse's name, without signal", async () => {
+  const phone = await openAs(company, company.carrier);
+  phone.setSignal(false);
+  await tap("New handoff");
+
+  await type("Search staff and borrowers", "east dep");
+
+  await see("Kim Bakker");
+  await seeNo("Canal Clinic");
+});
+
+it("leaves no draft behind when nothing was scanned", async () => {
+  await openAs(company, company.carrier);
+  await startHandoff("Give", "Canal Clinic");
+
+  await tap("Back");
+  await see("Who are you giving to?");
+  await tap("Back");
+
+  await see("Nothing waiting for you.");
+});
+
+it("asks once for the override of a whole batch", async () => {
+  const phone = await openAs(company, company.carrier);
+  await startHandoff("Give", "Canal Clinic");
+  await scan(phone, A, B);
+
+  await tap("Review and confirm");
+  await see("2 headsets recorded elsewhere");
+  await tap("Override");
+  await acceptAsBorrower();
+  await see("Sent");
+
+  expect(await company.manager.get("/flags")).toMatchObject({ records: [{ flags: ["override"] }] });
+});
+
+it("leaves the user signed in after a counterpart's wrong code", async () => {
+  await offerToCarrier();
+  await tap("Send a code to Cas Visser");
+  await see(/^We sent a code/);
+  const code = await company.codeFor(company.carrier);
+
+  await type("Six-digit code", code === "000000" ? "000001" : "000000");
+  await eventually(() => expect(screen.getAllByRole("alert")).toHaveLength(2));
+  await type("Six-digit code", code);
+
+  await see("Accepted by Cas Visser");
+});
+
+it("wants a new code when a headset is added after the acceptance", async () => {
+  const phone = await offerToCarrier();
+  await acceptWithCode(company, company.carrier);
+
+  await tap("Back");
+  await scan(phone, B);
+  await tap("Review and confirm");
+
+  await see("Cas Visser has to accept first.");
+});
+
+it("lets staff accept by name only without signal, and that is flagged", async () => {
+  const phone = await offerToCarrier();
+  await seeNo("Accept by name instead");
+
+  phone.setSignal(false);
+  await tap("Accept by name instead");
+  await type(/^Their name/, "Cas Visser");
+  await tap("Confirm");
+  phone.setSignal(true);
+  await see("Sent");
+
+  expect(await company.manager.get("/flags")).toMatchObject({
+    records: [{ flags: ["unverified_acceptance"] }],
+  });
+});

@@ -1,0 +1,64 @@
+import { openAs } from "../../../testing/app";
+import { startCompany } from "../../../testing/company";
+import { takePhoto } from "../../../testing/flows";
+import { A, X } from "../../../testing/inputs";
+import { scan, see, seeNo, tap, type } from "../../../testing/user";
+
+let company;
+
+beforeEach(async () => {
+  company = await startCompany();
+  await company.stock([A, X]);
+  await company.keeper.give([X], company.clinic, { lat: null, lng: null, accuracyM: null });
+});
+
+async function lookUp() {
+  await tap("Headsets");
+  await type("Any part of a serial", "k00097");
+  await seeNo(A);
+  await tap(X);
+}
+
+it("shows one timeline of moves, reports and decisions, with flags in words", async () => {
+  await company.manager.decide(await company.carrier.report(X), "dismiss");
+  await openAs(company, company.carrier);
+
+  await lookUp();
+
+  await see("East Depot to Canal Clinic");
+  await see("No location");
+  await see("Damage reported");
+  await see(/^Mira Smit/);
+});
+
+it("shows what the phone knows, and how old that is, without signal", async () => {
+  const phone = await openAs(company, company.carrier);
+  phone.setSignal(false);
+
+  await lookUp();
+
+  await see("No history to show");
+  await see("Canal Clinic");
+  await see(/^This is what this phone knows, last updated/);
+});
+
+it("finds a headset by scanning it", async () => {
+  const phone = await openAs(company, company.carrier);
+
+  await tap("Scan to find");
+  await scan(phone, A);
+
+  await see("CN-0 to East Depot");
+});
+
+it("reports damage from the headset's page", async () => {
+  await openAs(company, company.carrier);
+  await lookUp();
+
+  await tap("Report damage");
+  await takePhoto();
+  await tap("No power");
+  await tap("Save");
+
+  await see("Damage reported");
+});

@@ -1,0 +1,202 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Vibration } from "react-native";
+import { launch, openAs } from "../../../testing/app";
+import { startCompany } from "../../../testing/company";
+import { fillDisk } from "../../../testing/faults";
+import { scanShipment } from "../../../testing/flows";
+import { A, B, C, serials, X } from "../../../testing/inputs";
+import {
+  enterSerial,
+  eventually,
+  moment,
+  returnToApp,
+  scan,
+  scannedRows,
+  see,
+  seeNo,
+  showLabel,
+  tap,
+  type,
+} from "../../../testing/user";
+
+let company;
+let phone;
+
+beforeEach(async () => {
+  company = await startCompany();
+  await company.expectShipment(serials(60));
+  phone = await openAs(company, company.keeper);
+  await scanShipment(phone, []);
+});
+
+it("makes 60 rows of 60 serials that come 30 ms apart", async () => {
+  for (const serial of serials(60)) {
+    showLabel(phone, serial);
+    await moment(30);
+  }
+
+  await see("Scanned 60");
+});
+
+it("reopens with 25 rows after being killed as row 25 is signalled", async () => {
+  const killed = new Promise(resolve => {
+    phone.device.playSound = sound => phone.sounds.push(sound) === 25 && resolve(fillDisk());
+  });
+  for (const serial of serials(25)) showLabel(phone, serial);
+  await killed;
+
+  launch(phone);
+
+  await see("East Depot · 25 of 60");
+});
+
+it("lists the newest first", async () => {
+  await scan(phone, A, C, B);
+
+  await eventually(() => expect(scannedRows()).toEqual([B, C, A]));
+});
+
+it("gives added, unexpected and invalid each their own sound", async () => {
+  await scan(phone, A, X, "https://example.com/help");
+
+  expect(phone.sounds).toEqual(["added", "unexpected", "invalid"]);
+});
+
+it("is silent once scan sounds are turned off in Profile", async () => {
+  await tap("Back");
+  await tap("Profile");
+  fireEvent(await screen.findByLabelText("Scan sounds"), "valueChange", false);
+  await tap("Home");
+
+  await scanShipment(phone, [A]);
+
+  await see("Scanned 1");
+  expect(phone.sounds).toEqual([]);
+});
+
+it("vibrates for a duplicate, but not for a label that only stays in view", async () => {
+  const vibrate = jest.spyOn(Vibration, "vibrate").mockClear();
+  await scan(phone, A);
+  showLabel(phone, B);
+  showLabel(phone, B);
+
+  await enterSerial(A);
+
+  expect(vibrate).toHaveBeenCalledTimes(1);
+});
+
+it("adds an unlisted Code 39 serial only after a second read", async () => {
+  showLabel(phone, "VR2K000978", true);
+  showLabel(phone, X, true);
+  showLabel(phone, X, true);
+  showLabel(phone, A, true);
+
+  await eventually(() => expect(scannedRows()).toEqual([A, X]));
+});
+
+it("undoes the last scan", async () => {
+  await scan(phone, A, B);
+
+  await tap("Undo");
+
+  await eventually(() => expect(scannedRows()).toEqual([A]));
+});
+
+it("removes a row after asking", async () => {
+  await scan(phone, A, B);
+
+  await tap(`Remove ${A}`);
+  await tap("Remove");
+
+  await eventually(() => expect(scannedRows()).toEqual([B]));
+});
+
+it("finds a row by part of its serial", async () => {
+  await scan(phone, A, X);
+
+  await tap("Search");
+  await type("Search this list", "k0009");
+
+  await eventually(() => expect(scannedRows()).toEqual([X]));
+});
+
+it("filters to what is unexpected", async () => {
+  await scan(phone, X, A);
+
+  await tap("Unexpected 1");
+
+  await eventually(() => expect(scannedRows()).toEqual([X]));
+});
+
+it("lists what has not been scanned", async () => {
+  await scan(phone, A, X);
+
+  await tap("Not scanned 59");
+
+  await see(B);
+  await seeNo(A);
+});
+
+it("asks once for a carton label, and marks its rows", async () => {
+  await scan(phone, `${A},${B}`);
+
+  await tap("Add all 2");
+
+  await eventually(() => expect(screen.getAllByText("Expected · Carton label")).toHaveLength(2));
+});
+
+it("offers the listed serial in place of a typo", async () => {
+  await enterSerial("VR2KOOOOO1");
+
+  await tap("Check");
+  await tap(`Use ${A}`);
+
+  await eventually(() => expect(scannedRows()).toEqual([A]));
+});
+
+it("signals a failure, and adds no row, when the disk is full", async () => {
+  fillDisk();
+
+  await scan(phone, A);
+
+  await see(/^Not saved/);
+  expect([phone.sounds, scannedRows()]).toEqual([["invalid"], []]);
+});
+
+it("hands the torch and the zoom to the camera", async () => {
+  await tap("Turn torch on");
+  await tap("Zoom in");
+
+  expect([...phone.cameras]).toMatchObject([{ torch: true, zoom: 0.12 }]);
+});
+
+it("discards the draft after asking", async () => {
+  await scan(phone, A);
+
+  await tap("Discard draft");
+  await tap("Discard");
+
+  await see("East Depot · 0 of 60");
+});
+
+it("leaves typing when the camera fails", async () => {
+  phone.cameras.forEach(camera => camera.onFailure());
+  await see(/^The camera didn't start/);
+
+  await enterSerial(` ${A.toLowerCase()} `);
+
+  await eventually(() => expect(scannedRows()).toEqual([A]));
+});
+
+it("leads from a blocked camera to Settings, and scans on return", async () => {
+  phone.cameraPermission = "blocked";
+  await returnToApp();
+  await tap("Allow camera");
+  expect(phone.settingsOpened).toBe(1);
+
+  phone.cameraPermission = "granted";
+  await returnToApp();
+  await scan(phone, A);
+
+  await see("Scanned 1");
+});

@@ -1,0 +1,105 @@
+import { openAs } from "../../../testing/app";
+import { startCompany } from "../../../testing/company";
+import { confirmReceipt, scanShipment } from "../../../testing/flows";
+import { A, B, C, X } from "../../../testing/inputs";
+import { button, eventually, scan, see, tap, type } from "../../../testing/user";
+
+let company;
+let shipment;
+
+beforeEach(async () => {
+  company = await startCompany();
+  shipment = await company.expectShipment([A, B, C]);
+});
+
+async function reviewASwap() {
+  await company.keeper.receive(shipment, [A, B, X]);
+
+  const phone = await openAs(company, company.manager);
+  await tap("CN-1");
+  await see("Differences settled");
+  return phone;
+}
+
+it("shows the manager what is missing and what is unexpected, from the task", async () => {
+  await reviewASwap();
+
+  expect(button(C)).toHaveTextContent(/Not scanned/);
+  expect(button(X)).toHaveTextContent(/Not on the list/);
+});
+
+it("retires a record that was scanned in error", async () => {
+  await reviewASwap();
+
+  await tap(X);
+  await tap("Scanned in error");
+  await see("Settle the remaining 1");
+
+  expect((await company.headsets()).at(-1)).toMatchObject({ serial: X, status: "retired" });
+});
+
+it("closes the task when the rest is settled at once", async () => {
+  await reviewASwap();
+
+  await tap("Settle the remaining 2");
+  await type("Note (optional)", "Claimed from the supplier");
+  await tap("Settle");
+  await see(/Claimed from the supplier/);
+  await tap("Back");
+
+  await see("Nothing waiting for you.");
+});
+
+it("shares a report with the differences and the damaged units' photos", async () => {
+  await company.keeper.report(A, { shipmentId: shipment.id });
+  const phone = await reviewASwap();
+
+  await tap("Share report");
+
+  await eventually(() => expect(phone.sharedPages[0]).toContain(`<td>${C}</td><td>Missing`));
+  expect(phone.sharedPages[0]).toContain('<img src="data:image/jpeg;base64,/9j/');
+});
+
+it("keeps HTML in a note as plain text in that report", async () => {
+  await company.keeper.report(A, {
+    shipmentId: shipment.id,
+    note: "<script>alert(1)</script> & <b>",
+  });
+  const phone = await reviewASwap();
+
+  await tap("Share report");
+
+  await eventually(() =>
+    expect(phone.sharedPages[0]).toContain(
+      "<p>&lt;script&gt;alert(1)&lt;/script&gt; &amp; &lt;b&gt;</p>",
+    ),
+  );
+});
+
+it("closes the manager's task by itself when a keeper adds the late carton", async () => {
+  await company.keeper.receive(shipment, [A, B]);
+  expect(await company.manager.tasks()).toHaveLength(1);
+  const phone = await openAs(company, company.keeper);
+
+  await tap("Shipments");
+  await tap("Received");
+  await tap("CN-1");
+  await tap("Add a late carton");
+  await scan(phone, C);
+  await confirmReceipt();
+  await see("Sent");
+
+  expect(await company.manager.tasks()).toEqual([]);
+});
+
+it("lets a keeper reach a received shipment for a late carton without signal", async () => {
+  await company.keeper.receive(shipment, [A, B]);
+  const phone = await openAs(company, company.keeper);
+  phone.setSignal(false);
+
+  await tap("Shipments");
+  await tap("Received");
+  await scanShipment(phone, [C]);
+
+  await see("3 of 3");
+});
