@@ -1,7 +1,7 @@
 import { problemSchema } from "@baton/domain";
 import swagger from "@fastify/swagger";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
-import manifest from "../../package.json";
+import manifest from "../../package.json" with { type: "json" };
 import type { Api } from "./api";
 
 /** Describes the routes that are added after this, from their own schemas. */
