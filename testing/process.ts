@@ -17,3 +17,6 @@ export function startServices(phone) {
 }
 
 afterEach(killServices);
+
+// The query cache's last write is throttled for a second, and Jest won't wait that long to exit.
+afterAll(() => new Promise(resolve => setTimeout(resolve, 1_000)));

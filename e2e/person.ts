@@ -1,0 +1,57 @@
+import { expect, test, type Page } from "@playwright/test";
+
+/** Signs one of the demo's staff in, and gives what they can do on the page. */
+export async function signInAs(page: Page, email: string) {
+  const api = process.env.WALK_API;
+
+  async function tap(name: string | RegExp) {
+    const [button, tab, radio] = (["button", "tab", "radio"] as const).map(role =>
+      page.getByRole(role, { name, exact: true }),
+    );
+    await button.or(tab).or(radio).last().click();
+  }
+
+  const field = (name: string) => page.getByRole("textbox", { name }).last();
+  const type = (name: string, text: string) => field(name).fill(text);
+
+  const see = (text: string | RegExp) =>
+    expect(page.getByText(text, { exact: true }).filter({ visible: true }).last()).toBeVisible();
+
+  /** As a hardware scanner does it: keys and Enter, to whatever has the focus. */
+  async function scan(...serials: string[]) {
+    await expect(field("Type a serial")).toBeFocused();
+    for (const serial of serials) await page.keyboard.type(`${serial}\n`);
+  }
+
+  async function typeCodeSentTo(address: string) {
+    await field("Six-digit code").waitFor();
+
+    const reply = await page.request.get(`${api}/dev/codes`, { params: { email: address } });
+    await type("Six-digit code", (await reply.json()).code);
+  }
+
+  /** `npm run screenshots` puts these in the docs. */
+  async function picture(name: string) {
+    const folder = process.env.SCREENSHOTS ?? test.info().outputDir;
+
+    await page.waitForTimeout(500);
+    await page.screenshot({
+      path: `${folder}/${name}.png`,
+      style: ".preview-drawer, .preview-camera * { display: none }",
+    });
+  }
+
+  async function flip(position: string) {
+    await tap("Preview controls");
+    await tap(position);
+    await tap("Preview controls");
+  }
+
+  await page.goto(`${process.env.WALK_PREVIEW}/?api=${api}`);
+  await type("Work e-mail", email);
+  await tap("Send code");
+  await typeCodeSentTo(email);
+  await see("tasks waiting");
+
+  return { tap, type, see, scan, typeCodeSentTo, picture, flip };
+}
