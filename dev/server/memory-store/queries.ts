@@ -74,8 +74,17 @@ export function memoryQueries(db: Tables): Queries {
       );
     },
 
+    async findHeadset(serial) {
+      const headset = await db.headsets.first({ serial });
+      const paper =
+        (await db.damageReports.first({ serial })) ??
+        (await db.shipmentDifferences.first({ serial, outcome: "scanned_in_error" }));
+
+      return headset && { ...headset, hasPaperwork: paper !== undefined };
+    },
+
     async searchHeadsets(part, limit) {
-      const headsets = await db.headsets.find({}, { by: ["serial"] });
+      const headsets = await db.headsets.find({});
       return headsets.filter(headset => headset.serial.includes(part)).slice(0, limit);
     },
 

@@ -19,6 +19,15 @@ const user = {
 };
 
 export function authQueries(db: Database): AuthQueries {
+  // Prepared, as are the statements of a look-up: building and planning cost more than running.
+  const session = db
+    .select({ user, lastUsedAt: sessions.lastUsedAt })
+    .from(sessions)
+    .innerJoin(staffUsers, eq(staffUsers.id, sessions.userId))
+    .leftJoin(sites, eq(sites.id, staffUsers.siteId))
+    .where(and(eq(sessions.tokenHash, sql.placeholder("tokenHash")), staffUsers.active))
+    .prepare("session");
+
   return {
     async findActiveUser(email) {
       const [found] = await db
@@ -31,13 +40,7 @@ export function authQueries(db: Database): AuthQueries {
     },
 
     async findSession(tokenHash) {
-      const [found] = await db
-        .select({ user, lastUsedAt: sessions.lastUsedAt })
-        .from(sessions)
-        .innerJoin(staffUsers, eq(staffUsers.id, sessions.userId))
-        .leftJoin(sites, eq(sites.id, staffUsers.siteId))
-        .where(and(eq(sessions.tokenHash, tokenHash), staffUsers.active));
-
+      const [found] = await session.execute({ tokenHash });
       return found;
     },
   };

@@ -29,6 +29,13 @@ export type CustodyQueries = {
 };
 
 export function custodyQueries(db: Database): CustodyQueries {
+  const history = db
+    .select({ event: custodyEvents, move: moves })
+    .from(custodyEvents)
+    .innerJoin(moves, eq(moves.number, custodyEvents.moveNumber))
+    .where(eq(custodyEvents.serial, sql.placeholder("serial")))
+    .prepare("history");
+
   return {
     async createHeadsets(wanted, whereabouts) {
       if (wanted.length === 0) return [];
@@ -55,11 +62,6 @@ export function custodyQueries(db: Database): CustodyQueries {
         where headsets.serial = given.serial`);
     },
 
-    findHistory: serial =>
-      db
-        .select({ event: custodyEvents, move: moves })
-        .from(custodyEvents)
-        .innerJoin(moves, eq(moves.number, custodyEvents.moveNumber))
-        .where(eq(custodyEvents.serial, serial)),
+    findHistory: serial => history.execute({ serial }),
   };
 }

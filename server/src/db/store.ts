@@ -52,7 +52,11 @@ function openPool(databaseUrl: string): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
+    // A new connection costs more than most calls, and a warehouse is quiet for minutes at a time.
+    idleTimeoutMillis: 600_000,
+    // Left to itself, the system takes two hours to notice that the database's machine is gone.
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     statement_timeout: 60_000,
     // Frees the locks of a server process that vanished without closing its connections.
     idle_in_transaction_session_timeout: 60_000,
@@ -66,13 +70,20 @@ function openPool(databaseUrl: string): pg.Pool {
   return pool;
 }
 
+type Connection = { db: Database; records: Records };
+
+function connectionOver(client: pg.Pool | pg.PoolClient): Connection {
+  const db = drizzle({ client, casing: "snake_case" });
+  return { db, records: recordsIn(db) };
+}
+
 export function createPostgresStore(databaseUrl: string): Store {
   const pool = openPool(databaseUrl);
-  const over = (client: pg.Pool | pg.PoolClient): Database =>
-    drizzle({ client, casing: "snake_case" });
+  // Kept, so that the prepared statements are built once for a connection and not for each use.
+  const connections = new WeakMap<pg.PoolClient, Connection>();
 
   return {
-    read: recordsIn(over(pool)),
+    read: connectionOver(pool).records,
 
     async transaction(work) {
       // Given the pool itself, Drizzle never returns a connection whose BEGIN failed.
@@ -81,7 +92,10 @@ export function createPostgresStore(databaseUrl: string): Store {
       });
 
       try {
-        return await over(client).transaction(tx => work(recordsIn(tx)));
+        const connection = connections.get(client) ?? connectionOver(client);
+        connections.set(client, connection);
+
+        return await connection.db.transaction(() => work(connection.records));
       } finally {
         client.release();
       }

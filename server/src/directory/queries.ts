@@ -13,22 +13,27 @@ export type NameRow = {
 export type DirectoryQueries = { findNames(ids: string[]): Promise<NameRow[]> };
 
 export function directoryQueries(db: Database): DirectoryQueries {
-  return {
-    async findNames(ids) {
-      if (ids.length === 0) return [];
+  const wanted = sql`any(${sql.placeholder("ids")})`;
+  const everyName = sql`(
+    select 'site' as type, id, name, kind::text from sites where id = ${wanted}
+    union all
+    select 'staff', id, display_name, 'staff' from staff_users where id = ${wanted}
+    union all
+    select 'parcel', id, (select name from sites where id = destination_site_id), 'parcel'
+    from parcels where id = ${wanted}
+    union all
+    select 'shipment', id, reference, null from inbound_shipments where id = ${wanted}
+  ) as names`;
 
-      const wanted = sql`any(${sql.param(ids)})`;
-      const { rows } = await db.execute<NameRow>(sql`
-        select 'site' as type, id, name, kind::text from sites where id = ${wanted}
-        union all
-        select 'staff', id, display_name, 'staff' from staff_users where id = ${wanted}
-        union all
-        select 'parcel', id, (select name from sites where id = destination_site_id), 'parcel'
-        from parcels where id = ${wanted}
-        union all
-        select 'shipment', id, reference, null from inbound_shipments where id = ${wanted}`);
+  const names = db
+    .select({
+      type: sql<NameRow["type"]>`type`,
+      id: sql<string>`id`,
+      name: sql<string>`name`,
+      kind: sql<NameRow["kind"]>`kind`,
+    })
+    .from(everyName)
+    .prepare("names");
 
-      return rows;
-    },
-  };
+  return { findNames: async ids => (ids.length > 0 ? names.execute({ ids }) : []) };
 }

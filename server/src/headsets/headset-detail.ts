@@ -1,9 +1,10 @@
-import type { CustodyEvent, HeadsetDetail, Serial } from "@baton/domain";
+import type { CustodyEvent, HeadsetDetail, Report, Serial } from "@baton/domain";
 import { holderFlagOf } from "../custody/append-events";
 import { describeMove, idsNamedBy } from "../custody/describe-move";
 import { type PastEvent, replayHeadset } from "../custody/history";
 import { holderOf } from "../custody/move";
 import { reportsOn } from "../damage/list-reports";
+import type { DifferenceRow } from "../db/schema";
 import type { Records } from "../db/store";
 import { lookUpNames, type Names } from "../directory/names";
 import { distinct } from "../lib/lists";
@@ -22,18 +23,24 @@ function describeEvent(event: PastEvent, passedOver: boolean, names: Names): Cus
   };
 }
 
-export async function readHeadset(db: Records, serial: Serial): Promise<HeadsetDetail> {
-  const [headset, { steps, decisive }, reports, corrections] = await Promise.all([
-    db.headsets.first({ serial }),
-    replayHeadset(db, serial),
+function paperworkOn(db: Records, serial: Serial): Promise<[Report[], DifferenceRow[]]> {
+  return Promise.all([
     reportsOn(db, serial),
     db.shipmentDifferences.find(
       { serial, outcome: "scanned_in_error" },
       { by: ["settledAt"], descending: true },
     ),
   ]);
+}
+
+export async function readHeadset(db: Records, serial: Serial): Promise<HeadsetDetail> {
+  const [headset, { steps, decisive }] = await Promise.all([
+    db.findHeadset(serial),
+    replayHeadset(db, serial),
+  ]);
   if (!headset) throw notFound(`No headset has the serial ${serial}.`);
 
+  const [reports, corrections] = headset.hasPaperwork ? await paperworkOn(db, serial) : [[], []];
   const names = await lookUpNames(db, [
     headset.holderId,
     ...steps.flatMap(step => idsNamedBy(step.event.move)),

@@ -15,7 +15,9 @@ async function findMatches(db: Records, part: string): Promise<HeadsetRow[]> {
   if (starting.length === limit) return starting;
 
   const containing = await db.searchHeadsets(part, limit);
-  const others = containing.filter(headset => !headset.serial.startsWith(part));
+  const others = containing
+    .filter(headset => !headset.serial.startsWith(part))
+    .sort((one, other) => (one.serial < other.serial ? -1 : 1));
 
   return [...starting, ...others].slice(0, limit);
 }

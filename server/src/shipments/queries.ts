@@ -16,8 +16,11 @@ export function shipmentQueries(db: Database): ShipmentQueries {
 
       const { rows } = await db.execute<Listing>(sql`
         select serial, reference
-        from inbound_shipments, unnest(expected_serials) as serial
-        where serial = any(${sql.param(serials)}) and id <> ${exceptShipmentId}
+        from (
+          select unnest(expected_serials) as serial, reference, created_at
+          from inbound_shipments where id <> ${exceptShipmentId}
+        ) as listings
+        where serial = any(${sql.param(serials)})
         order by created_at`);
 
       return rows;

@@ -330,7 +330,7 @@ ALTER TABLE "shipment_differences" ADD CONSTRAINT "shipment_differences_shipment
 ALTER TABLE "shipment_differences" ADD CONSTRAINT "shipment_differences_settled_by_staff_users_id_fk" FOREIGN KEY ("settled_by") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_id_staff_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "codes_by_user" ON "one_time_codes" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "headsets_by_part_of_serial" ON "headsets" USING gin ("serial" gin_trgm_ops) WITH (gin_pending_list_limit=512);--> statement-breakpoint
+CREATE INDEX "headsets_by_part_of_serial" ON "headsets" USING gin ("serial" collate "POSIX" gin_trgm_ops) WITH (gin_pending_list_limit=2048);--> statement-breakpoint
 CREATE INDEX "moves_by_shipment" ON "moves" USING btree ("shipment_id") WHERE "moves"."shipment_id" is not null;--> statement-breakpoint
 CREATE INDEX "moves_awaiting_a_manager" ON "moves" USING btree ("confirmed_at","id") WHERE "moves"."awaits_manager";--> statement-breakpoint
 CREATE INDEX "decisions_by_report" ON "damage_decisions" USING btree ("report_id");--> statement-breakpoint

@@ -55,9 +55,11 @@ export const headsets = pgTable(
   headset => [
     check("headset_has_a_serial", holdsSerial(headset.serial)),
     index("headsets_by_part_of_serial")
-      .using("gin", headset.serial.op("gin_trgm_ops"))
-      // Every search reads the whole pending list, which by default grows to 4 MB.
-      .with({ gin_pending_list_limit: 512 }),
+      // A collation of its own keeps it for searches. PostgreSQL would otherwise also choose it to
+      // find a list of whole serials, and take a second where the key takes ten milliseconds.
+      .using("gin", sql`${headset.serial} collate "POSIX" gin_trgm_ops`)
+      // In kB. A longer list makes receipts quicker, but every search reads all of it.
+      .with({ gin_pending_list_limit: 2048 }),
   ],
 );
 export type HeadsetRow = typeof headsets.$inferSelect;
