@@ -4,7 +4,7 @@ import Fastify, { type FastifyInstance } from "fastify";
 import { serializerCompiler } from "fastify-type-provider-zod";
 import type { Store } from "./db/store";
 import { addStandardHeaders, LARGEST_BODY_MB, sendError } from "./http/errors";
-import { type LogOptions, withoutSecrets } from "./http/logging";
+import { type LogOptions, OneLinePerRequest, withoutSecrets } from "./http/logging";
 import { validateWithZod } from "./http/validation";
 import { forbidden, notFound } from "./lib/refusal";
 import { MINUTE } from "./lib/time";
@@ -41,6 +41,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     https: tls ?? null,
     trustProxy,
     logger: logger ? withoutSecrets(logger) : false,
+    logController: new OneLinePerRequest(),
     bodyLimit: LARGEST_BODY_MB * 1024 * 1024,
     requestTimeout: 2 * MINUTE,
     frameworkErrors: sendError,
@@ -72,7 +73,12 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
 
   await app.register(async api => {
     await api.register(helmet);
-    await api.register(compress, { encodings: ["gzip"], globalDecompression: false });
+    await api.register(compress, {
+      encodings: ["gzip"],
+      globalDecompression: false,
+      // Handing a reply this small to another thread takes longer than compressing it.
+      syncThreshold: 32 * 1024,
+    });
     await api.register(apiRoutes, { requestsPerMinute });
   });
 

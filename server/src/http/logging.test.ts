@@ -3,6 +3,14 @@ import { A, FIX } from "../../testing/inputs";
 import { onPostgres } from "../../testing/stores";
 
 onPostgres(() => {
+  it("logs a call and its answer on one line", async ({ keeper, log }) => {
+    await keeper.get("/me");
+
+    expect(log.map(line => JSON.parse(line))).toMatchObject([
+      { req: { method: "GET", url: "/me" }, res: { statusCode: 200 } },
+    ]);
+  });
+
   it("logs a sign-in without its code or token", async ({ signedOut, mailbox, log }) => {
     await signedOut.askForCode("kim@example.com");
     const { body } = await signedOut.enterCode("kim@example.com", mailbox.lastCode());

@@ -1,5 +1,10 @@
 import { DrizzleQueryError } from "drizzle-orm";
-import type { FastifyLoggerOptions } from "fastify";
+import {
+  type FastifyLoggerOptions,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+} from "fastify";
 
 export type LogOptions = Pick<FastifyLoggerOptions, "level" | "stream">;
 
@@ -43,4 +48,22 @@ export function withoutSecrets(options: LogOptions | true): FastifyLoggerOptions
       req: ({ method, url, ip }) => ({ method, url: url.replace(/\?.*/, ""), remoteAddress: ip }),
     },
   };
+}
+
+/** Fastify's own two lines must be joined by their id to tell which call got which answer. */
+export class OneLinePerRequest extends LogController {
+  override incomingRequest(request: FastifyRequest): void {
+    request.log.debug({ req: request }, "incoming request");
+  }
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const outcome = { req: request, res: reply, responseTime: reply.elapsedTime };
+
+    if (error) request.log.error({ ...outcome, err: error }, "request errored");
+    else request.log.info(outcome, "request completed");
+  }
 }
