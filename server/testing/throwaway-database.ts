@@ -21,8 +21,8 @@ function serverUrl(): string {
   return process.env.DATABASE_URL;
 }
 
-/** An empty, migrated database on the server that DATABASE_URL names. */
-export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+/** A database without even tables, on the server that DATABASE_URL names. */
+export async function createBlankDatabase(): Promise<ThrowawayDatabase> {
   const name = `baton_test_${randomBytes(8).toString("hex")}`;
   const url = new URL(serverUrl());
   url.pathname = name;
@@ -30,14 +30,20 @@ export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
   await administer(`create database ${name}`).catch((cause: unknown) => {
     throw new Error(WHAT_TO_SET_UP, { cause });
   });
-  const drop = (): Promise<void> => administer(`drop database if exists ${name} with (force)`);
+
+  return { url: url.href, drop: () => administer(`drop database if exists ${name} with (force)`) };
+}
+
+/** An empty, migrated database. */
+export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+  const database = await createBlankDatabase();
 
   try {
-    await migrateDatabase(url.href);
+    await migrateDatabase(database.url);
   } catch (error) {
-    await drop();
+    await database.drop();
     throw error;
   }
 
-  return { url: url.href, drop };
+  return database;
 }
