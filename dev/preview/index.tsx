@@ -5,6 +5,7 @@ import { App } from "../../src/App";
 import { createServices } from "../../src/services";
 import { showsControls } from "./address";
 import { Controls } from "./Controls";
+import { keepFocusAfterEnter } from "./keep-focus";
 import { previewDevice } from "./preview-device";
 import "./preview.css";
 
@@ -19,4 +20,5 @@ function Preview(): ReactElement {
   );
 }
 
+keepFocusAfterEnter();
 registerRootComponent(Preview);

@@ -72,3 +72,9 @@
   text-align: center;
   cursor: pointer;
 }
+
+/* The app marks the focused field itself. */
+input,
+textarea {
+  outline: none;
+}

@@ -52,9 +52,10 @@ export function createApi(
     : {};
 
   async function exchange(call: Call): Promise<Reply> {
-    const { method, path, headers, body, timeoutMs, decode } = call;
+    const { method, path, headers, body, timeoutMs = CALL_TIMEOUT_MS, decode } = call;
+    const dueAt = Date.now() + timeoutMs;
     const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), timeoutMs ?? CALL_TIMEOUT_MS);
+    const timer = setTimeout(() => deadline.abort(), timeoutMs);
 
     try {
       const response = await device.network.fetch(device.apiUrl + path, {
@@ -63,10 +64,13 @@ export function createApi(
         headers: { ...authorization, ...headers },
         signal: session ? AbortSignal.any([deadline.signal, session.ended]) : deadline.signal,
       });
+
+      // Timers stand still in a pocket. A reply that waited there would teach the clock a stale time.
+      if (Date.now() <= dueAt) onContact(response.headers.get(SERVER_TIME_HEADER));
+
       const reading = decode && response.ok ? decode(response) : response.json();
       const content: unknown = await reading.catch(() => undefined);
 
-      onContact(response.headers.get(SERVER_TIME_HEADER));
       return { status: response.status, etag: response.headers.get("etag"), body: content };
     } catch {
       if (!session?.ended.aborted) onContact(null);

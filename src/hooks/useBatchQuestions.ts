@@ -1,25 +1,60 @@
-import { countOf, nameSerials } from "@baton/domain";
+import { countOf, nameSerials, type Serial } from "@baton/domain";
+import { router } from "expo-router";
+import { conditionLink } from "../lib/links";
 import type { ScanRules } from "../lib/scanning/scan-rules";
-import type { ScanDraft, ScanRow } from "../store/draft";
+import { isReportOn, type ScanDraft, type ScanRow } from "../store/draft";
 import { agrees, ask } from "../store/question";
 import { useDraftEditing } from "./useDraftEditing";
 import { useWorkspace } from "./useWorkspace";
 
 /**
- * Gives the function that asks, once for the whole batch, about doubtful scans and about headsets
- * held elsewhere. It gives true when the draft may go on.
+ * Gives the function that asks, once for the whole batch, about whatever stands between its rows
+ * and a confirmation. It gives true when the draft may go on.
  */
 export function useBatchQuestions(draft: ScanDraft, rules: ScanRules): () => Promise<boolean> {
   const { drafts } = useWorkspace();
   const { keepRows, removeRows } = useDraftEditing(draft);
 
-  function serialsWhere(matches: (row: ScanRow) => boolean): string[] {
-    const rows = drafts.pagesOf(draft.id).flat();
+  async function serialsWhere(matches: (row: ScanRow) => boolean): Promise<Serial[]> {
+    const rows = await drafts.rowsOf(draft.id);
     return rows.filter(matches).map(row => row.serial);
   }
 
+  function hasUnsavedReport({ serial }: ScanRow): boolean {
+    return drafts.state.getState().drafts.some(each => isReportOn(each, serial, draft.id));
+  }
+
+  async function askAboutUnsavedReports(): Promise<boolean> {
+    const [serial] = await serialsWhere(hasUnsavedReport);
+    if (!serial) return true;
+
+    const opens = await agrees({
+      title: `The damage report on ${serial} is not saved`,
+      message: "Save it or discard it first, so that the headset's condition is recorded rightly.",
+      label: "Open the report",
+    });
+
+    if (opens) router.navigate(conditionLink(serial, draft.id));
+    return false;
+  }
+
+  async function askAboutRefusals(): Promise<boolean> {
+    const serials = await serialsWhere(row => rules.assess(row.serial).refusal !== undefined);
+    if (serials.length === 0) return true;
+
+    const removes = await agrees({
+      title: `${countOf(serials.length, "headset")} can't go`,
+      message: `The list says why: ${nameSerials(serials)}.`,
+      label: "Remove",
+      isDestructive: true,
+    });
+
+    if (removes) await removeRows(serials);
+    return false;
+  }
+
   async function askAboutDoubts(): Promise<boolean> {
-    const serials = serialsWhere(row => row.doubt !== undefined);
+    const serials = await serialsWhere(row => row.doubt !== undefined);
     if (serials.length === 0) return true;
 
     const answer = await ask({
@@ -40,7 +75,9 @@ export function useBatchQuestions(draft: ScanDraft, rules: ScanRules): () => Pro
   }
 
   async function askForOverride(): Promise<boolean> {
-    const serials = serialsWhere(row => !row.override && rules.assess(row.serial).needsOverride);
+    const serials = await serialsWhere(
+      row => !row.override && rules.assess(row.serial).needsOverride,
+    );
     if (serials.length === 0) return true;
 
     const isSure = await agrees({
@@ -53,5 +90,9 @@ export function useBatchQuestions(draft: ScanDraft, rules: ScanRules): () => Pro
     return isSure;
   }
 
-  return async () => (await askAboutDoubts()) && (await askForOverride());
+  return async () =>
+    (await askAboutUnsavedReports()) &&
+    (await askAboutRefusals()) &&
+    (await askAboutDoubts()) &&
+    (await askForOverride());
 }

@@ -1,8 +1,9 @@
 import type { Condition, Occasion, Serial } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { isEmpty, type Draft, type ReportDraft, type ScanRow } from "../store/draft";
+import { isEmpty, isReportOn, type Draft, type ReportDraft, type ScanRow } from "../store/draft";
 import { agrees, ask } from "../store/question";
+import { useCorrectedWork } from "./useCorrectedWork";
 import { useDraft, usePages } from "./useDraft";
 import { useExitQuestion } from "./useExitQuestion";
 import { useReportWithdrawal } from "./useReportWithdrawal";
@@ -35,9 +36,8 @@ export function useConditionCheck(serial: Serial, scanDraftId: string | null): C
     .flat()
     .find(each => each.serial === serial);
 
-  const { draft, isStored, isSubmitted } = useDraft(
-    (each): each is ReportDraft =>
-      each.kind === "report" && each.serial === serial && each.scanDraftId === scanDraftId,
+  const { draft, isStored, isSubmitted } = useDraft<ReportDraft>(
+    each => isReportOn(each, serial, scanDraftId),
     () => {
       const id = randomUUID();
       const occasion = occasionOf(drafts.find(scanDraftId ?? ""));
@@ -56,6 +56,7 @@ export function useConditionCheck(serial: Serial, scanDraftId: string | null): C
     },
   );
 
+  const corrected = useCorrectedWork(draft);
   const [condition, choose] = useState(isStored || !row ? "damaged" : row.condition);
   const isBegun = isStored && !isEmpty(draft);
   const savedReportId = isStored || isSubmitted ? undefined : row?.damageReportId;
@@ -73,7 +74,7 @@ export function useConditionCheck(serial: Serial, scanDraftId: string | null): C
 
   async function queueReport(): Promise<void> {
     const latest = await drafts.latest(draft);
-    const createdAt = now();
+    const createdAt = corrected?.kind === "damage_report" ? corrected.payload.createdAt : now();
 
     await submit({
       kind: "damage_report",

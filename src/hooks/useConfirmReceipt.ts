@@ -33,7 +33,7 @@ export function useConfirmReceipt(
 
     // The keeper may have gone on writing the note while the fix was sought.
     const latest = await drafts.latest(draft);
-    const items = drafts.pagesOf(draft.id).flat().map(itemOf);
+    const items = (await drafts.rowsOf(draft.id)).map(itemOf);
 
     await submit({
       kind: "receipt",

@@ -2,10 +2,10 @@ import { confirmationSchema, NO_PLACE, type Confirmation, type Place } from "@ba
 import { useEffect, useRef, useState } from "react";
 import type { FixResult } from "../device/device";
 import { startFixSearch, type FixSearch } from "../lib/fix-search";
+import type { Work } from "../outbox/item";
 import { agrees } from "../store/question";
 import { useOnForeground } from "./useOnForeground";
 import { useServices } from "./useServices";
-import { useWorkspace } from "./useWorkspace";
 
 // Someone may open a confirmation in one place and press Confirm in another.
 const FIX_KEEPS_FOR_MS = 120_000;
@@ -21,6 +21,8 @@ export type Confirming = {
   original: Confirmation | undefined;
   /** Null while searching. */
   result: FixResult | null;
+  /** Confirm has been pressed and waits for the search. What is typed now would not be sent. */
+  isStamping: boolean;
   retry: () => void;
   openSettings: () => Promise<void>;
   /** The time and place to record, after waiting for the search. Null when the user backs out. */
@@ -28,12 +30,10 @@ export type Confirming = {
 };
 
 /** Looks for the phone's position from the moment that a confirmation is on screen. */
-export function useConfirmation(clientId: string): Confirming {
+export function useConfirmation(clientId: string, corrected?: Work): Confirming {
   const { device, connection } = useServices();
-  const { outbox } = useWorkspace();
-  const [original] = useState(
-    () => confirmationSchema.safeParse(outbox.find(clientId)?.work.payload).data,
-  );
+  const [original] = useState(() => confirmationSchema.safeParse(corrected?.payload).data);
+  const [isStamping, setIsStamping] = useState(false);
   const [result, setResult] = useState<FixResult | null>(null);
   const search = useRef<FixSearch>(null);
   const isInSettings = useRef(false);
@@ -82,9 +82,12 @@ export function useConfirmation(clientId: string): Confirming {
   async function stamp(): Promise<Confirmation | null> {
     if (original) return original;
 
+    setIsStamping(true);
     const place = await findPlace();
+    setIsStamping(false);
+
     return place && { clientId, confirmedAt: connection.now(), ...place };
   }
 
-  return { original, result, retry: () => void searchAgain(), openSettings, stamp };
+  return { original, result, isStamping, retry: () => void searchAgain(), openSettings, stamp };
 }

@@ -18,11 +18,10 @@ export function useDraftEditing(draft: ScanDraft): DraftEditing {
   const { drafts, discard } = useWorkspace();
   const askAboutReports = useReportWithdrawal();
 
-  const allRows = (): ScanRow[] => drafts.pagesOf(draft.id).flat();
-
   async function removeRows(serials: Serial[]): Promise<boolean> {
     const chosen = new Set(serials);
-    if (!(await askAboutReports(allRows().filter(row => chosen.has(row.serial))))) return false;
+    const rows = await drafts.rowsOf(draft.id);
+    if (!(await askAboutReports(rows.filter(row => chosen.has(row.serial))))) return false;
 
     await drafts.removeRows(draft.id, serials);
     return true;
@@ -59,13 +58,14 @@ export function useDraftEditing(draft: ScanDraft): DraftEditing {
   }
 
   async function discardDraft(): Promise<boolean> {
+    const rows = await drafts.rowsOf(draft.id);
     const isSure = await agrees({
       title: "Discard this draft?",
-      message: `Its ${countOf(allRows().length, "scan")} will be deleted from this phone.`,
+      message: `Its ${countOf(rows.length, "scan")} will be deleted from this phone.`,
       label: "Discard",
       isDestructive: true,
     });
-    if (!isSure || !(await askAboutReports(allRows()))) return false;
+    if (!isSure || !(await askAboutReports(rows))) return false;
 
     await discard(draft.id);
     return true;

@@ -54,7 +54,9 @@ export function useEmailCode(
     sentTo,
     isBusy,
     error: failure ? messageOf(failure) : undefined,
-    isServerAway: isFailure(failure, "unreachable") || isFailure(failure, "try_later"),
+    isServerAway:
+      isFailure(failure, "unreachable") ||
+      (isFailure(failure, "try_later") && failure.status !== 429),
 
     send: email =>
       call(inputError(emailSchema, email), async () => {

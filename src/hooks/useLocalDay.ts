@@ -1,10 +1,10 @@
 import { startOfToday } from "date-fns/startOfToday";
 import { startOfTomorrow } from "date-fns/startOfTomorrow";
-import { useEffect, useState } from "react";
+import { createContext, use, useEffect, useState } from "react";
 import { useOnForeground } from "./useOnForeground";
 
 /** The start of the phone's local day. It changes at midnight. */
-export function useLocalDay(): Date {
+export function useDayWatch(): Date {
   const [day, setDay] = useState(() => startOfToday());
 
   // Timers stand still while the app is in the background.
@@ -19,4 +19,10 @@ export function useLocalDay(): Date {
   }, [day]);
 
   return day;
+}
+
+export const LocalDayContext = createContext(startOfToday());
+
+export function useLocalDay(): Date {
+  return use(LocalDayContext);
 }

@@ -1,6 +1,7 @@
+import { useEffect, useState } from "react";
 import { useStore } from "zustand";
-import { workInEffect, type OutboxItem, type Work } from "../outbox/item";
 import { useShallow } from "zustand/react/shallow";
+import { workInEffect, type OutboxItem, type Work } from "../outbox/item";
 import { useWorkspace } from "./useWorkspace";
 
 export function useOutbox(): OutboxItem[] {
@@ -13,4 +14,22 @@ export function useWorkInEffect(): Work[] {
     useWorkspace().outbox.state,
     useShallow(state => workInEffect(state.items)),
   );
+}
+
+/** An item as it was last seen. It leaves the outbox when it is discarded, or soon after it is sent. */
+export function useFollowedItem(clientId: string): { item?: OutboxItem; isGone: boolean } {
+  const { outbox } = useWorkspace();
+  const [seen, setSeen] = useState(() => ({ item: outbox.find(clientId), isGone: false }));
+
+  useEffect(() => {
+    function look(): void {
+      const item = outbox.find(clientId);
+      setSeen(before => ({ item: item ?? before.item, isGone: !item }));
+    }
+
+    look();
+    return outbox.state.subscribe(look);
+  }, [outbox, clientId]);
+
+  return seen;
 }

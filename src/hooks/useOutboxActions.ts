@@ -5,6 +5,7 @@ import type { OutboxItem } from "../outbox/item";
 import { itemsOf } from "../outbox/mend";
 import type { Draft } from "../store/draft";
 import { agrees } from "../store/question";
+import { useReportWithdrawal } from "./useReportWithdrawal";
 import { useWorkspace } from "./useWorkspace";
 
 type OutboxActions = {
@@ -18,6 +19,7 @@ type OutboxActions = {
 
 export function useOutboxActions(): OutboxActions {
   const { drafts, outbox, flush, discard } = useWorkspace();
+  const askAboutReports = useReportWithdrawal();
 
   return {
     fix({ clientId }) {
@@ -46,15 +48,21 @@ export function useOutboxActions(): OutboxActions {
     },
 
     async discard(item) {
+      const { work } = item;
+      const hasRow = work.kind === "damage_report" && drafts.find(work.draft.scanDraftId ?? "");
+      const rowWarning = hasRow ? " Its row will no longer say Damaged." : "";
+
       const isSure = await agrees({
-        title: `Discard "${item.work.title}"?`,
-        message: `${describeItem(item)}. The server has no record of it, and it will be deleted from this phone.`,
+        title: `Discard "${work.title}"?`,
+        message: `${describeItem(item)}. The server has no record of it, and it will be deleted from this phone.${rowWarning}`,
         label: "Discard",
         isDestructive: true,
       });
 
-      if (isSure) await discard(item.clientId);
-      return isSure;
+      if (!isSure || !(await askAboutReports(itemsOf(work)))) return false;
+
+      await discard(item.clientId);
+      return true;
     },
 
     async reopen({ work }, draft) {

@@ -38,11 +38,12 @@ export function useReportPhotos(draft: ReportDraft): ReportPhotos {
   async function addAll(uris: string[]): Promise<void> {
     // One at a time, to spare memory. A picture that can't be read doesn't cost the others.
     for (const uri of uris) await add(uri).catch(showFailure);
+    await drafts.save(draft, { isPicking: false });
   }
 
   async function addFromGallery(): Promise<void> {
     // Android may destroy the app behind the picker, and the picks then need a draft to return to.
-    await drafts.save(draft);
+    await drafts.save(draft, { isPicking: true });
     await addAll(await device.gallery.pick(room));
   }
 
@@ -53,7 +54,7 @@ export function useReportPhotos(draft: ReportDraft): ReportPhotos {
       .then(files => setGoneIds(photoIds.filter((_, index) => files[index] === null)))
       .catch(showFailure);
 
-    if (drafts.find(draft.id)) device.gallery.recoverPicks().then(addAll).catch(showFailure);
+    if (draft.isPicking) device.gallery.recoverPicks().then(addAll).catch(showFailure);
   });
   useEffect(() => takeUpWhereItWasLeft(), []);
 

@@ -9,7 +9,8 @@ export function conditionLink(serial: Serial, scanDraftId: string | null): strin
 export function draftLink(draft: Draft): string {
   switch (draft.kind) {
     case "receipt":
-      return `/receive/${draft.subjectId}`;
+      // A shipment can have two drafts: a refused receipt that was reopened, and a later one.
+      return `/receive/${draft.subjectId}?draftId=${draft.id}`;
     case "handoff":
       return `/handoff/${draft.subjectId}`;
     case "parcel":

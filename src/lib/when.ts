@@ -1,28 +1,30 @@
 import { countOf } from "@baton/domain";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
-import { isThisYear } from "date-fns/isThisYear";
-import { isToday } from "date-fns/isToday";
-import { isYesterday } from "date-fns/isYesterday";
+import { isSameYear } from "date-fns/isSameYear";
 import type { Worded } from "./wording";
 
 type Time = string | number;
 
+// Each of these is told what day it is. One that read the clock would be memoised past midnight.
+
 /** "today", "yesterday", "14 Dec" or "14 Dec 2025". */
-export function dayOf(time: Time): string {
-  if (isToday(time)) return "today";
-  if (isYesterday(time)) return "yesterday";
-  return format(time, isThisYear(time) ? "d MMM" : "d MMM yyyy");
+export function dayOf(time: Time, today: Date): string {
+  const days = daysUntil(time, today);
+
+  if (days === 0) return "today";
+  if (days === -1) return "yesterday";
+  return format(time, isSameYear(time, today) ? "d MMM" : "d MMM yyyy");
 }
 
 /** "today 09:41" or "14 Dec 09:41". */
-export function dayAndTime(time: Time): string {
-  return `${dayOf(time)} ${format(time, "HH:mm")}`;
+export function dayAndTime(time: Time, today: Date): string {
+  return `${dayOf(time, today)} ${format(time, "HH:mm")}`;
 }
 
 /** As `dayAndTime`, but today goes without saying. */
-export function recentTime(time: Time): string {
-  return isToday(time) ? format(time, "HH:mm") : dayAndTime(time);
+export function recentTime(time: Time, today: Date): string {
+  return daysUntil(time, today) === 0 ? format(time, "HH:mm") : dayAndTime(time, today);
 }
 
 /** For a document, which is read on another day and in another time zone. */

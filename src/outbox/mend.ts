@@ -1,4 +1,5 @@
 import type { Item, Serial } from "@baton/domain";
+import type { Draft } from "../store/draft";
 import type { Work } from "./item";
 
 /** A parcel's rows. It stores items only for the headsets with something noted. */
@@ -40,4 +41,17 @@ export function withoutSerials(work: Work, refused: Serial[]): Work | null {
     default:
       return null;
   }
+}
+
+/** Whether the draft has the same parties as this work, and no headset that it lacks. */
+export function isCorrectionOf(work: Work, draft: Draft, rows: Item[]): boolean {
+  const confirmed = new Set(itemsOf(work).map(item => item.serial));
+
+  const hasOtherParties =
+    work.kind === "handoff" &&
+    draft.kind === "handoff" &&
+    (work.payload.direction !== draft.direction ||
+      work.payload.counterpart.id !== draft.counterpart?.id);
+
+  return !hasOtherParties && rows.every(row => confirmed.has(row.serial));
 }

@@ -50,3 +50,18 @@ it("leaves nothing on disk of an item that was removed", async () => {
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
+
+it("still opens after a failed write that iOS stored all the same", async () => {
+  const outbox = await openOutbox("kim");
+  const store = (key, text) => AsyncStorage.multiSet([[key, text]]);
+  jest
+    .mocked(AsyncStorage.setItem)
+    .mockImplementationOnce(store)
+    .mockImplementationOnce((key, text) =>
+      store(key, text).then(() => Promise.reject(new Error("Full"))),
+    );
+
+  await expect(outbox.enqueue(handoff([A]))).rejects.toThrow("Not saved");
+
+  expect((await openOutbox("kim")).items()).toEqual([]);
+});

@@ -41,6 +41,7 @@ export async function openOutbox(userId: string): Promise<Outbox> {
   const items = (): StoredItem[] => state.getState().items;
   const find = (id: string): StoredItem | undefined => items().find(item => item.clientId === id);
   const allBut = (id: string): StoredItem[] => items().filter(item => item.clientId !== id);
+  const tidy = (): Promise<void> => disk.removePartsExcept(items()).catch(ignore);
 
   function show(item: StoredItem): void {
     const all = [...allBut(item.clientId), item];
@@ -48,16 +49,21 @@ export async function openOutbox(userId: string): Promise<Outbox> {
   }
 
   async function enqueue(work: Work): Promise<void> {
-    const earlier = find(work.payload.clientId);
+    const { clientId } = work.payload;
+    const earlier = find(clientId);
     if (earlier && earlier.state !== "refused") return;
 
     const position = earlier?.position ?? (items().at(-1)?.position ?? 0) + 1;
 
     try {
       show(await disk.writeItem(newItem(work, position)));
-    } finally {
-      await disk.removePartsExcept(items()).catch(ignore);
+    } catch (error) {
+      // iOS keeps a failed write in memory, and would store it with the next one that succeeds.
+      await (earlier ? disk.writeProgress(earlier) : disk.remove(clientId)).then(tidy, ignore);
+      throw error;
     }
+
+    await tidy();
   }
 
   async function note(clientId: string, changes: Partial<Progress>): Promise<void> {
@@ -72,7 +78,7 @@ export async function openOutbox(userId: string): Promise<Outbox> {
   async function remove(clientId: string): Promise<void> {
     await disk.remove(clientId);
     state.setState({ items: allBut(clientId) });
-    await disk.removePartsExcept(items()).catch(ignore);
+    await tidy();
   }
 
   return {

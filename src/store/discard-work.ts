@@ -1,6 +1,20 @@
 import { isStuck } from "../outbox/item";
 import type { Outbox } from "../outbox/outbox";
+import type { ReportDraft } from "./draft";
 import type { Drafts } from "./drafts";
+
+async function takeOffItsRow(drafts: Drafts, { id, scanDraftId }: ReportDraft): Promise<void> {
+  if (!scanDraftId) return;
+
+  const row = (await drafts.rowsOf(scanDraftId)).find(each => each.damageReportId === id);
+  if (!row) return;
+
+  await drafts.changeRows(scanDraftId, [row.serial], {
+    condition: row.condition === "damaged" ? "good" : row.condition,
+    damageReportId: undefined,
+    report: undefined,
+  });
+}
 
 export async function discardWork(drafts: Drafts, outbox: Outbox, clientId: string): Promise<void> {
   await drafts.remove(clientId);
@@ -9,9 +23,7 @@ export async function discardWork(drafts: Drafts, outbox: Outbox, clientId: stri
   if (!item || !isStuck(item)) return;
 
   if (item.work.kind === "damage_report") {
-    const { scanDraftId, serial } = item.work.draft;
-    const unreported = { condition: "good", damageReportId: undefined, report: undefined } as const;
-    if (scanDraftId) await drafts.changeRows(scanDraftId, [serial], unreported);
+    await takeOffItsRow(drafts, item.work.draft);
 
     const withdrawal = outbox
       .items()

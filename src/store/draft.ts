@@ -25,6 +25,8 @@ export type ReportDraft = Common & {
   serial: Serial;
   note: string;
   photoIds: string[];
+  /** The gallery was open for this report, so picks that outlive the app belong here. */
+  isPicking?: boolean;
   occasion: Occasion;
   /** The draft whose row this report is about, unless it was begun on the headset's page. */
   scanDraftId: string | null;
@@ -65,4 +67,12 @@ export function itemOf({ serial, condition, damageReportId, override, fromCarton
 /** The draft record on the server that this one fills in. One begun on the phone has none. */
 export function serverDraftId({ id, subjectId }: HandoffDraft | ParcelDraft): string | undefined {
   return id === subjectId ? undefined : subjectId;
+}
+
+export function isReportOn(
+  draft: Draft,
+  serial: Serial,
+  scanDraftId: string | null,
+): draft is ReportDraft {
+  return draft.kind === "report" && draft.serial === serial && draft.scanDraftId === scanDraftId;
 }

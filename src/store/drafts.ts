@@ -16,6 +16,8 @@ export type Drafts = {
   hasRow: (id: string, serial: Serial) => boolean;
   /** The draft as it stands once the changes already begun are stored. */
   latest: <Kind extends Draft>(draft: Kind) => Promise<Kind>;
+  /** Its rows, oldest first, once the changes already begun are stored. */
+  rowsOf: (id: string) => Promise<ScanRow[]>;
   /** Changes the stored draft, which starts as `draft` if there is none yet. */
   save: <Kind extends Draft>(draft: Kind, changes?: Partial<Kind>) => Promise<void>;
   /** Stores a draft together with its rows: all of them, or nothing. */
@@ -127,6 +129,7 @@ export async function openDrafts(userId: string): Promise<Drafts> {
     pagesOf,
     hasRow,
     latest: draft => turns.runExclusive(() => ({ ...draft, ...find(draft.id) })),
+    rowsOf: id => turns.runExclusive(() => pagesOf(id).flat()),
     save: (draft, changes) => turns.runExclusive(() => save(draft, changes)),
     restore: (draft, rows) => turns.runExclusive(() => begin(draft, rows)),
     addRows: (draft, rows) => turns.runExclusive(() => addRows(draft, rows)),

@@ -1,4 +1,4 @@
-import { Keyboard } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import type { ZodString } from "zod";
 import { createStore } from "zustand/vanilla";
 
@@ -35,6 +35,7 @@ export function ask<Option extends Choice>(
 ): Promise<{ choice: Option; text: string } | null> {
   cancelQuestion();
   Keyboard.dismiss();
+  AccessibilityInfo.announceForAccessibility(question.title);
   asked += 1;
 
   return new Promise(resolve => {

@@ -56,10 +56,7 @@ export function createSession(phone: Phone): Session {
   }
 
   /** Clears the token and every cache. Drafts and the outbox stay for their owner. */
-  async function end(life: AbortController, how: { wasRejected: boolean }): Promise<void> {
-    if (life.signal.aborted) return;
-    life.abort();
-
+  async function forget(how: { wasRejected: boolean }): Promise<void> {
     await Promise.allSettled([
       removeStored([USER_KEY]),
       device.keychain.remove(),
@@ -67,6 +64,13 @@ export function createSession(phone: Phone): Session {
       device.files.clear(),
     ]);
     state.setState({ status: "signed_out", ...how }, true);
+  }
+
+  async function end(life: AbortController, how: { wasRejected: boolean }): Promise<void> {
+    if (life.signal.aborted) return;
+
+    life.abort();
+    await forget(how);
   }
 
   async function restore(): Promise<void> {
@@ -94,7 +98,7 @@ export function createSession(phone: Phone): Session {
 
   async function signOut(): Promise<void> {
     const now = state.getState();
-    if (now.status !== "signed_in") return;
+    if (now.status !== "signed_in") return forget({ wasRejected: false });
 
     // Signing out must work without signal, so the server is told but not waited for.
     const lastCall = { token: now.token, ended: new AbortController().signal, onRejected: ignore };

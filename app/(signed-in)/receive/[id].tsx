@@ -1,8 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { ReceiveScreen } from "../../../src/components/receiving/ReceiveScreen";
-import { useRouteId } from "../../../src/hooks/useRouteId";
 
 export default function ReceiveRoute(): ReactNode {
-  const id = useRouteId();
-  return <ReceiveScreen key={id} shipmentId={id} />;
+  const { id, draftId } = useLocalSearchParams<{ id: string; draftId?: string }>();
+  return <ReceiveScreen key={id} shipmentId={id} draftId={draftId} />;
 }

@@ -85,7 +85,8 @@ it("asks before leaving with an unsaved photo, and deletes it on Discard", async
 it("brings a half-made report back after a kill, with what the gallery had yet to hand over", async () => {
   await beginReport();
   await tap("Cracked lens");
-  phone.pendingPicks = ["picked.jpg"];
+  phone.device.gallery.pick = () => new Promise(() => (phone.pendingPicks = ["picked.jpg"]));
+  await tap("Gallery");
 
   launch(phone);
   await tap(A);
@@ -166,4 +167,15 @@ it("puts a report made before Confirm on the headset that the receipt creates", 
     events: [{ condition: "damaged" }],
     reports: [{ note: "Strap torn off" }],
   });
+});
+
+it("won't confirm a row as Good while its damage report is half made", async () => {
+  await beginReport();
+  await tap("Close");
+  await tap("Finish later");
+
+  await confirmReceipt();
+
+  await see(`The damage report on ${A} is not saved`);
+  expect(await company.headsets()).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
-import { useOutbox } from "../../hooks/useOutbox";
+import type { ReactNode } from "react";
+import { useFollowedItem } from "../../hooks/useOutbox";
 import { leave } from "../../lib/leave";
 import { describeItem } from "../../lib/outbox-words";
 import type { OutboxItem } from "../../outbox/item";
@@ -10,8 +10,14 @@ import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
 import { Body, Screen } from "../ui/Screen";
 
-function Fate({ item }: { item: OutboxItem | undefined }): ReactNode {
-  if (!item || item.state === "sent") {
+function Fate({ item, isGone }: { item: OutboxItem; isGone: boolean }): ReactNode {
+  if (isGone && item.state !== "sent") {
+    return (
+      <EmptyState icon="trash-2" tone="neutral" title="Discarded" message="Nothing was recorded." />
+    );
+  }
+
+  if (item.state === "sent") {
     return <EmptyState icon="check" tone="good" title="Sent" message="The server has it." />;
   }
 
@@ -38,19 +44,18 @@ function Fate({ item }: { item: OutboxItem | undefined }): ReactNode {
 
 /** Ends a flow, and follows its work from this phone to the server. */
 export function ClosingStep({ clientId }: { clientId: string }): ReactNode {
-  const item = useOutbox().find(each => each.clientId === clientId);
-  // The item leaves the outbox soon after it is sent.
-  const [heading] = useState(item && { title: item.work.title, subtitle: describeItem(item) });
+  const { item, isGone } = useFollowedItem(clientId);
+  if (!item) return null;
 
   return (
     <Screen>
-      <Header isModal title={heading?.title ?? "Confirmed"} subtitle={heading?.subtitle} />
+      <Header isModal title={item.work.title} subtitle={describeItem(item)} />
       <Body>
-        <Fate item={item} />
+        <Fate item={item} isGone={isGone} />
       </Body>
 
       <ActionBar>
-        {item?.refusal ? (
+        {item.refusal && !isGone ? (
           <Button look="main" label="Fix" onPress={() => router.replace(`/outbox/${clientId}`)} />
         ) : (
           <Button look="main" label="Done" onPress={leave} />

@@ -2,6 +2,7 @@ import { limits } from "@baton/domain";
 import type { ReactNode } from "react";
 import type { FixFailure } from "../../device/device";
 import type { Confirming } from "../../hooks/useConfirmation";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { dayAndTime } from "../../lib/when";
 import { facts, nameAccuracy, namePlace } from "../../lib/wording";
 import { Button } from "../ui/Button";
@@ -16,6 +17,7 @@ const causes: Record<FixFailure, string> = {
 };
 
 export function LocationRow({ confirming }: { confirming: Confirming }): ReactNode {
+  const today = useLocalDay();
   const { original, result, retry, openSettings } = confirming;
 
   if (original) {
@@ -23,7 +25,7 @@ export function LocationRow({ confirming }: { confirming: Confirming }): ReactNo
       <Row
         lead={<Tile icon="clock" tone="info" />}
         title="Keeps its original time and place"
-        subtitle={facts(dayAndTime(original.confirmedAt), namePlace(original))}
+        subtitle={facts(dayAndTime(original.confirmedAt, today), namePlace(original))}
       />
     );
   }

@@ -1,6 +1,7 @@
 import { countOf, figure, type ReportDetail } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { dayAndTime, dayOf } from "../../lib/when";
 import { facts, statusWords } from "../../lib/wording";
 import { Card } from "../ui/Card";
@@ -21,6 +22,7 @@ function nameOccasion({ during }: ReportDetail): string | null {
 
 /** What a manager needs to know beside the photos. */
 export function Evidence({ report }: { report: ReportDetail }): ReactNode {
+  const today = useLocalDay();
   const { headset, lastGood, earlierReports } = report;
   const earlier = earlierReports.length;
 
@@ -31,7 +33,7 @@ export function Evidence({ report }: { report: ReportDetail }): ReactNode {
           text={report.note}
           source={facts(
             `Reported by ${report.reportedByName}`,
-            dayAndTime(report.createdAt),
+            dayAndTime(report.createdAt, today),
             nameOccasion(report),
           )}
         />
@@ -47,12 +49,14 @@ export function Evidence({ report }: { report: ReportDetail }): ReactNode {
             title={`Now held by ${headset.holder.name}`}
             subtitle={facts(
               statusWords[headset.status].label,
-              `since ${dayAndTime(headset.heldSince)}`,
+              `since ${dayAndTime(headset.heldSince, today)}`,
             )}
           />
           <Row
             lead={<Tile icon="thumbs-up" tone="info" />}
-            title={lastGood ? `Last checked Good ${dayOf(lastGood.at)}` : "Never checked Good"}
+            title={
+              lastGood ? `Last checked Good ${dayOf(lastGood.at, today)}` : "Never checked Good"
+            }
             subtitle={
               lastGood
                 ? facts(

@@ -1,6 +1,7 @@
 import type { Report } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { reportLink } from "../../lib/links";
 import { dayAndTime } from "../../lib/when";
 import { facts, reportWords } from "../../lib/wording";
@@ -17,6 +18,8 @@ type Props = {
 };
 
 export function ReportRow({ report, title, shipmentId }: Props): ReactNode {
+  const today = useLocalDay();
+
   return (
     <Row
       mono={!title}
@@ -27,7 +30,7 @@ export function ReportRow({ report, title, shipmentId }: Props): ReactNode {
       onPress={() => router.navigate(reportLink(report.id, shipmentId))}
     >
       <Text variant="label" ink="neutral">
-        {facts(report.reportedByName, dayAndTime(report.createdAt))}
+        {facts(report.reportedByName, dayAndTime(report.createdAt, today))}
       </Text>
     </Row>
   );

@@ -1,6 +1,7 @@
 import { conditionSchema, limits, personNameSchema, type Sides } from "@baton/domain";
 import { useState, type ReactNode } from "react";
 import { useConfirmation } from "../../hooks/useConfirmation";
+import { useCorrectedWork } from "../../hooks/useCorrectedWork";
 import { usePages } from "../../hooks/useDraft";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import type { Party } from "../../lib/handoff";
@@ -25,11 +26,13 @@ type Props = { draft: HandoffDraft; party: Party; sides: Sides; onBack: () => vo
 export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
   const { submit } = useWorkspace();
   const user = useUser();
-  const confirming = useConfirmation(draft.id);
+  const corrected = useCorrectedWork(draft);
+  const earlierName = corrected?.kind === "handoff" ? corrected.payload.acceptedBy : "";
+  const confirming = useConfirmation(draft.id, corrected);
   const items = usePages(draft.id).flat().map(itemOf);
   const isBorrower = party.holder.kind === "borrower";
-  const [goesByName, setGoesByName] = useState(party.acceptors.length === 0);
-  const [typedName, setTypedName] = useState("");
+  const [goesByName, setGoesByName] = useState(party.acceptors.length === 0 || earlierName !== "");
+  const [typedName, setTypedName] = useState(earlierName);
 
   const serials = items.map(item => item.serial);
   const covered = new Set(draft.acceptance?.serials);
@@ -93,6 +96,7 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
                     : "Their name (a manager will see that no code was given)"
                 }
                 value={typedName}
+                editable={!confirming.isStamping}
                 onChangeText={setTypedName}
                 maxLength={limits.nameLength}
                 autoCapitalize="words"

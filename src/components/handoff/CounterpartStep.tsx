@@ -17,7 +17,7 @@ export function CounterpartStep({ draft, directory, onChosen }: Props): ReactNod
 
   async function choose({ counterpart, name }: Party): Promise<void> {
     const title = handoffTitle(direction, name);
-    const serials = drafts.pagesOf(draft.id).flatMap(page => page.map(row => row.serial));
+    const serials = (await drafts.rowsOf(draft.id)).map(row => row.serial);
 
     // An acceptance or an override that was given for other parties doesn't carry over.
     await drafts.changeRows(draft.id, serials, { override: undefined });

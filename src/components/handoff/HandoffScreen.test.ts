@@ -111,3 +111,17 @@ it("lets staff accept by name only without signal, and that is flagged", async (
     records: [{ flags: ["unverified_acceptance"] }],
   });
 });
+
+it("stops a headset under repair when the counterpart is changed to a borrower", async () => {
+  await company.keeper.give([A], company.carrier);
+  await company.manager.decide(await company.carrier.report(A), "repair");
+  const phone = await openAs(company, company.carrier);
+  await startHandoff("Give", "Kim Bakker");
+  await scan(phone, A);
+
+  await tap("Back");
+  await tap("Canal Clinic");
+  await tap("Review and confirm");
+
+  await see("1 headset can't go");
+});

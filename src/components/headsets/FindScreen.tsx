@@ -8,7 +8,7 @@ import { SerialField } from "../scanning/SerialField";
 import { Viewfinder } from "../scanning/Viewfinder";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
-import { Body, Screen } from "../ui/Screen";
+import { Pinned, Screen } from "../ui/Screen";
 
 export function FindScreen(): ReactNode {
   const fleet = useFleet();
@@ -33,15 +33,16 @@ export function FindScreen(): ReactNode {
     <Screen>
       <Header title="Find a headset" />
 
-      <Body>
+      <Pinned>
         <Viewfinder labels={labels} outcome={outcome} onScan={find} />
         <SerialField onEntry={find} />
-        <EmptyState
-          icon="headphones"
-          title="Scan its serial"
-          message="You will see who holds it and its history, and can report damage."
-        />
-      </Body>
+      </Pinned>
+
+      <EmptyState
+        icon="headphones"
+        title="Scan its serial"
+        message="You will see who holds it and its history, and can report damage."
+      />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { headsetQuery } from "../../api/headsets";
 import { useFleet } from "../../hooks/useFleet";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { conditionLink } from "../../lib/links";
 import { dayAndTime } from "../../lib/when";
@@ -23,6 +24,7 @@ import { CopyAge } from "./CopyAge";
 import { timelineOf } from "./timeline";
 
 export function HeadsetScreen({ serial }: { serial: Serial }): ReactNode {
+  const today = useLocalDay();
   const answer = useQuery(headsetQuery(useWorkspace().api, serial));
   const fleet = useFleet();
 
@@ -65,11 +67,13 @@ export function HeadsetScreen({ serial }: { serial: Serial }): ReactNode {
                   }
                 />
               )}
-              {headset && <Detail label="Last moved" value={dayAndTime(headset.lastEventAt)} />}
+              {headset && (
+                <Detail label="Last moved" value={dayAndTime(headset.lastEventAt, today)} />
+              )}
             </Card>
           </>
         }
-        sections={[{ title: "History", items: headset ? timelineOf(headset) : [] }]}
+        sections={[{ title: "History", items: headset ? timelineOf(headset, today) : [] }]}
         keyOf={moment => moment.key}
         renderRow={moment => moment.row}
         empty={

@@ -1,5 +1,6 @@
 import type { CustodyEvent, FlaggedRecord } from "@baton/domain";
 import type { ReactNode } from "react";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { dayAndTime } from "../../lib/when";
 import { facts, moveWords, nameFlags, namePlace, type Worded } from "../../lib/wording";
 import { Row } from "../ui/Row";
@@ -16,6 +17,7 @@ type Props = {
 
 /** One confirmed record: who, when, where, and its flags in words. */
 export function MoveRow({ move, detail, pill, buttons }: Props): ReactNode {
+  const today = useLocalDay();
   const { kind, fromName, toName, performedByName, acceptedBy, confirmedAt, flags } = move;
 
   const more = facts(
@@ -30,7 +32,7 @@ export function MoveRow({ move, detail, pill, buttons }: Props): ReactNode {
       title={fromName ? `${fromName} to ${toName}` : toName}
       subtitle={facts(
         moveWords[kind].label,
-        dayAndTime(confirmedAt),
+        dayAndTime(confirmedAt, today),
         performedByName && `by ${performedByName}`,
       )}
       remark={{ label: nameFlags(flags), tone: "warning" }}

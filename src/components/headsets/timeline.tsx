@@ -39,12 +39,15 @@ function reportMoments(report: Report): Moment[] {
   ];
 }
 
-function correctionMoment({ at, byName, note }: HeadsetDetail["corrections"][number]): Moment {
+function correctionMoment(
+  { at, byName, note }: HeadsetDetail["corrections"][number],
+  today: Date,
+): Moment {
   const row = (
     <Row
       lead={<Tile icon="slash" tone="neutral" />}
       title="Retired as scanned in error"
-      subtitle={facts(byName, dayAndTime(at), note)}
+      subtitle={facts(byName, dayAndTime(at, today), note)}
     />
   );
 
@@ -52,11 +55,11 @@ function correctionMoment({ at, byName, note }: HeadsetDetail["corrections"][num
 }
 
 /** All that has happened to a headset, newest first. */
-export function timelineOf({ events, reports, corrections }: HeadsetDetail): Moment[] {
+export function timelineOf({ events, reports, corrections }: HeadsetDetail, today: Date): Moment[] {
   const moments = [
     ...events.map(eventMoment),
     ...reports.flatMap(reportMoments),
-    ...corrections.map(correctionMoment),
+    ...corrections.map(correction => correctionMoment(correction, today)),
   ];
   return moments.sort((one, other) => Date.parse(other.at) - Date.parse(one.at));
 }

@@ -95,7 +95,7 @@ export function HomeScreen(): ReactNode {
               <Panel
                 caption={facts(
                   user.siteName ?? roleNames[user.role],
-                  `${answer.error ? "not updated since" : "updated"} ${recentTime(answer.dataUpdatedAt)}`,
+                  `${answer.error ? "not updated since" : "updated"} ${recentTime(answer.dataUpdatedAt, today)}`,
                 )}
                 count={waiting}
                 unit={waiting === 1 ? "task waiting" : "tasks waiting"}

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { deleteNotice } from "../../api/notices";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { useNotices } from "../../hooks/useNotices";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { leave } from "../../lib/leave";
@@ -29,6 +30,7 @@ export function NoticeScreen({ id }: { id: string }): ReactNode {
 }
 
 function OpenNotice({ notice }: { notice: Notice }): ReactNode {
+  const today = useLocalDay();
   const { id, title, body, authorId, authorName, audienceRoles, publishedAt, read } = notice;
   const { api, submit, refresh } = useWorkspace();
   const user = useUser();
@@ -52,7 +54,7 @@ function OpenNotice({ notice }: { notice: Notice }): ReactNode {
 
   return (
     <Screen>
-      <Header title="Notice" subtitle={facts(authorName, dayAndTime(publishedAt))} />
+      <Header title="Notice" subtitle={facts(authorName, dayAndTime(publishedAt, today))} />
 
       <Body>
         <Card>

@@ -1,6 +1,7 @@
 import type { Notice } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { useNotices } from "../../hooks/useNotices";
 import { useUser } from "../../hooks/useWorkspace";
 import { dayAndTime } from "../../lib/when";
@@ -15,6 +16,7 @@ import { Screen } from "../ui/Screen";
 import { Tile } from "../ui/Tile";
 
 function NoticeRow({ notice }: { notice: Notice }): ReactNode {
+  const today = useLocalDay();
   const { id, title, authorName, publishedAt, read } = notice;
 
   return (
@@ -22,7 +24,7 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
       lead={<Tile icon="bell" tone={read ? "neutral" : "accent"} />}
       title={title}
       titleVariant={read ? "quietRowTitle" : "boldRowTitle"}
-      subtitle={facts(authorName, dayAndTime(publishedAt))}
+      subtitle={facts(authorName, dayAndTime(publishedAt, today))}
       pill={read ? undefined : { label: "Unread", tone: "accent" }}
       onPress={() => router.navigate(`/notices/${id}`)}
     />

@@ -1,5 +1,6 @@
 import { countOf } from "@baton/domain";
 import type { ReactNode } from "react";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useOutboxActions } from "../../hooks/useOutboxActions";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -18,6 +19,7 @@ import { Screen } from "../ui/Screen";
 import { Tile } from "../ui/Tile";
 
 function ItemRow({ item, blocker }: { item: OutboxItem; blocker?: OutboxItem }): ReactNode {
+  const today = useLocalDay();
   const actions = useOutboxActions();
 
   const buttons = isStuck(item) ? (
@@ -38,7 +40,7 @@ function ItemRow({ item, blocker }: { item: OutboxItem; blocker?: OutboxItem }):
       title={item.work.title}
       subtitle={facts(
         describeItem(item),
-        `saved ${recentTime(item.queuedAt)}`,
+        `saved ${recentTime(item.queuedAt, today)}`,
         item.attempts > 0 && countOf(item.attempts, "attempt"),
       )}
       remark={whyUnsent(item, blocker)}

@@ -2,6 +2,7 @@ import { staffAsHolder, type Item, type Site } from "@baton/domain";
 import { Redirect } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useBatchQuestions } from "../../hooks/useBatchQuestions";
+import { useCorrectedWork } from "../../hooks/useCorrectedWork";
 import { useDirectory } from "../../hooks/useDirectory";
 import { useFleet } from "../../hooks/useFleet";
 import { useParcelDraft } from "../../hooks/useParcelDraft";
@@ -65,6 +66,7 @@ function Packing({ draft, destination, otherParcels, onBack }: PackingProps): Re
   const { drafts, submit } = useWorkspace();
   const user = useUser();
   const fleet = useFleet();
+  const corrected = useCorrectedWork(draft);
 
   const rules = moveRules({
     record: "parcel",
@@ -78,7 +80,7 @@ function Packing({ draft, destination, otherParcels, onBack }: PackingProps): Re
   async function markPacked(): Promise<void> {
     if (!(await askBatchQuestions())) return;
 
-    const items = drafts.pagesOf(draft.id).flat().map(itemOf);
+    const items = (await drafts.rowsOf(draft.id)).map(itemOf);
     const serials = items.map(item => item.serial);
 
     await submit({
@@ -90,7 +92,7 @@ function Packing({ draft, destination, otherParcels, onBack }: PackingProps): Re
       payload: {
         clientId: draft.id,
         draftId: serverDraftId(draft),
-        packedAt: connection.now(),
+        packedAt: corrected?.kind === "pack_parcel" ? corrected.payload.packedAt : connection.now(),
         destinationSiteId: destination.id,
         serials,
         items: items.filter(hasSomethingNoted),

@@ -1,5 +1,6 @@
 import type { Site } from "@baton/domain";
 import type { ReactNode } from "react";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import type { ParcelView } from "../../lib/parcel-view";
 import { dayAndTime } from "../../lib/when";
 import { namePlace } from "../../lib/wording";
@@ -14,6 +15,7 @@ export function ParcelDetails({
   parcel: ParcelView;
   destination: Site;
 }): ReactNode {
+  const today = useLocalDay();
   const { status, cargoCompany, trackingNumber, sentAt, sentLat, sentLng, deliveredAt, unsent } =
     parcel;
 
@@ -34,12 +36,12 @@ export function ParcelDetails({
         <Card>
           <Detail label="Cargo company" value={cargoCompany ?? ""} />
           <Detail mono label="Tracking number" value={trackingNumber ?? ""} />
-          <Detail label="Sent" value={dayAndTime(sentAt)} />
+          <Detail label="Sent" value={dayAndTime(sentAt, today)} />
           <Detail
             label="Sent from"
             value={namePlace({ lat: sentLat, lng: sentLng, accuracyM: null })}
           />
-          {deliveredAt && <Detail label="Delivered" value={dayAndTime(deliveredAt)} />}
+          {deliveredAt && <Detail label="Delivered" value={dayAndTime(deliveredAt, today)} />}
         </Card>
       )}
     </>

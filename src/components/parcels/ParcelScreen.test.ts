@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native";
 import { openAs } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
 import { markSent, packParcel } from "../../../testing/flows";
@@ -98,4 +99,13 @@ it("deletes a draft", async () => {
   await tap("Delete");
 
   await expectParcels([]);
+});
+
+it("locks the tracking number while Mark sent waits for a fix", async () => {
+  const phone = await openAs(company, company.keeper, { findFix: () => new Promise(() => {}) });
+  await packParcel(phone, [A]);
+
+  await markSent();
+
+  expect(screen.getByLabelText("Tracking number")).toBeDisabled();
 });

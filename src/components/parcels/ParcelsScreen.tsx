@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useDirectory } from "../../hooks/useDirectory";
 import { useDraftsWhileFocused } from "../../hooks/useDraft";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { useOnReturn } from "../../hooks/useOnReturn";
 import { useParcels } from "../../hooks/useParcels";
 import { itemStateWords } from "../../lib/outbox-words";
@@ -40,6 +41,7 @@ function linesOf(parcels: ParcelView[], { drafts, pages }: DraftsState): Line[] 
 }
 
 export function ParcelsScreen(): ReactNode {
+  const today = useLocalDay();
   const { answer, parcels } = useParcels();
   const sites = useDirectory().data?.sites;
   const lines = linesOf(parcels, useDraftsWhileFocused());
@@ -58,7 +60,7 @@ export function ParcelsScreen(): ReactNode {
         subtitle={facts(
           countOf(line.serials.length, "headset"),
           line.cargoCompany,
-          time && dayAndTime(time),
+          time && dayAndTime(time, today),
         )}
         remark={line.unsent && itemStateWords[line.unsent.state]}
         onPress={() => router.navigate(line.link)}

@@ -37,6 +37,7 @@ export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
   const [otherCompany, setOtherCompany] = useState("");
   const [tracking, setTracking] = useState("");
 
+  const isEditable = !confirming.isStamping;
   const cargoCompany = (chosen === OTHER ? otherCompany : (chosen ?? "")).trim();
   const trackingNumber = tracking.trim();
 
@@ -66,6 +67,7 @@ export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
               key={name}
               label={name}
               selected={name === chosen}
+              disabled={!isEditable}
               onPress={() => setChosen(name)}
             />
           ))}
@@ -75,6 +77,7 @@ export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
           <Field
             label="Company's name"
             value={otherCompany}
+            editable={isEditable}
             onChangeText={setOtherCompany}
             autoCapitalize="words"
           />
@@ -84,6 +87,7 @@ export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
           mono
           label="Tracking number"
           value={tracking}
+          editable={isEditable}
           onChangeText={setTracking}
         />
 

@@ -13,17 +13,20 @@ import { ScanStep } from "../scanning/ScanStep";
 import { NoAnswerScreen } from "../ui/Loaded";
 import { ReviewStep } from "./ReviewStep";
 
-export function ReceiveScreen({ shipmentId }: { shipmentId: string }): ReactNode {
+type Props = { shipmentId: string; draftId?: string };
+
+export function ReceiveScreen({ shipmentId, draftId }: Props): ReactNode {
   const list = usePackingList(shipmentId);
   if (!list.data) return <NoAnswerScreen title="Receive shipment" answer={list} />;
 
-  return <ReceiveFlow list={list.data} />;
+  return <ReceiveFlow list={list.data} draftId={draftId} />;
 }
 
-function ReceiveFlow({ list }: { list: PackingList }): ReactNode {
+function ReceiveFlow({ list, draftId }: { list: PackingList; draftId?: string }): ReactNode {
   const [isReviewing, setIsReviewing] = useState(false);
   const { draft, isSubmitted } = useDraft(
-    (each): each is ReceiptDraft => each.kind === "receipt" && each.subjectId === list.id,
+    (each): each is ReceiptDraft =>
+      each.kind === "receipt" && (draftId ? each.id === draftId : each.subjectId === list.id),
     () => ({
       kind: "receipt",
       id: randomUUID(),

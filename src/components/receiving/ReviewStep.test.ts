@@ -111,3 +111,13 @@ it("never says Saved when the disk is full, and keeps the draft", async () => {
   await seeNo("Saved on this phone");
   expect(button("Scanned: 1 of 3 expected")).toBeOnTheScreen();
 });
+
+it("doesn't take a double tap on Review and confirm for Confirm", async () => {
+  await scanShipment(phone, [A]);
+
+  fireEvent.press(button("Review and confirm"));
+  fireEvent.press(button("Confirm"));
+  await tap("Keep scanning");
+
+  await see("Scanned 1");
+});

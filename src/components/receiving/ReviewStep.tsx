@@ -2,8 +2,10 @@ import { figure, limits } from "@baton/domain";
 import { useState, type ReactNode } from "react";
 import { useConfirmation } from "../../hooks/useConfirmation";
 import { useConfirmReceipt } from "../../hooks/useConfirmReceipt";
+import { useCorrectedWork } from "../../hooks/useCorrectedWork";
 import { usePages } from "../../hooks/useDraft";
 import { useDraftNote } from "../../hooks/useDraftNote";
+import { useHasJustAppeared } from "../../hooks/useHasJustAppeared";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { forecast, summarise } from "../../lib/receiving/receipt-summary";
 import type { ShipmentView } from "../../lib/receiving/shipment-view";
@@ -30,8 +32,9 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
   const { drafts } = useWorkspace();
   const pages = usePages(draft.id);
   const [note, writeNote] = useDraftNote(draft);
-  const confirming = useConfirmation(draft.id);
+  const confirming = useConfirmation(draft.id, useCorrectedWork(draft));
   const confirm = useConfirmReceipt(draft, shipment, rules, confirming);
+  const hasJustAppeared = useHasJustAppeared();
   const [opened, setOpened] = useState<SerialGroup | null>(null);
 
   const summary = summarise(shipment, pages.flat());
@@ -113,6 +116,7 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
         <Button
           look="main"
           label="Confirm"
+          ignoresTaps={hasJustAppeared}
           disabled={summary.doubtful.length > 0}
           onPress={confirm}
         />

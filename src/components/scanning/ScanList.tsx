@@ -34,6 +34,7 @@ export function ScanList({ draft, pages, rules, filter, search }: Props): ReactN
 
   return (
     <CardList
+      leavesFocusAlone
       sections={[{ items: lines }]}
       keyOf={line => (typeof line === "string" ? line : line.serial)}
       renderRow={renderLine}

@@ -8,6 +8,9 @@ import { questions } from "../../store/question";
 import { asTyped, Field } from "../ui/Field";
 import { RoundButton } from "../ui/RoundButton";
 
+// Android runs focus() ahead of a prop that changed in the same frame.
+const PROP_ARRIVES_WITHIN_MS = 50;
+
 type Props = { onEntry: (text: string) => void };
 
 /**
@@ -27,8 +30,12 @@ export function SerialField({ onEntry }: Props): ReactNode {
 
     // Whether a keyboard shows is settled as the focus arrives, so a change needs a new focus.
     const field = input.current;
-    field?.focus();
-    return () => field?.blur();
+    const timer = setTimeout(() => field?.focus(), PROP_ARRIVES_WITHIN_MS);
+
+    return () => {
+      clearTimeout(timer);
+      field?.blur();
+    };
   }, [isInCharge, wantsKeyboard]);
 
   useEffect(() => {
@@ -54,7 +61,6 @@ export function SerialField({ onEntry }: Props): ReactNode {
       label="Type a serial"
       showSoftInputOnFocus={wantsKeyboard}
       submitBehavior="submit"
-      blurOnSubmit={false}
       enterKeyHint="enter"
       onPressIn={() => setWantsKeyboard(true)}
       onChangeText={entry.changed}

@@ -2,7 +2,7 @@ import { readLabel, type LabelContext } from "@baton/domain";
 import { useKeepAwake } from "expo-keep-awake";
 import { useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Barcode } from "../../device/device";
 import type { Action } from "../../hooks/useAction";
 import { useCameraPermission } from "../../hooks/useCameraPermission";
@@ -19,6 +19,8 @@ import { OutcomeLine, outcomeLooks } from "./OutcomeLine";
 
 // The same value magnifies differently on each phone, so the steps have no "2x" names.
 const ZOOM_STEPS = [0, 0.12, 0.25];
+
+const ROOMY_HEIGHT = 720;
 
 function readsNeeded({ text, mayMisread }: Barcode, labels: LabelContext): number {
   // While the user reads a question, the camera points anywhere.
@@ -47,6 +49,8 @@ export function Viewfinder({ labels, outcome, onScan, onUndo }: Props): ReactNod
   // On Android a second camera view stops the first for good, so a covered screen gives its up.
   const isFocused = useIsFocused();
   const isTyping = useKeyboardShown();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortOfRoom = height / fontScale < ROOMY_HEIGHT;
   const isUsable = camera.status === "usable";
   const isZoomedIn = zoomStep === ZOOM_STEPS.length - 1;
 
@@ -70,7 +74,7 @@ export function Viewfinder({ labels, outcome, onScan, onUndo }: Props): ReactNod
       </View>
 
       {!isTyping && (
-        <View style={styles.window}>
+        <View style={[styles.window, isShortOfRoom && styles.lowWindow]}>
           <CameraTrouble camera={camera} instead="You can type serials below." />
 
           {isUsable && (
@@ -116,5 +120,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     pointerEvents: "box-none",
   },
+  lowWindow: { minHeight: 100 },
   controls: { position: "absolute", top: space.xs, right: space.xs },
 });

@@ -20,7 +20,8 @@ export function Frame({ children }: { children: ReactNode }): ReactNode {
       {/* Android draws edge to edge, so the keyboard doesn't shrink the window there either. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <View aria-hidden={question !== null} style={styles.fill}>
+          {/* Never flattened: a change of aria-hidden would then remount the native screens. */}
+          <View collapsable={false} aria-hidden={question !== null} style={styles.fill}>
             {children}
           </View>
 

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { useLaunch } from "../../hooks/useLaunch";
 import { useServices } from "../../hooks/useServices";
+import { Button } from "../ui/Button";
 import { Frame } from "./Frame";
 import { TroubleScreen } from "./TroubleScreen";
 
@@ -19,7 +20,9 @@ export function RootLayout(): ReactNode {
         title="Couldn't read this phone's storage"
         detail={state.reason}
         onRetry={session.restore}
-      />
+      >
+        <Button label="Sign out" onPress={session.signOut} />
+      </TroubleScreen>
     );
   }
 

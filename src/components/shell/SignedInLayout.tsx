@@ -3,6 +3,7 @@ import { Stack } from "expo-router";
 import { useEffect, type ReactNode } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { LocalDayContext, useDayWatch } from "../../hooks/useLocalDay";
 import { useServices } from "../../hooks/useServices";
 import { useSync } from "../../hooks/useSync";
 import { SignedInContext, useUser } from "../../hooks/useWorkspace";
@@ -12,6 +13,7 @@ import { SyncBanner } from "../outbox/SyncBanner";
 
 export function SignedInLayout(): ReactNode {
   const state = useStore(useServices().session.state);
+  const today = useDayWatch();
 
   // A question must not outlast the user whom it was put to.
   useEffect(() => cancelQuestion, []);
@@ -21,7 +23,9 @@ export function SignedInLayout(): ReactNode {
   return (
     <SignedInContext value={state}>
       <QueryClientProvider client={state.workspace.queryClient}>
-        <Screens />
+        <LocalDayContext value={today}>
+          <Screens />
+        </LocalDayContext>
       </QueryClientProvider>
     </SignedInContext>
   );

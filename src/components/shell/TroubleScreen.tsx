@@ -5,9 +5,9 @@ import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { Screen } from "../ui/Screen";
 
-type Props = { title: string; detail: string; onRetry: Action };
+type Props = { title: string; detail: string; onRetry: Action; children?: ReactNode };
 
-export function TroubleScreen({ title, detail, onRetry }: Props): ReactNode {
+export function TroubleScreen({ title, detail, onRetry, children }: Props): ReactNode {
   return (
     <Screen>
       <EmptyState
@@ -16,6 +16,7 @@ export function TroubleScreen({ title, detail, onRetry }: Props): ReactNode {
         title={title}
         message={`Your drafts and unsent work have not been touched. If this keeps happening, tell operations: ${detail}`}
       >
+        {children}
         <Button look="main" label="Try again" onPress={onRetry} />
       </EmptyState>
     </Screen>

@@ -1,5 +1,6 @@
 import type { Difference } from "@baton/domain";
 import type { ReactNode } from "react";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import {
   explainDifference,
   nameDifference,
@@ -12,11 +13,12 @@ import { Row } from "../ui/Row";
 type Props = { difference: Difference; onDecide?: (difference: Difference) => Promise<void> };
 
 export function DifferenceRow({ difference, onDecide }: Props): ReactNode {
+  const today = useLocalDay();
   const { serial, outcome, settledByName, settledAt, note } = difference;
   const name = { title: nameDifference(difference), mono: serial !== null };
 
   if (outcome) {
-    const subtitle = facts(settledByName, settledAt && dayAndTime(settledAt), note);
+    const subtitle = facts(settledByName, settledAt && dayAndTime(settledAt, today), note);
     return <Row {...name} subtitle={subtitle} pill={outcomeWords[outcome]} />;
   }
 

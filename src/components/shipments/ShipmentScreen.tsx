@@ -10,6 +10,7 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { shipmentQuery } from "../../api/shipments";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { useSettling } from "../../hooks/useSettling";
 import { useShareClaim } from "../../hooks/useShareClaim";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
@@ -35,6 +36,7 @@ type Line = Difference | Report | Receipt;
 
 /** A shipment's record. For a manager it is also where its differences are settled. */
 export function ShipmentScreen({ id }: { id: string }): ReactNode {
+  const today = useLocalDay();
   const isManager = useUser().role === "manager";
   const answer = useQuery(shipmentQuery(useWorkspace().api, id));
   const { settleOne, settleRest } = useSettling(id);
@@ -68,7 +70,7 @@ export function ShipmentScreen({ id }: { id: string }): ReactNode {
         chevron
         lead={<Tile icon="download" tone="accent" />}
         title={`${countOf(line.serials.length, "headset")} by ${line.receivedByName}`}
-        subtitle={facts(dayAndTime(line.confirmedAt), namePlace(line))}
+        subtitle={facts(dayAndTime(line.confirmedAt, today), namePlace(line))}
         onPress={() => setOpened(line)}
       />
     );
@@ -79,7 +81,7 @@ export function ShipmentScreen({ id }: { id: string }): ReactNode {
       <Header
         title={reference}
         subtitle={facts(
-          receivedAt ? `Received ${dayAndTime(receivedAt)}` : shipmentWords[status].label,
+          receivedAt ? `Received ${dayAndTime(receivedAt, today)}` : shipmentWords[status].label,
           siteName,
         )}
       >

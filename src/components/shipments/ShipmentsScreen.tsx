@@ -9,6 +9,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { shipmentsQuery } from "../../api/shipments";
 import { useIsOffline } from "../../hooks/useIsOffline";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { dayAndTime } from "../../lib/when";
 import { facts, shipmentWords } from "../../lib/wording";
@@ -28,6 +29,7 @@ const emptyWords: Record<ShipmentStatus, { title: string; message: string }> = {
 };
 
 function ShipmentRow({ shipment }: { shipment: ShipmentSummary }): ReactNode {
+  const today = useLocalDay();
   const { id, reference, siteName, receivedCount, expectedCount, receivedAt, openDifferences } =
     shipment;
 
@@ -40,7 +42,7 @@ function ShipmentRow({ shipment }: { shipment: ShipmentSummary }): ReactNode {
         siteName,
         `${figure(receivedCount)} of ${figure(expectedCount)}`,
         shipment.receivedByNames.join(", "),
-        receivedAt && dayAndTime(receivedAt),
+        receivedAt && dayAndTime(receivedAt, today),
       )}
       remark={
         openDifferences > 0

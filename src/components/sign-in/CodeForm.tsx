@@ -39,7 +39,7 @@ export function CodeForm({ emailCode, submitLabel, children }: Props): ReactNode
       <Buttons>
         <Button
           look="main"
-          label={emailCode.isServerAway ? "Try again" : submitLabel}
+          label={emailCode.isServerAway && code !== "" ? "Try again" : submitLabel}
           busy={emailCode.isBusy}
           onPress={() => emailCode.verify(code)}
         />

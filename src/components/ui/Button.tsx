@@ -18,6 +18,8 @@ type Props = {
   disabled?: boolean;
   /** For work that something else started, such as the keyboard's Enter. */
   busy?: boolean;
+  /** Off for a moment, without looking so. */
+  ignoresTaps?: boolean;
   small?: boolean;
   /** What a screen reader says, when the label alone doesn't tell one row's button from another's. */
   spokenLabel?: string;
@@ -35,7 +37,7 @@ export function Button(props: Props): ReactNode {
     <Tap
       shrinks
       onPress={action.run}
-      disabled={disabled}
+      disabled={disabled || props.ignoresTaps}
       aria-label={spokenLabel ?? label}
       aria-busy={isBusy}
       style={[styles.button, styles[look], small && styles.small, disabled && styles.off]}

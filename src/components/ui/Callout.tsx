@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { radius, space, tint, usePalette, type Tone } from "../../theme/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -7,8 +7,12 @@ import { Text } from "./Text";
 export function Callout({ tone, message }: { tone: Tone; message: string }): ReactNode {
   const backgroundColor = tint(usePalette()[tone]);
 
+  useEffect(() => {
+    if (tone === "danger") AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
+
   return (
-    <View accessible role="alert" aria-live="polite" style={[styles.callout, { backgroundColor }]}>
+    <View accessible role="alert" style={[styles.callout, { backgroundColor }]}>
       <Icon name={tone === "danger" ? "alert-circle" : "info"} ink={tone} size={16} />
       <Text variant="strongLabel" ink={tone} style={styles.message}>
         {message}

@@ -30,6 +30,8 @@ type Props<Item> = {
   empty?: ReactNode;
   onRefresh?: Action;
   onEndReached?: () => void;
+  /** A stray tap then can't take the focus from the field that a hardware scanner types into. */
+  leavesFocusAlone?: boolean;
 };
 
 function entriesOf<Item>(section: Section<Item>, keyOf: (item: Item) => string): Entry<Item>[] {
@@ -77,7 +79,7 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
       refreshing={refresh.isBusy}
       onEndReached={onEndReached}
       maintainVisibleContentPosition={SHOW_NEW_FIRST_ROWS}
-      keyboardShouldPersistTaps="handled"
+      keyboardShouldPersistTaps={props.leavesFocusAlone ? "always" : "handled"}
       contentContainerStyle={{ paddingBottom }}
     />
   );

@@ -5,13 +5,19 @@ import { GUTTER, radius, space, themedStyles, TOUCH_TARGET } from "../../theme/t
 import { Tap } from "./Tap";
 import { Text } from "./Text";
 
-type Props = { label: string; onPress: Action; selected?: boolean };
+type Props = { label: string; onPress: Action; selected?: boolean; disabled?: boolean };
 
-export function Chip({ label, onPress, selected }: Props): ReactNode {
+export function Chip({ label, onPress, selected, disabled }: Props): ReactNode {
   const styles = useStyles();
 
   return (
-    <Tap shrinks onPress={onPress} aria-selected={selected} style={styles.target}>
+    <Tap
+      shrinks
+      onPress={onPress}
+      disabled={disabled}
+      aria-selected={selected}
+      style={styles.target}
+    >
       <View style={[styles.chip, selected && styles.selected]}>
         <Text variant="strongLabel" style={selected && styles.selectedLabel}>
           {label}

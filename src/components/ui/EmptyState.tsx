@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 import type { IconName } from "../../lib/icon-name";
 import { space, type Tone } from "../../theme/theme";
 import { Buttons } from "./Button";
@@ -10,7 +11,7 @@ type Props = { icon: IconName; tone?: Tone; title: string; message: string; chil
 
 export function EmptyState({ icon, tone = "accent", title, message, children }: Props): ReactNode {
   return (
-    <View style={styles.empty}>
+    <Animated.View entering={FadeIn.duration(200)} style={styles.empty}>
       <Tile large icon={icon} tone={tone} />
 
       <View accessible aria-live="polite" style={styles.words}>
@@ -23,7 +24,7 @@ export function EmptyState({ icon, tone = "accent", title, message, children }: 
       </View>
 
       {children && <Buttons>{children}</Buttons>}
-    </View>
+    </Animated.View>
   );
 }
 

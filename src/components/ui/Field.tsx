@@ -79,8 +79,6 @@ const useStyles = themedStyles(palette => ({
     fontFamily: type.input.fontFamily,
     fontSize: type.input.fontSize,
     color: palette.text,
-    outlineWidth: 0,
-    outlineStyle: "solid",
   },
   tall: { minHeight: 100, paddingVertical: space.md, textAlignVertical: "top" },
 }));

@@ -1,7 +1,6 @@
-import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAndroidBack } from "../../hooks/useAndroidBack";
+import { useStepBack } from "../../hooks/useStepBack";
 import { leave } from "../../lib/leave";
 import type { Worded } from "../../lib/wording";
 import { GUTTER, space } from "../../theme/theme";
@@ -22,8 +21,7 @@ type Props = {
 
 export function Header(props: Props): ReactNode {
   const { title, subtitle, mono, onBack, isModal, pill, children } = props;
-  const goBack = onBack ?? leave;
-  useAndroidBack(useIsFocused() && onBack !== undefined, goBack);
+  useStepBack(onBack);
 
   return (
     <View style={styles.header}>
@@ -31,7 +29,7 @@ export function Header(props: Props): ReactNode {
         look="bare"
         icon={isModal ? "x" : "arrow-left"}
         label={isModal ? "Close" : "Back"}
-        onPress={goBack}
+        onPress={onBack ?? leave}
       />
 
       <View accessible role="heading" style={styles.words}>

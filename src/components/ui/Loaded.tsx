@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { isFailure } from "../../api/failure";
 import type { Answer } from "../../api/query";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { dayAndTime } from "../../lib/when";
 import { Button } from "./Button";
 import { Callout } from "./Callout";
@@ -24,13 +25,14 @@ export function Loaded<Data>({ answer, children }: Props<Data>): ReactNode {
 }
 
 export function Staleness({ answer }: { answer: Answer<unknown> }): ReactNode {
+  const today = useLocalDay();
   if (!answer.error) return null;
 
   return (
     <Pinned>
       <Callout
         tone="warning"
-        message={`Couldn't refresh. Loaded ${dayAndTime(answer.dataUpdatedAt)}.`}
+        message={`Couldn't refresh. Loaded ${dayAndTime(answer.dataUpdatedAt, today)}.`}
       />
     </Pinned>
   );

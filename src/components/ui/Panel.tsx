@@ -1,6 +1,7 @@
 import { figure } from "@baton/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { fixed, radius, space, themedStyles } from "../../theme/theme";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
@@ -14,7 +15,7 @@ export function Panel({ caption, count, unit, onPress, boxes }: Props): ReactNod
   const styles = useStyles();
 
   return (
-    <View style={styles.panel}>
+    <Animated.View entering={FadeIn.duration(200)} style={styles.panel}>
       <Part look="head" spoken={`${caption}: ${figure(count)} ${unit}`} onPress={onPress}>
         <Text variant="label" ink="onDarkQuiet">
           {caption}
@@ -47,7 +48,7 @@ export function Panel({ caption, count, unit, onPress, boxes }: Props): ReactNod
           </Part>
         ))}
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -3,6 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useAndroidBack } from "../../hooks/useAndroidBack";
 import { useBottomInset } from "../../hooks/useBottomInset";
+import { useHasJustAppeared } from "../../hooks/useHasJustAppeared";
 import { inputError } from "../../lib/input-error";
 import { cancelQuestion, type Choice, type OpenQuestion } from "../../store/question";
 import { fixed, radius, space, themedStyles } from "../../theme/theme";
@@ -15,6 +16,7 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
   const { title, message, field, choices, cancelLabel = "Cancel", answer } = question;
   const styles = useStyles();
   const paddingBottom = useBottomInset() + space.lg;
+  const hasJustAppeared = useHasJustAppeared();
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
 
@@ -34,7 +36,12 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
 
   return (
     <Animated.View entering={FadeIn.duration(160)} role="dialog" aria-modal style={styles.layer}>
-      <Pressable aria-hidden onPress={cancelQuestion} style={styles.backdrop} />
+      <Pressable
+        aria-hidden
+        disabled={hasJustAppeared}
+        onPress={cancelQuestion}
+        style={styles.backdrop}
+      />
 
       <View style={[styles.sheet, { paddingBottom }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.words}>
@@ -52,6 +59,7 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
               key={choice.label}
               label={choice.label}
               look={lookOf(choice)}
+              ignoresTaps={hasJustAppeared}
               onPress={() => choose(choice)}
             />
           ))}

@@ -61,7 +61,7 @@ it("counts a serial once that both the draft and a colleague have", () => {
 
 it("keeps a draft whose task a colleague closed", () => {
   expect(rowsOf({ ...begun, tasks: [] })).toMatchObject([
-    { section: "Unfinished", link: "/receive/CN-2" },
+    { section: "Unfinished", link: "/receive/CN-2?draftId=d1" },
   ]);
 });
 

@@ -40,3 +40,11 @@ it("keeps a serial whole that merely begins with the previous one", () => {
 
   expect(typeKeys("451278000123")).toBe("451278000123");
 });
+
+it("drops the earlier scan when the next arrives all at once behind it", () => {
+  typeKeys("VR2K000001");
+
+  entry.changed("VR2K000001VR2K000002");
+
+  expect(entry.submitted("VR2K000001VR2K000002")).toBe("VR2K000002");
+});

@@ -5,8 +5,7 @@ export type TypedEntry = {
   submitted: (text: string) => string | null;
 };
 
-// A scanner types key by key, so the first change after a missed clearing adds no more than this.
-const KEYS_PER_CHANGE = 3;
+const SHORTEST_SERIAL = 6;
 
 export function createTypedEntry(): TypedEntry {
   let justSubmitted = "";
@@ -15,10 +14,7 @@ export function createTypedEntry(): TypedEntry {
   return {
     changed(text) {
       // Android skips clearing the field when the next scan's keys have already begun to arrive.
-      const wasNotCleared =
-        text.startsWith(justSubmitted) &&
-        text.length > justSubmitted.length &&
-        text.length <= justSubmitted.length + KEYS_PER_CHANGE;
+      const wasNotCleared = text.startsWith(justSubmitted) && text !== justSubmitted;
 
       if (justSubmitted && wasNotCleared) leftOver = justSubmitted;
       if (!text.startsWith(leftOver)) leftOver = "";
@@ -29,7 +25,9 @@ export function createTypedEntry(): TypedEntry {
       // Android can report one Enter twice.
       if (text === justSubmitted) return null;
 
-      const entry = text.slice(leftOver.length);
+      // What is too short for a serial is the end of one that begins as the previous one did.
+      const rest = text.slice(leftOver.length);
+      const entry = rest.length >= SHORTEST_SERIAL ? rest : text;
       justSubmitted = text;
       leftOver = "";
 

@@ -1,0 +1,17 @@
+import { accept, clientIdOf, scriptedPhone } from "../../testing/work";
+import { createApi } from "./client";
+import { writeNow } from "./write";
+
+it("repeats a write under the same clientId only until it has succeeded", async () => {
+  const phone = scriptedPhone();
+  phone.answer = jest.fn(accept).mockRejectedValueOnce(new Error("fetch failed"));
+  const api = createApi(phone.device, () => {});
+  const write = () => writeNow(api, "POST", "/flags/1/seen");
+
+  await expect(write()).rejects.toThrow();
+  await write();
+  await write();
+
+  const [lost, retried, later] = phone.writes().map(clientIdOf);
+  expect([retried === lost, later === lost]).toEqual([true, false]);
+});
