@@ -3,7 +3,7 @@ import { createServices } from "../src/services";
 let running = null;
 
 /** Stops the app's timers and calls without telling it, as the system does when it kills an app. */
-export function killServices() {
+function killServices() {
   running?.session.state.getState().life?.abort();
   running = null;
 }

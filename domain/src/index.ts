@@ -16,7 +16,7 @@ export * from "./schemas/parcels";
 export * from "./schemas/shipments";
 export * from "./schemas/tasks";
 export type { LabelContext } from "./labels/context";
-export { doubtSchema, type Doubt } from "./labels/doubts";
+export type { Doubt } from "./labels/doubts";
 export * from "./labels/listed-serials";
 export * from "./labels/read-label";
 export * from "./labels/tidy";

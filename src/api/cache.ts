@@ -3,7 +3,9 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import { QueryClient, type Query } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
+  type Persister,
 } from "@tanstack/react-query-persist-client";
 import { ignore } from "../lib/errors";
 
@@ -20,33 +22,47 @@ function isWorthStoring(query: Query): boolean {
   return query.meta?.keepOffline === true && query.state.data !== undefined;
 }
 
+function persisterUntil(ended: AbortSignal, throttleTime: number): Persister {
+  return createAsyncStoragePersister({
+    key: CACHE_KEY,
+    throttleTime,
+    storage: {
+      getItem: key => AsyncStorage.getItem(key),
+      removeItem: key => AsyncStorage.removeItem(key),
+      // A throttled write can come due after sign-out has cleared the cache.
+      setItem: (key, text) => (ended.aborted ? undefined : AsyncStorage.setItem(key, text)),
+    },
+  });
+}
+
+type Cache = {
+  queryClient: QueryClient;
+  /** Changes reach the disk within a second by themselves. This doesn't wait for that. */
+  storeNow: () => Promise<void>;
+};
+
 /** One user's cache of the server's answers, as it was left, until `ended`. */
-export async function openCache(userId: string, ended: AbortSignal): Promise<QueryClient> {
+export async function openCache(userId: string, ended: AbortSignal): Promise<Cache> {
   const queryClient = new QueryClient({
     // The phone's word on connectivity can be wrong, so real requests decide.
     defaultOptions: { queries: { networkMode: "always", retry: false, gcTime: Infinity } },
   });
 
-  const persister = createAsyncStoragePersister({
-    key: CACHE_KEY,
-    storage: {
-      getItem: key => AsyncStorage.getItem(key),
-      removeItem: key => AsyncStorage.removeItem(key),
-      // Writes are throttled, so one can come due after sign-out has cleared the cache.
-      setItem: (key, text) => (ended.aborted ? undefined : AsyncStorage.setItem(key, text)),
-    },
-  });
-
-  const stored = { queryClient, persister, buster: `${CACHE_FORMAT}/${userId}` };
-  await persistQueryClientRestore({ ...stored, maxAge: Infinity }).catch(ignore);
-
-  const stopStoring = persistQueryClientSubscribe({
-    ...stored,
+  const stored = {
+    queryClient,
+    persister: persisterUntil(ended, 1_000),
+    buster: `${CACHE_FORMAT}/${userId}`,
+    maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: isWorthStoring },
-  });
-  ended.addEventListener("abort", stopStoring);
+  };
 
-  return queryClient;
+  await persistQueryClientRestore(stored).catch(ignore);
+  ended.addEventListener("abort", persistQueryClientSubscribe(stored));
+
+  return {
+    queryClient,
+    storeNow: () => persistQueryClientSave({ ...stored, persister: persisterUntil(ended, 0) }),
+  };
 }
 
 export function clearStoredCache(): Promise<void> {

@@ -9,7 +9,7 @@ import { useWorkspace } from "./useWorkspace";
 
 const EMPTY_RECEIPT = {
   title: "Confirm with nothing scanned?",
-  message: "Whatever has not been received already will be recorded as missing.",
+  message: "Unless more is to come, whatever has not been received will be recorded as missing.",
   label: "Confirm anyway",
   isDestructive: true,
 };

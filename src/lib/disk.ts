@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 /** Raising this needs a migration in `readStored`: what a released version wrote must still open. */
 const FORMAT = 1;
 
-export const NOT_SAVED = "Not saved: this phone's storage is full or failing. Free some space.";
+const NOT_SAVED = "Not saved: this phone's storage is full or failing. Free some space.";
 
 export async function writeStored(key: string, value: unknown): Promise<void> {
   try {

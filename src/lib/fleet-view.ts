@@ -10,7 +10,7 @@ import {
 import type { Work } from "../outbox/item";
 import { rememberFor } from "./remember";
 
-export type KnownHeadset = { holder: NamedHolder; status: HeadsetStatus };
+type KnownHeadset = { holder: NamedHolder; status: HeadsetStatus };
 
 /** What this phone knows of the fleet: its copy, with its own unsent work laid over it. */
 export type FleetView = {

@@ -12,6 +12,7 @@ export function parcelItems(serials: Serial[], noted: Item[] = []): Item[] {
 export function itemsOf(work: Work): Item[] {
   if (work.kind === "receipt" || work.kind === "handoff") return work.payload.items;
   if (work.kind === "pack_parcel") return parcelItems(work.payload.serials, work.payload.items);
+  if (work.kind === "send_parcel") return parcelItems(work.serials);
   return [];
 }
 
@@ -38,6 +39,10 @@ export function withoutSerials(work: Work, refused: Serial[]): Work | null {
         serials,
         payload: { ...work.payload, serials, items: work.payload.items?.filter(isWanted) },
       };
+    case "send_parcel": {
+      const leaveOut = [...(work.payload.leaveOut ?? []), ...refused];
+      return { ...work, serials, payload: { ...work.payload, leaveOut } };
+    }
     default:
       return null;
   }

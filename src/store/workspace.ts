@@ -48,7 +48,7 @@ export async function openWorkspace(phone: Phone, signIn: SignIn): Promise<Works
   const { user, ended, onAccount } = signIn;
 
   const api = createApi(device, connection.noteContact, signIn);
-  const [drafts, outbox, queryClient] = await Promise.all([
+  const [drafts, outbox, { queryClient, storeNow }] = await Promise.all([
     openDrafts(user.id),
     openOutbox(user.id),
     openCache(user.id, ended),
@@ -61,6 +61,7 @@ export async function openWorkspace(phone: Phone, signIn: SignIn): Promise<Works
     if (sent.length > 0) await queryClient.cancelQueries();
 
     await refetchAll({ api, queryClient, copies, onAccount });
+    if (sent.length > 0) await storeNow();
 
     for (const { clientId } of sent) {
       await closeDraft(drafts, clientId);

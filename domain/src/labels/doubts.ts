@@ -1,13 +1,11 @@
-import { z } from "zod";
-import { isSerial, serialSchema, type Serial } from "../schemas/custody";
+import { isSerial, type Serial } from "../schemas/custody";
 import { isListedOrKnown, type LabelContext } from "./context";
 import { isProductNumber } from "./gs1";
 
-export const doubtSchema = z.object({
-  reason: z.enum(["product_barcode", "unlike_list", "look_alike", "run_together"]),
-  suggestion: serialSchema.optional(),
-});
-export type Doubt = z.infer<typeof doubtSchema>;
+export type Doubt = {
+  reason: "product_barcode" | "unlike_list" | "look_alike" | "run_together";
+  suggestion?: Serial;
+};
 
 const SERIES_PREFIX_LENGTH = 4;
 

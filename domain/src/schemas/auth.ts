@@ -15,7 +15,7 @@ export const codeSchema = z
   .regex(/^\d{6}$/, "The code has six digits.");
 
 /** The handoff that a counterpart's code accepts. Asking for one needs the signed-in user's token. */
-export const acceptanceSchema = z.object({
+const acceptanceSchema = z.object({
   clientId: idSchema,
   direction: directionSchema,
   counterpart: counterpartSchema,

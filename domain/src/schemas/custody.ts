@@ -33,7 +33,7 @@ export type HeadsetStatus = z.infer<typeof headsetStatusSchema>;
 
 export const holderTypeSchema = z.enum(["site", "staff", "parcel"]);
 
-export const holderSchema = z.object({ type: holderTypeSchema, id: idSchema });
+const holderSchema = z.object({ type: holderTypeSchema, id: idSchema });
 export type Holder = z.infer<typeof holderSchema>;
 
 export const namedHolderSchema = holderSchema.extend({

@@ -19,10 +19,10 @@ export function thumbnailUrl(photoUrl: string): string {
   return `${photoUrl}/thumbnail`;
 }
 
-export const damageNoteSchema = typedText("The note", limits.shortestDamageNote, limits.noteLength);
+const damageNoteSchema = typedText("The note", limits.shortestDamageNote, limits.noteLength);
 
 /** The work during which a report was made. That record may not have reached the server yet. */
-export const occasionSchema = z.object({
+const occasionSchema = z.object({
   shipmentId: idSchema.optional(),
   handoffId: idSchema.optional(),
   parcelId: idSchema.optional(),

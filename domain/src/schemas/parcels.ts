@@ -51,6 +51,8 @@ export const trackingNumberSchema = typedText(
 export const sendRequestSchema = confirmationSchema.safeExtend({
   cargoCompany: cargoCompanySchema,
   trackingNumber: trackingNumberSchema,
+  /** Packed headsets to take out first, after a refusal named them. */
+  leaveOut: z.array(serialSchema).max(limits.serialsPerMove, TOO_MANY).optional(),
 });
 export type SendRequest = z.infer<typeof sendRequestSchema>;
 

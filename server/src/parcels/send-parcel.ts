@@ -64,7 +64,9 @@ export async function sendParcel(
   const parcel = await claimKnownParcel(tx, user, id);
   if (parcel.status !== "packed") throw wrongStep(parcel.status);
 
-  const items = await contentsOf(tx, parcel);
+  const contents = await contentsOf(tx, parcel);
+  const leftOut = new Set(request.leaveOut);
+  const items = contents.filter(item => !leftOut.has(item.serial));
   if (items.length === 0) throw wrongStep("draft");
 
   const destination = await requireSite(tx, parcel.destinationSiteId);
@@ -92,7 +94,7 @@ export async function sendParcel(
       sentLng: facts.lng,
     },
   );
-  await tx.headsets.update({ serial: moved }, { packedIn: null });
+  await tx.headsets.update({ serial: contents.map(item => item.serial) }, { packedIn: null });
   await closeTasks(tx, "pack_parcel", id);
 
   if (destination.kind === "warehouse") await expectAtWarehouse(tx, parcel, moved, trackingNumber);

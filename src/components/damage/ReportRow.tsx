@@ -26,6 +26,7 @@ export function ReportRow({ report, title, shipmentId }: Props): ReactNode {
       lead={<Thumbnail photoUrl={report.photoUrls[0]} />}
       title={title ?? report.serial}
       subtitle={report.note}
+      subtitleLines={2}
       pill={reportWords(report)}
       onPress={() => router.navigate(reportLink(report.id, shipmentId))}
     >

@@ -108,3 +108,17 @@ it("asks for the fleet with its ETag, and keeps the copy in a file", async () =>
   );
   expect([...phone.files].find(([name]) => name.startsWith("fleet"))[1]).toContain(A);
 });
+
+it("doesn't bring a sent task back after a kill and a start without signal", async () => {
+  await company.expectShipment([A]);
+  const phone = await phoneThatHasSeenHome();
+  const { session } = launch(phone);
+  await receiveShipment(phone, [A]);
+  await see("Sent");
+  await eventually(() => expect(session.state.getState().workspace.outbox.items()).toEqual([]));
+
+  phone.hasSignal = false;
+  launch(phone);
+
+  await see("Nothing waiting for you.");
+});

@@ -16,6 +16,7 @@ export function TaskRow({ row, today }: { row: HomeRow; today: Date }): ReactNod
       title={row.title}
       mono={row.isSerial}
       subtitle={row.subtitle}
+      subtitleLines={row.photoUrl ? 2 : undefined}
       remark={row.remark}
       pill={row.pill ?? due}
       chevron={!row.pill && !due}

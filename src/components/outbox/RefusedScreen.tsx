@@ -1,5 +1,4 @@
 import { figure } from "@baton/domain";
-import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useOutboxActions } from "../../hooks/useOutboxActions";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -43,7 +42,13 @@ export function RefusedScreen({ clientId }: { clientId: string }): ReactNode {
           ),
         ]}
         keyOf={row => row.serial}
-        renderRow={row => <Row mono title={row.serial} pill={conditionWords[row.condition]} />}
+        renderRow={row => (
+          <Row
+            mono
+            title={row.serial}
+            pill={"draft" in item.work ? conditionWords[row.condition] : undefined}
+          />
+        )}
       />
 
       <Remedies item={item} named={[...named]} />
@@ -52,17 +57,12 @@ export function RefusedScreen({ clientId }: { clientId: string }): ReactNode {
 }
 
 function Remedies({ item, named }: { item: OutboxItem; named: string[] }): ReactNode {
-  const { submit, discard } = useWorkspace();
+  const { submit } = useWorkspace();
   const actions = useOutboxActions();
   const { work } = item;
   const mended = withoutSerials(work, named);
 
   const thenLeave = (isDone: boolean): void => (isDone ? leave() : undefined);
-
-  async function backToParcel(): Promise<void> {
-    await discard(item.clientId);
-    router.replace(`/parcel/${work.subjectId}`);
-  }
 
   return (
     <ActionBar
@@ -87,9 +87,6 @@ function Remedies({ item, named }: { item: OutboxItem; named: string[] }): React
           label={`Remove ${figure(named.length)} and resend`}
           onPress={() => submit(mended).then(leave)}
         />
-      )}
-      {work.kind === "send_parcel" && (
-        <Button look="main" label="Undo Mark sent to repack" onPress={backToParcel} />
       )}
     </ActionBar>
   );

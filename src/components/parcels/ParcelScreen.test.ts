@@ -109,3 +109,14 @@ it("locks the tracking number while Mark sent waits for a fix", async () => {
 
   expect(screen.getByLabelText("Tracking number")).toBeDisabled();
 });
+
+it("sends the rest of a parcel when one headset was retired after packing", async () => {
+  await packParcel(await openAs(company, company.keeper), [A, B]);
+  await expectParcels([{ status: "packed" }]);
+  await company.manager.writeOff(A);
+
+  await markSent();
+  await tap("Remove 1 and resend");
+
+  await expectParcels([{ status: "sent", serials: [B], trackingNumber: "TRK12345" }]);
+});

@@ -30,6 +30,8 @@ export function OutcomeLine({ outcome, hint, onUndo }: Props): ReactNode {
   }
 
   const { icon, color } = outcomeLooks[outcome.kind];
+  // A scan that made a row has its whole warning there.
+  const lines = outcome.serial ? 2 : undefined;
 
   return (
     <View style={styles.line}>
@@ -37,7 +39,7 @@ export function OutcomeLine({ outcome, hint, onUndo }: Props): ReactNode {
         <Icon name={icon} ink="onAction" size={14} />
       </View>
 
-      <Text variant="strongLabel" ink="onDark" style={styles.words}>
+      <Text variant="strongLabel" ink="onDark" numberOfLines={lines} style={styles.words}>
         {outcome.serial && (
           <Text mono variant="strongLabel" ink="onDark">
             {outcome.serial}{" "}

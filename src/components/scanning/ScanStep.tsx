@@ -53,7 +53,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
 
   return (
     <Screen>
-      <Header title={draft.title} subtitle={subtitle} onBack={onBack}>
+      <Header title={draft.title} subtitle={subtitle} lines={1} onBack={onBack}>
         <Text variant="rowTitle" ink="neutral" maxFontSizeMultiplier={1.3} style={styles.count}>
           <Text variant="tabTitle" maxFontSizeMultiplier={1.3}>
             {figure(count)}

@@ -18,7 +18,11 @@ export function DifferenceRow({ difference, onDecide }: Props): ReactNode {
   const name = { title: nameDifference(difference), mono: serial !== null };
 
   if (outcome) {
-    const subtitle = facts(settledByName, settledAt && dayAndTime(settledAt, today), note);
+    const subtitle = facts(
+      settledByName ?? "Scanned in",
+      settledAt && dayAndTime(settledAt, today),
+      note,
+    );
     return <Row {...name} subtitle={subtitle} pill={outcomeWords[outcome]} />;
   }
 

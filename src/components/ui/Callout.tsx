@@ -5,7 +5,8 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 export function Callout({ tone, message }: { tone: Tone; message: string }): ReactNode {
-  const backgroundColor = tint(usePalette()[tone]);
+  const palette = usePalette();
+  const backgroundColor = tone === "warning" ? palette.banner : tint(palette[tone]);
 
   useEffect(() => {
     if (tone === "danger") AccessibilityInfo.announceForAccessibility(message);

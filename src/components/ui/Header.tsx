@@ -15,12 +15,14 @@ type Props = {
   /** Goes one step back within a flow, for Android's back button too. Without it, back leaves. */
   onBack?: () => void;
   isModal?: boolean;
+  /** How many lines the title and the subtitle may each take. */
+  lines?: number;
   pill?: Worded;
   children?: ReactNode;
 };
 
 export function Header(props: Props): ReactNode {
-  const { title, subtitle, mono, onBack, isModal, pill, children } = props;
+  const { title, subtitle, mono, onBack, isModal, lines = 2, pill, children } = props;
   useStepBack(onBack);
 
   return (
@@ -33,11 +35,15 @@ export function Header(props: Props): ReactNode {
       />
 
       <View accessible role="heading" style={styles.words}>
-        <Text variant={subtitle ? "heading" : "title"} mono={mono === "title"} numberOfLines={2}>
+        <Text
+          variant={subtitle ? "heading" : "title"}
+          mono={mono === "title"}
+          numberOfLines={lines}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" ink="neutral" mono={mono === "subtitle"} numberOfLines={2}>
+          <Text variant="label" ink="neutral" mono={mono === "subtitle"} numberOfLines={lines}>
             {subtitle}
           </Text>
         ) : null}

@@ -14,6 +14,8 @@ type Props = {
   mono?: boolean;
   titleVariant?: "quietRowTitle" | "boldRowTitle";
   subtitle?: string;
+  /** Cuts a subtitle short that can be read whole after a tap. */
+  subtitleLines?: number;
   /** A coloured line that gives a reason. */
   remark?: Worded;
   /** A tile or a thumbnail. */
@@ -41,7 +43,7 @@ export function Row(props: Props): ReactNode {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" ink="neutral" numberOfLines={3}>
+          <Text variant="label" ink="neutral" numberOfLines={props.subtitleLines}>
             {unbroken(subtitle)}
           </Text>
         ) : null}
