@@ -19,7 +19,7 @@ export function DifferenceRow({ difference, onDecide }: Props): ReactNode {
 
   if (outcome) {
     const subtitle = facts(
-      settledByName ?? "Scanned in",
+      outcome === "arrived_later" ? "Scanned in" : settledByName,
       settledAt && dayAndTime(settledAt, today),
       note,
     );
