@@ -22,6 +22,18 @@ onBothStores(() => {
     });
   });
 
+  it("frees a headset that is left out at Mark sent", async ({ borrower, keeper }) => {
+    const { body: parcel } = await keeper.pack(borrower, [A, B]);
+
+    await keeper.markSent(parcel, { leaveOut: [A] });
+    await keeper.pack(borrower, [A]);
+
+    expect(await keeper.parcels()).toMatchObject([
+      { status: "packed", serials: [A] },
+      { status: "sent", serials: [B] },
+    ]);
+  });
+
   it("closes the task at Mark sent, not at packing", async ({
     operations,
     warehouse,

@@ -99,7 +99,7 @@ export async function confirmReceipt(
 
   const writtenOff = [...writtenOffEarlier, ...stayed];
   await closeShipment(tx, shipment, receivedCount, facts.confirmedAt);
-  await reviewDiscrepancy(tx, shipment, { received, writtenOff, broughtBack });
+  await reviewDiscrepancy(tx, shipment, { received, writtenOff, broughtBack }, facts.confirmedAt);
 
   return { id, status: "received" };
 }

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { A, B, C, D, X } from "../../testing/inputs";
+import { A, B, C, D, hoursAgo, X } from "../../testing/inputs";
 import { onBothStores } from "../../testing/stores";
 
 onBothStores(() => {
@@ -42,6 +42,21 @@ onBothStores(() => {
     expect(await manager.tasks()).toEqual([]);
     expect((await manager.shipment(shipment)).differences).toMatchObject([
       { kind: "short", count: 1, outcome: "arrived_later" },
+    ]);
+  });
+
+  it("dates a late arrival by its receipt, not by when that was sent", async ({
+    receive,
+    keeper,
+    manager,
+  }) => {
+    const shipment = await receive([A, B], [A]);
+    const confirmedAt = hoursAgo(2);
+
+    await keeper.confirm(shipment, [B], { confirmedAt });
+
+    expect((await manager.shipment(shipment)).differences).toMatchObject([
+      { settledAt: confirmedAt },
     ]);
   });
 

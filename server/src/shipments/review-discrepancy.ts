@@ -22,6 +22,7 @@ export async function reviewDiscrepancy(
   tx: Records,
   shipment: ShipmentRow,
   { received, writtenOff, broughtBack }: Contents,
+  receivedAt: string,
 ): Promise<void> {
   const differences = tx.shipmentDifferences;
 
@@ -35,7 +36,10 @@ export async function reviewDiscrepancy(
   for (const { id, count } of recounted) await differences.update({ id }, { count });
 
   const arrived = ended.filter(({ kind }) => kind === "missing" || kind === "short");
-  await differences.update({ id: idsOf(arrived) }, { outcome: "arrived_later", settledAt: now() });
+  await differences.update(
+    { id: idsOf(arrived) },
+    { outcome: "arrived_later", settledAt: receivedAt },
+  );
   // A surplus ends only when operations add it to what was expected.
   await differences.update(
     { id: idsOf(ended), outcome: null },
