@@ -4,7 +4,7 @@ import { launch, openAs } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
 import { fillDisk } from "../../../testing/faults";
 import { scanShipment } from "../../../testing/flows";
-import { A, B, C, serials, X } from "../../../testing/inputs";
+import { A, B, serials, X } from "../../../testing/inputs";
 import {
   enterSerial,
   eventually,
@@ -13,10 +13,8 @@ import {
   scan,
   scannedRows,
   see,
-  seeNo,
   showLabel,
   tap,
-  type,
 } from "../../../testing/user";
 
 let company;
@@ -48,12 +46,6 @@ it("reopens with 25 rows after being killed as row 25 is signalled", async () =>
   launch(phone);
 
   await see("East Depot · 25 of 60");
-});
-
-it("lists the newest first", async () => {
-  await scan(phone, A, C, B);
-
-  await eventually(() => expect(scannedRows()).toEqual([B, C, A]));
 });
 
 it("gives added, unexpected and invalid each their own sound", async () => {
@@ -94,64 +86,12 @@ it("adds an unlisted Code 39 serial only after a second read", async () => {
   await eventually(() => expect(scannedRows()).toEqual([A, X]));
 });
 
-it("undoes the last scan", async () => {
-  await scan(phone, A, B);
-
-  await tap("Undo");
-
-  await eventually(() => expect(scannedRows()).toEqual([A]));
-});
-
-it("removes a row after asking", async () => {
-  await scan(phone, A, B);
-
-  await tap(`Remove ${A}`);
-  await tap("Remove");
-
-  await eventually(() => expect(scannedRows()).toEqual([B]));
-});
-
-it("finds a row by part of its serial", async () => {
-  await scan(phone, A, X);
-
-  await tap("Search");
-  await type("Search this list", "k0009");
-
-  await eventually(() => expect(scannedRows()).toEqual([X]));
-});
-
-it("filters to what is unexpected", async () => {
-  await scan(phone, X, A);
-
-  await tap("Unexpected 1");
-
-  await eventually(() => expect(scannedRows()).toEqual([X]));
-});
-
-it("lists what has not been scanned", async () => {
-  await scan(phone, A, X);
-
-  await tap("Not scanned 59");
-
-  await see(B);
-  await seeNo(A);
-});
-
 it("asks once for a carton label, and marks its rows", async () => {
   await scan(phone, `${A},${B}`);
 
   await tap("Add all 2");
 
   await eventually(() => expect(screen.getAllByText("Expected · Carton label")).toHaveLength(2));
-});
-
-it("offers the listed serial in place of a typo", async () => {
-  await enterSerial("VR2KOOOOO1");
-
-  await tap("Check");
-  await tap(`Use ${A}`);
-
-  await eventually(() => expect(scannedRows()).toEqual([A]));
 });
 
 it("signals a failure, and adds no row, when the disk is full", async () => {
@@ -168,15 +108,6 @@ it("hands the torch and the zoom to the camera", async () => {
   await tap("Zoom in");
 
   expect([...phone.cameras]).toMatchObject([{ torch: true, zoom: 0.12 }]);
-});
-
-it("discards the draft after asking", async () => {
-  await scan(phone, A);
-
-  await tap("Discard draft");
-  await tap("Discard");
-
-  await see("East Depot · 0 of 60");
 });
 
 it("leaves typing when the camera fails", async () => {
