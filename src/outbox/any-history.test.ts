@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { fillDisk, freeDisk, problem, webPage } from "../../testing/faults";
 import { A } from "../../testing/inputs";

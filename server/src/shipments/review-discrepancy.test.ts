@@ -51,7 +51,7 @@ onBothStores(() => {
     manager,
   }) => {
     const shipment = await receive([A, B], [A]);
-    const confirmedAt = hoursAgo(2);
+    const { confirmedAt } = hoursAgo(2);
 
     await keeper.confirm(shipment, [B], { confirmedAt });
 

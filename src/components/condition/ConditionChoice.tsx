@@ -30,7 +30,12 @@ export function ConditionChoice({ chosen, onChoose }: Props): ReactNode {
             style={[styles.choice, isChosen && chosenStyle]}
           >
             <Icon name={isChosen ? "check-circle" : icon} ink={tone} />
-            <Text variant="strongLabel" ink={isChosen ? tone : "text"} style={styles.label}>
+            <Text
+              variant="strongLabel"
+              ink={isChosen ? tone : "text"}
+              maxFontSizeMultiplier={1.4}
+              style={styles.label}
+            >
               {label}
             </Text>
           </Tap>

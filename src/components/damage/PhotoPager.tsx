@@ -28,7 +28,11 @@ export function PhotoPager({ sources, onOpen }: Props): ReactNode {
             disabled={!onOpen}
             onPress={() => onOpen?.(index)}
           >
-            <Photo source={source} style={[styles.photo, { width }]} />
+            <Photo
+              source={source}
+              contentFit={onOpen ? "cover" : "contain"}
+              style={[styles.photo, { width }]}
+            />
           </Tap>
         ))}
       </ScrollView>
