@@ -65,22 +65,17 @@ export function memoryQueries(db: Tables): Queries {
       await db.headsets.insertMany(after, {});
     },
 
-    async findHistory(serial) {
+    async findDossier(serial) {
+      const headset = await db.headsets.first({ serial });
       const moves = await db.moves.find({});
-      const events = await db.custodyEvents.find({ serial });
-
-      return events.flatMap(event =>
+      const history = (await db.custodyEvents.find({ serial })).flatMap(event =>
         moves.filter(move => move.number === event.moveNumber).map(move => ({ event, move })),
       );
-    },
-
-    async findHeadset(serial) {
-      const headset = await db.headsets.first({ serial });
       const paper =
         (await db.damageReports.first({ serial })) ??
         (await db.shipmentDifferences.first({ serial, outcome: "scanned_in_error" }));
 
-      return headset && { ...headset, hasPaperwork: paper !== undefined };
+      return headset && { headset, history, hasPaperwork: paper !== undefined };
     },
 
     async searchHeadsets(part, limit) {
@@ -89,7 +84,7 @@ export function memoryQueries(db: Tables): Queries {
     },
 
     async groupFleet() {
-      const headsets = await db.headsets.find({}, { by: ["serial"] });
+      const headsets = await db.headsets.find({});
       const groups = groupBy(headsets, headset => `${headset.holderId} ${headset.status}`);
 
       return [...groups.values()].map(group => ({ ...group[0], serials: serialsOf(group) }));

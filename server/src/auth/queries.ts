@@ -19,7 +19,7 @@ const user = {
 };
 
 export function authQueries(db: Database): AuthQueries {
-  // Prepared, as are the statements of a look-up: building and planning cost more than running.
+  // Prepared, since every call pays for it.
   const session = db
     .select({ user, lastUsedAt: sessions.lastUsedAt })
     .from(sessions)

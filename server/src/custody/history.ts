@@ -17,8 +17,7 @@ function pastEventOf(event: EventRow, move: MoveRow): PastEvent {
   return { ...event, ...happeningOf(move, move.number, event.creates) };
 }
 
-export async function replayHeadset(db: Records, serial: Serial): Promise<Replay<PastEvent>> {
-  const history = await db.findHistory(serial);
+export function replayHistory(history: { event: EventRow; move: MoveRow }[]): Replay<PastEvent> {
   return replayCustody(history.map(({ event, move }) => pastEventOf(event, move)));
 }
 

@@ -1,15 +1,8 @@
 import type { Serial } from "@baton/domain";
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { bulkInsert, unnested } from "../db/clauses";
 import type { Database } from "../db/postgres-table";
-import {
-  custodyEvents,
-  type EventRow,
-  type HeadsetRow,
-  headsets,
-  type MoveRow,
-  moves,
-} from "../db/schema";
+import { type HeadsetRow, headsets } from "../db/schema";
 
 export type Whereabouts = Pick<
   HeadsetRow,
@@ -25,17 +18,9 @@ export type CustodyQueries = {
     whereabouts: Whereabouts,
   ): Promise<Serial[]>;
   changeHeadsets(changes: HeadsetChange[]): Promise<void>;
-  findHistory(serial: Serial): Promise<{ event: EventRow; move: MoveRow }[]>;
 };
 
 export function custodyQueries(db: Database): CustodyQueries {
-  const history = db
-    .select({ event: custodyEvents, move: moves })
-    .from(custodyEvents)
-    .innerJoin(moves, eq(moves.number, custodyEvents.moveNumber))
-    .where(eq(custodyEvents.serial, sql.placeholder("serial")))
-    .prepare("history");
-
   return {
     async createHeadsets(wanted, whereabouts) {
       if (wanted.length === 0) return [];
@@ -61,7 +46,5 @@ export function custodyQueries(db: Database): CustodyQueries {
         from ${unnested(headsets, changes)}
         where headsets.serial = given.serial`);
     },
-
-    findHistory: serial => history.execute({ serial }),
   };
 }

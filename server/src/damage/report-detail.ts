@@ -1,6 +1,6 @@
 import { isSameHolder, type Replay, type ReportDetail } from "@baton/domain";
 import { idsNamedBy } from "../custody/describe-move";
-import { type PastEvent, replayHeadset } from "../custody/history";
+import { type PastEvent, replayHistory } from "../custody/history";
 import { holderOf, sidesOf } from "../custody/move";
 import type { ReportRow } from "../db/schema";
 import type { Records } from "../db/store";
@@ -61,12 +61,13 @@ export async function readReport(db: Records, id: string): Promise<ReportDetail>
   const [report] = await describeReports(db, await db.damageReports.find({ id }));
   if (!report) throw noSuchReport();
 
-  const [headset, replay, reports, during] = await Promise.all([
-    db.headsets.first({ serial: report.serial }),
-    replayHeadset(db, report.serial),
+  const [dossier, reports, during] = await Promise.all([
+    db.findDossier(report.serial),
     reportsOn(db, report.serial),
     occasionOf(db, report),
   ]);
+  const headset = dossier?.headset;
+  const replay = replayHistory(dossier?.history ?? []);
   const names = await lookUpNames(db, [
     headset?.holderId,
     ...replay.steps.flatMap(step => idsNamedBy(step.event.move)),

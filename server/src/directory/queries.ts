@@ -13,7 +13,8 @@ export type NameRow = {
 export type DirectoryQueries = { findNames(ids: string[]): Promise<NameRow[]> };
 
 export function directoryQueries(db: Database): DirectoryQueries {
-  const wanted = sql`any(${sql.placeholder("ids")})`;
+  // Shown the list itself, PostgreSQL would plan anew each time for its length.
+  const wanted = sql`any(array(select unnest(${sql.placeholder("ids")}::uuid[])))`;
   const everyName = sql`(
     select 'site' as type, id, name, kind::text from sites where id = ${wanted}
     union all

@@ -1,7 +1,7 @@
 import type { CustodyEvent, HeadsetDetail, Report, Serial } from "@baton/domain";
 import { holderFlagOf } from "../custody/append-events";
 import { describeMove, idsNamedBy } from "../custody/describe-move";
-import { type PastEvent, replayHeadset } from "../custody/history";
+import { type PastEvent, replayHistory } from "../custody/history";
 import { holderOf } from "../custody/move";
 import { reportsOn } from "../damage/list-reports";
 import type { DifferenceRow } from "../db/schema";
@@ -34,13 +34,12 @@ function paperworkOn(db: Records, serial: Serial): Promise<[Report[], Difference
 }
 
 export async function readHeadset(db: Records, serial: Serial): Promise<HeadsetDetail> {
-  const [headset, { steps, decisive }] = await Promise.all([
-    db.findHeadset(serial),
-    replayHeadset(db, serial),
-  ]);
-  if (!headset) throw notFound(`No headset has the serial ${serial}.`);
+  const dossier = await db.findDossier(serial);
+  if (!dossier) throw notFound(`No headset has the serial ${serial}.`);
 
-  const [reports, corrections] = headset.hasPaperwork ? await paperworkOn(db, serial) : [[], []];
+  const { headset, history, hasPaperwork } = dossier;
+  const { steps, decisive } = replayHistory(history);
+  const [reports, corrections] = hasPaperwork ? await paperworkOn(db, serial) : [[], []];
   const names = await lookUpNames(db, [
     headset.holderId,
     ...steps.flatMap(step => idsNamedBy(step.event.move)),

@@ -1,15 +1,16 @@
 import type { Serial } from "@baton/domain";
-import { eq, getTableColumns, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Database } from "../db/postgres-table";
 import { fleetChanges, type HeadsetRow, headsets } from "../db/schema";
+import { type Dossier, prepareDossier } from "./dossier";
 
 type FleetGroup = Pick<HeadsetRow, "holderType" | "holderId" | "status"> & { serials: Serial[] };
 
 export type HeadsetQueries = {
-  /** Says too whether it has damage reports or corrections, as most have neither to fetch. */
-  findHeadset(serial: Serial): Promise<(HeadsetRow & { hasPaperwork: boolean }) | undefined>;
+  findDossier(serial: Serial): Promise<Dossier | undefined>;
   /** Any that match, in no order. `part` has only a serial's characters, so no wildcards. */
   searchHeadsets(part: string, limit: number): Promise<HeadsetRow[]>;
+  /** In no order, since sorting 100,000 serials takes three times as long as reading them. */
   groupFleet(): Promise<FleetGroup[]>;
   /** Text that differs after any change to what the fleet's snapshot shows. */
   fleetVersion(): Promise<string>;
@@ -18,19 +19,8 @@ export type HeadsetQueries = {
 export function headsetQueries(db: Database): HeadsetQueries {
   const { serial, holderType, holderId, status } = headsets;
 
-  const wanted = sql.placeholder("serial");
-  const hasPaperwork = sql<boolean>`
-    exists (select from damage_reports where serial = ${wanted})
-    or exists (select from shipment_differences
-      where serial = ${wanted} and outcome = 'scanned_in_error')`;
-  const oneHeadset = db
-    .select({ ...getTableColumns(headsets), hasPaperwork })
-    .from(headsets)
-    .where(eq(serial, wanted))
-    .prepare("headset");
-
   return {
-    findHeadset: async serial => (await oneHeadset.execute({ serial }))[0],
+    findDossier: prepareDossier(db),
 
     searchHeadsets: (part, limit) =>
       db
@@ -47,7 +37,7 @@ export function headsetQueries(db: Database): HeadsetQueries {
           holderId,
           status,
           // The driver parses JSON much faster than it parses an array.
-          serials: sql<Serial[]>`json_agg(${serial} order by ${serial})`,
+          serials: sql<Serial[]>`json_agg(${serial})`,
         })
         .from(headsets)
         .groupBy(holderType, holderId, status),
