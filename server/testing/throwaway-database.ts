@@ -21,6 +21,18 @@ function serverUrl(): string {
   return process.env.DATABASE_URL;
 }
 
+/** Not `with (force)`, which fails for an ordinary role whenever autovacuum is at work there. */
+async function dropDatabase(name: string): Promise<void> {
+  await cutConnections(name);
+  await administer(`drop database if exists ${name}`);
+}
+
+export function cutConnections(name: string): Promise<void> {
+  return administer(`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = '${name}' and usename = current_user`);
+}
+
 /** A database without even tables, on the server that DATABASE_URL names. */
 export async function createBlankDatabase(): Promise<ThrowawayDatabase> {
   const name = `baton_test_${randomBytes(8).toString("hex")}`;
@@ -31,7 +43,7 @@ export async function createBlankDatabase(): Promise<ThrowawayDatabase> {
     throw new Error(WHAT_TO_SET_UP, { cause });
   });
 
-  return { url: url.href, drop: () => administer(`drop database if exists ${name} with (force)`) };
+  return { url: url.href, drop: () => dropDatabase(name) };
 }
 
 /** An empty, migrated database. */

@@ -14,7 +14,7 @@ export function happeningOf(move: MoveFacts, arrival: number, creates: boolean):
 }
 
 function pastEventOf(event: EventRow, move: MoveRow): PastEvent {
-  return { ...event, ...happeningOf(move, move.number, event.creates) };
+  return Object.assign(happeningOf(move, move.number, event.creates), event);
 }
 
 export function replayHistory(history: { event: EventRow; move: MoveRow }[]): Replay<PastEvent> {
