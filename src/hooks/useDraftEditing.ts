@@ -1,21 +1,20 @@
-import { countOf, type Serial } from "@baton/domain";
+import type { Serial } from "@baton/domain";
 import { nameDoubt } from "../lib/scanning/row-words";
 import type { ScanDraft, ScanRow } from "../store/draft";
 import { agrees, ask } from "../store/question";
 import { useReportWithdrawal } from "./useReportWithdrawal";
 import { useWorkspace } from "./useWorkspace";
 
-/** Each of these that gives a boolean gives false when the user thinks better of it. */
 export type DraftEditing = {
+  /** Gives false when the user thinks better of it. */
   removeRows: (serials: Serial[]) => Promise<boolean>;
   askToRemove: (serial: Serial) => Promise<void>;
   keepRows: (serials: Serial[]) => Promise<void>;
   settleDoubt: (row: ScanRow) => Promise<void>;
-  discardDraft: () => Promise<boolean>;
 };
 
 export function useDraftEditing(draft: ScanDraft): DraftEditing {
-  const { drafts, discard } = useWorkspace();
+  const { drafts } = useWorkspace();
   const askAboutReports = useReportWithdrawal();
 
   async function removeRows(serials: Serial[]): Promise<boolean> {
@@ -57,19 +56,5 @@ export function useDraftEditing(draft: ScanDraft): DraftEditing {
     await answer?.choice.run();
   }
 
-  async function discardDraft(): Promise<boolean> {
-    const rows = await drafts.rowsOf(draft.id);
-    const isSure = await agrees({
-      title: "Discard this draft?",
-      message: `Its ${countOf(rows.length, "scan")} will be deleted from this phone.`,
-      label: "Discard",
-      isDestructive: true,
-    });
-    if (!isSure || !(await askAboutReports(rows))) return false;
-
-    await discard(draft.id);
-    return true;
-  }
-
-  return { removeRows, askToRemove, keepRows, settleDoubt, discardDraft };
+  return { removeRows, askToRemove, keepRows, settleDoubt };
 }

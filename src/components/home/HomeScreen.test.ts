@@ -122,3 +122,15 @@ it("doesn't bring a sent task back after a kill and a start without signal", asy
 
   await see("Nothing waiting for you.");
 });
+
+it("keeps the draft of a shipment that was called off, until its owner discards it", async () => {
+  await company.expectShipment([A]);
+  await scanShipment(await openAs(company, company.keeper), [A]);
+  await company.sql("delete from inbound_shipments");
+  await tap("Back");
+
+  await tap("Discard CN-1");
+  await tap("Discard");
+
+  await see("Nothing waiting for you.");
+});

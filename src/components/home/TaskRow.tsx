@@ -1,13 +1,17 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useDiscardDraft } from "../../hooks/useDiscardDraft";
 import type { HomeRow } from "../../lib/home/home-row";
 import { dueWords } from "../../lib/when";
 import { Thumbnail } from "../ui/Photo";
 import { Progress } from "../ui/Progress";
+import { RoundButton } from "../ui/RoundButton";
 import { Row } from "../ui/Row";
 import { Tile } from "../ui/Tile";
 
 export function TaskRow({ row, today }: { row: HomeRow; today: Date }): ReactNode {
+  const discardDraft = useDiscardDraft();
+  const { looseDraftId } = row;
   const due = row.dueAt ? dueWords(row.dueAt, today) : undefined;
 
   return (
@@ -19,7 +23,17 @@ export function TaskRow({ row, today }: { row: HomeRow; today: Date }): ReactNod
       subtitleLines={row.photoUrl ? 2 : undefined}
       remark={row.remark}
       pill={row.pill ?? due}
-      chevron={!row.pill && !due}
+      chevron={!row.pill && !due && !looseDraftId}
+      end={
+        looseDraftId && (
+          <RoundButton
+            look="quiet"
+            icon="trash-2"
+            label={`Discard ${row.title}`}
+            onPress={() => discardDraft(looseDraftId)}
+          />
+        )
+      }
       onPress={() => router.navigate(row.link)}
     >
       {row.progress && <Progress {...row.progress} />}

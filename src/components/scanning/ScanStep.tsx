@@ -2,8 +2,8 @@ import { figure } from "@baton/domain";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Action } from "../../hooks/useAction";
+import { useDiscardDraft } from "../../hooks/useDiscardDraft";
 import { usePages } from "../../hooks/useDraft";
-import { useDraftEditing } from "../../hooks/useDraftEditing";
 import { useKeyboardShown } from "../../hooks/useKeyboardShown";
 import { useScanning } from "../../hooks/useScanning";
 import { leave } from "../../lib/leave";
@@ -37,7 +37,7 @@ type Props = {
 export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: Props): ReactNode {
   const pages = usePages(draft.id);
   const { outcome, scan, undo } = useScanning(draft, rules);
-  const { discardDraft } = useDraftEditing(draft);
+  const discardDraft = useDiscardDraft();
   const [filter, setFilter] = useState<Filter>("scanned");
   const [search, setSearch] = useState<string | null>(null);
   const isTyping = useKeyboardShown();
@@ -48,7 +48,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
   const needsAScan = !goal && tally.rows === 0;
 
   async function discard(): Promise<void> {
-    if (await discardDraft()) leave();
+    if (await discardDraft(draft.id)) leave();
   }
 
   return (

@@ -31,6 +31,8 @@ export type HomeRow = {
   pill?: Worded;
   remark?: Worded;
   link: string;
+  /** A draft that can be discarded from Home, since its flow may no longer open. */
+  looseDraftId?: string;
   /** What the main button says when this is the most pressing row. */
   action: string;
 };

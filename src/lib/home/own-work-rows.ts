@@ -31,6 +31,7 @@ export function draftRow(draft: Draft, pages: Pages = []): HomeRow {
       isReport ? countOf(draft.photoIds.length, "photo") : `${figure(countRows(pages))} scanned`,
     ),
     link: draftLink(draft),
+    looseDraftId: isReport ? undefined : draft.id,
     action: `Continue ${words.label.toLowerCase()}`,
   };
 }
