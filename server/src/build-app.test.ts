@@ -6,7 +6,7 @@ import { buildApp } from "./build-app";
 
 onPostgres(() => {
   it("compresses a large reply", async ({ stock, keeper }) => {
-    await stock(manySerials(500));
+    await stock(manySerials(1_000));
 
     const { headers } = await keeper.inject({
       url: "/fleet",

@@ -25,6 +25,9 @@ export type AppOptions = {
   beforeApi?: (app: FastifyInstance) => Promise<void> | void;
 };
 
+// A smaller reply fits in a connection's first round trip, so compressing it only adds time.
+const COMPRESS_FROM_BYTES = 8 * 1024;
+
 /** A connection that was busy at shutdown would otherwise be kept alive, and the process with it. */
 function hangUpWhenClosing(app: FastifyInstance): void {
   app.addHook("onResponse", (_request, _reply, done) => {
@@ -74,6 +77,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(async api => {
     await api.register(helmet);
     await api.register(compress, {
+      threshold: COMPRESS_FROM_BYTES,
       encodings: ["gzip"],
       globalDecompression: false,
       // Handing a reply this small to another thread takes longer than compressing it.

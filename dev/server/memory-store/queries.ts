@@ -107,7 +107,12 @@ export function memoryQueries(db: Tables): Queries {
     async findListings(serials, exceptShipmentId) {
       const wanted = new Set(serials);
       const shipments = await db.inboundShipments.find({}, { by: ["createdAt"] });
-      const others = shipments.filter(shipment => shipment.id !== exceptShipmentId);
+      const missed = await db.shipmentDifferences.find({ kind: "missing", serial: serials });
+      const others = shipments
+        .filter(({ id }) => id !== exceptShipmentId)
+        .filter(
+          ({ id, status }) => status !== "received" || missed.some(each => each.shipmentId === id),
+        );
 
       return others.flatMap(({ expectedSerials, reference }) =>
         (expectedSerials ?? [])

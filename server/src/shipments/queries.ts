@@ -5,7 +5,7 @@ import type { Database } from "../db/postgres-table";
 type Listing = { serial: Serial; reference: string };
 
 export type ShipmentQueries = {
-  /** The other shipments whose lists name these serials, oldest first. */
+  /** Other shipments that list these serials and are open or closed without one, oldest first. */
   findListings(serials: Serial[], exceptShipmentId: string): Promise<Listing[]>;
 };
 
@@ -18,7 +18,10 @@ export function shipmentQueries(db: Database): ShipmentQueries {
         select serial, reference
         from (
           select unnest(expected_serials) as serial, reference, created_at
-          from inbound_shipments where id <> ${exceptShipmentId}
+          from inbound_shipments
+          where id <> ${exceptShipmentId} and (status <> 'received' or id in (
+            select shipment_id from shipment_differences
+            where kind = 'missing' and serial = any(${sql.param(serials)})))
         ) as listings
         where serial = any(${sql.param(serials)})
         order by created_at`);

@@ -114,6 +114,19 @@ onBothStores(() => {
     ]);
   });
 
+  it("names a closed shipment that was missing the unexpected serial", async ({
+    receive,
+    manager,
+  }) => {
+    const { reference } = await receive([B, X], [B]);
+
+    const shipment = await receive([A], [A, X]);
+
+    expect((await manager.shipment(shipment)).differences).toMatchObject([
+      { serial: X, listedOn: reference },
+    ]);
+  });
+
   it("doesn't call the shipment's own corrected list another shipment's", async ({
     store,
     receive,
