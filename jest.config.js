@@ -20,6 +20,7 @@ function project(platform, folders) {
 module.exports = {
   projects: [project("android", ["acceptance", "src"]), project("ios", ["acceptance"])],
   globalSetup: "<rootDir>/testing/start-server-host.ts",
-  maxWorkers: 2,
+  // A screen test spends half of its time waiting for the server, so this suits two cores.
+  maxWorkers: 3,
   testTimeout: 120_000,
 };
