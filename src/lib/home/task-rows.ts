@@ -72,7 +72,7 @@ function parcelRow(
     section: "Pack parcel",
     tile: workWords.pack_parcel,
     title: `To ${subject.destinationName}`,
-    subtitle: facts(task.siteName, isPacked ? "packed, not sent yet" : scannedFact(pages)),
+    subtitle: isPacked ? "Packed, not sent yet" : (scannedFact(pages) ?? "Not packed yet"),
     link: `/${isPacked ? "parcel" : "pack"}/${task.refId}`,
     action: `${isPacked ? "Send" : "Pack"} parcel to ${subject.destinationName}`,
   };
