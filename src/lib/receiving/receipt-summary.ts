@@ -7,6 +7,7 @@ export type ReceiptSummary = Comparison & {
   received: Serial[];
   damaged: Serial[];
   doubtful: ScanRow[];
+  isLateCarton: boolean;
 };
 
 export function summarise(shipment: ShipmentView, rows: ScanRow[]): ReceiptSummary {
@@ -17,6 +18,7 @@ export function summarise(shipment: ShipmentView, rows: ScanRow[]): ReceiptSumma
     received,
     damaged: rows.filter(row => row.condition === "damaged").map(row => row.serial),
     doubtful: rows.filter(row => row.doubt),
+    isLateCarton: shipment.status === "received",
   };
 }
 
@@ -28,5 +30,8 @@ export function forecast(summary: ReceiptSummary, moreToCome: boolean): string {
   if (doubtful.length > 0) return `Keep or remove ${countOf(doubtful.length, "scan")} first.`;
   if (moreToCome) return "The shipment stays open for the rest.";
   if (differences === 0) return "Everything matches. This closes the shipment.";
+
+  // The phone doesn't know which of a closed shipment's differences have been settled.
+  if (summary.isLateCarton) return "A manager will review any difference that is not settled yet.";
   return `A manager will be asked to review ${countOf(differences, "difference")}.`;
 }
