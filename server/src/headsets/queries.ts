@@ -8,7 +8,7 @@ type FleetGroup = Pick<HeadsetRow, "holderType" | "holderId" | "status"> & { ser
 
 export type HeadsetQueries = {
   findDossier(serial: Serial): Promise<Dossier | undefined>;
-  /** Any that match, in no order. `part` has only a serial's characters, so no wildcards. */
+  /** Any that match, in no order. `part` has only a serial's characters. */
   searchHeadsets(part: string, limit: number): Promise<HeadsetRow[]>;
   /** In no order, since sorting 100,000 serials takes three times as long as reading them. */
   groupFleet(): Promise<FleetGroup[]>;
@@ -16,19 +16,30 @@ export type HeadsetQueries = {
   fleetVersion(): Promise<string>;
 };
 
+/** Splits only the pages that have the part, and stops reading once it has enough serials. */
+function prepareSearch(db: Database): HeadsetQueries["searchHeadsets"] {
+  const part = sql.placeholder("part");
+  const matching = sql`
+    select listed
+    from serial_pages, string_to_table(convert_from(serials, 'UTF8'), ' ') as listed
+    where position(${part}::bytea in serials) > 0 and position(${part} in listed) > 0
+    limit ${sql.placeholder("limit")}`;
+
+  const statement = db
+    .select()
+    .from(headsets)
+    .where(sql`${headsets.serial} = any(array(${matching}))`)
+    .prepare("search");
+
+  return (part, limit) => statement.execute({ part, limit });
+}
+
 export function headsetQueries(db: Database): HeadsetQueries {
   const { serial, holderType, holderId, status } = headsets;
 
   return {
     findDossier: prepareDossier(db),
-
-    searchHeadsets: (part, limit) =>
-      db
-        .select()
-        .from(headsets)
-        // The collation is that of the index headsets_by_part_of_serial.
-        .where(sql`${serial} collate "POSIX" like ${`%${part}%`}`)
-        .limit(limit),
+    searchHeadsets: prepareSearch(db),
 
     groupFleet: () =>
       db

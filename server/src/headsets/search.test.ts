@@ -3,6 +3,7 @@ import { expect, it } from "vitest";
 import type { Caller } from "../../testing/caller";
 import { A, B, manySerials } from "../../testing/inputs";
 import { onBothStores } from "../../testing/stores";
+import { serialsOf } from "../lib/lists";
 
 async function search(caller: Caller, text: string) {
   const { headsets } = await caller.read(
@@ -19,6 +20,39 @@ onBothStores(() => {
     expect(await search(carrier, " 000b")).toMatchObject([
       { serial: B, holderName: "Harbour Depot" },
     ]);
+  });
+
+  it.for(["Q", "ZQ", "-", "--", "7--Z"])(
+    "finds a headset by as little as %s",
+    async (part, { stock, carrier }) => {
+      await stock([A, "HX7--ZQ1"]);
+
+      expect(await search(carrier, part)).toMatchObject([{ serial: "HX7--ZQ1" }]);
+    },
+  );
+
+  it("finds every match in a large receipt and in the one after it", async ({ stock, carrier }) => {
+    const [first, second] = [manySerials(520), manySerials(130, "VR7M")];
+    await stock(first);
+    await stock(second);
+
+    const matches = [...first, ...second].filter(serial => serial.includes("19"));
+    expect(serialsOf(await search(carrier, "19"))).toEqual(matches);
+  });
+
+  it("doesn't join the end of one serial to the start of the next", async ({ stock, carrier }) => {
+    await stock([A, B]);
+
+    const found = await Promise.all(["AVR", "A VR"].map(text => search(carrier, text)));
+
+    expect(found.flat()).toEqual([]);
+  });
+
+  it("fills its 50 places though some headsets were received twice", async ({ stock, carrier }) => {
+    await stock(manySerials(30));
+    await stock(manySerials(60));
+
+    expect(await search(carrier, "6M")).toHaveLength(50);
   });
 
   it("puts the exact match first, however many others sort before it", async ({

@@ -20,7 +20,7 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
-import { holdsSerial, instant, NOW } from "./columns";
+import { bytes, holdsSerial, instant, NOW } from "./columns";
 import { staffUsers } from "./directory";
 import { inboundShipments } from "./shipments";
 
@@ -52,17 +52,19 @@ export const headsets = pgTable(
     outOfServiceSince: instant(),
     retiredReason: retiredReason(),
   },
-  headset => [
-    check("headset_has_a_serial", holdsSerial(headset.serial)),
-    index("headsets_by_part_of_serial")
-      // A collation of its own keeps it for searches. PostgreSQL would otherwise also choose it to
-      // find a list of whole serials, and take a second where the key takes ten milliseconds.
-      .using("gin", sql`${headset.serial} collate "POSIX" gin_trgm_ops`)
-      // In kB. A longer list makes receipts quicker, but every search reads all of it.
-      .with({ gin_pending_list_limit: 2048 }),
-  ],
+  headset => [check("headset_has_a_serial", holdsSerial(headset.serial))],
 );
 export type HeadsetRow = typeof headsets.$inferSelect;
+
+/**
+ * Every serial again, for searching: up to 50 in a row, with spaces between. A trigger adds them,
+ * and they never change. A search reads the whole fleet this way in about the time that an index
+ * would take, and unlike a trigram index it serves one or two characters and costs receipts little.
+ */
+export const serialPages = pgTable("serial_pages", {
+  /** Bytes, in which PostgreSQL finds a short part twice as fast as in text. */
+  serials: bytes().notNull(),
+});
 
 /** One confirmation: all that its custody events have in common. */
 export const moves = pgTable(
