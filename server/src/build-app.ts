@@ -1,10 +1,10 @@
 import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import Fastify, { type FastifyInstance } from "fastify";
-import { serializerCompiler } from "fastify-type-provider-zod";
 import type { Store } from "./db/store";
 import { addStandardHeaders, LARGEST_BODY_MB, sendError } from "./http/errors";
 import { type LogOptions, OneLinePerRequest, withoutSecrets } from "./http/logging";
+import { serializeWithZod } from "./http/serialization";
 import { validateWithZod } from "./http/validation";
 import { forbidden, notFound } from "./lib/refusal";
 import { MINUTE } from "./lib/time";
@@ -55,7 +55,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
 
   app.removeContentTypeParser("text/plain");
   app.setValidatorCompiler(validateWithZod);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializeWithZod);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw notFound("This server has no such call.");

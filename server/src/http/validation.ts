@@ -50,11 +50,13 @@ function refusalFor(issues: Issue[]): Refusal {
   return malformed(issues[0]?.message ?? "The request isn't valid.");
 }
 
-export const validateWithZod: FastifySchemaCompiler<z.ZodType> =
-  ({ schema }) =>
-  (input: unknown) => {
+export const validateWithZod: FastifySchemaCompiler<z.ZodType> = ({ schema }) => {
+  const compiled = z.compile(schema);
+
+  return (input: unknown) => {
     cutEndlessLists(input);
 
-    const result = schema.safeParse(input, { error: plainSentence, reportInput: true });
+    const result = compiled.safeParse(input, { error: plainSentence, reportInput: true });
     return result.success ? { value: result.data } : { error: refusalFor(result.error.issues) };
   };
+};
