@@ -12,19 +12,19 @@ export type NameRow = {
 
 export type DirectoryQueries = { findNames(ids: string[]): Promise<NameRow[]> };
 
+const everyName = sql`(
+  select 'site' as type, id, name, kind::text from sites
+  union all
+  select 'staff', id, display_name, 'staff' from staff_users
+  union all
+  select 'parcel', id, (select name from sites where id = destination_site_id), 'parcel' from parcels
+  union all
+  select 'shipment', id, reference, null from inbound_shipments
+) as names`;
+
 export function directoryQueries(db: Database): DirectoryQueries {
   // Shown the list itself, PostgreSQL would plan anew each time for its length.
-  const wanted = sql`any(array(select unnest(${sql.placeholder("ids")}::uuid[])))`;
-  const everyName = sql`(
-    select 'site' as type, id, name, kind::text from sites where id = ${wanted}
-    union all
-    select 'staff', id, display_name, 'staff' from staff_users where id = ${wanted}
-    union all
-    select 'parcel', id, (select name from sites where id = destination_site_id), 'parcel'
-    from parcels where id = ${wanted}
-    union all
-    select 'shipment', id, reference, null from inbound_shipments where id = ${wanted}
-  ) as names`;
+  const wanted = sql`(select ${sql.placeholder("ids")}::uuid[])`;
 
   const names = db
     .select({
@@ -34,6 +34,7 @@ export function directoryQueries(db: Database): DirectoryQueries {
       kind: sql<NameRow["kind"]>`kind`,
     })
     .from(everyName)
+    .where(sql`id in (select unnest(${wanted}))`)
     .prepare("names");
 
   return { findNames: async ids => (ids.length > 0 ? names.execute({ ids }) : []) };
