@@ -69,7 +69,7 @@ export function memoryQueries(db: Tables): Queries {
       const headset = await db.headsets.first({ serial });
       const moves = await db.moves.find({});
       const history = (await db.custodyEvents.find({ serial })).flatMap(event =>
-        moves.filter(move => move.number === event.moveNumber).map(move => ({ event, move })),
+        moves.filter(move => move.number === event.moveNumber).map(move => ({ ...move, ...event })),
       );
       const paper =
         (await db.damageReports.first({ serial })) ??

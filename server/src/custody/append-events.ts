@@ -9,7 +9,10 @@ const SERIALS_SHOWN_WITH_FLAGS = 20;
 type NewEvent = Omit<EventRow, "moveNumber">;
 
 /** An override already says that the holder didn't match. */
-export function holderFlagOf({ override, holderMismatch }: NewEvent): Flag | null {
+export function holderFlagOf({
+  override,
+  holderMismatch,
+}: Pick<EventRow, "override" | "holderMismatch">): Flag | null {
   if (override) return "override";
   return holderMismatch ? "holder_mismatch" : null;
 }

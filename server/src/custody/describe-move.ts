@@ -2,13 +2,16 @@ import type { FlaggedRecord } from "@baton/domain";
 import type { Names } from "../directory/names";
 import { type MoveFacts, sidesOf } from "./move";
 
+/** As much of a move as is shown to people. */
+export type ShownMove = Omit<MoveFacts, "toKind" | "arrivedAt" | "headsetLat" | "headsetLng">;
+
 type MoveInWords = Omit<FlaggedRecord, "headsetCount" | "serials">;
 
-export function idsNamedBy(move: MoveFacts): (string | null)[] {
+export function idsNamedBy(move: ShownMove): (string | null)[] {
   return [move.fromId, move.toId, move.shipmentId, move.performedBy];
 }
 
-export function describeMove(move: MoveFacts, names: Names): MoveInWords {
+export function describeMove(move: ShownMove, names: Names): MoveInWords {
   const { from, to } = sidesOf(move);
   const giver = from && names.holder(from);
   const taker = names.holder(to);

@@ -1,24 +1,20 @@
-import { type Replay, replayCustody, type ReplayEvent, type Serial } from "@baton/domain";
-import type { EventRow, MoveRow } from "../db/schema";
+import type { ReplayEvent, Serial } from "@baton/domain";
 import type { Records } from "../db/store";
 import { distinct, groupBy, keyBy } from "../lib/lists";
+import type { ShownMove } from "./describe-move";
 import { type MoveFacts, sidesOf } from "./move";
 
-export type Happening = ReplayEvent & { move: MoveFacts };
+export type Happening<Facts = MoveFacts> = ReplayEvent & { move: Facts };
 
-export type PastEvent = Happening & EventRow;
+type PastEvent = Happening & { serial: Serial };
 
-export function happeningOf(move: MoveFacts, arrival: number, creates: boolean): Happening {
+export function happeningOf<Facts extends ShownMove>(
+  move: Facts,
+  arrival: number,
+  creates: boolean,
+): Happening<Facts> {
   const { confirmedAt, performedBy } = move;
   return { move, arrival, creates, confirmedAt, performedBy, ...sidesOf(move) };
-}
-
-function pastEventOf(event: EventRow, move: MoveRow): PastEvent {
-  return Object.assign(happeningOf(move, move.number, event.creates), event);
-}
-
-export function replayHistory(history: { event: EventRow; move: MoveRow }[]): Replay<PastEvent> {
-  return replayCustody(history.map(({ event, move }) => pastEventOf(event, move)));
 }
 
 /** Headsets mostly travel together, so their moves are read once rather than joined to each. */
@@ -30,9 +26,9 @@ export async function loadHistories(
   const numbers = distinct(events.map(event => event.moveNumber));
   const moves = keyBy(await db.moves.find({ number: numbers }), move => move.number);
 
-  const pastEvents = events.flatMap(event => {
-    const move = moves.get(event.moveNumber);
-    return move ? [pastEventOf(event, move)] : [];
+  const pastEvents = events.flatMap(({ serial, moveNumber, creates }) => {
+    const move = moves.get(moveNumber);
+    return move ? [{ serial, ...happeningOf(move, moveNumber, creates) }] : [];
   });
 
   return groupBy(pastEvents, event => event.serial);

@@ -1,10 +1,10 @@
-import { isSameHolder, type Replay, type ReportDetail } from "@baton/domain";
+import { isSameHolder, type ReportDetail } from "@baton/domain";
 import { idsNamedBy } from "../custody/describe-move";
-import { type PastEvent, replayHistory } from "../custody/history";
 import { holderOf, sidesOf } from "../custody/move";
 import type { ReportRow } from "../db/schema";
 import type { Records } from "../db/store";
 import { lookUpNames, type Names } from "../directory/names";
+import { type ReplayedHistory, replayHistory } from "../headsets/replay-history";
 import { noSuchReport } from "./decide-report";
 import { describeReports, reportsOn } from "./list-reports";
 
@@ -34,11 +34,11 @@ async function occasionOf(db: Records, report: ReportRow): Promise<ReportDetail[
 
 function lastGoodBefore(
   time: string,
-  { steps }: Replay<PastEvent>,
+  { steps }: ReplayedHistory,
   names: Names,
 ): ReportDetail["lastGood"] {
   const check = steps.findLast(
-    ({ event }) => event.condition === "good" && event.confirmedAt <= time,
+    ({ event }) => event.move.condition === "good" && event.confirmedAt <= time,
   );
   if (!check?.event.performedBy) return null;
 

@@ -1,42 +1,47 @@
 import type { Serial } from "@baton/domain";
 import { eq, sql } from "drizzle-orm";
+import type { ShownMove } from "../custody/describe-move";
 import type { Database } from "../db/postgres-table";
-import {
-  custodyEvents,
-  type EventRow,
-  type HeadsetRow,
-  headsets,
-  type MoveRow,
-  moves,
-} from "../db/schema";
+import { type EventRow, type HeadsetRow, headsets } from "../db/schema";
+
+export type HistoryRow = ShownMove & Omit<EventRow, "serial" | "damageReportId">;
 
 export type Dossier = {
   headset: HeadsetRow;
-  history: { event: EventRow; move: MoveRow }[];
+  history: HistoryRow[];
   /** Whether it has damage reports or corrections. Most have neither, which saves asking. */
   hasPaperwork: boolean;
 };
 
+const wanted = sql.placeholder("serial");
+
+const hasPaperwork = sql<boolean>`
+  exists (select from damage_reports where serial = ${wanted}) or exists (
+    select from shipment_differences where serial = ${wanted} and outcome = 'scanned_in_error')`;
+
+// As JSON, which becomes objects in a fraction of the time that joined rows take.
+const history = sql<HistoryRow[]>`(
+  select coalesce(json_agg(event), '[]') from (
+    select id, kind, lat, lng, flags, condition, creates, override,
+      from_type as "fromType", from_id as "fromId", to_type as "toType", to_id as "toId",
+      shipment_id as "shipmentId", performed_by as "performedBy", accepted_by as "acceptedBy",
+      accuracy_m as "accuracyM", move_number as "moveNumber",
+      holder_mismatch as "holderMismatch", from_carton as "fromCarton",
+      to_char(confirmed_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "confirmedAt"
+    from custody_events join moves on number = move_number
+    where serial = ${wanted}
+  ) as event)`;
+
 /** One prepared statement: building, planning and sending one costs more than running it. */
 export function prepareDossier(db: Database): (serial: Serial) => Promise<Dossier | undefined> {
-  const wanted = sql.placeholder("serial");
-  const hasPaperwork = sql<boolean>`
-    exists (select from damage_reports where serial = ${wanted}) or exists (
-      select from shipment_differences where serial = ${wanted} and outcome = 'scanned_in_error')`;
-
   const statement = db
-    .select({ headset: headsets, hasPaperwork, event: custodyEvents, move: moves })
+    .select({ headset: headsets, history, hasPaperwork })
     .from(headsets)
-    .leftJoin(custodyEvents, eq(custodyEvents.serial, headsets.serial))
-    .leftJoin(moves, eq(moves.number, custodyEvents.moveNumber))
     .where(eq(headsets.serial, wanted))
     .prepare("dossier");
 
   return async serial => {
-    const rows = await statement.execute({ serial });
-    const [first] = rows;
-    const history = rows.flatMap(({ event, move }) => (event && move ? [{ event, move }] : []));
-
-    return first && { headset: first.headset, hasPaperwork: first.hasPaperwork, history };
+    const [dossier] = await statement.execute({ serial });
+    return dossier;
   };
 }

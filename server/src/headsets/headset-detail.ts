@@ -1,7 +1,6 @@
 import type { CustodyEvent, HeadsetDetail, Report, Serial } from "@baton/domain";
 import { holderFlagOf } from "../custody/append-events";
 import { describeMove, idsNamedBy } from "../custody/describe-move";
-import { type PastEvent, replayHistory } from "../custody/history";
 import { holderOf } from "../custody/move";
 import { reportsOn } from "../damage/list-reports";
 import type { DifferenceRow } from "../db/schema";
@@ -9,13 +8,15 @@ import type { Records } from "../db/store";
 import { lookUpNames, type Names } from "../directory/names";
 import { distinct } from "../lib/lists";
 import { notFound } from "../lib/refusal";
+import type { HistoryRow } from "./dossier";
+import { replayHistory } from "./replay-history";
 
-function describeEvent(event: PastEvent, passedOver: boolean, names: Names): CustodyEvent {
+function describeEvent(event: HistoryRow, passedOver: boolean, names: Names): CustodyEvent {
   // The move carries these two when any of its headsets does, which says nothing of this one.
-  const shared = event.move.flags.filter(flag => flag !== "override" && flag !== "holder_mismatch");
+  const shared = event.flags.filter(flag => flag !== "override" && flag !== "holder_mismatch");
 
   return {
-    ...describeMove(event.move, names),
+    ...describeMove(event, names),
     flags: distinct([...shared, holderFlagOf(event)]),
     condition: event.condition,
     fromCarton: event.fromCarton,
@@ -50,7 +51,7 @@ export async function readHeadset(db: Records, serial: Serial): Promise<HeadsetD
     ...headset,
     holderName: names.holder(holderOf(headset)).name,
     lastSiteName: decisive ? describeMove(decisive.move, names).siteName : null,
-    events: steps.map(step => describeEvent(step.event, step.passedOver, names)).reverse(),
+    events: steps.map(step => describeEvent(step.event.move, step.passedOver, names)).reverse(),
     reports,
     corrections: corrections.flatMap(({ settledAt, settledBy, note }) =>
       settledAt && settledBy ? [{ at: settledAt, byName: names.person(settledBy), note }] : [],
