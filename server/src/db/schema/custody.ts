@@ -58,8 +58,8 @@ export type HeadsetRow = typeof headsets.$inferSelect;
 
 /**
  * Every serial again, for searching: up to 50 in a row, with spaces between. A trigger adds them,
- * and they never change. A search reads the whole fleet this way in about the time that an index
- * would take, and unlike a trigram index it serves one or two characters and costs receipts little.
+ * and they never change. Reading the whole fleet this way takes a few milliseconds. A trigram index
+ * can't serve one or two characters, and costs receipts far more.
  */
 export const serialPages = pgTable("serial_pages", {
   /** Bytes, in which PostgreSQL finds a short part twice as fast as in text. */
