@@ -1,11 +1,11 @@
-const figures = new Intl.NumberFormat("en-US");
+const countFormat = new Intl.NumberFormat("en-US");
 
 /** 2000 becomes "2,000". */
-export function figure(count: number): string {
-  return figures.format(count);
+export function formatCount(count: number): string {
+  return countFormat.format(count);
 }
 
 /** "1 headset", "2,000 headsets". */
 export function countOf(count: number, noun: string): string {
-  return `${figure(count)} ${noun}${count === 1 ? "" : "s"}`;
+  return `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;
 }

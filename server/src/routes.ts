@@ -1,5 +1,5 @@
 import rateLimit from "@fastify/rate-limit";
-import { figure } from "@baton/domain";
+import { formatCount } from "@baton/domain";
 import { authRoutes } from "./auth/routes";
 import { authenticate } from "./auth/sessions";
 import { damageRoutes } from "./damage/routes";
@@ -34,7 +34,7 @@ export async function apiRoutes(api: Api, options: { requestsPerMinute: number }
     errorResponseBuilder: (_request, { max }) =>
       tooOften(
         "too_many_requests",
-        `That is over ${figure(max)} requests in a minute. Wait a little.`,
+        `That is over ${formatCount(max)} requests in a minute. Wait a little.`,
       ),
   });
   await publishOpenApi(api);

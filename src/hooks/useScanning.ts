@@ -1,6 +1,6 @@
 import {
   countOf,
-  figure,
+  formatCount,
   nameSerials,
   NOT_A_SERIAL,
   readLabel,
@@ -59,7 +59,7 @@ export function useScanning(draft: ScanDraft, rules: ScanRules): Scanning {
     const question = {
       title: `Carton label with ${countOf(serials.length, "headset")}`,
       message: `${nameSerials(serials)}. They will be recorded as read from the carton, not one by one.`,
-      label: `Add all ${figure(serials.length)}`,
+      label: `Add all ${formatCount(serials.length)}`,
     };
     if (isNew && !(await agrees(question))) return;
 

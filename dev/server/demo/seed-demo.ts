@@ -45,7 +45,7 @@ export function seedDemo(store: Store): Promise<Seeding> {
   const demoEmails = Object.values(accounts).map(account => account.email);
 
   return store.transaction(async tx => {
-    await tx.takeTurn("demo data");
+    await tx.advisoryLock("demo data");
 
     const staff = await tx.staffUsers.pick(["email"], {});
     if (staff.some(({ email }) => !demoEmails.includes(email))) return "in_real_use";

@@ -36,7 +36,7 @@ export function memoryQueries(db: Tables): Queries {
 
   return {
     findNames,
-    takeTurn: () => Promise.resolve(),
+    advisoryLock: () => Promise.resolve(),
 
     async findActiveUser(email) {
       return (await activeUsers()).find(user => user.email.toLowerCase() === email.toLowerCase());

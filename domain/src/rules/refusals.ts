@@ -1,4 +1,4 @@
-import { figure } from "../counting";
+import { formatCount } from "../counting";
 import type { Problem } from "../schemas/basics";
 import type { HeadsetStatus, HolderKind, Serial } from "../schemas/custody";
 
@@ -29,7 +29,7 @@ export function nameSerials(serials: Serial[]): string {
   const named = serials.slice(0, SERIALS_IN_A_SENTENCE).join(", ");
   const rest = serials.length - SERIALS_IN_A_SENTENCE;
 
-  return rest > 0 ? `${named} and ${figure(rest)} more` : named;
+  return rest > 0 ? `${named} and ${formatCount(rest)} more` : named;
 }
 
 export type Blocked = { serial: Serial; obstacle: Obstacle };

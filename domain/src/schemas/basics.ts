@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { figure } from "../counting";
+import { formatCount } from "../counting";
 import { limits } from "../limits";
 
 export const idSchema = z.guid().toLowerCase();
@@ -24,7 +24,7 @@ export function typedText(label: string, shortest: number, longest: number): z.Z
     .string()
     .trim()
     .min(shortest, tooShort)
-    .max(longest, `${label} can have at most ${figure(longest)} characters.`)
+    .max(longest, `${label} can have at most ${formatCount(longest)} characters.`)
     .refine(text => !UNSTORABLE.test(text), `${label} holds a character that can't be stored.`);
 }
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { figure } from "../counting";
+import { formatCount } from "../counting";
 import { idSchema, phoneTimeSchema, writeSchema } from "./basics";
 
 export const NOT_A_SERIAL = "Not a headset serial.";
@@ -18,7 +18,7 @@ export const serialSchema = z.string().regex(SERIAL_PATTERN, NOT_A_SERIAL);
 export const storedSerialsSchema = z.array(z.string());
 
 export function tooManyHeadsets(record: string, limit: number): string {
-  return `A ${record} can hold at most ${figure(limit)} headsets.`;
+  return `A ${record} can hold at most ${formatCount(limit)} headsets.`;
 }
 
 export const headsetStatusSchema = z.enum([

@@ -19,7 +19,7 @@ export type Queries = AuthQueries &
   NoticeQueries &
   ShipmentQueries & {
     /** Waits for any other transaction that has asked for the same subject to end. */
-    takeTurn(subject: string): Promise<void>;
+    advisoryLock(subject: string): Promise<void>;
   };
 
 export type Records = Tables & Queries;
@@ -42,7 +42,7 @@ function recordsIn(db: Database): Records {
     ...noticeQueries(db),
     ...shipmentQueries(db),
 
-    async takeTurn(subject) {
+    async advisoryLock(subject) {
       await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${subject}, 0))`);
     },
   };

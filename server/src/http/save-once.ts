@@ -31,7 +31,7 @@ export async function findStoredReply(
 export function saveOnceAs(call: Call, clientId: string, work: Work): Promise<Saved> {
   return call.server.store.transaction(async tx => {
     // A repeat that arrives while the first is still at work waits here, then finds its reply.
-    await tx.takeTurn(`write ${clientId}`);
+    await tx.advisoryLock(`write ${clientId}`);
 
     const stored = await findStoredReply(tx, call, clientId);
     if (stored) return stored;

@@ -61,7 +61,7 @@ export async function importShipment(
     throw new Error(`${site.name} is a borrower, and only a warehouse can receive a shipment.`);
   }
 
-  await tx.takeTurn(`shipments of ${site.id}`);
+  await tx.advisoryLock(`shipments of ${site.id}`);
   const earlier = await findByReference(tx, site.id, reference);
 
   if (earlier && hasSameList(earlier, headsets)) {

@@ -14,7 +14,7 @@ export async function claimParcel(
   id: string,
 ): Promise<ParcelRow | undefined> {
   requireKeeper(user);
-  await tx.takeTurn(`parcel ${id}`);
+  await tx.advisoryLock(`parcel ${id}`);
 
   const parcel = await tx.parcels.first({ id });
   if (parcel) requireKeeperOf(user, parcel.originSiteId);

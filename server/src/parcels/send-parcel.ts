@@ -25,7 +25,7 @@ async function unusedReference(
   trackingNumber: string,
 ): Promise<string> {
   const reference = `Parcel ${trackingNumber}`;
-  await tx.takeTurn(`reference ${reference}`);
+  await tx.advisoryLock(`reference ${reference}`);
 
   const taken = await tx.inboundShipments.pick(["id"], {
     siteId: parcel.destinationSiteId,

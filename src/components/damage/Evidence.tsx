@@ -1,4 +1,4 @@
-import { countOf, figure, type ReportDetail } from "@baton/domain";
+import { countOf, formatCount, type ReportDetail } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
@@ -89,7 +89,7 @@ export function Evidence({ report }: { report: ReportDetail }): ReactNode {
 
       {earlier > 0 && (
         <>
-          <Heading title="Earlier reports" aside={figure(earlier)} />
+          <Heading title="Earlier reports" aside={formatCount(earlier)} />
           <Card>
             {earlierReports.map(each => (
               <ReportRow key={each.id} report={each} />

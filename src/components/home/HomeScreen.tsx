@@ -1,4 +1,4 @@
-import { figure } from "@baton/domain";
+import { formatCount } from "@baton/domain";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useHome } from "../../hooks/useHome";
@@ -32,7 +32,7 @@ function sectionsOf(rows: HomeRow[]): Section<HomeRow>[] {
     const items = rows.filter(row => row.section === title);
     const count = items.reduce((sum, row) => sum + Math.max(1, row.taskCount), 0);
 
-    return { title, aside: figure(count), items };
+    return { title, aside: formatCount(count), items };
   });
 }
 

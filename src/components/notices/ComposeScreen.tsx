@@ -1,5 +1,5 @@
 import {
-  figure,
+  formatCount,
   limits,
   noticeContentSchema,
   roleSchema,
@@ -29,7 +29,7 @@ const BLANK: NoticeContent = { title: "", body: "", audienceRoles: [] };
 function tooLong(text: string, limit: number): string | undefined {
   const { length } = text.trim();
   return length > limit
-    ? `${figure(length)} characters. The limit is ${figure(limit)}.`
+    ? `${formatCount(length)} characters. The limit is ${formatCount(limit)}.`
     : undefined;
 }
 

@@ -1,4 +1,4 @@
-import { figure } from "@baton/domain";
+import { formatCount } from "@baton/domain";
 import { useState, type ReactNode } from "react";
 import { useOutboxActions } from "../../hooks/useOutboxActions";
 import { useWorkspace } from "../../hooks/useWorkspace";
@@ -84,7 +84,7 @@ function Remedies({ item, named }: { item: OutboxItem; named: string[] }): React
       {mended && (
         <Button
           look="main"
-          label={`Remove ${figure(named.length)} and resend`}
+          label={`Remove ${formatCount(named.length)} and resend`}
           onPress={() => submit(mended).then(leave)}
         />
       )}

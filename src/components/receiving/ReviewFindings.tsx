@@ -1,4 +1,4 @@
-import { figure, type Serial } from "@baton/domain";
+import { formatCount, type Serial } from "@baton/domain";
 import type { ReactNode } from "react";
 import { useDraftEditing } from "../../hooks/useDraftEditing";
 import type { ReceiptSummary } from "../../lib/receiving/receipt-summary";
@@ -35,13 +35,13 @@ export function ReviewFindings({ draft, summary, rules, onOpen }: Props): ReactN
 
     return (
       <>
-        <Heading title={title} aside={figure(serials.length)} />
+        <Heading title={title} aside={formatCount(serials.length)} />
         <Card>
           {serials.slice(0, ROWS_SHOWN).map(renderRow)}
           {serials.length > ROWS_SHOWN && (
             <Button
               look="link"
-              label={`Show all ${figure(serials.length)}`}
+              label={`Show all ${formatCount(serials.length)}`}
               onPress={() => onOpen({ title, serials })}
             />
           )}
@@ -84,7 +84,7 @@ export function ReviewFindings({ draft, summary, rules, onOpen }: Props): ReactN
     <>
       {doubtfulSerials.length > 0 && (
         <>
-          <Heading title="To check" aside={figure(doubtfulSerials.length)} />
+          <Heading title="To check" aside={formatCount(doubtfulSerials.length)} />
           <Card>
             {summary.doubtful.slice(0, ROWS_SHOWN).map(row => (
               <Row

@@ -1,4 +1,4 @@
-import { figure, limits } from "@baton/domain";
+import { formatCount, limits } from "@baton/domain";
 import { useState, type ReactNode } from "react";
 import { useConfirmation } from "../../hooks/useConfirmation";
 import { useConfirmReceipt } from "../../hooks/useConfirmReceipt";
@@ -56,10 +56,10 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
         <Panel
           caption={facts(
             "Scanned",
-            receivedBy.size > 0 && `${figure(receivedBy.size)} of them earlier`,
+            receivedBy.size > 0 && `${formatCount(receivedBy.size)} of them earlier`,
           )}
           count={received.length}
-          unit={`of ${figure(expectedCount)} expected`}
+          unit={`of ${formatCount(expectedCount)} expected`}
           onPress={opener("Scanned", received)}
           boxes={[
             {
@@ -96,7 +96,7 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
               chevron
               lead={<Tile icon="list" tone="neutral" />}
               title="Expected serials"
-              subtitle={`${figure(expectedSerials.length)} on the list`}
+              subtitle={`${formatCount(expectedSerials.length)} on the list`}
               onPress={opener("Expected", expectedSerials)}
             />
           )}

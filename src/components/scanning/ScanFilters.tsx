@@ -1,4 +1,4 @@
-import { figure } from "@baton/domain";
+import { formatCount } from "@baton/domain";
 import type { ReactNode } from "react";
 import type { Filter } from "../../lib/scanning/listing";
 import type { ScanRules, Tally } from "../../lib/scanning/scan-rules";
@@ -12,7 +12,7 @@ export function ScanFilters({ tally, rules, chosen, onChoose }: Props): ReactNod
   function chip(filter: Filter, label: string, count: number): ReactNode {
     return (
       <Chip
-        label={`${label} ${figure(count)}`}
+        label={`${label} ${formatCount(count)}`}
         selected={chosen === filter}
         onPress={() => onChoose(filter)}
       />

@@ -1,4 +1,4 @@
-import { figure } from "@baton/domain";
+import { formatCount } from "@baton/domain";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Action } from "../../hooks/useAction";
@@ -56,9 +56,9 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
       <Header title={draft.title} subtitle={subtitle} lines={1} onBack={onBack}>
         <Text variant="rowTitle" ink="neutral" maxFontSizeMultiplier={1.3} style={styles.count}>
           <Text variant="tabTitle" maxFontSizeMultiplier={1.3}>
-            {figure(count)}
+            {formatCount(count)}
           </Text>
-          {goal ? ` of ${figure(goal.expected)}` : " scanned"}
+          {goal ? ` of ${formatCount(goal.expected)}` : " scanned"}
         </Text>
       </Header>
 

@@ -1,4 +1,4 @@
-import { figure, type ShipmentStatus } from "@baton/domain";
+import { formatCount, type ShipmentStatus } from "@baton/domain";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -33,7 +33,7 @@ export function KeptShipments({ status }: { status: ShipmentStatus }): ReactNode
                 lead={<Tile icon="download" tone={shipmentWords[status].tone} />}
                 title={reference}
                 subtitle={facts(
-                  `${figure(receivedBy.size)} of ${figure(expectedCount)}`,
+                  `${formatCount(receivedBy.size)} of ${formatCount(expectedCount)}`,
                   status === "received" ? "add a late carton" : "ready to scan",
                 )}
                 onPress={() => router.navigate(`/receive/${id}`)}

@@ -1,7 +1,7 @@
 import {
   countOf,
   differenceKindSchema,
-  figure,
+  formatCount,
   type Difference,
   type Receipt,
   type Report,
@@ -119,7 +119,7 @@ export function ShipmentScreen({ id }: { id: string }): ReactNode {
         <ActionBar hint={forecastSettlement(open)}>
           <Button
             look="main"
-            label={`Settle the remaining ${figure(open.length)}`}
+            label={`Settle the remaining ${formatCount(open.length)}`}
             onPress={() => settleRest(open)}
           />
         </ActionBar>

@@ -1,4 +1,4 @@
-import { figure, type ShipmentDetail } from "@baton/domain";
+import { formatCount, type ShipmentDetail } from "@baton/domain";
 import type { ReactNode } from "react";
 import { countDamaged } from "../../lib/shipments/claim-html";
 import { shipmentWords } from "../../lib/wording";
@@ -26,7 +26,7 @@ export function ShipmentSummaryPanel({ shipment }: { shipment: ShipmentDetail })
       <Panel
         caption={headline.caption}
         count={headline.count}
-        unit={`of ${figure(headline.total)}`}
+        unit={`of ${formatCount(headline.total)}`}
         boxes={[
           { label: "Expected", count: expectedCount },
           { label: "Received", count: receivedCount },

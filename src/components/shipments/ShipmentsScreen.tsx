@@ -1,6 +1,6 @@
 import {
   countOf,
-  figure,
+  formatCount,
   shipmentStatusSchema,
   type ShipmentStatus,
   type ShipmentSummary,
@@ -40,7 +40,7 @@ function ShipmentRow({ shipment }: { shipment: ShipmentSummary }): ReactNode {
       title={reference}
       subtitle={facts(
         siteName,
-        `${figure(receivedCount)} of ${figure(expectedCount)}`,
+        `${formatCount(receivedCount)} of ${formatCount(expectedCount)}`,
         shipment.receivedByNames.join(", "),
         receivedAt && dayAndTime(receivedAt, today),
       )}

@@ -1,4 +1,4 @@
-import { figure } from "@baton/domain";
+import { formatCount } from "@baton/domain";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -13,7 +13,7 @@ export type Section<Item> = { title?: string; aside?: string; items: readonly It
 
 /** A section whose heading says how many rows it has. */
 export function countedSection<Item>(title: string, items: readonly Item[]): Section<Item> {
-  return { title, aside: figure(items.length), items };
+  return { title, aside: formatCount(items.length), items };
 }
 
 type Entry<Item> =

@@ -1,4 +1,4 @@
-import { figure } from "@baton/domain";
+import { formatCount } from "@baton/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
@@ -16,13 +16,13 @@ export function Panel({ caption, count, unit, onPress, boxes }: Props): ReactNod
 
   return (
     <Animated.View entering={FadeIn.duration(200)} style={styles.panel}>
-      <Part look="head" spoken={`${caption}: ${figure(count)} ${unit}`} onPress={onPress}>
+      <Part look="head" spoken={`${caption}: ${formatCount(count)} ${unit}`} onPress={onPress}>
         <Text variant="label" ink="onDarkQuiet">
           {caption}
         </Text>
         <View style={styles.figure}>
           <Text variant="figure" ink="onDark">
-            {figure(count)}
+            {formatCount(count)}
           </Text>
           <Text variant="input" ink="onDarkQuiet">
             {unit}
@@ -35,7 +35,7 @@ export function Panel({ caption, count, unit, onPress, boxes }: Props): ReactNod
           <Part
             key={box.label}
             look="box"
-            spoken={`${box.label}: ${figure(box.count)}`}
+            spoken={`${box.label}: ${formatCount(box.count)}`}
             onPress={box.onPress}
             selected={box.selected}
           >
@@ -43,7 +43,7 @@ export function Panel({ caption, count, unit, onPress, boxes }: Props): ReactNod
               {box.label}
             </Text>
             <Text variant="smallFigure" ink="onDark">
-              {figure(box.count)}
+              {formatCount(box.count)}
             </Text>
           </Part>
         ))}

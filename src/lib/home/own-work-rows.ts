@@ -1,4 +1,4 @@
-import { countOf, figure } from "@baton/domain";
+import { countOf, formatCount } from "@baton/domain";
 import { isStuck, type OutboxItem } from "../../outbox/item";
 import { countRows, type Draft, type Pages } from "../../store/draft";
 import { draftLink } from "../links";
@@ -28,7 +28,9 @@ export function draftRow(draft: Draft, pages: Pages = []): HomeRow {
     isSerial: isReport,
     subtitle: facts(
       words.label,
-      isReport ? countOf(draft.photoIds.length, "photo") : `${figure(countRows(pages))} scanned`,
+      isReport
+        ? countOf(draft.photoIds.length, "photo")
+        : `${formatCount(countRows(pages))} scanned`,
     ),
     link: draftLink(draft),
     looseDraftId: isReport ? undefined : draft.id,

@@ -1,4 +1,4 @@
-import { countOf, figure, type PackingList, type Task, type TaskSubject } from "@baton/domain";
+import { countOf, formatCount, type PackingList, type Task, type TaskSubject } from "@baton/domain";
 import type { Work } from "../../outbox/item";
 import { countRows, type Pages } from "../../store/draft";
 import { handoffTitle } from "../handoff";
@@ -37,7 +37,7 @@ function shipmentRow(task: Task, subject: Subject<"shipment">, context: TaskCont
     section: "Receive shipment",
     tile: workWords.receipt,
     title: subject.reference,
-    subtitle: facts(task.siteName, `${figure(done)} of ${figure(total)}`),
+    subtitle: facts(task.siteName, `${formatCount(done)} of ${formatCount(total)}`),
     progress: done > 0 ? { done, total } : undefined,
     link: `/receive/${task.refId}`,
     action: `${done > 0 ? "Continue" : "Receive"} ${subject.reference}`,
@@ -45,7 +45,7 @@ function shipmentRow(task: Task, subject: Subject<"shipment">, context: TaskCont
 }
 
 function scannedFact(pages: Pages | undefined): string | undefined {
-  return pages && `${figure(countRows(pages))} scanned`;
+  return pages && `${formatCount(countRows(pages))} scanned`;
 }
 
 function handoffRow(task: Task, subject: Subject<"handoff">, { pages }: TaskContext): Particulars {
@@ -83,7 +83,7 @@ function discrepancyRow(task: Task, subject: Subject<"discrepancy">): Particular
     section: "Shipment differences",
     tile: { icon: "alert-triangle", tone: "warning" },
     title: subject.reference,
-    subtitle: facts(task.siteName, `${figure(subject.openDifferences)} open`),
+    subtitle: facts(task.siteName, `${formatCount(subject.openDifferences)} open`),
     link: `/shipment/${task.refId}`,
     action: `Review ${subject.reference}`,
   };

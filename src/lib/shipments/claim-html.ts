@@ -1,5 +1,5 @@
 import {
-  figure,
+  formatCount,
   type Difference,
   type Receipt,
   type Report,
@@ -57,7 +57,7 @@ function counts({ expectedCount, receivedCount, differences, reports }: Shipment
     total("missing", "short"),
     total("unexpected", "over"),
     countDamaged(reports),
-  ].map(figure);
+  ].map(formatCount);
 }
 
 function receiptCells(receipt: Receipt): string[] {
@@ -66,7 +66,7 @@ function receiptCells(receipt: Receipt): string[] {
     receivedByName,
     fullTime(confirmedAt),
     namePlace(receipt),
-    figure(serials.length),
+    formatCount(serials.length),
     note ?? "",
   ];
 }

@@ -1,6 +1,6 @@
 import {
   countOf,
-  figure,
+  formatCount,
   usualSettlement,
   type Difference,
   type DifferenceKind,
@@ -49,7 +49,7 @@ export function forecastSettlement(open: Difference[]): string {
   }
 
   const parts = [...counts].map(
-    ([outcome, count]) => `${figure(count)} ${outcomeWords[outcome].label.toLowerCase()}`,
+    ([outcome, count]) => `${formatCount(count)} ${outcomeWords[outcome].label.toLowerCase()}`,
   );
   return `To be recorded: ${parts.join(", ")}.`;
 }

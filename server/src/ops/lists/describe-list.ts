@@ -1,4 +1,4 @@
-import { countOf, figure } from "@baton/domain";
+import { countOf, formatCount } from "@baton/domain";
 import { firstFew } from "./first-few";
 import type { Entry } from "./entries";
 import { filledCells, nameRow, quote, type Row } from "./sheet";
@@ -19,7 +19,7 @@ function describeSerials(entries: Entry[], tables: Table[]): string {
 function describeModels(entries: Entry[]): string[] {
   const lines = [...tally(entries.map(entry => entry.model))].map(([model, count]) => {
     const name = model === null ? "No model" : `Model ${quote(model)}`;
-    return `${name}: ${figure(count)}.`;
+    return `${name}: ${formatCount(count)}.`;
   });
 
   return firstFew(lines, "model");
@@ -29,7 +29,7 @@ function describeLengths(entries: Entry[]): string[] {
   const lengths = [...tally(entries.map(entry => entry.cell.value.length))];
   if (lengths.length === 1) return [];
 
-  const counts = lengths.map(([length, count]) => `${figure(count)} of ${length} characters`);
+  const counts = lengths.map(([length, count]) => `${formatCount(count)} of ${length} characters`);
   return [`The serials differ in length: ${counts.join(", ")}.`];
 }
 

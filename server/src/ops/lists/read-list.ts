@@ -1,4 +1,4 @@
-import { figure, limits, tooManyHeadsets, type Serial } from "@baton/domain";
+import { formatCount, limits, tooManyHeadsets, type Serial } from "@baton/domain";
 import { describeList } from "./describe-list";
 import { entriesOf, type Entry } from "./entries";
 import { findTables, findTablesByColumn } from "./find-tables";
@@ -27,7 +27,7 @@ function checkCount(entries: Entry[]): void {
 
   if (entries.length > limits.serialsPerShipment) {
     const limit = tooManyHeadsets("list", limits.serialsPerShipment);
-    throw new Error(`${limit} This one has ${figure(entries.length)}.`);
+    throw new Error(`${limit} This one has ${formatCount(entries.length)}.`);
   }
 }
 
