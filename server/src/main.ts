@@ -2,7 +2,7 @@ import { config } from "dotenv";
 import { buildApp } from "./build-app";
 import { requireMigrated } from "./db/migrate";
 import { createPostgresStore } from "./db/store";
-import { explain } from "./lib/explain";
+import { messageWithCauses } from "./lib/error-message";
 import { createSmtpMailer } from "./mail/smtp-mailer";
 import { readSettings } from "./settings";
 
@@ -31,6 +31,6 @@ async function start(): Promise<void> {
 }
 
 await start().catch((error: unknown) => {
-  console.error(explain(error));
+  console.error(messageWithCauses(error));
   process.exitCode = 1;
 });

@@ -2,7 +2,7 @@ import type { Counterpart, Role, Serial } from "@baton/domain";
 import type { FastifyInstance } from "fastify";
 import { startSession } from "../src/auth/sessions";
 import type { HandoffRow, ParcelRow, ShipmentRow, SiteRow, StaffRow } from "../src/db/schema";
-import { askKeepersToReceive } from "../src/tasks/assignments";
+import { askKeepersToReceive } from "../src/directory/assignments";
 import { Person } from "./person";
 
 /** What operations do at the console, done through the store so that it works on both. */

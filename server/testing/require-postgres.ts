@@ -1,11 +1,11 @@
-import { explain } from "../src/lib/explain";
+import { messageWithCauses } from "../src/lib/error-message";
 import { createThrowawayDatabase } from "./throwaway-database";
 
 /** Stops the run with one sentence, rather than letting every test fail on its own. */
 export async function setup(): Promise<void> {
   const database = await createThrowawayDatabase().catch((error: unknown) => {
     // Vitest would report an error thrown here under "No test files found".
-    console.error(explain(error));
+    console.error(messageWithCauses(error));
     process.exit(1);
   });
 

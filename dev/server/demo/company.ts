@@ -1,17 +1,17 @@
 import type { FastifyInstance } from "fastify";
 import { startSession } from "../../../server/src/auth/sessions";
 import type { SiteRow } from "../../../server/src/db/schema";
-import type { Records } from "../../../server/src/db/store";
+import type { Transaction } from "../../../server/src/db/store";
 import type { ConsoleMailer } from "../console-mailer";
-import { actorFor, type Actor } from "./actor";
+import { signedInAs, type DemoUser } from "./demo-user";
 import * as cast from "./cast";
 
 export type Company = {
   /** For what operations do at the console, which has no route. */
-  db: Records;
+  db: Transaction;
   mailer: ConsoleMailer;
   sites: Record<cast.SiteName, SiteRow>;
-  staff: Record<keyof typeof cast.accounts, Actor>;
+  staff: Record<keyof typeof cast.accounts, DemoUser>;
 };
 
 async function createEach<Name extends string, Plan, Made>(
@@ -24,9 +24,9 @@ async function createEach<Name extends string, Plan, Made>(
   return made;
 }
 
-export async function foundCompany(
+export async function createCompany(
   app: FastifyInstance,
-  db: Records,
+  db: Transaction,
   mailer: ConsoleMailer,
 ): Promise<Company> {
   for (const name of cast.cargoCompanies) await db.cargoCompanies.insert({ name });
@@ -38,7 +38,7 @@ export async function foundCompany(
     const siteId = site ? sites[site].id : null;
     const account = await db.staffUsers.create({ email, displayName, role, siteId });
 
-    return actorFor(app, account, await startSession(db, account.id));
+    return signedInAs(app, account, await startSession(db, account.id));
   });
 
   return { db, mailer, sites, staff };

@@ -1,6 +1,6 @@
 import type { DecisionRequest, ReportRequest } from "@baton/domain";
 import { ago, HOUR } from "../../../server/src/lib/time";
-import type { Actor } from "./actor";
+import type { DemoUser } from "./demo-user";
 import { onDay } from "./calendar";
 import type { Company } from "./company";
 import { photosOf, type Damage } from "./photos";
@@ -8,7 +8,7 @@ import { serialOf, STOCK } from "./serials";
 
 /** Gives the report's id. */
 export async function reportDamage(
-  reporter: Actor,
+  reporter: DemoUser,
   damage: Damage,
   report: Omit<ReportRequest, "clientId" | "photoUrls">,
 ): Promise<string> {

@@ -2,23 +2,28 @@ import { randomUUID } from "node:crypto";
 import { NO_PLACE, type Counterpart, type Direction, type Item } from "@baton/domain";
 import type { SiteRow } from "../../../server/src/db/schema";
 import { serialsOf } from "../../../server/src/lib/lists";
-import { at, type Actor, type Stamp } from "./actor";
+import { at, type DemoUser, type TimeAndPlace } from "./demo-user";
 import { endOfDay, onDay } from "./calendar";
 import type { Company } from "./company";
 import { inGoodCondition, serialOf, serialRange, STOCK } from "./serials";
 
-type Handoff = Stamp & { direction: Direction; items: Item[] };
+type Handoff = TimeAndPlace & { direction: Direction; items: Item[] };
 
-function party(side: Actor | SiteRow): Counterpart {
+function party(side: DemoUser | SiteRow): Counterpart {
   return { type: "email" in side ? "staff" : "site", id: side.id };
 }
 
-function handoffOf(direction: Direction, first: number, last: number, stamp: Stamp): Handoff {
+function handoffOf(
+  direction: Direction,
+  first: number,
+  last: number,
+  stamp: TimeAndPlace,
+): Handoff {
   return { ...stamp, direction, items: inGoodCondition(serialRange(STOCK, first, last)) };
 }
 
 async function withBorrower(
-  actor: Actor,
+  actor: DemoUser,
   borrower: SiteRow,
   acceptedBy: string,
   handoff: Handoff,

@@ -1,6 +1,6 @@
 import type { Serial } from "@baton/domain";
 import type { SiteRow } from "../../../server/src/db/schema";
-import { at } from "./actor";
+import { at } from "./demo-user";
 import { endOfDay, onDay } from "./calendar";
 import type { Company } from "./company";
 import { serialRange, STOCK } from "./serials";

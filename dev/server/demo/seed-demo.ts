@@ -1,8 +1,8 @@
 import { buildApp } from "../../../server/src/build-app";
-import type { Records, Store } from "../../../server/src/db/store";
+import type { Transaction, Store } from "../../../server/src/db/store";
 import { createConsoleMailer } from "../console-mailer";
 import { accounts } from "./cast";
-import { foundCompany } from "./company";
+import { createCompany } from "./company";
 import { addDamage } from "./damage";
 import { addFlaggedHandoffs, addHandoffTasks, addLoans } from "./handoffs";
 import { addNotices } from "./notices";
@@ -11,7 +11,7 @@ import { addExpectedShipments, addStock, addTroubledShipment } from "./shipments
 
 export type Seeding = "seeded" | "seeded_before" | "in_real_use";
 
-const chapters = [
+const steps = [
   addStock,
   addLoans,
   addFlaggedHandoffs,
@@ -24,17 +24,17 @@ const chapters = [
 ];
 
 /** Every call joins the one transaction, so a start that is cut short leaves no half of a demo. */
-function storeWithin(tx: Records): Store {
+function storeWithin(tx: Transaction): Store {
   return { read: tx, transaction: work => work(tx), close: () => Promise.resolve() };
 }
 
-async function playOut(tx: Records): Promise<void> {
+async function createDemoData(tx: Transaction): Promise<void> {
   const mailer = createConsoleMailer(() => undefined);
   const app = await buildApp({ store: storeWithin(tx), mailer });
 
   try {
-    const company = await foundCompany(app, tx, mailer);
-    for (const add of chapters) await add(company);
+    const company = await createCompany(app, tx, mailer);
+    for (const add of steps) await add(company);
   } finally {
     await app.close();
   }
@@ -51,7 +51,7 @@ export function seedDemo(store: Store): Promise<Seeding> {
     if (staff.some(({ email }) => !demoEmails.includes(email))) return "in_real_use";
     if (staff.length > 0) return "seeded_before";
 
-    await playOut(tx);
+    await createDemoData(tx);
     return "seeded";
   });
 }

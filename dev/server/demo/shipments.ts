@@ -1,9 +1,9 @@
 import type { Item, Serial } from "@baton/domain";
 import type { SiteRow } from "../../../server/src/db/schema";
-import type { Records } from "../../../server/src/db/store";
+import type { Transaction } from "../../../server/src/db/store";
 import { ago, DAY, HOUR } from "../../../server/src/lib/time";
-import { askKeepersToReceive } from "../../../server/src/tasks/assignments";
-import { at } from "./actor";
+import { askKeepersToReceive } from "../../../server/src/directory/assignments";
+import { at } from "./demo-user";
 import { endOfDay, onDay } from "./calendar";
 import type { Company } from "./company";
 import { reportDamage } from "./damage";
@@ -25,7 +25,7 @@ function listOf(model: string, serials: Serial[]): Contents {
 }
 
 /** Gives the shipment's id. */
-async function expectShipment(db: Records, plan: Plan, contents: Contents): Promise<string> {
+async function expectShipment(db: Transaction, plan: Plan, contents: Contents): Promise<string> {
   const dueAt = endOfDay(plan.dueInDays);
   const shipment = await db.inboundShipments.create({
     reference: plan.reference,

@@ -1,12 +1,12 @@
 import type { Serial } from "@baton/domain";
-import type { Records } from "../../../server/src/db/store";
+import type { Reader } from "../../../server/src/db/store";
 import { serialsOf } from "../../../server/src/lib/lists";
 import { accounts, sites } from "../demo/cast";
 import { serialRange } from "../demo/serials";
 import { groupOf, type LabelGroup } from "./label";
 import { oddLabels } from "./odd-labels";
 
-async function openShipments(db: Records): Promise<LabelGroup[]> {
+async function openShipments(db: Reader): Promise<LabelGroup[]> {
   const shipments = await db.inboundShipments.find(
     { status: ["expected", "receiving"] },
     { by: ["createdAt"] },
@@ -17,7 +17,7 @@ async function openShipments(db: Records): Promise<LabelGroup[]> {
   );
 }
 
-async function readyToMove(db: Records, holderId: string): Promise<Serial[]> {
+async function readyToMove(db: Reader, holderId: string): Promise<Serial[]> {
   const headsets = await db.headsets.pick(
     ["serial", "packedIn"],
     { holderId, status: ["in_warehouse", "with_carrier"] },
@@ -28,7 +28,7 @@ async function readyToMove(db: Records, holderId: string): Promise<Serial[]> {
 }
 
 /** Anyone on the network may ask, so a database without the demo data gives nothing away. */
-export async function labelGroups(db: Records): Promise<LabelGroup[]> {
+export async function labelGroups(db: Reader): Promise<LabelGroup[]> {
   const keeper = await db.staffUsers.first({ email: accounts.keeper.email });
   const carrier = await db.staffUsers.first({ email: accounts.carrier.email });
   if (!keeper?.siteId || !carrier) return [];

@@ -1,5 +1,5 @@
 import type { HeadsetStatus } from "@baton/domain";
-import type { Records } from "../../../server/src/db/store";
+import type { Reader } from "../../../server/src/db/store";
 import { serialRange } from "../demo/serials";
 import type { Label, LabelGroup } from "./label";
 
@@ -27,12 +27,12 @@ const amongTheBoxes: Label[] = [
   qrCode("https://example.com/help", "Not a serial"),
 ];
 
-async function oneThatIs(db: Records, status: HeadsetStatus, word: string): Promise<Label[]> {
+async function oneThatIs(db: Reader, status: HeadsetStatus, word: string): Promise<Label[]> {
   const headsets = await db.headsets.pick(["serial"], { status }, { by: ["serial"], limit: 1 });
   return headsets.map(({ serial }) => ({ text: serial, caption: `${word}: ${serial}` }));
 }
 
-export async function oddLabels(db: Records): Promise<LabelGroup> {
+export async function oddLabels(db: Reader): Promise<LabelGroup> {
   const retired = await oneThatIs(db, "retired", "Retired");
   const underRepair = await oneThatIs(db, "under_repair", "Under repair");
 

@@ -1,11 +1,20 @@
-import type { Records, Store } from "../../../server/src/db/store";
-import { openTables } from "../../../server/src/db/tables";
-import { memoryQueries } from "./queries";
+import type { Reader, Store, Transaction } from "../../../server/src/db/store";
+import { openTables, readOnly, type Tables } from "../../../server/src/db/tables";
+import { readQueries, writeQueries } from "./queries";
 import { type Contents, memoryTable } from "./table";
 
-function recordsIn(contents: Contents): Records {
-  const tables = openTables(definition => memoryTable(contents, definition));
-  return { ...tables, ...memoryQueries(tables) };
+function tablesIn(contents: Contents): Tables {
+  return openTables(definition => memoryTable(contents, definition));
+}
+
+function readerOver(contents: Contents): Reader {
+  const tables = readOnly(tablesIn(contents));
+  return { ...tables, ...readQueries(tables) };
+}
+
+function transactionOver(contents: Contents): Transaction {
+  const tables = tablesIn(contents);
+  return { ...tables, ...readQueries(tables), ...writeQueries(tables) };
 }
 
 /** Runs one transaction at a time, on a copy that it keeps when the transaction succeeds. */
@@ -14,12 +23,12 @@ export function createMemoryStore(): Store {
   let lastInLine: Promise<unknown> = Promise.resolve();
 
   return {
-    read: recordsIn(committed),
+    read: readerOver(committed),
 
     transaction(work) {
       const done = lastInLine.then(async () => {
         const copy = new Map(committed);
-        const result = await work(recordsIn(copy));
+        const result = await work(transactionOver(copy));
 
         for (const [table, rows] of copy) committed.set(table, rows);
         return result;

@@ -1,7 +1,7 @@
 import { randomInt } from "node:crypto";
 import { limits, type User } from "@baton/domain";
 import type { CodeRow } from "../db/schema";
-import type { Records, Store } from "../db/store";
+import type { Transaction, Store } from "../db/store";
 import { Refusal, refused, tooOften } from "../lib/refusal";
 import { hashOf } from "../lib/secrets";
 import { ago, fromNow, HOUR, MINUTE, now } from "../lib/time";
@@ -21,7 +21,7 @@ export type Challenge = Pick<CodeRow, "purpose" | "subject"> & {
   user: User;
   mail(code: string): Mail;
   /** Stores and gives the token that the right code earns. */
-  grant(tx: Records): Promise<string>;
+  grant(tx: Transaction): Promise<string>;
 };
 
 function hashOfCode({ user, subject }: Challenge, code: string): string {
@@ -29,7 +29,7 @@ function hashOfCode({ user, subject }: Challenge, code: string): string {
 }
 
 /** Locks the account, so that tries made at the same moment are counted one by one. */
-async function countWrongCodes(tx: Records, { user, purpose }: Challenge): Promise<number> {
+async function countWrongCodes(tx: Transaction, { user, purpose }: Challenge): Promise<number> {
   const [account] = await tx.staffUsers.lock({ id: user.id });
   const wrongCodes = account?.[wrongCodesColumn[purpose]] ?? 0;
 
@@ -43,7 +43,7 @@ async function countWrongCodes(tx: Records, { user, purpose }: Challenge): Promi
   return wrongCodes;
 }
 
-async function storeCode(tx: Records, challenge: Challenge, code: string): Promise<CodeRow> {
+async function storeCode(tx: Transaction, challenge: Challenge, code: string): Promise<CodeRow> {
   const { user, purpose, subject } = challenge;
   await countWrongCodes(tx, challenge);
 
@@ -90,7 +90,11 @@ export async function sendCode(
 }
 
 /** A wrong code gives null rather than throwing, which would undo the counting of it. */
-async function tryCode(tx: Records, challenge: Challenge, code: string): Promise<string | null> {
+async function tryCode(
+  tx: Transaction,
+  challenge: Challenge,
+  code: string,
+): Promise<string | null> {
   const { user, purpose, subject } = challenge;
   const wrongCodes = await countWrongCodes(tx, challenge);
 

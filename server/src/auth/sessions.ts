@@ -1,5 +1,5 @@
 import type { User } from "@baton/domain";
-import type { Records, Store } from "../db/store";
+import type { Transaction, Store } from "../db/store";
 import { Refusal } from "../lib/refusal";
 import { hashOf, newToken } from "../lib/secrets";
 import { ago, DAY, HOUR, now } from "../lib/time";
@@ -10,7 +10,7 @@ function hashOfBearer(authorization = ""): string {
   return hashOf(/^Bearer (\S+)$/i.exec(authorization)?.[1] ?? "");
 }
 
-export async function startSession(tx: Records, userId: string): Promise<string> {
+export async function startSession(tx: Transaction, userId: string): Promise<string> {
   const token = newToken();
   await tx.sessions.insert({ tokenHash: hashOf(token), userId, lastUsedAt: now() });
   return token;

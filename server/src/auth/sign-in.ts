@@ -1,17 +1,17 @@
 import { limits, type User } from "@baton/domain";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { Refusal } from "../lib/refusal";
 import type { Challenge } from "./codes";
 import { startSession } from "./sessions";
 
-export async function requireAccount(db: Records, email: string): Promise<User> {
+export async function requireAccount(db: Reader, email: string): Promise<User> {
   const user = await db.findActiveUser(email);
   if (user) return user;
 
   throw new Refusal(404, { code: "no_account", message: "No account found. Ask operations." });
 }
 
-export async function signInChallenge(db: Records, email: string): Promise<Challenge> {
+export async function signInChallenge(db: Reader, email: string): Promise<Challenge> {
   const user = await requireAccount(db, email);
 
   return {

@@ -8,14 +8,14 @@ import {
   type Serial,
 } from "@baton/domain";
 import type { HeadsetRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { groupBy, keyBy } from "../lib/lists";
 import { Refusal, refused } from "../lib/refusal";
-import type { MoveFacts } from "./move";
+import type { RecordedMove } from "./move";
 
 /** Always in serial order, so that two transactions with headsets in common can't deadlock. */
 export async function lockHeadsets(
-  tx: Records,
+  tx: Transaction,
   serials: Serial[],
 ): Promise<Map<Serial, HeadsetRow>> {
   const headsets = await tx.headsets.lock({ serial: serials }, { by: ["serial"] });
@@ -27,7 +27,7 @@ export function wasScannedInError(headset: HeadsetRow): boolean {
 }
 
 /** Whether the move goes ahead without this known headset. */
-export function staysPut(move: MoveFacts, headset: HeadsetRow): boolean {
+export function staysPut(move: RecordedMove, headset: HeadsetRow): boolean {
   switch (move.kind) {
     case "import":
       return true;

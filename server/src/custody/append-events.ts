@@ -1,8 +1,8 @@
 import type { Flag } from "@baton/domain";
 import type { EventRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { distinct, serialsOf } from "../lib/lists";
-import type { MoveFacts } from "./move";
+import type { RecordedMove } from "./move";
 
 const SERIALS_SHOWN_WITH_FLAGS = 20;
 
@@ -18,8 +18,8 @@ export function holderFlagOf({
 }
 
 export async function appendEvents(
-  tx: Records,
-  move: MoveFacts,
+  tx: Transaction,
+  move: RecordedMove,
   events: NewEvent[],
 ): Promise<void> {
   const disputed = events.filter(event => holderFlagOf(event) !== null);

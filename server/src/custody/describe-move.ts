@@ -1,9 +1,9 @@
 import type { FlaggedRecord } from "@baton/domain";
 import type { Names } from "../directory/names";
-import { type MoveFacts, sidesOf } from "./move";
+import { type RecordedMove, sidesOf } from "./move";
 
 /** As much of a move as is shown to people. */
-export type ShownMove = Omit<MoveFacts, "toKind" | "arrivedAt" | "headsetLat" | "headsetLng">;
+export type ShownMove = Omit<RecordedMove, "toKind" | "arrivedAt" | "headsetLat" | "headsetLng">;
 
 type MoveInWords = Omit<FlaggedRecord, "headsetCount" | "serials">;
 

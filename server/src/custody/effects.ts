@@ -1,10 +1,10 @@
 import { type Holder, isSameHolder, replayCustody } from "@baton/domain";
 import type { HeadsetRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { serialsOf } from "../lib/lists";
-import { type Happening, happeningOf, loadHistories } from "./history";
-import { holderOf, type MoveFacts, sidesOf, whereaboutsAfter } from "./move";
-import type { HeadsetChange } from "./queries";
+import { type MoveEvent, toMoveEvent, loadHistories } from "./history";
+import { holderOf, type RecordedMove, sidesOf, custodyStateAfter } from "./move";
+import type { HeadsetChange } from "../db/queries/headset-writes";
 
 /** What a move does to one known headset. */
 export type Effect = {
@@ -17,13 +17,13 @@ export type Effect = {
 };
 
 /** A supplier's shipment has no giver, so a headset that it names should be here or nowhere. */
-function expectedHolder(move: MoveFacts): Holder {
+function expectedHolder(move: RecordedMove): Holder {
   const { from, to } = sidesOf(move);
   return from ?? to;
 }
 
 /** The usual case: the newest event, from the present holder. No replay could end otherwise. */
-function followsOn(move: MoveFacts, headset: HeadsetRow): boolean {
+function followsOn(move: RecordedMove, headset: HeadsetRow): boolean {
   return (
     move.confirmedAt >= headset.lastEventAt &&
     move.confirmedAt >= (headset.lastPassedOverAt ?? headset.lastEventAt) &&
@@ -31,15 +31,15 @@ function followsOn(move: MoveFacts, headset: HeadsetRow): boolean {
   );
 }
 
-function appended(move: MoveFacts, headset: HeadsetRow): Effect {
+function appended(move: RecordedMove, headset: HeadsetRow): Effect {
   const { serial, status, lastPassedOverAt } = headset;
-  const change = { serial, lastPassedOverAt, ...whereaboutsAfter(move, status) };
+  const change = { serial, lastPassedOverAt, ...custodyStateAfter(move, status) };
 
   return { headset, change, holderMismatch: false, decisive: true };
 }
 
-function replayed(move: MoveFacts, headset: HeadsetRow, history: Happening[]): Effect {
-  const newest = happeningOf(move, Number.MAX_SAFE_INTEGER, false);
+function replayed(move: RecordedMove, headset: HeadsetRow, history: MoveEvent[]): Effect {
+  const newest = toMoveEvent(move, Number.MAX_SAFE_INTEGER, false);
   const { steps, decisive = newest } = replayCustody([...history, newest]);
   const heldBefore = steps.find(step => step.event === newest && !step.passedOver)?.heldBefore;
 
@@ -48,7 +48,7 @@ function replayed(move: MoveFacts, headset: HeadsetRow, history: Happening[]): E
     change: {
       serial: headset.serial,
       lastPassedOverAt: steps.findLast(step => step.passedOver)?.event.confirmedAt ?? null,
-      ...whereaboutsAfter(decisive.move, headset.status),
+      ...custodyStateAfter(decisive.move, headset.status),
     },
     holderMismatch: heldBefore ? !isSameHolder(heldBefore, expectedHolder(move)) : false,
     decisive: decisive === newest,
@@ -56,8 +56,8 @@ function replayed(move: MoveFacts, headset: HeadsetRow, history: Happening[]): E
 }
 
 export async function effectsOf(
-  tx: Records,
-  move: MoveFacts,
+  tx: Transaction,
+  move: RecordedMove,
   headsets: HeadsetRow[],
 ): Promise<Effect[]> {
   const unusual = headsets.filter(headset => !followsOn(move, headset));

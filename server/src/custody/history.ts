@@ -1,25 +1,25 @@
 import type { ReplayEvent, Serial } from "@baton/domain";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { distinct, groupBy, keyBy } from "../lib/lists";
 import type { ShownMove } from "./describe-move";
-import { type MoveFacts, sidesOf } from "./move";
+import { type RecordedMove, sidesOf } from "./move";
 
-export type Happening<Facts = MoveFacts> = ReplayEvent & { move: Facts };
+export type MoveEvent<Details = RecordedMove> = ReplayEvent & { move: Details };
 
-type PastEvent = Happening & { serial: Serial };
+type PastEvent = MoveEvent & { serial: Serial };
 
-export function happeningOf<Facts extends ShownMove>(
-  move: Facts,
+export function toMoveEvent<Details extends ShownMove>(
+  move: Details,
   arrival: number,
   creates: boolean,
-): Happening<Facts> {
+): MoveEvent<Details> {
   const { confirmedAt, performedBy } = move;
   return { move, arrival, creates, confirmedAt, performedBy, ...sidesOf(move) };
 }
 
 /** Headsets mostly travel together, so their moves are read once rather than joined to each. */
 export async function loadHistories(
-  db: Records,
+  db: Reader,
   serials: Serial[],
 ): Promise<Map<Serial, PastEvent[]>> {
   const events = await db.custodyEvents.find({ serial: serials });
@@ -28,7 +28,7 @@ export async function loadHistories(
 
   const pastEvents = events.flatMap(({ serial, moveNumber, creates }) => {
     const move = moves.get(moveNumber);
-    return move ? [{ serial, ...happeningOf(move, moveNumber, creates) }] : [];
+    return move ? [{ serial, ...toMoveEvent(move, moveNumber, creates) }] : [];
   });
 
   return groupBy(pastEvents, event => event.serial);

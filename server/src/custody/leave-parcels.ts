@@ -1,8 +1,8 @@
 import type { Item, Serial } from "@baton/domain";
 import type { HeadsetRow, ParcelRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { distinct, idsOf, serialsOf } from "../lib/lists";
-import type { MoveFacts } from "./move";
+import type { RecordedMove } from "./move";
 
 type Contents = Pick<ParcelRow, "status" | "serials" | "items">;
 
@@ -16,8 +16,8 @@ export function parcelHolding(serials: Serial[], noted: Item[]): Contents {
 
 /** Takes headsets that have moved off the lists of the parcels that were packed before the move. */
 export async function leaveParcels(
-  tx: Records,
-  move: MoveFacts,
+  tx: Transaction,
+  move: RecordedMove,
   moved: HeadsetRow[],
 ): Promise<void> {
   const packed = moved.filter(({ packedIn }) => packedIn !== null && packedIn !== move.toId);

@@ -13,7 +13,7 @@ import {
 } from "@baton/domain";
 import type { HeadsetRow, MoveRow } from "../db/schema";
 import { MINUTE, notInFuture, now } from "../lib/time";
-import type { Whereabouts } from "./queries";
+import type { CustodyState } from "../db/queries/headset-writes";
 
 const CLOCK_TOLERANCE = 2 * MINUTE;
 
@@ -45,7 +45,7 @@ export type Move = {
 };
 
 /** A move's row, less what depends on its headsets or comes later. */
-export type MoveFacts = Omit<
+export type RecordedMove = Omit<
   MoveRow,
   "number" | "headsetCount" | "flaggedSerials" | "awaitsManager" | "seenBy" | "seenAt"
 >;
@@ -62,7 +62,7 @@ function believableTime({ confirmedAt, notBefore }: Move): string {
 }
 
 /** Decides what to believe of the time and place that a phone reported. */
-export function factsOf(move: Move): MoveFacts {
+export function toRecordedMove(move: Move): RecordedMove {
   const fix = usableFix(move.fix ?? NO_PLACE);
   const point = move.at ?? fix;
 
@@ -90,7 +90,7 @@ export function factsOf(move: Move): MoveFacts {
   };
 }
 
-export function whereaboutsAfter(move: MoveFacts, statusBefore?: HeadsetStatus): Whereabouts {
+export function custodyStateAfter(move: RecordedMove, statusBefore?: HeadsetStatus): CustodyState {
   return {
     status: statusAfterMove(statusBefore, move.toKind),
     holderType: move.toType,

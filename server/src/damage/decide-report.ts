@@ -6,14 +6,14 @@ import {
   statusAfterDecisions,
   type User,
 } from "@baton/domain";
-import { requireManager } from "../auth/permissions";
+import { requireManager } from "../directory/permissions";
 import { holderOf } from "../custody/move";
 import type { HeadsetRow, ReportRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { forbidden, notFound, type Refusal, refused } from "../lib/refusal";
 import { now } from "../lib/time";
-import { closeTasks } from "../tasks/assignments";
+import { closeTasks } from "../directory/assignments";
 
 type NewDecision = { kind: DecisionKind; decidedBy: string; comment?: string | null };
 
@@ -30,7 +30,7 @@ export function noSuchReport(): Refusal {
 }
 
 async function lockReport(
-  tx: Records,
+  tx: Transaction,
   id: string,
 ): Promise<{ report: ReportRow; last?: NewDecision }> {
   const [report] = await tx.damageReports.lock({ id });
@@ -43,13 +43,13 @@ async function lockReport(
   return { report, last };
 }
 
-async function alreadyDecided(tx: Records, { kind, decidedBy }: NewDecision): Promise<Refusal> {
+async function alreadyDecided(tx: Transaction, { kind, decidedBy }: NewDecision): Promise<Refusal> {
   const names = await lookUpNames(tx, [decidedBy]);
   return refused("already_decided", `${names.person(decidedBy)} has already ${whatWasDone[kind]}.`);
 }
 
 async function recordDecision(
-  tx: Records,
+  tx: Transaction,
   report: ReportRow,
   decision: NewDecision,
 ): Promise<Saved> {
@@ -63,7 +63,7 @@ async function recordDecision(
   return { id: report.id, status };
 }
 
-async function followDecisions(tx: Records, headset: HeadsetRow): Promise<void> {
+async function followDecisions(tx: Transaction, headset: HeadsetRow): Promise<void> {
   const { serial } = headset;
   const reports = (await tx.damageReports.pick(["status"], { serial })).map(
     report => report.status,
@@ -84,7 +84,7 @@ async function followDecisions(tx: Records, headset: HeadsetRow): Promise<void> 
 }
 
 export async function decideReport(
-  tx: Records,
+  tx: Transaction,
   user: User,
   id: string,
   request: DecisionRequest,
@@ -119,7 +119,7 @@ export async function decideReport(
   return saved;
 }
 
-export async function withdrawReport(tx: Records, user: User, id: string): Promise<Saved> {
+export async function withdrawReport(tx: Transaction, user: User, id: string): Promise<Saved> {
   const { report, last } = await lockReport(tx, id);
   if (report.reportedBy !== user.id) throw forbidden("Only whoever made a report can withdraw it.");
 

@@ -1,11 +1,15 @@
 import type { ReportRequest, Saved, User } from "@baton/domain";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { distinct } from "../lib/lists";
 import { notInFuture, now } from "../lib/time";
 import { requireUploaded } from "../media/photos";
-import { askManagersToReview } from "../tasks/assignments";
+import { askManagersToReview } from "../directory/assignments";
 
-export async function fileReport(tx: Records, user: User, request: ReportRequest): Promise<Saved> {
+export async function fileReport(
+  tx: Transaction,
+  user: User,
+  request: ReportRequest,
+): Promise<Saved> {
   const { clientId: id, createdAt = now(), ...content } = request;
 
   const photoUrls = distinct(content.photoUrls);

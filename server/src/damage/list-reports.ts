@@ -1,7 +1,7 @@
 import type { Report, ReportsPage, ReportStage, ReportStatus, Serial, User } from "@baton/domain";
-import { requireManager } from "../auth/permissions";
+import { requireManager } from "../directory/permissions";
 import type { ReportRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { cutPage, pageFrom } from "../http/paging";
 import { groupBy, idsOf } from "../lib/lists";
@@ -13,7 +13,7 @@ const statusesAt: Record<ReportStage, ReportStatus | ReportStatus[]> = {
 };
 
 export async function describeReports(
-  db: Records,
+  db: Reader,
   reports: ReportRow[],
 ): Promise<(Report & ReportRow)[]> {
   const decisions = await db.damageDecisions.find({ reportId: idsOf(reports) }, { by: ["number"] });
@@ -36,7 +36,7 @@ export async function describeReports(
 }
 
 /** Newest first. */
-export async function reportsOn(db: Records, serial: Serial): Promise<Report[]> {
+export async function reportsOn(db: Reader, serial: Serial): Promise<Report[]> {
   const reports = await db.damageReports.find(
     { serial },
     { by: ["createdAt", "id"], descending: true },
@@ -45,7 +45,7 @@ export async function reportsOn(db: Records, serial: Serial): Promise<Report[]> 
 }
 
 export async function listReports(
-  db: Records,
+  db: Reader,
   user: User,
   { stage, shipmentId, cursor }: { stage: ReportStage; shipmentId?: string; cursor?: string },
 ): Promise<ReportsPage> {

@@ -2,14 +2,14 @@ import { isSameHolder, type ReportDetail } from "@baton/domain";
 import { idsNamedBy } from "../custody/describe-move";
 import { holderOf, sidesOf } from "../custody/move";
 import type { ReportRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { lookUpNames, type Names } from "../directory/names";
-import { type ReplayedHistory, replayHistory } from "../headsets/replay-history";
+import { type ReplayedHistory, replayHistory } from "../custody/replay-history";
 import { noSuchReport } from "./decide-report";
 import { describeReports, reportsOn } from "./list-reports";
 
 /** A phone knows a handoff by its draft's id, or by its clientId, which is the id of its move. */
-async function nameHandoff(db: Records, id: string): Promise<string | null> {
+async function nameHandoff(db: Reader, id: string): Promise<string | null> {
   const handoff = (await db.handoffs.first({ id })) ?? (await db.moves.first({ id }));
   if (!handoff) return null;
 
@@ -18,12 +18,12 @@ async function nameHandoff(db: Records, id: string): Promise<string | null> {
   return from && `${names.holder(from).name} to ${names.holder(to).name}`;
 }
 
-async function nameRecord(db: Records, id: string): Promise<string | null> {
+async function nameRecord(db: Reader, id: string): Promise<string | null> {
   const [record] = await db.findNames([id]);
   return record?.name ?? null;
 }
 
-async function occasionOf(db: Records, report: ReportRow): Promise<ReportDetail["during"]> {
+async function occasionOf(db: Reader, report: ReportRow): Promise<ReportDetail["during"]> {
   const { shipmentId, handoffId, parcelId } = report;
 
   if (shipmentId) return { kind: "shipment", name: await nameRecord(db, shipmentId) };
@@ -57,17 +57,17 @@ function lastGoodBefore(
   };
 }
 
-export async function readReport(db: Records, id: string): Promise<ReportDetail> {
+export async function readReport(db: Reader, id: string): Promise<ReportDetail> {
   const [report] = await describeReports(db, await db.damageReports.find({ id }));
   if (!report) throw noSuchReport();
 
-  const [dossier, reports, during] = await Promise.all([
-    db.findDossier(report.serial),
+  const [found, reports, during] = await Promise.all([
+    db.findHeadsetWithHistory(report.serial),
     reportsOn(db, report.serial),
     occasionOf(db, report),
   ]);
-  const headset = dossier?.headset;
-  const replay = replayHistory(dossier?.history ?? []);
+  const headset = found?.headset;
+  const replay = replayHistory(found?.history ?? []);
   const names = await lookUpNames(db, [
     headset?.holderId,
     ...replay.steps.flatMap(step => idsNamedBy(step.event.move)),

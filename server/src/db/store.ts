@@ -1,51 +1,24 @@
-import { sql } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/node-postgres";
 import pg from "pg";
-import { type AuthQueries, authQueries } from "../auth/queries";
-import { type CustodyQueries, custodyQueries } from "../custody/queries";
-import { type DirectoryQueries, directoryQueries } from "../directory/queries";
-import { type HeadsetQueries, headsetQueries } from "../headsets/queries";
-import { type NoticeQueries, noticeQueries } from "../notices/queries";
-import { type ShipmentQueries, shipmentQueries } from "../shipments/queries";
 import { NoConnectionError } from "./outage";
 import { type Database, postgresTable } from "./postgres-table";
-import { openTables, type Tables } from "./tables";
+import { type ReadQueries, readQueries, type WriteQueries, writeQueries } from "./queries";
+import { openTables, type ReadOnlyTables, readOnly, type Tables } from "./tables";
 
-/** What the tables' plain reads and writes can't do, or can't do quickly. */
-export type Queries = AuthQueries &
-  CustodyQueries &
-  DirectoryQueries &
-  HeadsetQueries &
-  NoticeQueries &
-  ShipmentQueries & {
-    /** Waits for any other transaction that has asked for the same subject to end. */
-    advisoryLock(subject: string): Promise<void>;
-  };
+export type Reader = ReadOnlyTables & ReadQueries;
 
-export type Records = Tables & Queries;
+export type Transaction = Tables & ReadQueries & WriteQueries;
 
 /** A store reads and writes rows. Every rule is in the use cases, so both stores share them. */
 export type Store = {
   /** For reading only, without the two extra round trips of a transaction. */
-  read: Records;
-  transaction<Result>(work: (tx: Records) => Promise<Result>): Promise<Result>;
+  read: Reader;
+  transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 };
 
-function recordsIn(db: Database): Records {
-  return {
-    ...openTables(definition => postgresTable(db, definition)),
-    ...authQueries(db),
-    ...custodyQueries(db),
-    ...directoryQueries(db),
-    ...headsetQueries(db),
-    ...noticeQueries(db),
-    ...shipmentQueries(db),
-
-    async advisoryLock(subject) {
-      await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${subject}, 0))`);
-    },
-  };
+function tablesIn(db: Database): Tables {
+  return openTables(definition => postgresTable(db, definition));
 }
 
 function openPool(databaseUrl: string): pg.Pool {
@@ -70,11 +43,16 @@ function openPool(databaseUrl: string): pg.Pool {
   return pool;
 }
 
-type Connection = { db: Database; records: Records };
+function readerOver(pool: pg.Pool): Reader {
+  const db = drizzle({ client: pool, casing: "snake_case" });
+  return { ...readOnly(tablesIn(db)), ...readQueries(db) };
+}
 
-function connectionOver(client: pg.Pool | pg.PoolClient): Connection {
+type Connection = { db: Database; tx: Transaction };
+
+function connectionOver(client: pg.PoolClient): Connection {
   const db = drizzle({ client, casing: "snake_case" });
-  return { db, records: recordsIn(db) };
+  return { db, tx: { ...tablesIn(db), ...readQueries(db), ...writeQueries(db) } };
 }
 
 export function createPostgresStore(databaseUrl: string): Store {
@@ -83,7 +61,7 @@ export function createPostgresStore(databaseUrl: string): Store {
   const connections = new WeakMap<pg.PoolClient, Connection>();
 
   return {
-    read: connectionOver(pool).records,
+    read: readerOver(pool),
 
     async transaction(work) {
       // Given the pool itself, Drizzle never returns a connection whose BEGIN failed.
@@ -95,7 +73,7 @@ export function createPostgresStore(databaseUrl: string): Store {
         const connection = connections.get(client) ?? connectionOver(client);
         connections.set(client, connection);
 
-        return await connection.db.transaction(() => work(connection.records));
+        return await connection.db.transaction(() => work(connection.tx));
       } finally {
         client.release();
       }

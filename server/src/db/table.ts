@@ -13,23 +13,25 @@ export type Order<Row> = {
   limit?: number;
 };
 
-/** The plain reads and writes that every table has. Each is one statement. */
-export type Table<Row, NewRow> = {
-  find(where: Where<Row>, order?: Order<Row>): Promise<Row[]>;
-  first(where: Where<Row>, order?: Order<Row>): Promise<Row | undefined>;
+/** The plain reads that every table has. Each is one statement, as is each write. */
+export type ReadOnlyTable<Row> = {
+  find: (where: Where<Row>, order?: Order<Row>) => Promise<Row[]>;
+  first: (where: Where<Row>, order?: Order<Row>) => Promise<Row | undefined>;
   /** Like `find`, for when the other columns are large. */
-  pick<Column extends keyof Row & string>(
+  pick: <Column extends keyof Row & string>(
     columns: readonly Column[],
     where: Where<Row>,
     order?: Order<Row>,
-  ): Promise<Pick<Row, Column>[]>;
-  /** Like `find`, and nobody else can change the rows until the transaction ends. */
-  lock(where: Where<Row>, order?: Order<Row>): Promise<Row[]>;
-  countBy<Column extends keyof Row & string>(
+  ) => Promise<Pick<Row, Column>[]>;
+  countBy: <Column extends keyof Row & string>(
     column: Column,
     where: Where<Row>,
-  ): Promise<Map<Row[Column], number>>;
+  ) => Promise<Map<Row[Column], number>>;
+};
 
+export type Table<Row, NewRow> = ReadOnlyTable<Row> & {
+  /** Like `find`, and nobody else can change the rows until the transaction ends. */
+  lock(where: Where<Row>, order?: Order<Row>): Promise<Row[]>;
   insert(row: NewRow): Promise<void>;
   /** Like `insert`, and gives the row back with its defaults filled in. */
   create(row: NewRow): Promise<Row>;

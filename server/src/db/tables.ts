@@ -1,7 +1,7 @@
 import { is } from "drizzle-orm";
 import { PgTable } from "drizzle-orm/pg-core";
 import * as schema from "./schema";
-import type { TableOf } from "./table";
+import type { ReadOnlyTable, TableOf } from "./table";
 
 type Schema = typeof schema;
 type TableName = {
@@ -11,6 +11,8 @@ type TableName = {
 /** Every table of the schema, under the name that the schema exports it by. */
 export type Tables = { [Name in TableName]: TableOf<Schema[Name]> };
 
+export type ReadOnlyTables = { [Name in TableName]: ReadOnlyTable<Schema[Name]["$inferSelect"]> };
+
 const definitions = Object.entries(schema).flatMap(([name, definition]) =>
   is(definition, PgTable) ? [{ name, definition }] : [],
 );
@@ -18,4 +20,12 @@ const definitions = Object.entries(schema).flatMap(([name, definition]) =>
 export function openTables(open: (definition: PgTable) => unknown): Tables {
   const tables = definitions.map(({ name, definition }) => [name, open(definition)]);
   return Object.fromEntries(tables) as Tables;
+}
+
+export function readOnly(tables: Tables): ReadOnlyTables {
+  const reads = Object.entries(tables).map(([name, { find, first, pick, countBy }]) => [
+    name,
+    { find, first, pick, countBy },
+  ]);
+  return Object.fromEntries(reads) as ReadOnlyTables;
 }

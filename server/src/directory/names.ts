@@ -1,5 +1,5 @@
 import { type Holder, type NamedHolder, parcelAsHolder } from "@baton/domain";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { distinct, keyBy } from "../lib/lists";
 
 export type Names = {
@@ -10,7 +10,7 @@ export type Names = {
 };
 
 /** Today's names for any mix of sites, staff, parcels and shipments, in one query. */
-export async function lookUpNames(db: Records, ids: (string | null | undefined)[]): Promise<Names> {
+export async function lookUpNames(db: Reader, ids: (string | null | undefined)[]): Promise<Names> {
   const rows = keyBy(await db.findNames(distinct(ids)), row => `${row.type} ${row.id}`);
   const nameOf = (type: string, id: string): string => rows.get(`${type} ${id}`)?.name ?? "Unknown";
 

@@ -1,9 +1,9 @@
 import { type Directory, directorySchema, meReplySchema } from "@baton/domain";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import type { Api } from "../http/api";
 import { findUsers } from "./staff";
 
-async function readDirectory(db: Records): Promise<Directory> {
+async function readDirectory(db: Reader): Promise<Directory> {
   const companies = await db.cargoCompanies.find({}, { by: ["name"] });
 
   return {

@@ -1,13 +1,13 @@
 import { flagSchema, type FlagsPage, type Saved, type TasksReply, type User } from "@baton/domain";
-import { requireManager } from "../auth/permissions";
+import { requireManager } from "../directory/permissions";
 import { describeMove, idsNamedBy } from "../custody/describe-move";
-import type { Records } from "../db/store";
+import type { Reader, Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { cutPage, pageFrom } from "../http/paging";
 import { notFound } from "../lib/refusal";
 import { now } from "../lib/time";
 
-export async function summariseFlags(db: Records, user: User): Promise<TasksReply["flagged"]> {
+export async function summariseFlags(db: Reader, user: User): Promise<TasksReply["flagged"]> {
   if (user.role !== "manager") return { count: 0, flags: [] };
 
   const counts = await db.moves.countBy("flags", { awaitsManager: true });
@@ -19,7 +19,7 @@ export async function summariseFlags(db: Records, user: User): Promise<TasksRepl
   };
 }
 
-export async function listFlagged(db: Records, user: User, cursor?: string): Promise<FlagsPage> {
+export async function listFlagged(db: Reader, user: User, cursor?: string): Promise<FlagsPage> {
   requireManager(user);
 
   const found = await db.moves.find(
@@ -38,7 +38,7 @@ export async function listFlagged(db: Records, user: User, cursor?: string): Pro
   return { records, nextCursor };
 }
 
-export async function markSeen(tx: Records, user: User, id: string): Promise<Saved> {
+export async function markSeen(tx: Transaction, user: User, id: string): Promise<Saved> {
   requireManager(user);
   if (!(await tx.moves.first({ id }))) throw notFound("That record doesn't exist.");
 

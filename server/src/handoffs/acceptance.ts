@@ -13,7 +13,7 @@ import {
 } from "@baton/domain";
 import type { Challenge } from "../auth/codes";
 import { requireAccount } from "../auth/sign-in";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, serialsOf } from "../lib/lists";
 import { refused } from "../lib/refusal";
@@ -32,7 +32,7 @@ function mailText(code: string, requester: User, { from, to }: Sides, serials: S
 
 /** Asks the counterpart, whose address is `email`, to accept exactly this handoff. */
 export async function acceptanceChallenge(
-  db: Records,
+  db: Reader,
   requester: User,
   email: string,
   acceptance: Acceptance,
@@ -81,8 +81,8 @@ export async function acceptanceChallenge(
 }
 
 /** Who accepted, and the holder that they stood for then. Refuses another handoff's token. */
-export async function provenAcceptance(
-  db: Records,
+export async function verifyAcceptance(
+  db: Reader,
   user: User,
   handoff: HandoffRequest,
   token: string,

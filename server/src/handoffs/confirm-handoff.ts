@@ -8,26 +8,34 @@ import {
 } from "@baton/domain";
 import { refuseRepeats } from "../custody/admission";
 import { moveHeadsets } from "../custody/move-headsets";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { clientIdReused } from "../http/save-once";
 import { serialsOf } from "../lib/lists";
 import { forbidden } from "../lib/refusal";
-import { closeTasks } from "../tasks/assignments";
-import { provenAcceptance } from "./acceptance";
+import { closeTasks } from "../directory/assignments";
+import { verifyAcceptance } from "./acceptance";
 import { otherSide, ownSide, partyTypeOf } from "./parties";
 
 type Accepted = { other: NamedHolder; acceptedBy: string; flags?: Flag[] };
 
-async function acceptanceOf(tx: Records, user: User, request: HandoffRequest): Promise<Accepted> {
+async function acceptanceOf(
+  tx: Transaction,
+  user: User,
+  request: HandoffRequest,
+): Promise<Accepted> {
   const { acceptanceToken, acceptedBy, counterpart } = request;
-  if (acceptanceToken) return provenAcceptance(tx, user, request, acceptanceToken);
+  if (acceptanceToken) return verifyAcceptance(tx, user, request, acceptanceToken);
 
   const other = await otherSide(tx, ownSide(user), counterpart);
   return { other, acceptedBy, flags: other.kind === "borrower" ? [] : ["unverified_acceptance"] };
 }
 
 /** Null when there is no draft for this user to fill, as when the other party got there first. */
-async function claimDraft(tx: Records, user: User, id: string | undefined): Promise<string | null> {
+async function claimDraft(
+  tx: Transaction,
+  user: User,
+  id: string | undefined,
+): Promise<string | null> {
   if (id === undefined) return null;
 
   const [draft] = await tx.handoffs.lock({ id, status: "draft" });
@@ -40,7 +48,7 @@ async function claimDraft(tx: Records, user: User, id: string | undefined): Prom
 }
 
 export async function confirmHandoff(
-  tx: Records,
+  tx: Transaction,
   user: User,
   request: HandoffRequest,
 ): Promise<Saved> {
@@ -58,7 +66,7 @@ export async function confirmHandoff(
   const draftId = await claimDraft(tx, user, request.draftId);
   if (draftId === null && (await tx.handoffs.first({ id: clientId }))) throw clientIdReused();
 
-  const { facts } = await moveHeadsets(tx, {
+  const { recorded } = await moveHeadsets(tx, {
     id: clientId,
     kind: "handoff",
     items,
@@ -82,10 +90,10 @@ export async function confirmHandoff(
     toId: to.id,
     performedBy: user.id,
     acceptedBy,
-    confirmedAt: facts.confirmedAt,
-    lat: facts.lat,
-    lng: facts.lng,
-    accuracyM: facts.accuracyM,
+    confirmedAt: recorded.confirmedAt,
+    lat: recorded.lat,
+    lng: recorded.lng,
+    accuracyM: recorded.accuracyM,
   };
 
   if (draftId === null) {

@@ -6,7 +6,7 @@ import {
   staffAsHolder,
   type User,
 } from "@baton/domain";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { requireSite } from "../directory/sites";
 import { findUsers } from "../directory/staff";
 import { forbidden, refused } from "../lib/refusal";
@@ -17,7 +17,7 @@ export function ownSide(user: User): NamedHolder {
 }
 
 /** Deactivated staff count too: they may have left since, or still hold headsets. */
-async function holderBehind(db: Records, { type, id }: Counterpart): Promise<NamedHolder> {
+async function holderBehind(db: Reader, { type, id }: Counterpart): Promise<NamedHolder> {
   if (type === "site") return siteAsHolder(await requireSite(db, id));
 
   const [person] = await findUsers(db, { id });
@@ -26,7 +26,7 @@ async function holderBehind(db: Records, { type, id }: Counterpart): Promise<Nam
 }
 
 export async function otherSide(
-  db: Records,
+  db: Reader,
   own: NamedHolder,
   counterpart: Counterpart,
 ): Promise<NamedHolder> {

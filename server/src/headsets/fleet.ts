@@ -1,15 +1,15 @@
 import type { Fleet } from "@baton/domain";
 import { holderOf } from "../custody/move";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, serialsOf } from "../lib/lists";
 import { hashOf } from "../lib/secrets";
 
-export async function fleetEtag(db: Records): Promise<string> {
+export async function fleetEtag(db: Reader): Promise<string> {
   return `W/"${hashOf(await db.fleetVersion())}"`;
 }
 
-export async function readFleet(db: Records): Promise<Fleet> {
+export async function readFleet(db: Reader): Promise<Fleet> {
   const [groups, reported, scannedInError] = await Promise.all([
     db.groupFleet(),
     db.damageReports.pick(["serial"], { status: "open" }),

@@ -4,12 +4,12 @@ import { describeMove, idsNamedBy } from "../custody/describe-move";
 import { holderOf } from "../custody/move";
 import { reportsOn } from "../damage/list-reports";
 import type { DifferenceRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { lookUpNames, type Names } from "../directory/names";
 import { distinct } from "../lib/lists";
 import { notFound } from "../lib/refusal";
-import type { HistoryRow } from "./dossier";
-import { replayHistory } from "./replay-history";
+import type { HistoryRow } from "../db/queries/headset-history";
+import { replayHistory } from "../custody/replay-history";
 
 function describeEvent(event: HistoryRow, passedOver: boolean, names: Names): CustodyEvent {
   // The move carries these two when any of its headsets does, which says nothing of this one.
@@ -24,7 +24,10 @@ function describeEvent(event: HistoryRow, passedOver: boolean, names: Names): Cu
   };
 }
 
-function paperworkOn(db: Records, serial: Serial): Promise<[Report[], DifferenceRow[]]> {
+function findReportsAndCorrections(
+  db: Reader,
+  serial: Serial,
+): Promise<[Report[], DifferenceRow[]]> {
   return Promise.all([
     reportsOn(db, serial),
     db.shipmentDifferences.find(
@@ -34,13 +37,15 @@ function paperworkOn(db: Records, serial: Serial): Promise<[Report[], Difference
   ]);
 }
 
-export async function readHeadset(db: Records, serial: Serial): Promise<HeadsetDetail> {
-  const dossier = await db.findDossier(serial);
-  if (!dossier) throw notFound(`No headset has the serial ${serial}.`);
+export async function readHeadset(db: Reader, serial: Serial): Promise<HeadsetDetail> {
+  const found = await db.findHeadsetWithHistory(serial);
+  if (!found) throw notFound(`No headset has the serial ${serial}.`);
 
-  const { headset, history, hasPaperwork } = dossier;
+  const { headset, history, hasReportsOrCorrections } = found;
   const { steps, decisive } = replayHistory(history);
-  const [reports, corrections] = hasPaperwork ? await paperworkOn(db, serial) : [[], []];
+  const [reports, corrections] = hasReportsOrCorrections
+    ? await findReportsAndCorrections(db, serial)
+    : [[], []];
   const names = await lookUpNames(db, [
     headset.holderId,
     ...steps.flatMap(step => idsNamedBy(step.event.move)),

@@ -1,13 +1,13 @@
 import { type Headset, limits } from "@baton/domain";
 import { holderOf } from "../custody/move";
 import type { HeadsetRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 
 const PART_OF_A_SERIAL = /^[A-Z0-9-]*$/;
 
 /** Serials that start with the text come first, so an exact match leads. */
-async function findMatches(db: Records, part: string): Promise<HeadsetRow[]> {
+async function findMatches(db: Reader, part: string): Promise<HeadsetRow[]> {
   const limit = limits.searchResults;
 
   const onwards = await db.headsets.find({ serial: { atLeast: part } }, { by: ["serial"], limit });
@@ -22,7 +22,7 @@ async function findMatches(db: Records, part: string): Promise<HeadsetRow[]> {
   return [...starting, ...others].slice(0, limit);
 }
 
-export async function searchHeadsets(db: Records, part: string): Promise<Headset[]> {
+export async function searchHeadsets(db: Reader, part: string): Promise<Headset[]> {
   if (!PART_OF_A_SERIAL.test(part)) return [];
 
   const headsets = await findMatches(db, part);

@@ -1,11 +1,11 @@
 import type { Saved, Write } from "@baton/domain";
 import type { FastifyRequest } from "fastify";
-import type { Records } from "../db/store";
+import type { Reader, Transaction } from "../db/store";
 import { type Refusal, refused } from "../lib/refusal";
 
 type Call = Pick<FastifyRequest, "method" | "url" | "user" | "server">;
 
-type Work = (tx: Records) => Promise<Saved>;
+type Save = (tx: Transaction) => Promise<Saved>;
 
 export function clientIdReused(): Refusal {
   return refused("client_id_reused", "That clientId was already used for something else.");
@@ -16,7 +16,7 @@ function nameOf({ method, url }: Call): string {
 }
 
 export async function findStoredReply(
-  db: Records,
+  db: Reader,
   call: Call,
   clientId: string,
 ): Promise<Saved | undefined> {
@@ -28,7 +28,7 @@ export async function findStoredReply(
 }
 
 /** Every write goes through here: its work and its reply are stored together, or neither is. */
-export function saveOnceAs(call: Call, clientId: string, work: Work): Promise<Saved> {
+export function saveOnceAs(call: Call, clientId: string, save: Save): Promise<Saved> {
   return call.server.store.transaction(async tx => {
     // A repeat that arrives while the first is still at work waits here, then finds its reply.
     await tx.advisoryLock(`write ${clientId}`);
@@ -36,12 +36,12 @@ export function saveOnceAs(call: Call, clientId: string, work: Work): Promise<Sa
     const stored = await findStoredReply(tx, call, clientId);
     if (stored) return stored;
 
-    const reply = await work(tx);
+    const reply = await save(tx);
     await tx.storedReplies.insert({ clientId, userId: call.user.id, call: nameOf(call), reply });
     return reply;
   });
 }
 
-export function saveOnce(request: Call & { body: Write }, work: Work): Promise<Saved> {
-  return saveOnceAs(request, request.body.clientId, work);
+export function saveOnce(request: Call & { body: Write }, save: Save): Promise<Saved> {
+  return saveOnceAs(request, request.body.clientId, save);
 }

@@ -1,5 +1,5 @@
 import { idSchema } from "@baton/domain";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { notFound, refused } from "../lib/refusal";
 
 const FOLDER = "/media/";
@@ -8,7 +8,7 @@ export function photoUrl(id: string): string {
   return FOLDER + id;
 }
 
-export async function requireUploaded(db: Records, urls: string[]): Promise<void> {
+export async function requireUploaded(db: Reader, urls: string[]): Promise<void> {
   const ids = urls.flatMap(url => idSchema.safeParse(url.slice(FOLDER.length)).data ?? []);
   const uploaded = (await db.photos.pick(["id"], { id: ids })).map(photo => photoUrl(photo.id));
 
@@ -21,7 +21,7 @@ export async function requireUploaded(db: Records, urls: string[]): Promise<void
 }
 
 export async function readPhoto(
-  db: Records,
+  db: Reader,
   id: string,
   size: "image" | "thumbnail",
 ): Promise<Buffer> {

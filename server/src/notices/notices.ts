@@ -1,6 +1,6 @@
 import type { Notice, NoticeContent, NoticeRequest, Saved, User } from "@baton/domain";
-import { requireManager } from "../auth/permissions";
-import type { Records } from "../db/store";
+import { requireManager } from "../directory/permissions";
+import type { Reader, Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { clientIdReused } from "../http/save-once";
 import { distinct, idsOf } from "../lib/lists";
@@ -9,7 +9,7 @@ import { now } from "../lib/time";
 
 const NOTICES_SHOWN = 200;
 
-export async function listNotices(db: Records, user: User): Promise<Notice[]> {
+export async function listNotices(db: Reader, user: User): Promise<Notice[]> {
   const notices = await db.findNoticesFor(user, NOTICES_SHOWN);
   const authorIds = notices.map(notice => notice.authorId);
   const names = await lookUpNames(db, authorIds);
@@ -28,7 +28,7 @@ export async function listNotices(db: Records, user: User): Promise<Notice[]> {
 }
 
 /** It comes from an outbox, so a notice that was deleted or re-addressed since is no error. */
-export async function markRead(tx: Records, user: User, id: string): Promise<Saved> {
+export async function markRead(tx: Transaction, user: User, id: string): Promise<Saved> {
   const [notice] = await tx.notices.lock({ id });
   if (!notice?.audienceRoles.includes(user.role)) return { id };
 
@@ -43,7 +43,7 @@ function contentOf({ title, body, audienceRoles }: NoticeRequest): NoticeContent
 }
 
 export async function publishNotice(
-  tx: Records,
+  tx: Transaction,
   user: User,
   request: NoticeRequest,
 ): Promise<Saved> {
@@ -56,7 +56,7 @@ export async function publishNotice(
   return { id };
 }
 
-async function requireAuthor(tx: Records, user: User, id: string): Promise<void> {
+async function requireAuthor(tx: Transaction, user: User, id: string): Promise<void> {
   requireManager(user);
 
   const [notice] = await tx.notices.lock({ id });
@@ -65,7 +65,7 @@ async function requireAuthor(tx: Records, user: User, id: string): Promise<void>
 }
 
 export async function editNotice(
-  tx: Records,
+  tx: Transaction,
   user: User,
   id: string,
   request: NoticeRequest,
@@ -76,7 +76,7 @@ export async function editNotice(
   return { id };
 }
 
-export async function deleteNotice(tx: Records, user: User, id: string): Promise<Saved> {
+export async function deleteNotice(tx: Transaction, user: User, id: string): Promise<Saved> {
   await requireAuthor(tx, user, id);
   await tx.notices.delete({ id });
 

@@ -1,5 +1,5 @@
 import type { SiteRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { firstFew } from "./lists/first-few";
 
 function comparable(name: string): string {
@@ -7,7 +7,7 @@ function comparable(name: string): string {
 }
 
 /** By name in any case, or by id for when two sites share a name. */
-export async function findSite(db: Records, name: string): Promise<SiteRow> {
+export async function findSite(db: Reader, name: string): Promise<SiteRow> {
   const sites = await db.sites.find({}, { by: ["kind", "name"] });
   const matches = sites.filter(site => [site.id, comparable(site.name)].includes(comparable(name)));
   const [site] = matches;

@@ -2,14 +2,14 @@ import { randomUUID } from "node:crypto";
 import { countOf, nameSerials, siteAsHolder } from "@baton/domain";
 import { moveHeadsets } from "../custody/move-headsets";
 import type { SiteRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { now } from "../lib/time";
 import { listedElsewhere } from "./listed-elsewhere";
 import type { ListedHeadset } from "./lists/read-list";
 
 /** Gives the lines to print. */
 export async function importHeadsets(
-  tx: Records,
+  tx: Transaction,
   site: SiteRow,
   headsets: ListedHeadset[],
 ): Promise<string[]> {

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
 import { countOf, nameSerials, type Serial } from "@baton/domain";
 import type { ShipmentRow, SiteRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { serialsOf } from "../lib/lists";
-import { askKeepersToReceive } from "../tasks/assignments";
+import { askKeepersToReceive } from "../directory/assignments";
 import { listedElsewhere } from "./listed-elsewhere";
 import type { ListedHeadset } from "./lists/read-list";
 
@@ -15,7 +15,7 @@ function modelsOf(headsets: ListedHeadset[]): Record<Serial, string> | null {
 }
 
 async function findByReference(
-  tx: Records,
+  tx: Transaction,
   siteId: string,
   reference: string,
 ): Promise<ShipmentRow | undefined> {
@@ -32,7 +32,7 @@ function hasSameList(shipment: ShipmentRow, headsets: ListedHeadset[]): boolean 
   );
 }
 
-async function warningsAbout(tx: Records, serials: Serial[]): Promise<string[]> {
+async function warningsAbout(tx: Transaction, serials: Serial[]): Promise<string[]> {
   const known = serialsOf(
     await tx.headsets.pick(["serial"], { serial: serials }, { by: ["serial"] }),
   );
@@ -52,7 +52,7 @@ function describeTasks(keepers: string[], due: Date | undefined): string {
 
 /** Gives the lines to print. */
 export async function importShipment(
-  tx: Records,
+  tx: Transaction,
   site: SiteRow,
   headsets: ListedHeadset[],
   { reference, due }: ShipmentOptions,

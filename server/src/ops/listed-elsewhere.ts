@@ -1,8 +1,8 @@
 import { nameSerials, type Serial } from "@baton/domain";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 
 /** Warns of serials that another open shipment expects, which often means the wrong file. */
-export async function listedElsewhere(db: Records, serials: Serial[]): Promise<string[]> {
+export async function listedElsewhere(db: Reader, serials: Serial[]): Promise<string[]> {
   const imported = new Set(serials);
   const open = await db.inboundShipments.pick(["reference", "expectedSerials"], {
     status: ["expected", "receiving"],

@@ -1,15 +1,22 @@
 import { requireMigrated } from "../db/migrate";
 import type { SiteRow } from "../db/schema";
-import { createPostgresStore, type Records, type Store } from "../db/store";
+import { createPostgresStore, type Transaction, type Store } from "../db/store";
 import { findSite } from "./find-site";
 import { readList, type ListedHeadset } from "./lists/read-list";
 
 export type ImportOptions = { site: string; column?: string; dryRun?: boolean };
 
-export type Importer = (tx: Records, site: SiteRow, headsets: ListedHeadset[]) => Promise<string[]>;
+export type Importer = (
+  tx: Transaction,
+  site: SiteRow,
+  headsets: ListedHeadset[],
+) => Promise<string[]>;
 
 /** Does all of the work and then undoes it, so that a dry run meets every check of a real one. */
-async function rehearse(store: Store, work: (tx: Records) => Promise<string[]>): Promise<string[]> {
+async function rehearse(
+  store: Store,
+  work: (tx: Transaction) => Promise<string[]>,
+): Promise<string[]> {
   const rollback = new Error("This was a dry run, so nothing was saved.");
   let lines: string[] = [];
 
@@ -36,7 +43,7 @@ export async function runImport(
   await requireMigrated(databaseUrl);
 
   const store = createPostgresStore(databaseUrl);
-  const work = async (tx: Records): Promise<string[]> =>
+  const work = async (tx: Transaction): Promise<string[]> =>
     importer(tx, await findSite(tx, site), headsets);
 
   try {

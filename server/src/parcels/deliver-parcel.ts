@@ -1,17 +1,17 @@
 import { type DeliverRequest, type Saved, siteAsHolder, type User } from "@baton/domain";
 import { moveHeadsets } from "../custody/move-headsets";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { requireSite } from "../directory/sites";
 import { refused } from "../lib/refusal";
-import { claimKnownParcel } from "./claim-parcel";
+import { lockKnownParcel } from "./lock-parcel";
 
 export async function deliverParcel(
-  tx: Records,
+  tx: Transaction,
   user: User,
   id: string,
   request: DeliverRequest,
 ): Promise<Saved> {
-  const parcel = await claimKnownParcel(tx, user, id);
+  const parcel = await lockKnownParcel(tx, user, id);
   if (parcel.status === "delivered") return { id, status: "delivered" };
   if (parcel.status !== "sent") throw refused("wrong_parcel_step", "This parcel hasn't been sent.");
 
@@ -23,7 +23,7 @@ export async function deliverParcel(
     );
   }
 
-  const { facts } = await moveHeadsets(tx, {
+  const { recorded } = await moveHeadsets(tx, {
     id: request.clientId,
     kind: "parcel_delivered",
     items: parcel.serials.map(serial => ({ serial })),
@@ -35,7 +35,7 @@ export async function deliverParcel(
     performedBy: user.id,
     acceptedBy: request.acceptedBy,
   });
-  await tx.parcels.update({ id }, { status: "delivered", deliveredAt: facts.confirmedAt });
+  await tx.parcels.update({ id }, { status: "delivered", deliveredAt: recorded.confirmedAt });
 
   return { id, status: "delivered" };
 }

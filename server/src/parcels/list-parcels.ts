@@ -1,11 +1,11 @@
 import type { Parcel, User } from "@baton/domain";
-import { requireKeeper } from "../auth/permissions";
-import type { Records } from "../db/store";
+import { requireKeeper } from "../directory/permissions";
+import type { Reader } from "../db/store";
 import { idsOf } from "../lib/lists";
 
 const DELIVERED_SHOWN = 50;
 
-export async function listParcels(db: Records, user: User): Promise<Parcel[]> {
+export async function listParcels(db: Reader, user: User): Promise<Parcel[]> {
   const originSiteId = requireKeeper(user);
 
   const underWay = await db.parcels.pick(["id"], {

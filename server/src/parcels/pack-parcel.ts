@@ -1,27 +1,31 @@
 import type { Item, PackRequest, Saved, User } from "@baton/domain";
-import { requireKeeper } from "../auth/permissions";
+import { requireKeeper } from "../directory/permissions";
 import { lockHeadsets, refuseRepeats } from "../custody/admission";
 import { parcelHolding } from "../custody/leave-parcels";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { requireSite } from "../directory/sites";
 import { serialsOf } from "../lib/lists";
 import { refused } from "../lib/refusal";
 import { notInFuture, now } from "../lib/time";
-import { closeTasks } from "../tasks/assignments";
-import { claimKnownParcel, claimParcel, wrongStep } from "./claim-parcel";
+import { closeTasks } from "../directory/assignments";
+import { lockKnownParcel, lockParcel, wrongStep } from "./lock-parcel";
 import { admitToParcel } from "./packable";
 
 function hasSomethingNoted({ condition, override = false, fromCarton = false }: Item): boolean {
   return condition !== "good" || override || fromCarton;
 }
 
-export async function packParcel(tx: Records, user: User, request: PackRequest): Promise<Saved> {
+export async function packParcel(
+  tx: Transaction,
+  user: User,
+  request: PackRequest,
+): Promise<Saved> {
   const { destinationSiteId, items = [] } = request;
   const originSiteId = requireKeeper(user);
 
   // A draft that was deleted meanwhile comes back under its id, which the queued steps name.
   const id = request.draftId ?? request.clientId;
-  const draft = await claimParcel(tx, user, id);
+  const draft = await lockParcel(tx, user, id);
   if (draft && draft.status !== "draft") throw wrongStep(draft.status);
 
   if (destinationSiteId === originSiteId) {
@@ -45,8 +49,8 @@ export async function packParcel(tx: Records, user: User, request: PackRequest):
 }
 
 /** The draft keeps its list, ready to be changed and packed again. */
-export async function unpackParcel(tx: Records, user: User, id: string): Promise<Saved> {
-  const { status, serials } = await claimKnownParcel(tx, user, id);
+export async function unpackParcel(tx: Transaction, user: User, id: string): Promise<Saved> {
+  const { status, serials } = await lockKnownParcel(tx, user, id);
   if (status === "sent" || status === "delivered") throw wrongStep(status);
 
   await lockHeadsets(tx, serials);
@@ -57,8 +61,8 @@ export async function unpackParcel(tx: Records, user: User, id: string): Promise
 }
 
 /** A draft that is already gone is no error: the request may have waited in an outbox. */
-export async function deleteDraft(tx: Records, user: User, id: string): Promise<Saved> {
-  const parcel = await claimParcel(tx, user, id);
+export async function deleteDraft(tx: Transaction, user: User, id: string): Promise<Saved> {
+  const parcel = await lockParcel(tx, user, id);
   if (parcel && parcel.status !== "draft") throw wrongStep(parcel.status);
 
   await tx.parcels.delete({ id });

@@ -2,11 +2,15 @@ import { type HolderKind, replayCustody, type Serial } from "@baton/domain";
 import { lockHeadsets, obstacleAt, refuseBlocked } from "../custody/admission";
 import { loadHistories } from "../custody/history";
 import type { HeadsetRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { distinct, idsOf, serialsOf } from "../lib/lists";
 
 /** The event that created a headset comes first whatever its time, so it is never a later move. */
-async function movedSince(tx: Records, time: string, headsets: HeadsetRow[]): Promise<Set<Serial>> {
+async function movedSince(
+  tx: Transaction,
+  time: string,
+  headsets: HeadsetRow[],
+): Promise<Set<Serial>> {
   const recent = headsets.filter(headset => headset.lastEventAt > time);
   const histories = await loadHistories(tx, serialsOf(recent));
   const lastMoves = [...histories.values()].flatMap(events => replayCustody(events).decisive ?? []);
@@ -19,7 +23,7 @@ async function movedSince(tx: Records, time: string, headsets: HeadsetRow[]): Pr
  * came after the packing frees its headsets, even if it reached the server first.
  */
 export async function admitToParcel(
-  tx: Records,
+  tx: Transaction,
   scanned: Serial[],
   packedAt: string,
   destination: HolderKind,

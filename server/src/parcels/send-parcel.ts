@@ -2,14 +2,14 @@ import { type Item, type Saved, type SendRequest, type Serial, type User } from 
 import { lockHeadsets } from "../custody/admission";
 import { moveHeadsets } from "../custody/move-headsets";
 import type { ParcelRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { requireSite } from "../directory/sites";
 import { keyBy } from "../lib/lists";
-import { askKeepersToReceive, closeTasks } from "../tasks/assignments";
-import { claimKnownParcel, wrongStep } from "./claim-parcel";
+import { askKeepersToReceive, closeTasks } from "../directory/assignments";
+import { lockKnownParcel, wrongStep } from "./lock-parcel";
 
 /** Read under the headsets' locks, since a handoff may be taking some out at this moment. */
-async function contentsOf(tx: Records, parcel: ParcelRow): Promise<Item[]> {
+async function contentsOf(tx: Transaction, parcel: ParcelRow): Promise<Item[]> {
   const headsets = await lockHeadsets(tx, parcel.serials);
   const noted = keyBy(parcel.items, item => item.serial);
 
@@ -20,7 +20,7 @@ async function contentsOf(tx: Records, parcel: ParcelRow): Promise<Item[]> {
 
 /** One consignment's parcels may share a tracking number, but a warehouse's references can't. */
 async function unusedReference(
-  tx: Records,
+  tx: Transaction,
   parcel: ParcelRow,
   trackingNumber: string,
 ): Promise<string> {
@@ -35,7 +35,7 @@ async function unusedReference(
 }
 
 async function expectAtWarehouse(
-  tx: Records,
+  tx: Transaction,
   parcel: ParcelRow,
   serials: Serial[],
   trackingNumber: string,
@@ -54,14 +54,14 @@ async function expectAtWarehouse(
 }
 
 export async function sendParcel(
-  tx: Records,
+  tx: Transaction,
   user: User,
   id: string,
   request: SendRequest,
 ): Promise<Saved> {
   const { cargoCompany, trackingNumber } = request;
 
-  const parcel = await claimKnownParcel(tx, user, id);
+  const parcel = await lockKnownParcel(tx, user, id);
   if (parcel.status !== "packed") throw wrongStep(parcel.status);
 
   const contents = await contentsOf(tx, parcel);
@@ -70,7 +70,7 @@ export async function sendParcel(
   if (items.length === 0) throw wrongStep("draft");
 
   const destination = await requireSite(tx, parcel.destinationSiteId);
-  const { facts, moved } = await moveHeadsets(tx, {
+  const { recorded, moved } = await moveHeadsets(tx, {
     id: request.clientId,
     kind: "parcel_sent",
     items,
@@ -89,9 +89,9 @@ export async function sendParcel(
       serials: moved,
       cargoCompany,
       trackingNumber,
-      sentAt: facts.confirmedAt,
-      sentLat: facts.lat,
-      sentLng: facts.lng,
+      sentAt: recorded.confirmedAt,
+      sentLat: recorded.lat,
+      sentLng: recorded.lng,
     },
   );
   await tx.headsets.update({ serial: contents.map(item => item.serial) }, { packedIn: null });

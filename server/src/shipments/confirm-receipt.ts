@@ -6,20 +6,20 @@ import {
   tooManyHeadsets,
   type User,
 } from "@baton/domain";
-import { requireKeeper } from "../auth/permissions";
+import { requireKeeper } from "../directory/permissions";
 import type { Move } from "../custody/move";
 import { moveHeadsets } from "../custody/move-headsets";
 import type { ShipmentRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { requireSite } from "../directory/sites";
 import { tooLarge } from "../lib/refusal";
-import { closeTasks } from "../tasks/assignments";
+import { closeTasks } from "../directory/assignments";
 import { lockShipment } from "./find-shipment";
 import { reviewDiscrepancy } from "./review-discrepancy";
 import { tallyReceipt } from "./tally-receipt";
 
 async function moveInto(
-  tx: Records,
+  tx: Transaction,
   shipment: ShipmentRow,
   user: User,
   receipt: ReceiptRequest,
@@ -47,7 +47,7 @@ async function moveInto(
 
 /** A shipment keeps the time at which it first closed, whatever arrives later. */
 async function closeShipment(
-  tx: Records,
+  tx: Transaction,
   shipment: ShipmentRow,
   receivedCount: number,
   confirmedAt: string,
@@ -64,7 +64,7 @@ async function closeShipment(
 }
 
 export async function confirmReceipt(
-  tx: Records,
+  tx: Transaction,
   user: User,
   id: string,
   receipt: ReceiptRequest,
@@ -83,7 +83,7 @@ export async function confirmReceipt(
   }
 
   const move = await moveInto(tx, shipment, user, { ...receipt, items });
-  const { facts, stayed } = await moveHeadsets(tx, move);
+  const { recorded, stayed } = await moveHeadsets(tx, move);
   await tx.receipts.insert({
     id: receipt.clientId,
     shipmentId: id,
@@ -98,8 +98,13 @@ export async function confirmReceipt(
   }
 
   const writtenOff = [...writtenOffEarlier, ...stayed];
-  await closeShipment(tx, shipment, receivedCount, facts.confirmedAt);
-  await reviewDiscrepancy(tx, shipment, { received, writtenOff, broughtBack }, facts.confirmedAt);
+  await closeShipment(tx, shipment, receivedCount, recorded.confirmedAt);
+  await reviewDiscrepancy(
+    tx,
+    shipment,
+    { received, writtenOff, broughtBack },
+    recorded.confirmedAt,
+  );
 
   return { id, status: "received" };
 }

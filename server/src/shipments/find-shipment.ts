@@ -1,7 +1,7 @@
 import type { User } from "@baton/domain";
-import { requireKeeperOf } from "../auth/permissions";
+import { requireKeeperOf } from "../directory/permissions";
 import type { ShipmentRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Reader, Transaction } from "../db/store";
 import { notFound } from "../lib/refusal";
 
 function visibleTo(user: User, shipment: ShipmentRow | undefined): ShipmentRow {
@@ -11,12 +11,12 @@ function visibleTo(user: User, shipment: ShipmentRow | undefined): ShipmentRow {
   return shipment;
 }
 
-export async function readShipment(db: Records, user: User, id: string): Promise<ShipmentRow> {
+export async function readShipment(db: Reader, user: User, id: string): Promise<ShipmentRow> {
   return visibleTo(user, await db.inboundShipments.first({ id }));
 }
 
 /** Receipts and settlements of one shipment take turns, so each sees all that came before it. */
-export async function lockShipment(tx: Records, user: User, id: string): Promise<ShipmentRow> {
+export async function lockShipment(tx: Transaction, user: User, id: string): Promise<ShipmentRow> {
   const [shipment] = await tx.inboundShipments.lock({ id });
   return visibleTo(user, shipment);
 }

@@ -1,7 +1,7 @@
 import type { ShipmentsPage, ShipmentStatus, ShipmentSummary, User } from "@baton/domain";
-import { requireKeeper } from "../auth/permissions";
+import { requireKeeper } from "../directory/permissions";
 import type { ShipmentRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import type { Order, Where } from "../db/table";
 import { lookUpNames } from "../directory/names";
 import { cutPage, pageFrom } from "../http/paging";
@@ -23,7 +23,7 @@ type ShipmentHeading = Pick<ShipmentRow, (typeof HEADING)[number]> & { siteName:
 
 /** Shipments without their lists, which may hold 20,000 serials each. */
 export async function findShipments(
-  db: Records,
+  db: Reader,
   where: Where<ShipmentRow>,
   order?: Order<ShipmentRow>,
 ): Promise<ShipmentHeading[]> {
@@ -35,13 +35,13 @@ export async function findShipments(
 }
 
 export function countOpenDifferences(
-  db: Records,
+  db: Reader,
   shipmentIds: string[],
 ): Promise<Map<string, number>> {
   return db.shipmentDifferences.countBy("shipmentId", { shipmentId: shipmentIds, outcome: null });
 }
 
-async function summarise(db: Records, shipments: ShipmentHeading[]): Promise<ShipmentSummary[]> {
+async function summarise(db: Reader, shipments: ShipmentHeading[]): Promise<ShipmentSummary[]> {
   const open = await countOpenDifferences(db, idsOf(shipments));
 
   const receipts = await db.moves.pick(
@@ -62,7 +62,7 @@ async function summarise(db: Records, shipments: ShipmentHeading[]): Promise<Shi
 }
 
 export async function listShipments(
-  db: Records,
+  db: Reader,
   user: User,
   { status, cursor }: { status?: ShipmentStatus; cursor?: string },
 ): Promise<ShipmentsPage> {

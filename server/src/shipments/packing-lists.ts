@@ -1,7 +1,7 @@
 import type { PackingList, Receipt, User } from "@baton/domain";
-import { requireKeeper } from "../auth/permissions";
+import { requireKeeper } from "../directory/permissions";
 import type { ShipmentRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { groupBy, idsOf, keyBy } from "../lib/lists";
 import { ago, DAY } from "../lib/time";
@@ -10,7 +10,7 @@ import { readShipment } from "./find-shipment";
 const LATE_CARTONS_WITHIN = 30 * DAY;
 
 /** Each shipment's receipts, in order of arrival. */
-async function findReceipts(db: Records, shipmentIds: string[]): Promise<Map<string, Receipt[]>> {
+async function findReceipts(db: Reader, shipmentIds: string[]): Promise<Map<string, Receipt[]>> {
   const moves = await db.moves.find({ shipmentId: shipmentIds }, { by: ["number"] });
   const contents = keyBy(await db.receipts.find({ id: idsOf(moves) }), receipt => receipt.id);
   const keeperIds = moves.map(move => move.performedBy);
@@ -29,7 +29,7 @@ async function findReceipts(db: Records, shipmentIds: string[]): Promise<Map<str
 }
 
 export async function readPackingList(
-  db: Records,
+  db: Reader,
   user: User,
   id: string,
 ): Promise<PackingList & ShipmentRow> {
@@ -40,7 +40,7 @@ export async function readPackingList(
   return { ...shipment, siteName: names.site(shipment.siteId), receipts: receipts.get(id) ?? [] };
 }
 
-export async function listPackingLists(db: Records, user: User): Promise<PackingList[]> {
+export async function listPackingLists(db: Reader, user: User): Promise<PackingList[]> {
   const siteId = requireKeeper(user);
 
   const open = await db.inboundShipments.pick(["id"], {

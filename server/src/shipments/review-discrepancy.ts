@@ -1,9 +1,9 @@
 import { findDifferences, type Serial, updateDiscrepancy } from "@baton/domain";
 import type { DifferenceRow, ShipmentRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { idsOf } from "../lib/lists";
 import { now } from "../lib/time";
-import { askManagersToReview, closeTasks } from "../tasks/assignments";
+import { askManagersToReview, closeTasks } from "../directory/assignments";
 
 type Contents = { received: Serial[]; writtenOff: Serial[]; broughtBack: Serial[] };
 
@@ -19,7 +19,7 @@ function stillStanding(differences: DifferenceRow[], broughtBack: Serial[]): Dif
 
 /** Compares a closed shipment with what it should hold, and opens or closes the managers' task. */
 export async function reviewDiscrepancy(
-  tx: Records,
+  tx: Transaction,
   shipment: ShipmentRow,
   { received, writtenOff, broughtBack }: Contents,
   receivedAt: string,

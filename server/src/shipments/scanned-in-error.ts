@@ -1,11 +1,11 @@
 import type { Serial } from "@baton/domain";
 import { loadHistories } from "../custody/history";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { serialsOf } from "../lib/lists";
 
 /** Those whose record this shipment created, and which have neither moved nor been retired since. */
 export async function findRetractable(
-  db: Records,
+  db: Reader,
   shipmentId: string,
   serials: Serial[],
 ): Promise<Set<Serial>> {

@@ -6,15 +6,15 @@ import {
   type SettleRequest,
   type User,
 } from "@baton/domain";
-import { requireManager } from "../auth/permissions";
+import { requireManager } from "../directory/permissions";
 import { lockHeadsets } from "../custody/admission";
 import type { DifferenceRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { groupBy, idsOf, serialsOf } from "../lib/lists";
 import { refused } from "../lib/refusal";
 import { now } from "../lib/time";
-import { closeTasks } from "../tasks/assignments";
+import { closeTasks } from "../directory/assignments";
 import { lockShipment } from "./find-shipment";
 import { findRetractable } from "./scanned-in-error";
 
@@ -33,7 +33,7 @@ function choicesIn({ settlements }: SettleRequest, differences: DifferenceRow[])
   return choices;
 }
 
-async function refuseSettled(tx: Records, choices: Choice[]): Promise<void> {
+async function refuseSettled(tx: Transaction, choices: Choice[]): Promise<void> {
   const settled = choices.filter(choice => choice.outcome !== null);
   if (settled.length === 0) return;
 
@@ -58,7 +58,7 @@ function refuseUnfitting(choices: Choice[], retractable: Set<string | null>): vo
 }
 
 export async function settleDifferences(
-  tx: Records,
+  tx: Transaction,
   user: User,
   shipmentId: string,
   request: SettleRequest,

@@ -1,12 +1,12 @@
 import type { Difference, ShipmentDetail, User } from "@baton/domain";
 import { describeReports } from "../damage/list-reports";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, serialsOf } from "../lib/lists";
 import { readPackingList } from "./packing-lists";
 import { findRetractable } from "./scanned-in-error";
 
-async function describeDifferences(db: Records, shipmentId: string): Promise<Difference[]> {
+async function describeDifferences(db: Reader, shipmentId: string): Promise<Difference[]> {
   const differences = await db.shipmentDifferences.find(
     { shipmentId },
     { by: ["serial", "settledAt"] },
@@ -29,7 +29,7 @@ async function describeDifferences(db: Records, shipmentId: string): Promise<Dif
 }
 
 export async function readShipmentDetail(
-  db: Records,
+  db: Reader,
   user: User,
   id: string,
 ): Promise<ShipmentDetail> {

@@ -1,6 +1,6 @@
 import { conditionSchema, type Item, type ReceiptRequest, type Serial } from "@baton/domain";
 import type { ShipmentRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { serialsOf } from "../lib/lists";
 import { notInFuture } from "../lib/time";
 
@@ -34,13 +34,17 @@ function oncePerSerial(items: Item[]): Item[] {
 }
 
 /** A scan from before the record was struck off is only a colleague's copy of the mistake. */
-async function struckOffBefore(tx: Records, time: string, serials: Serial[]): Promise<Serial[]> {
+async function struckOffBefore(
+  tx: Transaction,
+  time: string,
+  serials: Serial[],
+): Promise<Serial[]> {
   const struckOff = await tx.headsets.find({ serial: serials, retiredReason: "scanned_in_error" });
   return serialsOf(struckOff.filter(({ outOfServiceSince: since }) => since && since <= time));
 }
 
 export async function tallyReceipt(
-  tx: Records,
+  tx: Transaction,
   shipment: ShipmentRow,
   receipt: ReceiptRequest,
 ): Promise<Tally> {

@@ -1,5 +1,5 @@
 import type { Task, User } from "@baton/domain";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { groupBy } from "../lib/lists";
 import {
   discrepanciesToReview,
@@ -7,12 +7,12 @@ import {
   parcelsToPack,
   reportsToReview,
   shipmentsToReceive,
-  type Work,
+  type TaskDetails,
 } from "./subjects";
 
-type WorkFinder = (db: Records, refIds: string[], user: User) => Promise<Work[]>;
+type DetailsFinder = (db: Reader, refIds: string[], user: User) => Promise<TaskDetails[]>;
 
-const findWork: Record<Task["type"], WorkFinder> = {
+const findWork: Record<Task["type"], DetailsFinder> = {
   receive_shipment: shipmentsToReceive,
   handoff: handoffsToRecord,
   pack_parcel: parcelsToPack,
@@ -23,21 +23,21 @@ const findWork: Record<Task["type"], WorkFinder> = {
 };
 
 /** The user's open tasks, the earliest due first and the undated last. */
-export async function listTasks(db: Records, user: User): Promise<Task[]> {
+export async function listTasks(db: Reader, user: User): Promise<Task[]> {
   const tasks = await db.tasks.find(
     { assigneeId: user.id, status: "open" },
     { by: ["dueAt", "createdAt", "id"] },
   );
 
-  const work = new Map<string, Work>();
+  const details = new Map<string, TaskDetails>();
   for (const [type, ofType] of groupBy(tasks, task => task.type)) {
     const refIds = ofType.map(task => task.refId);
     for (const each of await findWork[type](db, refIds, user))
-      work.set(`${type} ${each.refId}`, each);
+      details.set(`${type} ${each.refId}`, each);
   }
 
   return tasks.flatMap(task => {
-    const itsWork = work.get(`${task.type} ${task.refId}`);
+    const itsWork = details.get(`${task.type} ${task.refId}`);
     return itsWork ? [{ ...task, ...itsWork }] : [];
   });
 }

@@ -6,7 +6,7 @@ import {
   type User,
 } from "@baton/domain";
 import type { HandoffRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, idsOf, keyBy, serialsOf } from "../lib/lists";
 import { countOpenDifferences, findShipments } from "../shipments/list-shipments";
@@ -14,9 +14,9 @@ import { countOpenDifferences, findShipments } from "../shipments/list-shipments
 const NOTE_PREVIEW_LENGTH = 80;
 
 /** What a task says about the record that it points at. */
-export type Work = Pick<Task, "refId" | "siteName" | "subject">;
+export type TaskDetails = Pick<Task, "refId" | "siteName" | "subject">;
 
-export async function shipmentsToReceive(db: Records, ids: string[]): Promise<Work[]> {
+export async function shipmentsToReceive(db: Reader, ids: string[]): Promise<TaskDetails[]> {
   const shipments = await findShipments(db, { id: ids });
 
   return shipments.map(({ id, siteName, reference, expectedCount, receivedCount }) => ({
@@ -37,7 +37,11 @@ function asSeenBy(
     : { direction: "give", counterpart: { type: draft.toType, id: draft.toId } };
 }
 
-export async function handoffsToRecord(db: Records, ids: string[], user: User): Promise<Work[]> {
+export async function handoffsToRecord(
+  db: Reader,
+  ids: string[],
+  user: User,
+): Promise<TaskDetails[]> {
   const drafts = await db.handoffs.find({ id: ids });
   const partyIds = distinct(drafts.flatMap(draft => [draft.fromId, draft.toId]));
   const keepers = await db.staffUsers.find({ id: partyIds, role: "keeper" });
@@ -63,7 +67,7 @@ export async function handoffsToRecord(db: Records, ids: string[], user: User): 
   });
 }
 
-export async function parcelsToPack(db: Records, ids: string[]): Promise<Work[]> {
+export async function parcelsToPack(db: Reader, ids: string[]): Promise<TaskDetails[]> {
   const parcels = await db.parcels.pick(["id", "destinationSiteId"], { id: ids });
   const siteIds = parcels.map(parcel => parcel.destinationSiteId);
   const names = await lookUpNames(db, siteIds);
@@ -75,7 +79,7 @@ export async function parcelsToPack(db: Records, ids: string[]): Promise<Work[]>
   }));
 }
 
-export async function discrepanciesToReview(db: Records, ids: string[]): Promise<Work[]> {
+export async function discrepanciesToReview(db: Reader, ids: string[]): Promise<TaskDetails[]> {
   const shipments = await findShipments(db, { id: ids });
   const open = await countOpenDifferences(db, idsOf(shipments));
 
@@ -87,7 +91,7 @@ export async function discrepanciesToReview(db: Records, ids: string[]): Promise
 }
 
 /** A report's site is its shipment's, or else the site that holds the headset. */
-export async function reportsToReview(db: Records, ids: string[]): Promise<Work[]> {
+export async function reportsToReview(db: Reader, ids: string[]): Promise<TaskDetails[]> {
   const reports = await db.damageReports.find({ id: ids });
 
   const shipmentIds = distinct(reports.map(report => report.shipmentId));

@@ -1,21 +1,42 @@
 import type { Serial } from "@baton/domain";
 import { eq, sql } from "drizzle-orm";
-import type { ShownMove } from "../custody/describe-move";
-import type { Database } from "../db/postgres-table";
-import { type EventRow, type HeadsetRow, headsets } from "../db/schema";
+import type { Database } from "../postgres-table";
+import { type EventRow, type HeadsetRow, headsets, type MoveRow } from "../schema";
 
-export type HistoryRow = ShownMove & Omit<EventRow, "serial" | "damageReportId">;
+type MoveColumns = Pick<
+  MoveRow,
+  | "id"
+  | "kind"
+  | "fromType"
+  | "fromId"
+  | "toType"
+  | "toId"
+  | "shipmentId"
+  | "performedBy"
+  | "acceptedBy"
+  | "confirmedAt"
+  | "lat"
+  | "lng"
+  | "accuracyM"
+  | "flags"
+>;
 
-export type Dossier = {
+export type HistoryRow = MoveColumns & Omit<EventRow, "serial" | "damageReportId">;
+
+export type HeadsetWithHistory = {
   headset: HeadsetRow;
   history: HistoryRow[];
   /** Whether it has damage reports or corrections. Most have neither, which saves asking. */
-  hasPaperwork: boolean;
+  hasReportsOrCorrections: boolean;
+};
+
+export type HistoryQueries = {
+  findHeadsetWithHistory(serial: Serial): Promise<HeadsetWithHistory | undefined>;
 };
 
 const wanted = sql.placeholder("serial");
 
-const hasPaperwork = sql<boolean>`
+const hasReportsOrCorrections = sql<boolean>`
   exists (select from damage_reports where serial = ${wanted}) or exists (
     select from shipment_differences where serial = ${wanted} and outcome = 'scanned_in_error')`;
 
@@ -33,15 +54,17 @@ const history = sql<HistoryRow[]>`(
   ) as event)`;
 
 /** One prepared statement: building, planning and sending one costs more than running it. */
-export function prepareDossier(db: Database): (serial: Serial) => Promise<Dossier | undefined> {
+export function historyQueries(db: Database): HistoryQueries {
   const statement = db
-    .select({ headset: headsets, history, hasPaperwork })
+    .select({ headset: headsets, history, hasReportsOrCorrections })
     .from(headsets)
     .where(eq(headsets.serial, wanted))
-    .prepare("dossier");
+    .prepare("headset_with_history");
 
-  return async serial => {
-    const [dossier] = await statement.execute({ serial });
-    return dossier;
+  return {
+    async findHeadsetWithHistory(serial) {
+      const [found] = await statement.execute({ serial });
+      return found;
+    },
   };
 }

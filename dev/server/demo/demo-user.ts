@@ -4,7 +4,7 @@ import type { SiteRow, StaffRow } from "../../../server/src/db/schema";
 import { Caller, type Reply } from "../../../server/testing/caller";
 
 /** A signed-in member of the demo's staff, who calls the real routes as their phone would. */
-export type Actor = StaffRow & {
+export type DemoUser = StaffRow & {
   write: (url: string, body?: object) => Promise<Reply["body"]>;
   upload: (photo: Buffer) => Promise<Reply["body"]>;
 };
@@ -16,7 +16,7 @@ async function succeeding(call: Promise<Reply>): Promise<Reply["body"]> {
   return body;
 }
 
-export function actorFor(app: FastifyInstance, account: StaffRow, token: string): Actor {
+export function signedInAs(app: FastifyInstance, account: StaffRow, token: string): DemoUser {
   const phone = new Caller(app, token);
 
   return {
@@ -26,9 +26,9 @@ export function actorFor(app: FastifyInstance, account: StaffRow, token: string)
   };
 }
 
-export type Stamp = Place & { confirmedAt: string };
+export type TimeAndPlace = Place & { confirmedAt: string };
 
 /** When and where something was confirmed: a few steps from the site's own point. */
-export function at(site: SiteRow, confirmedAt: string): Stamp {
+export function at(site: SiteRow, confirmedAt: string): TimeAndPlace {
   return { confirmedAt, lat: site.lat + 0.0001, lng: site.lng - 0.0002, accuracyM: 12 };
 }

@@ -1,9 +1,9 @@
 import type { User } from "@baton/domain";
 import { and, eq, sql } from "drizzle-orm";
-import type { Database } from "../db/postgres-table";
-import { sessions, sites, staffUsers } from "../db/schema";
+import type { Database } from "../postgres-table";
+import { sessions, sites, staffUsers } from "../schema";
 
-export type AuthQueries = {
+export type UserQueries = {
   findActiveUser(email: string): Promise<User | undefined>;
   /** A deactivated account's sessions are not found. */
   findSession(tokenHash: string): Promise<{ user: User; lastUsedAt: string } | undefined>;
@@ -18,7 +18,7 @@ const user = {
   siteName: sites.name,
 };
 
-export function authQueries(db: Database): AuthQueries {
+export function userQueries(db: Database): UserQueries {
   // Prepared, since every call pays for it.
   const session = db
     .select({ user, lastUsedAt: sessions.lastUsedAt })

@@ -1,7 +1,7 @@
 import type { User } from "@baton/domain";
 import { arrayContains, desc, eq, or } from "drizzle-orm";
-import type { Database } from "../db/postgres-table";
-import { type NoticeRow, notices } from "../db/schema";
+import type { Database } from "../postgres-table";
+import { type NoticeRow, notices } from "../schema";
 
 export type NoticeQueries = {
   /** Those for the user's role or written by them, newest first. */

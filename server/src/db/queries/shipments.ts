@@ -1,6 +1,6 @@
 import type { Serial } from "@baton/domain";
 import { sql } from "drizzle-orm";
-import type { Database } from "../db/postgres-table";
+import type { Database } from "../postgres-table";
 
 type Listing = { serial: Serial; reference: string };
 

@@ -1,6 +1,6 @@
 import type { Holder, HolderKind } from "@baton/domain";
 import { sql } from "drizzle-orm";
-import type { Database } from "../db/postgres-table";
+import type { Database } from "../postgres-table";
 
 /** A parcel's name is its destination's, and a shipment's is its reference. */
 export type NameRow = {
@@ -10,7 +10,7 @@ export type NameRow = {
   kind: HolderKind | null;
 };
 
-export type DirectoryQueries = { findNames(ids: string[]): Promise<NameRow[]> };
+export type NameQueries = { findNames(ids: string[]): Promise<NameRow[]> };
 
 const everyName = sql`(
   select 'site' as type, id, name, kind::text from sites
@@ -22,7 +22,7 @@ const everyName = sql`(
   select 'shipment', id, reference, null from inbound_shipments
 ) as names`;
 
-export function directoryQueries(db: Database): DirectoryQueries {
+export function nameQueries(db: Database): NameQueries {
   // Shown the list itself, PostgreSQL would plan anew each time for its length.
   const wanted = sql`(select ${sql.placeholder("ids")}::uuid[])`;
 

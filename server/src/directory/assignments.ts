@@ -1,21 +1,21 @@
 import type { TaskRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { DAY, fromNow } from "../lib/time";
 
-type Work = Pick<TaskRow, "type" | "refId" | "dueAt">;
+type NewTask = Pick<TaskRow, "type" | "refId" | "dueAt">;
 
 /** Nobody gets a second open task for the same work. */
-async function assign(tx: Records, staff: { id: string }[], work: Work): Promise<void> {
-  const open = await tx.tasks.find({ type: work.type, refId: work.refId, status: "open" });
+async function assign(tx: Transaction, staff: { id: string }[], newTask: NewTask): Promise<void> {
+  const open = await tx.tasks.find({ type: newTask.type, refId: newTask.refId, status: "open" });
   const assigned = new Set(open.map(task => task.assigneeId));
   const others = staff.filter(({ id }) => !assigned.has(id)).map(({ id }) => ({ assigneeId: id }));
 
-  await tx.tasks.insertMany(others, work);
+  await tx.tasks.insertMany(others, newTask);
 }
 
 /** Gives each of the warehouse's active keepers a task, and says who they are. */
 export async function askKeepersToReceive(
-  tx: Records,
+  tx: Transaction,
   shipment: { id: string; siteId: string },
   dueAt: string | null,
 ): Promise<string[]> {
@@ -29,12 +29,12 @@ export async function askKeepersToReceive(
 }
 
 /** `refId` is a damage report, or a shipment with a discrepancy. */
-export async function askManagersToReview(tx: Records, refId: string): Promise<void> {
+export async function askManagersToReview(tx: Transaction, refId: string): Promise<void> {
   const managers = await tx.staffUsers.find({ role: "manager", active: true });
   await assign(tx, managers, { type: "review_damage", refId, dueAt: fromNow(DAY) });
 }
 
 /** The work is done for everyone who was asked to do it. */
-export function closeTasks(tx: Records, type: TaskRow["type"], refId: string): Promise<void> {
+export function closeTasks(tx: Transaction, type: TaskRow["type"], refId: string): Promise<void> {
   return tx.tasks.update({ type, refId, status: "open" }, { status: "done" });
 }

@@ -1,33 +1,33 @@
 import type { Serial } from "@baton/domain";
 import { sql } from "drizzle-orm";
-import { bulkInsert, unnested } from "../db/clauses";
-import type { Database } from "../db/postgres-table";
-import { type HeadsetRow, headsets } from "../db/schema";
+import { bulkInsert, unnested } from "../clauses";
+import type { Database } from "../postgres-table";
+import { type HeadsetRow, headsets } from "../schema";
 
-export type Whereabouts = Pick<
+export type CustodyState = Pick<
   HeadsetRow,
   "status" | "holderType" | "holderId" | "lastLat" | "lastLng" | "lastEventAt"
 >;
 
-export type HeadsetChange = Whereabouts & Pick<HeadsetRow, "serial" | "lastPassedOverAt">;
+export type HeadsetChange = CustodyState & Pick<HeadsetRow, "serial" | "lastPassedOverAt">;
 
-export type CustodyQueries = {
+export type HeadsetWrites = {
   /** Creates those that don't exist yet, and gives their serials. */
   createHeadsets(
     wanted: Pick<HeadsetRow, "serial" | "model">[],
-    whereabouts: Whereabouts,
+    state: CustodyState,
   ): Promise<Serial[]>;
   changeHeadsets(changes: HeadsetChange[]): Promise<void>;
 };
 
-export function custodyQueries(db: Database): CustodyQueries {
+export function headsetWrites(db: Database): HeadsetWrites {
   return {
-    async createHeadsets(wanted, whereabouts) {
+    async createHeadsets(wanted, state) {
       if (wanted.length === 0) return [];
 
       // In serial order, so that two receipts creating the same headsets can't deadlock.
       const { rows } = await db.execute<{ serial: Serial }>(sql`
-        ${bulkInsert(headsets, wanted, whereabouts)}
+        ${bulkInsert(headsets, wanted, state)}
         order by given.serial collate "C"
         on conflict do nothing
         returning serial`);

@@ -1,15 +1,15 @@
 import type { User } from "@baton/domain";
-import { requireKeeper, requireKeeperOf } from "../auth/permissions";
+import { requireKeeper, requireKeeperOf } from "../directory/permissions";
 import type { ParcelRow } from "../db/schema";
-import type { Records } from "../db/store";
+import type { Transaction } from "../db/store";
 import { notFound, type Refusal, refused } from "../lib/refusal";
 
 /**
  * Makes the steps of one parcel take turns. Locking its row here could deadlock with a handoff,
  * which locks headsets first and then the parcels that it takes them out of.
  */
-export async function claimParcel(
-  tx: Records,
+export async function lockParcel(
+  tx: Transaction,
   user: User,
   id: string,
 ): Promise<ParcelRow | undefined> {
@@ -22,8 +22,8 @@ export async function claimParcel(
   return parcel;
 }
 
-export async function claimKnownParcel(tx: Records, user: User, id: string): Promise<ParcelRow> {
-  const parcel = await claimParcel(tx, user, id);
+export async function lockKnownParcel(tx: Transaction, user: User, id: string): Promise<ParcelRow> {
+  const parcel = await lockParcel(tx, user, id);
   if (!parcel) throw notFound("That parcel isn't on record.");
 
   return parcel;

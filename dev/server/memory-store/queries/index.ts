@@ -1,0 +1,30 @@
+import type { ReadQueries, WriteQueries } from "../../../../server/src/db/queries";
+import type { ReadOnlyTables, Tables } from "../../../../server/src/db/tables";
+import { fleetQueries } from "./fleet";
+import { historyQueries } from "./headset-history";
+import { headsetWrites } from "./headset-writes";
+import { nameQueries } from "./names";
+import { noticeQueries } from "./notices";
+import { searchQueries } from "./search";
+import { shipmentQueries } from "./shipments";
+import { userQueries } from "./users";
+
+export function readQueries(db: ReadOnlyTables): ReadQueries {
+  return {
+    ...fleetQueries(db),
+    ...historyQueries(db),
+    ...nameQueries(db),
+    ...noticeQueries(db),
+    ...searchQueries(db),
+    ...shipmentQueries(db),
+    ...userQueries(db),
+  };
+}
+
+export function writeQueries(db: Tables): WriteQueries {
+  return {
+    ...headsetWrites(db),
+    // Transactions run one at a time here, so there is never another to wait for.
+    advisoryLock: () => Promise.resolve(),
+  };
+}

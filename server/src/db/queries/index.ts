@@ -1,0 +1,41 @@
+import type { Database } from "../postgres-table";
+import { type FleetQueries, fleetQueries } from "./fleet";
+import { type HistoryQueries, historyQueries } from "./headset-history";
+import { type HeadsetWrites, headsetWrites } from "./headset-writes";
+import { type Locks, locks } from "./locks";
+import { type NameQueries, nameQueries } from "./names";
+import { type NoticeQueries, noticeQueries } from "./notices";
+import { type SearchQueries, searchQueries } from "./search";
+import { type ShipmentQueries, shipmentQueries } from "./shipments";
+import { type UserQueries, userQueries } from "./users";
+
+/** The reads that need a join or a total, which a table's plain reads can't do. */
+export type ReadQueries = FleetQueries &
+  HistoryQueries &
+  NameQueries &
+  NoticeQueries &
+  SearchQueries &
+  ShipmentQueries &
+  UserQueries;
+
+/** Only a transaction has these. */
+export type WriteQueries = HeadsetWrites & Locks;
+
+export function readQueries(db: Database): ReadQueries {
+  return {
+    ...fleetQueries(db),
+    ...historyQueries(db),
+    ...nameQueries(db),
+    ...noticeQueries(db),
+    ...searchQueries(db),
+    ...shipmentQueries(db),
+    ...userQueries(db),
+  };
+}
+
+export function writeQueries(db: Database): WriteQueries {
+  return {
+    ...headsetWrites(db),
+    ...locks(db),
+  };
+}
