@@ -4,16 +4,37 @@ const typescript = require("typescript-eslint");
 
 const tests = ["**/*.test.{ts,tsx}", "**/testing/**", "e2e/**", "bench/app/**"];
 
-const lowerLayers = ["store", "outbox", "api", "lib", "device"].map(name => `./src/${name}`);
 const shipped = ["./index.tsx", "./app", "./src", "./domain", "./server/src"];
 
-// Imports run one way: app -> components -> hooks -> store, outbox, api -> domain <- server.
+// From the top floor down. A folder imports only from the floors below its own.
+const appFloors = [
+  ["components"],
+  ["hooks"],
+  ["views"],
+  ["store"],
+  ["outbox"],
+  ["api"],
+  ["storage", "device"],
+  ["lib", "theme"],
+];
+
+function floorZones(root, floors) {
+  return floors.flatMap((floor, level) =>
+    floor.map(folder => ({
+      target: `${root}/${folder}`,
+      from: root,
+      except: [folder, ...floors.slice(level + 1).flat()].map(allowed => `./${allowed}`),
+      message: `${folder} may import only from the floors below it.`,
+    })),
+  );
+}
+
 const zones = [
+  ...floorZones("./src", appFloors),
   { target: shipped, from: ["./dev", "./testing", "./server/testing", "./bench"] },
   { target: "./src", from: ["./app", "./server"] },
-  { target: "./app", from: ["./server", "./src/store", "./src/outbox", "./src/api"] },
-  { target: ["./src/hooks", "./src/theme", ...lowerLayers], from: "./src/components" },
-  { target: lowerLayers, from: "./src/hooks" },
+  { target: "./app", from: "./src", except: ["./components", "./hooks"] },
+  { target: "./app", from: "./server" },
   { target: "./server", from: ["./app", "./src"] },
   { target: "./domain", from: ["./app", "./src", "./server"] },
 ];
@@ -33,6 +54,12 @@ module.exports = defineConfig([
       "import/no-restricted-paths": ["error", { zones }],
       "no-nested-ternary": "error",
     },
+  },
+  {
+    // These run without a screen, in the background task or as pure functions.
+    files: ["src/{views,store,outbox,api,storage,lib}/**"],
+    ignores: tests,
+    rules: { "no-restricted-imports": ["error", "react", "expo-router"] },
   },
   {
     // Tests carry no types, and may use the stand-ins.

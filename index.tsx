@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { App } from "./src/App";
 import { defineBackgroundFlush, registerBackgroundFlush } from "./src/device/background-flush";
 import { phone } from "./src/device/phone";
-import { createServices } from "./src/services";
+import { createServices } from "./src/store/services";
 
 const services = createServices(phone);
 

@@ -1,2 +1,2 @@
 export { RootLayout as default } from "../src/components/shell/RootLayout";
-export { CrashScreen as ErrorBoundary } from "../src/components/shell/TroubleScreen";
+export { CrashScreen as ErrorBoundary } from "../src/components/shell/ErrorScreen";

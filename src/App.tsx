@@ -1,7 +1,7 @@
 import { ExpoRoot } from "expo-router";
 import type { ReactNode } from "react";
 import { ServicesContext } from "./hooks/useServices";
-import type { Services } from "./services";
+import type { Services } from "./store/services";
 
 const routes = require.context("../app");
 

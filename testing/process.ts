@@ -1,4 +1,4 @@
-import { createServices } from "../src/services";
+import { createServices } from "../src/store/services";
 
 let running = null;
 

@@ -2,7 +2,7 @@ import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
 
 import { App } from "../../src/App";
-import { createServices } from "../../src/services";
+import { createServices } from "../../src/store/services";
 import { showsControls } from "./address";
 import { Controls } from "./Controls";
 import { keepFocusAfterEnter } from "./keep-focus";

@@ -2,7 +2,7 @@ import { SERVER_TIME_HEADER } from "@baton/domain";
 import { fromByteArray } from "base64-js";
 import { z, type ZodType } from "zod";
 import type { Device } from "../device/device";
-import { failureOf, foreignReply, noReply, timedOut } from "./failure";
+import { failureFromReply, unexpectedReply, noReply, timedOut } from "./failure";
 
 const CALL_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -19,12 +19,12 @@ type Call = {
 
 type Reply = { status: number; etag: string | null; body: unknown };
 
-export type Tagged<Value> = { etag: string | null; value: Value };
+export type WithEtag<Value> = { etag: string | null; value: Value };
 
 export type Api = {
   get: <T>(path: string, schema: ZodType<T>) => Promise<T>;
   /** Gives `held` back when the server's copy is the same. */
-  getIfChanged: <T>(path: string, schema: ZodType<T>, held?: Tagged<T>) => Promise<Tagged<T>>;
+  getIfChanged: <T>(path: string, schema: ZodType<T>, held?: WithEtag<T>) => Promise<WithEtag<T>>;
   send: <T>(method: Call["method"], path: string, body: object, schema: ZodType<T>) => Promise<T>;
   upload: <T>(path: string, form: FormData, schema: ZodType<T>) => Promise<T>;
   /** Gives a data URI. */
@@ -84,13 +84,13 @@ export function createApi(
 
   function read<T>({ status, body }: Reply, schema: ZodType<T>): T {
     if (status >= 300) {
-      const failure = failureOf(status, body);
+      const failure = failureFromReply(status, body);
       if (failure.kind === "signed_out") session?.onRejected();
       throw failure;
     }
 
     const parsed = schema.safeParse(body);
-    if (!parsed.success) throw foreignReply(status);
+    if (!parsed.success) throw unexpectedReply(status);
     return parsed.data;
   }
 

@@ -11,14 +11,14 @@ import type { ZodType } from "zod";
 import type { Device } from "../device/device";
 import { ignore } from "../lib/errors";
 import { CACHE_FORMAT } from "./cache";
-import type { Api, Tagged } from "./client";
+import type { Api, WithEtag } from "./client";
 import type { QueryOf } from "./query";
 
 /** The large answers. They are kept in files, so that they never crowd out unsent work. */
 export type Copies = {
-  fleet: QueryOf<Tagged<Fleet>>;
-  packingLists: QueryOf<Tagged<PackingLists>>;
-  parcels: QueryOf<Tagged<Parcels>>;
+  fleet: QueryOf<WithEtag<Fleet>>;
+  packingLists: QueryOf<WithEtag<PackingLists>>;
+  parcels: QueryOf<WithEtag<Parcels>>;
 };
 
 type Context = {
@@ -29,7 +29,7 @@ type Context = {
   ended: AbortSignal;
 };
 
-function copyOf<T>(context: Context, resource: string, schema: ZodType<T>): QueryOf<Tagged<T>> {
+function copyOf<T>(context: Context, resource: string, schema: ZodType<T>): QueryOf<WithEtag<T>> {
   const { api, queryClient, files, userId, ended } = context;
   const queryKey = [resource];
   const copyFile = `${resource}-${CACHE_FORMAT}-${userId}.json`;
@@ -47,9 +47,9 @@ function copyOf<T>(context: Context, resource: string, schema: ZodType<T>): Quer
     if (!ended.aborted) await files.write(name, text);
   }
 
-  let onDisk: Tagged<T> | undefined;
+  let onDisk: WithEtag<T> | undefined;
 
-  async function keep(copy: Tagged<T>): Promise<void> {
+  async function keep(copy: WithEtag<T>): Promise<void> {
     if (copy !== onDisk) await store(copyFile, JSON.stringify(copy));
     onDisk = copy;
     await store(timeFile, String(Date.now()));
@@ -66,7 +66,7 @@ function copyOf<T>(context: Context, resource: string, schema: ZodType<T>): Quer
     async queryFn() {
       await restored;
 
-      const held = queryClient.getQueryData<Tagged<T>>(queryKey);
+      const held = queryClient.getQueryData<WithEtag<T>>(queryKey);
       const copy = await api.getIfChanged(`/${resource}`, schema, held);
 
       await keep(copy).catch(ignore);

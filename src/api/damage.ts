@@ -10,7 +10,7 @@ import {
 } from "@baton/domain";
 import type { Api } from "./client";
 import { pagedQuery, type PagedQueryOf, type QueryOf } from "./query";
-import { writeNow } from "./write";
+import { writeOnline } from "./write";
 
 export function reportsQuery(
   api: Api,
@@ -33,7 +33,7 @@ export function decideReport(
   id: string,
   request: Omit<DecisionRequest, "clientId">,
 ): Promise<Saved> {
-  return writeNow(api, "POST", `/damage-reports/${id}/decision`, request);
+  return writeOnline(api, "POST", `/damage-reports/${id}/decision`, request);
 }
 
 export async function uploadPhoto(api: Api, id: string, file: Blob): Promise<string> {

@@ -32,7 +32,7 @@ export function timedOut(): CallFailure {
   return new CallFailure("unreachable", { code: "timeout", message });
 }
 
-export function foreignReply(status: number): CallFailure {
+export function unexpectedReply(status: number): CallFailure {
   const message =
     status >= 500
       ? "The server is not available just now."
@@ -43,14 +43,14 @@ export function foreignReply(status: number): CallFailure {
 
 const TOO_LARGE: Problem = { code: "too_large", message: "This is too large for the server." };
 
-export function failureOf(status: number, body: unknown): CallFailure {
+export function failureFromReply(status: number, body: unknown): CallFailure {
   const problem = problemSchema.safeParse(body).data;
 
   // A proxy words its 413 in its own way, and sending the same bytes again can't help.
   if (status === 413) return new CallFailure("refused", problem ?? TOO_LARGE, status);
-  if (!problem || status < 400) return foreignReply(status);
+  if (!problem || status < 400) return unexpectedReply(status);
   if (status === 401) return new CallFailure("signed_out", problem, status);
 
-  const isPassing = status === 408 || status === 429 || status >= 500;
-  return new CallFailure(isPassing ? "try_later" : "refused", problem, status);
+  const isTemporary = status === 408 || status === 429 || status >= 500;
+  return new CallFailure(isTemporary ? "try_later" : "refused", problem, status);
 }

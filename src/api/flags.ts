@@ -1,12 +1,12 @@
 import { flagsPageSchema, type FlagsPage, type Saved } from "@baton/domain";
 import type { Api } from "./client";
 import { pagedQuery, type PagedQueryOf } from "./query";
-import { writeNow } from "./write";
+import { writeOnline } from "./write";
 
 export function flagsQuery(api: Api): PagedQueryOf<FlagsPage> {
   return pagedQuery(api, "/flags", {}, flagsPageSchema);
 }
 
 export function markSeen(api: Api, id: string): Promise<Saved> {
-  return writeNow(api, "POST", `/flags/${id}/seen`);
+  return writeOnline(api, "POST", `/flags/${id}/seen`);
 }

@@ -8,7 +8,7 @@ import {
 import { KEEP_OFFLINE } from "./cache";
 import type { Api } from "./client";
 import type { QueryOf } from "./query";
-import { writeNow } from "./write";
+import { writeOnline } from "./write";
 
 export function noticesQuery(api: Api): QueryOf<{ notices: Notice[] }> {
   return {
@@ -19,13 +19,13 @@ export function noticesQuery(api: Api): QueryOf<{ notices: Notice[] }> {
 }
 
 export function postNotice(api: Api, request: NoticeRequest): Promise<Saved> {
-  return writeNow(api, "POST", "/notices", request);
+  return writeOnline(api, "POST", "/notices", request);
 }
 
 export function editNotice(api: Api, id: string, content: NoticeContent): Promise<Saved> {
-  return writeNow(api, "PUT", `/notices/${id}`, content);
+  return writeOnline(api, "PUT", `/notices/${id}`, content);
 }
 
 export function deleteNotice(api: Api, id: string): Promise<Saved> {
-  return writeNow(api, "DELETE", `/notices/${id}`);
+  return writeOnline(api, "DELETE", `/notices/${id}`);
 }

@@ -36,7 +36,7 @@ export function pagedQuery<Page extends Paged>(
 }
 
 /** As much of a query's state as a screen needs. */
-export type Answer<Data> = {
+export type QueryResult<Data> = {
   data: Data | undefined;
   error: Error | null;
   dataUpdatedAt: number;

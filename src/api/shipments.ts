@@ -11,7 +11,7 @@ import {
 } from "@baton/domain";
 import type { Api } from "./client";
 import { pagedQuery, type PagedQueryOf, type QueryOf } from "./query";
-import { writeNow } from "./write";
+import { writeOnline } from "./write";
 
 export function shipmentsQuery(api: Api, status: ShipmentStatus): PagedQueryOf<ShipmentsPage> {
   return pagedQuery(api, "/shipments", { status }, shipmentsPageSchema);
@@ -36,5 +36,5 @@ export function settleDifferences(
   shipmentId: string,
   request: Omit<SettleRequest, "clientId">,
 ): Promise<Saved> {
-  return writeNow(api, "POST", `/shipments/${shipmentId}/settle`, request);
+  return writeOnline(api, "POST", `/shipments/${shipmentId}/settle`, request);
 }

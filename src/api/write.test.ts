@@ -1,12 +1,12 @@
 import { accept, clientIdOf, scriptedPhone } from "../../testing/work";
 import { createApi } from "./client";
-import { writeNow } from "./write";
+import { writeOnline } from "./write";
 
 it("repeats a write under the same clientId only until it has succeeded", async () => {
   const phone = scriptedPhone();
   phone.answer = jest.fn(accept).mockRejectedValueOnce(new Error("fetch failed"));
   const api = createApi(phone.device, () => {});
-  const write = () => writeNow(api, "POST", "/flags/1/seen");
+  const write = () => writeOnline(api, "POST", "/flags/1/seen");
 
   await expect(write()).rejects.toThrow();
   await write();

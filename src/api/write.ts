@@ -1,13 +1,13 @@
 import { savedSchema, type Saved } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
-import { rememberFor } from "../lib/remember";
+import { memoize } from "../lib/memoize";
 import type { Api } from "./client";
 
 // A write keeps its clientId until it succeeds, so that trying again after a lost reply is safe.
-const unansweredIds = rememberFor<Api, Map<string, string>>(() => new Map());
+const unansweredIds = memoize<Api, Map<string, string>>(() => new Map());
 
 /** A manager's write. It needs a connection, so it does not go through the outbox. */
-export async function writeNow(
+export async function writeOnline(
   api: Api,
   method: "POST" | "PUT" | "DELETE",
   path: string,

@@ -27,10 +27,10 @@ async function clear(): Promise<void> {
 }
 
 // A move deletes the old file first, and a read at that moment would find nothing.
-const turns = new Mutex();
+const mutex = new Mutex();
 
 export const files: Device["files"] = {
-  read: name => turns.runExclusive(() => read(name)),
-  write: (name, text) => turns.runExclusive(() => write(name, text)),
-  clear: () => turns.runExclusive(clear),
+  read: name => mutex.runExclusive(() => read(name)),
+  write: (name, text) => mutex.runExclusive(() => write(name, text)),
+  clear: () => mutex.runExclusive(clear),
 };

@@ -10,7 +10,7 @@ type Players = Record<Sound, AudioPlayer>;
 
 // Made at the first scan, so that a start in the background leaves the phone's audio alone.
 let players: Players | undefined;
-const turns = new Mutex();
+const mutex = new Mutex();
 
 async function createPlayers(): Promise<Players> {
   await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "mixWithOthers" });
@@ -26,7 +26,7 @@ async function createPlayers(): Promise<Players> {
 }
 
 async function play(sound: Sound): Promise<void> {
-  const ready = await turns.runExclusive(async () => (players ??= await createPlayers()));
+  const ready = await mutex.runExclusive(async () => (players ??= await createPlayers()));
   const player = ready[sound];
 
   // A player stays at the end of its sound. Without tolerances of 0, iOS may land anywhere.

@@ -1,9 +1,9 @@
 import { countOf, nameSerials, type Serial } from "@baton/domain";
 import { router } from "expo-router";
-import { conditionLink } from "../lib/links";
-import type { ScanRules } from "../lib/scanning/scan-rules";
-import { isReportOn, type ScanDraft, type ScanRow } from "../store/draft";
-import { agrees, ask } from "../store/question";
+import { isReportOn, type ScanDraft, type ScanRow } from "../storage/draft";
+import { askToConfirm, showQuestion } from "../store/question";
+import { conditionLink } from "../views/links";
+import type { ScanRules } from "../views/scanning/scan-rules";
 import { useDraftEditing } from "./useDraftEditing";
 import { useWorkspace } from "./useWorkspace";
 
@@ -28,7 +28,7 @@ export function useBatchQuestions(draft: ScanDraft, rules: ScanRules): () => Pro
     const [serial] = await serialsWhere(hasUnsavedReport);
     if (!serial) return true;
 
-    const opens = await agrees({
+    const opens = await askToConfirm({
       title: `The damage report on ${serial} is not saved`,
       message: "Save it or discard it first, so that the headset's condition is recorded rightly.",
       label: "Open the report",
@@ -42,7 +42,7 @@ export function useBatchQuestions(draft: ScanDraft, rules: ScanRules): () => Pro
     const serials = await serialsWhere(row => rules.assess(row.serial).refusal !== undefined);
     if (serials.length === 0) return true;
 
-    const removes = await agrees({
+    const removes = await askToConfirm({
       title: `${countOf(serials.length, "headset")} can't go`,
       message: `The list says why: ${nameSerials(serials)}.`,
       label: "Remove",
@@ -57,7 +57,7 @@ export function useBatchQuestions(draft: ScanDraft, rules: ScanRules): () => Pro
     const serials = await serialsWhere(row => row.doubt !== undefined);
     if (serials.length === 0) return true;
 
-    const answer = await ask({
+    const answer = await showQuestion({
       title: `${countOf(serials.length, "scan")} to check`,
       message: `These may not be headset serials: ${nameSerials(serials)}.`,
       choices: [{ label: "Remove", isDestructive: true }, { label: "Keep" }],
@@ -80,7 +80,7 @@ export function useBatchQuestions(draft: ScanDraft, rules: ScanRules): () => Pro
     );
     if (serials.length === 0) return true;
 
-    const isSure = await agrees({
+    const isSure = await askToConfirm({
       title: `${countOf(serials.length, "headset")} recorded elsewhere`,
       message: `The records show someone else holding ${nameSerials(serials)}. Go on only if you have ${serials.length === 1 ? "it" : "them"} in front of you. A manager will see the override.`,
       label: "Override",

@@ -37,9 +37,9 @@ export function useCameraPermission(): CameraState {
     setHasFailed(false);
 
     // Android can call a permission blocked when it isn't, so asking always comes before Settings.
-    const answer = await camera.requestPermission();
-    setPermission(answer);
-    if (answer === "blocked") await openSettings();
+    const query = await camera.requestPermission();
+    setPermission(query);
+    if (query === "blocked") await openSettings();
   }
 
   return {

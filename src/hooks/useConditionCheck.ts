@@ -1,8 +1,8 @@
 import type { Condition, Occasion, Serial } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { isEmpty, isReportOn, type Draft, type ReportDraft, type ScanRow } from "../store/draft";
-import { agrees, ask } from "../store/question";
+import { isEmpty, isReportOn, type Draft, type ReportDraft, type ScanRow } from "../storage/draft";
+import { askToConfirm, showQuestion } from "../store/question";
 import { useCorrectedWork } from "./useCorrectedWork";
 import { useDraft, usePages } from "./useDraft";
 import { useExitQuestion } from "./useExitQuestion";
@@ -62,7 +62,7 @@ export function useConditionCheck(serial: Serial, scanDraftId: string | null): C
   const savedReportId = isStored || isSubmitted ? undefined : row?.damageReportId;
 
   const finish = useExitQuestion(isBegun, async () => {
-    const answer = await ask({
+    const answer = await showQuestion({
       title: "Leave without saving?",
       message: "No manager will see this report until you save it.",
       choices: [{ label: "Discard", isDestructive: true }, { label: "Finish later" }],
@@ -98,7 +98,7 @@ export function useConditionCheck(serial: Serial, scanDraftId: string | null): C
       label: "Discard",
       isDestructive: true,
     };
-    if (isBegun && !(await agrees(dropPhotos))) return false;
+    if (isBegun && !(await askToConfirm(dropPhotos))) return false;
     if (isStored) await discard(draft.id);
 
     const fate =

@@ -1,10 +1,10 @@
 import { siteAsHolder } from "@baton/domain";
-import type { ShipmentView } from "../lib/receiving/shipment-view";
-import type { ScanRules } from "../lib/scanning/scan-rules";
-import { countRows, itemOf, type ReceiptDraft } from "../store/draft";
-import { agrees } from "../store/question";
+import { countRows, rowToItem, type ReceiptDraft } from "../storage/draft";
+import { askToConfirm } from "../store/question";
+import type { ShipmentView } from "../views/receiving/shipment-view";
+import type { ScanRules } from "../views/scanning/scan-rules";
 import { useBatchQuestions } from "./useBatchQuestions";
-import type { Confirming } from "./useConfirmation";
+import type { ConfirmationFlow } from "./useConfirmation";
 import { useWorkspace } from "./useWorkspace";
 
 const EMPTY_RECEIPT = {
@@ -18,14 +18,14 @@ export function useConfirmReceipt(
   draft: ReceiptDraft,
   shipment: ShipmentView,
   rules: ScanRules,
-  confirming: Confirming,
+  confirming: ConfirmationFlow,
 ): () => Promise<void> {
   const { drafts, submit } = useWorkspace();
   const askBatchQuestions = useBatchQuestions(draft, rules);
 
   return async () => {
     const isEmpty = countRows(drafts.pagesOf(draft.id)) === 0;
-    if (isEmpty && !(await agrees(EMPTY_RECEIPT))) return;
+    if (isEmpty && !(await askToConfirm(EMPTY_RECEIPT))) return;
     if (!(await askBatchQuestions())) return;
 
     const confirmation = await confirming.stamp();
@@ -33,7 +33,7 @@ export function useConfirmReceipt(
 
     // The keeper may have gone on writing the note while the fix was sought.
     const latest = await drafts.latest(draft);
-    const items = (await drafts.rowsOf(draft.id)).map(itemOf);
+    const items = (await drafts.rowsOf(draft.id)).map(rowToItem);
 
     await submit({
       kind: "receipt",

@@ -1,9 +1,9 @@
 import { confirmationSchema, NO_PLACE, type Confirmation, type Place } from "@baton/domain";
 import { useEffect, useRef, useState } from "react";
 import type { FixResult } from "../device/device";
-import { startFixSearch, type FixSearch } from "../lib/fix-search";
 import type { Work } from "../outbox/item";
-import { agrees } from "../store/question";
+import { askToConfirm } from "../store/question";
+import { startLocationSearch, type LocationSearch } from "./location-search";
 import { useOnForeground } from "./useOnForeground";
 import { useServices } from "./useServices";
 
@@ -16,7 +16,7 @@ const WITHOUT_FIX = {
   label: "Confirm without it",
 };
 
-export type Confirming = {
+export type ConfirmationFlow = {
   /** Refused work that is being corrected keeps the time and place at which it really happened. */
   original: Confirmation | undefined;
   /** Null while searching. */
@@ -30,22 +30,22 @@ export type Confirming = {
 };
 
 /** Looks for the phone's position from the moment that a confirmation is on screen. */
-export function useConfirmation(clientId: string, corrected?: Work): Confirming {
+export function useConfirmation(clientId: string, corrected?: Work): ConfirmationFlow {
   const { device, connection } = useServices();
   const [original] = useState(() => confirmationSchema.safeParse(corrected?.payload).data);
   const [isStamping, setIsStamping] = useState(false);
   const [result, setResult] = useState<FixResult | null>(null);
-  const search = useRef<FixSearch>(null);
+  const search = useRef<LocationSearch>(null);
   const isInSettings = useRef(false);
 
   useEffect(() => {
-    if (!original) search.current = startFixSearch(device, setResult);
+    if (!original) search.current = startLocationSearch(device, setResult);
     return () => search.current?.stop.abort();
   }, [device, original]);
 
-  function searchAgain(): FixSearch {
+  function searchAgain(): LocationSearch {
     search.current?.stop.abort();
-    search.current = startFixSearch(device, setResult);
+    search.current = startLocationSearch(device, setResult);
     setResult(null);
 
     return search.current;
@@ -76,7 +76,7 @@ export function useConfirmation(clientId: string, corrected?: Work): Confirming 
     if (current.stop.signal.aborted) return null;
     if ("fix" in found) return found.fix;
 
-    return (await agrees(WITHOUT_FIX)) ? NO_PLACE : null;
+    return (await askToConfirm(WITHOUT_FIX)) ? NO_PLACE : null;
   }
 
   async function stamp(): Promise<Confirmation | null> {

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import type { Work } from "../outbox/item";
 import { isCorrectionOf } from "../outbox/mend";
-import type { Draft } from "../store/draft";
+import type { Draft } from "../storage/draft";
 import { usePages } from "./useDraft";
 import { useWorkspace } from "./useWorkspace";
 

@@ -1,9 +1,9 @@
 import type { Directory } from "@baton/domain";
 import { useQuery } from "@tanstack/react-query";
 import { directoryQuery } from "../api/directory";
-import type { Answer } from "../api/query";
+import type { QueryResult } from "../api/query";
 import { useWorkspace } from "./useWorkspace";
 
-export function useDirectory(): Answer<Directory> {
+export function useDirectory(): QueryResult<Directory> {
   return useQuery(directoryQuery(useWorkspace().api));
 }

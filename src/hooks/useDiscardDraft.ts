@@ -1,5 +1,5 @@
 import { countOf } from "@baton/domain";
-import { agrees } from "../store/question";
+import { askToConfirm } from "../store/question";
 import { useReportWithdrawal } from "./useReportWithdrawal";
 import { useWorkspace } from "./useWorkspace";
 
@@ -10,7 +10,7 @@ export function useDiscardDraft(): (draftId: string) => Promise<boolean> {
 
   return async draftId => {
     const rows = await drafts.rowsOf(draftId);
-    const isSure = await agrees({
+    const isSure = await askToConfirm({
       title: "Discard this draft?",
       message: `Its ${countOf(rows.length, "scan")} will be deleted from this phone.`,
       label: "Discard",

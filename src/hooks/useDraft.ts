@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useState, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { ignore } from "../lib/errors";
-import { isEmpty, NO_PAGES, type Draft, type Pages } from "../store/draft";
+import { isEmpty, NO_PAGES, type Draft, type Pages } from "../storage/draft";
 import type { DraftsState } from "../store/drafts";
 import { useWorkspace } from "./useWorkspace";
 

@@ -1,7 +1,7 @@
 import type { Serial } from "@baton/domain";
-import { nameDoubt } from "../lib/scanning/row-words";
-import type { ScanDraft, ScanRow } from "../store/draft";
-import { agrees, ask } from "../store/question";
+import type { ScanDraft, ScanRow } from "../storage/draft";
+import { askToConfirm, showQuestion } from "../store/question";
+import { describeDoubt } from "../views/scanning/row-words";
 import { useReportWithdrawal } from "./useReportWithdrawal";
 import { useWorkspace } from "./useWorkspace";
 
@@ -27,7 +27,7 @@ export function useDraftEditing(draft: ScanDraft): DraftEditing {
   }
 
   async function askToRemove(serial: Serial): Promise<void> {
-    if (await agrees({ title: `Remove ${serial}?`, label: "Remove", isDestructive: true })) {
+    if (await askToConfirm({ title: `Remove ${serial}?`, label: "Remove", isDestructive: true })) {
       await removeRows([serial]);
     }
   }
@@ -44,9 +44,9 @@ export function useDraftEditing(draft: ScanDraft): DraftEditing {
   async function settleDoubt(row: ScanRow): Promise<void> {
     const suggestions = row.doubt?.suggestion ? [row.doubt.suggestion] : [];
 
-    const answer = await ask({
+    const answer = await showQuestion({
       title: `Check ${row.serial}`,
-      message: row.doubt && nameDoubt(row.doubt),
+      message: row.doubt && describeDoubt(row.doubt),
       choices: [
         { label: "Remove", isDestructive: true, run: () => removeRows([row.serial]) },
         { label: "Keep", run: () => keepRows([row.serial]) },

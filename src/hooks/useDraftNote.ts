@@ -1,5 +1,5 @@
 import { useState } from "react";
-import type { ReceiptDraft, ReportDraft } from "../store/draft";
+import type { ReceiptDraft, ReportDraft } from "../storage/draft";
 import { showFailure } from "../store/toast";
 import { useWorkspace } from "./useWorkspace";
 

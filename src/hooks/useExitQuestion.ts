@@ -1,8 +1,8 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
-import { leave } from "../lib/leave";
 import { showFailure } from "../store/toast";
+import { closeScreen } from "./close-screen";
 
 /**
  * While `hasUnsaved`, every way of leaving the screen waits for `mayLeave`.
@@ -17,7 +17,7 @@ export function useExitQuestion(hasUnsaved: boolean, mayLeave: () => Promise<boo
   });
 
   useEffect(() => {
-    if (isFinished) leave();
+    if (isFinished) closeScreen();
   }, [isFinished]);
 
   return () => setIsFinished(true);

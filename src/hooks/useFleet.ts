@@ -1,11 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
-import { viewFleet, type FleetView } from "../lib/fleet-view";
-import { useWorkInEffect } from "./useOutbox";
+import { viewFleet, type FleetView } from "../views/headsets/fleet-view";
+import { usePendingWork } from "./useOutbox";
 import { useWorkspace } from "./useWorkspace";
 
 export function useFleet(): FleetView {
   const { data } = useQuery(useWorkspace().copies.fleet);
-  const work = useWorkInEffect();
+  const work = usePendingWork();
 
   return viewFleet(data?.value, work);
 }

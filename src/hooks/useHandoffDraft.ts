@@ -1,8 +1,8 @@
 import type { TasksReply } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
 import { tasksQuery } from "../api/tasks";
-import { handoffTitle } from "../lib/handoff";
-import type { HandoffDraft } from "../store/draft";
+import type { HandoffDraft } from "../storage/draft";
+import { handoffTitle } from "../views/handoff/parties";
 import { useDraft, type FlowDraft } from "./useDraft";
 import { useWorkspace } from "./useWorkspace";
 

@@ -2,10 +2,10 @@ import type { TasksReply } from "@baton/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
-import type { Answer } from "../api/query";
+import type { QueryResult } from "../api/query";
 import { tasksQuery } from "../api/tasks";
-import type { HomeRow } from "../lib/home/home-row";
-import { homeRows } from "../lib/home/home-rows";
+import type { HomeRow } from "../views/home/home-row";
+import { homeRows } from "../views/home/home-rows";
 import { useDraftsWhileFocused } from "./useDraft";
 import { useOnReturn } from "./useOnReturn";
 import { useOutbox } from "./useOutbox";
@@ -16,9 +16,9 @@ import { useWorkspace } from "./useWorkspace";
 const REFRESH_EVERY_MS = 60_000;
 
 /** Home's rows, kept fresh while Home is on screen. */
-export function useHome(): { answer: Answer<TasksReply>; rows: HomeRow[] } {
+export function useHome(): { query: QueryResult<TasksReply>; rows: HomeRow[] } {
   const { api, refresh } = useWorkspace();
-  const answer = useQuery(tasksQuery(api));
+  const query = useQuery(tasksQuery(api));
   const drafts = useDraftsWhileFocused();
   const items = useOutbox();
   const packingLists = usePackingLists();
@@ -34,9 +34,9 @@ export function useHome(): { answer: Answer<TasksReply>; rows: HomeRow[] } {
     return () => clearInterval(timer);
   }, [isFocused, refresh]);
 
-  const tasks = answer.data?.tasks;
+  const tasks = query.data?.tasks;
   return {
-    answer,
+    query,
     rows: homeRows({ ...drafts, tasks: tasks ?? [], items, packingLists, parcels }),
   };
 }

@@ -1,12 +1,12 @@
 import type { Notice } from "@baton/domain";
 import { useQuery } from "@tanstack/react-query";
 import { noticesQuery } from "../api/notices";
-import type { Answer } from "../api/query";
+import type { QueryResult } from "../api/query";
 import { useOutbox } from "./useOutbox";
 import { useWorkspace } from "./useWorkspace";
 
 /** The user's notices, counting as read those that were opened without signal. */
-export function useNotices(): Answer<Notice[]> {
+export function useNotices(): QueryResult<Notice[]> {
   const { data, error, dataUpdatedAt, refetch } = useQuery(noticesQuery(useWorkspace().api));
   const openedIds = new Set(useOutbox().map(item => item.work.subjectId));
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { workInEffect, type OutboxItem, type Work } from "../outbox/item";
+import { pendingWork, type OutboxItem, type Work } from "../outbox/item";
 import { useWorkspace } from "./useWorkspace";
 
 export function useOutbox(): OutboxItem[] {
@@ -9,10 +9,10 @@ export function useOutbox(): OutboxItem[] {
 }
 
 /** The user's work that the phone's copies don't include yet. A failed attempt doesn't change it. */
-export function useWorkInEffect(): Work[] {
+export function usePendingWork(): Work[] {
   return useStore(
     useWorkspace().outbox.state,
-    useShallow(state => workInEffect(state.items)),
+    useShallow(state => pendingWork(state.items)),
   );
 }
 

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
-import { draftLink } from "../lib/links";
-import { describeItem } from "../lib/outbox-words";
 import type { OutboxItem } from "../outbox/item";
 import { itemsOf } from "../outbox/mend";
-import type { Draft } from "../store/draft";
-import { agrees } from "../store/question";
+import type { Draft } from "../storage/draft";
+import { askToConfirm } from "../store/question";
+import { draftLink } from "../views/links";
+import { describeItem } from "../views/outbox/item-words";
 import { useReportWithdrawal } from "./useReportWithdrawal";
 import { useWorkspace } from "./useWorkspace";
 
@@ -34,7 +34,7 @@ export function useOutboxActions(): OutboxActions {
         label: "Retry",
         isDestructive: true,
       };
-      if (drafts.find(clientId) && !(await agrees(dropChanges))) return false;
+      if (drafts.find(clientId) && !(await askToConfirm(dropChanges))) return false;
 
       await drafts.remove(clientId);
       await outbox.note(clientId, { state: "queued", refusal: null });
@@ -52,7 +52,7 @@ export function useOutboxActions(): OutboxActions {
       const hasRow = work.kind === "damage_report" && drafts.find(work.draft.scanDraftId ?? "");
       const rowWarning = hasRow ? " Its row will no longer say Damaged." : "";
 
-      const isSure = await agrees({
+      const isSure = await askToConfirm({
         title: `Discard "${work.title}"?`,
         message: `${describeItem(item)}. The server has no record of it, and it will be deleted from this phone.${rowWarning}`,
         label: "Discard",

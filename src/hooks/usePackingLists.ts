@@ -1,6 +1,6 @@
 import type { PackingList } from "@baton/domain";
 import { useQuery } from "@tanstack/react-query";
-import type { Answer } from "../api/query";
+import type { QueryResult } from "../api/query";
 import { packingListQuery } from "../api/shipments";
 import { useUser, useWorkspace } from "./useWorkspace";
 
@@ -15,7 +15,7 @@ export function usePackingLists(): PackingList[] {
 }
 
 /** From the phone's copy. A shipment that is too old or too new for that is fetched. */
-export function usePackingList(shipmentId: string): Answer<PackingList> {
+export function usePackingList(shipmentId: string): QueryResult<PackingList> {
   const kept = usePackingLists().find(list => list.id === shipmentId);
   const query = packingListQuery(useWorkspace().api, shipmentId);
   const { data, error, dataUpdatedAt, refetch } = useQuery({ ...query, enabled: !kept });

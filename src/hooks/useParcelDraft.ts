@@ -2,7 +2,7 @@ import { parcelAsHolder, type Parcel, type Site } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent } from "react";
 import { parcelItems } from "../outbox/mend";
-import type { ParcelDraft } from "../store/draft";
+import type { ParcelDraft } from "../storage/draft";
 import { showFailure } from "../store/toast";
 import { useDraft, type FlowDraft } from "./useDraft";
 import { useWorkspace } from "./useWorkspace";

@@ -7,7 +7,7 @@ import {
   type Site,
 } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
-import { agrees, ask } from "../store/question";
+import { askToConfirm, showQuestion } from "../store/question";
 import { useFleet } from "./useFleet";
 import { useServices } from "./useServices";
 import { useWorkspace } from "./useWorkspace";
@@ -34,7 +34,7 @@ export function useParcelSteps(parcel: Parcel, destination: Site): ParcelSteps {
         message: "It becomes a draft again.",
         label: "Unpack",
       };
-      if (!(await agrees(question))) return;
+      if (!(await askToConfirm(question))) return;
 
       await submit({ ...step, kind: "unpack_parcel", payload: { clientId: randomUUID() } });
     },
@@ -44,7 +44,7 @@ export function useParcelSteps(parcel: Parcel, destination: Site): ParcelSteps {
     },
 
     async markDelivered() {
-      const answer = await ask({
+      const answer = await showQuestion({
         title: `Delivered to ${destination.name}?`,
         message: "They become the holder of the headsets that are still in the parcel.",
         field: { label: "Contact's name", schema: personNameSchema },
@@ -66,7 +66,8 @@ export function useParcelSteps(parcel: Parcel, destination: Site): ParcelSteps {
         title: "Delete this draft?",
         message: "Its task, if it has one, closes too.",
       };
-      if (!(await agrees({ ...question, label: "Delete", isDestructive: true }))) return false;
+      if (!(await askToConfirm({ ...question, label: "Delete", isDestructive: true })))
+        return false;
 
       await submit({
         ...step,

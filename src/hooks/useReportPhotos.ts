@@ -1,6 +1,6 @@
 import { limits } from "@baton/domain";
 import { useEffect, useEffectEvent, useState } from "react";
-import type { ReportDraft } from "../store/draft";
+import type { ReportDraft } from "../storage/draft";
 import { showFailure } from "../store/toast";
 import { useServices } from "./useServices";
 import { useWorkspace } from "./useWorkspace";

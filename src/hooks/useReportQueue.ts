@@ -1,8 +1,8 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { reportsQuery } from "../api/damage";
-import { leave } from "../lib/leave";
-import { reportLink } from "../lib/links";
+import { reportLink } from "../views/links";
+import { closeScreen } from "./close-screen";
 import { useUser, useWorkspace } from "./useWorkspace";
 
 type ReportQueue = {
@@ -23,6 +23,6 @@ export function useReportQueue(reportId: string, shipmentId?: string): ReportQue
 
   return {
     position: index < 0 ? null : `${index + 1} of ${ids.length}${hasNextPage ? "+" : ""}`,
-    goToNext: () => (nextId ? router.replace(reportLink(nextId, shipmentId)) : leave()),
+    goToNext: () => (nextId ? router.replace(reportLink(nextId, shipmentId)) : closeScreen()),
   };
 }

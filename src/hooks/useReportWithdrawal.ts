@@ -1,7 +1,7 @@
 import { nameSerials } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
-import type { ScanRow } from "../store/draft";
-import { ask } from "../store/question";
+import type { ScanRow } from "../storage/draft";
+import { showQuestion } from "../store/question";
 import { useWorkspace } from "./useWorkspace";
 
 type Fate = "kept" | "withdrawn";
@@ -28,7 +28,7 @@ export function useReportWithdrawal(): (rows: ScanRow[]) => Promise<Fate | null>
     if (reported.length === 0) return "kept";
 
     const report = reported.length === 1 ? "report" : "reports";
-    const answer = await ask({
+    const answer = await showQuestion({
       title: `Withdraw the damage ${report} too?`,
       message: `You reported damage to ${nameSerials(reported.map(row => row.serial))}. A withdrawn report stays on record, but no manager has to decide it.`,
       choices: [{ label: `Keep ${report}` }, { label: "Withdraw", isDestructive: true }],

@@ -7,7 +7,7 @@ import {
 import { useState } from "react";
 import { AccessibilityInfo, Vibration } from "react-native";
 import { ignore } from "../lib/errors";
-import type { ScanOutcome } from "../lib/scanning/outcome";
+import type { ScanOutcome } from "../views/scanning/outcome";
 import { useServices } from "./useServices";
 
 const haptics = {

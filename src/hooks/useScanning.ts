@@ -8,11 +8,16 @@ import {
   type Serial,
 } from "@baton/domain";
 import { messageOf } from "../lib/errors";
-import { cartonOutcome, rejection, serialOutcome, type ScanOutcome } from "../lib/scanning/outcome";
-import { headsetsSoFar, tallyRows, type ScanRules } from "../lib/scanning/scan-rules";
-import type { ScanDraft, ScanRow } from "../store/draft";
-import { agrees } from "../store/question";
+import type { ScanDraft, ScanRow } from "../storage/draft";
+import { askToConfirm } from "../store/question";
 import { showFailure } from "../store/toast";
+import {
+  cartonOutcome,
+  rejection,
+  serialOutcome,
+  type ScanOutcome,
+} from "../views/scanning/outcome";
+import { headsetsSoFar, tallyRows, type ScanRules } from "../views/scanning/scan-rules";
 import { useDraftEditing } from "./useDraftEditing";
 import { useScanFeedback } from "./useScanFeedback";
 import { useWorkspace } from "./useWorkspace";
@@ -61,7 +66,7 @@ export function useScanning(draft: ScanDraft, rules: ScanRules): Scanning {
       message: `${nameSerials(serials)}. They will be recorded as read from the carton, not one by one.`,
       label: `Add all ${formatCount(serials.length)}`,
     };
-    if (isNew && !(await agrees(question))) return;
+    if (isNew && !(await askToConfirm(question))) return;
 
     const refusals = serials.flatMap(serial => rules.assess(serial).refusal ?? []);
     const allowed = serials.filter(serial => !rules.assess(serial).refusal);

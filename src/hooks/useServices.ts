@@ -1,5 +1,5 @@
 import { createContext, use } from "react";
-import type { Services } from "../services";
+import type { Services } from "../store/services";
 
 export const ServicesContext = createContext<Services | null>(null);
 

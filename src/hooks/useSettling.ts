@@ -8,12 +8,12 @@ import {
   type Settlement,
 } from "@baton/domain";
 import { settleDifferences, shipmentQuery } from "../api/shipments";
+import { showQuestion } from "../store/question";
 import {
   explainDifference,
-  forecastSettlement,
-  nameDifference,
-} from "../lib/shipments/difference-words";
-import { ask } from "../store/question";
+  settlementHint,
+  differenceTitle,
+} from "../views/shipments/difference-words";
 import { useWorkspace } from "./useWorkspace";
 
 const labels: Record<Settlement, string> = {
@@ -47,8 +47,8 @@ export function useSettling(shipmentId: string): Settling {
       ? " Scanned in error retires its record."
       : "";
 
-    const answer = await ask({
-      title: nameDifference(difference),
+    const answer = await showQuestion({
+      title: differenceTitle(difference),
       message: `${explainDifference(difference)}.${warning}`,
       field,
       choices: allowed.reverse().map(outcome => ({
@@ -63,9 +63,9 @@ export function useSettling(shipmentId: string): Settling {
   }
 
   async function settleRest(open: Difference[]): Promise<void> {
-    const answer = await ask({
+    const answer = await showQuestion({
       title: `Settle ${countOf(open.length, "difference")}?`,
-      message: forecastSettlement(open),
+      message: settlementHint(open),
       field,
       choices: [{ label: "Settle" }],
     });

@@ -1,5 +1,5 @@
 import { thumbnailUrl, type ShipmentDetail } from "@baton/domain";
-import { claimHtml } from "../lib/shipments/claim-html";
+import { claimHtml } from "../views/shipments/claim-html";
 import { useServices } from "./useServices";
 import { useWorkspace } from "./useWorkspace";
 

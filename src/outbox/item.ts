@@ -10,7 +10,7 @@ import type {
   Serial,
   Write,
 } from "@baton/domain";
-import type { HandoffDraft, ParcelDraft, ReceiptDraft, ReportDraft } from "../store/draft";
+import type { HandoffDraft, ParcelDraft, ReceiptDraft, ReportDraft } from "../storage/draft";
 
 /** Work that began as a draft keeps it, so that it can be reopened if the server refuses. */
 type Request =
@@ -65,6 +65,6 @@ export function maySetAside({ state, serverFaults }: Progress): boolean {
 }
 
 /** What screens lay over the server's last answer, in the order in which it was done. */
-export function workInEffect(items: OutboxItem[]): Work[] {
+export function pendingWork(items: OutboxItem[]): Work[] {
   return items.filter(item => item.state !== "refused").map(item => item.work);
 }

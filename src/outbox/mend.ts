@@ -1,5 +1,5 @@
 import type { Item, Serial } from "@baton/domain";
-import type { Draft } from "../store/draft";
+import type { Draft } from "../storage/draft";
 import type { Work } from "./item";
 
 /** A parcel's rows. It stores items only for the headsets with something noted. */

@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { readAllStored, readStored, removeStored, storedKeys, writeStored } from "../lib/disk";
+import { readAllStored, readStored, removeStored, storedKeys, writeStored } from "../storage/disk";
 import type { OutboxItem, Progress, Work } from "./item";
 
 const ITEMS = "outbox/";

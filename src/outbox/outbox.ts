@@ -34,7 +34,7 @@ function newItem(work: Work, position: number): OutboxItem {
 
 export async function openOutbox(userId: string): Promise<Outbox> {
   const disk = outboxDisk(userId);
-  const turns = new Mutex();
+  const mutex = new Mutex();
   const stored = await disk.readItems();
   const state = createStore(() => ({ items: stored }));
 
@@ -85,8 +85,8 @@ export async function openOutbox(userId: string): Promise<Outbox> {
     state,
     items,
     find,
-    enqueue: work => turns.runExclusive(() => enqueue(work)),
-    note: (clientId, changes) => turns.runExclusive(() => note(clientId, changes)),
-    remove: clientId => turns.runExclusive(() => remove(clientId)),
+    enqueue: work => mutex.runExclusive(() => enqueue(work)),
+    note: (clientId, changes) => mutex.runExclusive(() => note(clientId, changes)),
+    remove: clientId => mutex.runExclusive(() => remove(clientId)),
   };
 }

@@ -1,9 +1,9 @@
 import { CallFailure, isFailure } from "../api/failure";
 import { messageOf } from "../lib/errors";
 import { oneAtATime } from "../lib/one-at-a-time";
-import { deliver, type Courier } from "./deliver";
 import { isUnsent, type OutboxItem, type Progress } from "./item";
 import { nextToSend } from "./order";
+import { sendItem, type SendContext } from "./send-item";
 
 const FIRST_PAUSE_MS = 2_000;
 const LONGEST_PAUSE_MS = 120_000;
@@ -20,7 +20,7 @@ function afterFailure(item: OutboxItem, error: unknown): Partial<Progress> {
   return { ...tried, serverFaults: item.serverFaults + (isServerFault ? 1 : 0) };
 }
 
-type Context = Courier & {
+type Context = SendContext & {
   ended: AbortSignal;
   /** Called after a run in which the server accepted or refused something. */
   onAnswered: () => void;
@@ -34,7 +34,7 @@ export function createSender(context: Context): () => Promise<void> {
 
   /** False when the item stays queued, which stops the run so that nothing overtakes it. */
   async function attempt(item: OutboxItem): Promise<boolean> {
-    const changes = await deliver(context, item).then(
+    const changes = await sendItem(context, item).then(
       (): Partial<Progress> => ({ state: "sent" }),
       (error: unknown) => afterFailure(item, error),
     );

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { readStored, writeStored } from "../lib/disk";
 import { ignore } from "../lib/errors";
+import { readStored, writeStored } from "../storage/disk";
 
 const CLOCK_KEY = "clock";
 

@@ -1,6 +1,6 @@
 import { isStuck } from "../outbox/item";
 import type { Outbox } from "../outbox/outbox";
-import type { ReportDraft } from "./draft";
+import type { ReportDraft } from "../storage/draft";
 import type { Drafts } from "./drafts";
 
 async function takeOffItsRow(drafts: Drafts, { id, scanDraftId }: ReportDraft): Promise<void> {

@@ -1,8 +1,8 @@
 import type { Serial } from "@baton/domain";
 import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { NO_PAGES, type Draft, type Pages, type ScanDraft, type ScanRow } from "./draft";
-import { draftDisk } from "./draft-disk";
+import { NO_PAGES, type Draft, type Pages, type ScanDraft, type ScanRow } from "../storage/draft";
+import { draftDisk } from "../storage/draft-disk";
 
 const ROWS_PER_PAGE = 100;
 
@@ -31,7 +31,7 @@ export type Drafts = {
 
 export async function openDrafts(userId: string): Promise<Drafts> {
   const disk = draftDisk(userId);
-  const turns = new Mutex();
+  const mutex = new Mutex();
   const state = createStore<DraftsState>(() => ({ drafts: [], pages: {} }));
   // Changed in place, so that a duplicate is found as fast in a long draft as in a short one.
   const scanned = new Map<string, Set<Serial>>();
@@ -128,14 +128,14 @@ export async function openDrafts(userId: string): Promise<Drafts> {
     find,
     pagesOf,
     hasRow,
-    latest: draft => turns.runExclusive(() => ({ ...draft, ...find(draft.id) })),
-    rowsOf: id => turns.runExclusive(() => pagesOf(id).flat()),
-    save: (draft, changes) => turns.runExclusive(() => save(draft, changes)),
-    restore: (draft, rows) => turns.runExclusive(() => begin(draft, rows)),
-    addRows: (draft, rows) => turns.runExclusive(() => addRows(draft, rows)),
+    latest: draft => mutex.runExclusive(() => ({ ...draft, ...find(draft.id) })),
+    rowsOf: id => mutex.runExclusive(() => pagesOf(id).flat()),
+    save: (draft, changes) => mutex.runExclusive(() => save(draft, changes)),
+    restore: (draft, rows) => mutex.runExclusive(() => begin(draft, rows)),
+    addRows: (draft, rows) => mutex.runExclusive(() => addRows(draft, rows)),
     changeRows: (id, serials, changes) =>
-      turns.runExclusive(() => rewriteRows(id, serials, row => [{ ...row, ...changes }])),
-    removeRows: (id, serials) => turns.runExclusive(() => rewriteRows(id, serials, () => [])),
-    remove: id => turns.runExclusive(() => remove(id)),
+      mutex.runExclusive(() => rewriteRows(id, serials, row => [{ ...row, ...changes }])),
+    removeRows: (id, serials) => mutex.runExclusive(() => rewriteRows(id, serials, () => [])),
+    remove: id => mutex.runExclusive(() => remove(id)),
   };
 }

@@ -4,7 +4,7 @@ import type { Device } from "../device/device";
 import { ignore } from "../lib/errors";
 import { isUnsent } from "../outbox/item";
 import { readEveryonesProgress } from "../outbox/outbox-disk";
-import { readEveryonesDrafts } from "./draft-disk";
+import { readEveryonesDrafts } from "../storage/draft-disk";
 
 export type Photos = {
   /** Keeps an image. `record` must store its id in a draft, or the next sweep deletes it. */
@@ -25,7 +25,7 @@ async function neededPhotoIds(): Promise<Set<string>> {
 }
 
 export function createPhotos({ photos }: Device): Photos {
-  const turns = new Mutex();
+  const mutex = new Mutex();
 
   async function add(uri: string, record: (id: string) => Promise<void>): Promise<void> {
     const id = randomUUID();
@@ -42,7 +42,7 @@ export function createPhotos({ photos }: Device): Photos {
   }
 
   return {
-    add: (uri, record) => turns.runExclusive(() => add(uri, record)),
-    sweep: () => turns.runExclusive(sweep).catch(ignore),
+    add: (uri, record) => mutex.runExclusive(() => add(uri, record)),
+    sweep: () => mutex.runExclusive(sweep).catch(ignore),
   };
 }

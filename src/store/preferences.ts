@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { readStored, writeStored } from "../lib/disk";
+import { readStored, writeStored } from "../storage/disk";
 
 const KEY = "preferences";
 

@@ -21,7 +21,7 @@ export const questions = createStore<{ open: OpenQuestion | null }>(() => ({ ope
 
 let asked = 0;
 
-export function isAsking(): boolean {
+export function isQuestionOpen(): boolean {
   return questions.getState().open !== null;
 }
 
@@ -30,7 +30,7 @@ export function cancelQuestion(): void {
 }
 
 /** Puts a question in a bottom sheet, one at a time. Gives null when the user cancels. */
-export function ask<Option extends Choice>(
+export function showQuestion<Option extends Choice>(
   question: Question<Option>,
 ): Promise<{ choice: Option; text: string } | null> {
   cancelQuestion();
@@ -52,7 +52,11 @@ export function ask<Option extends Choice>(
 
 type YesOrNo = Omit<Question<Choice>, "choices" | "field"> & Choice;
 
-export async function agrees({ label, isDestructive, ...question }: YesOrNo): Promise<boolean> {
-  const answer = await ask({ ...question, choices: [{ label, isDestructive }] });
+export async function askToConfirm({
+  label,
+  isDestructive,
+  ...question
+}: YesOrNo): Promise<boolean> {
+  const answer = await showQuestion({ ...question, choices: [{ label, isDestructive }] });
   return answer !== null;
 }

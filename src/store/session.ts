@@ -5,9 +5,9 @@ import { shallow } from "zustand/vanilla/shallow";
 import { revokeToken } from "../api/auth";
 import { clearStoredCache } from "../api/cache";
 import { createApi } from "../api/client";
-import { readStored, removeStored, writeStored } from "../lib/disk";
 import { ignore, messageOf } from "../lib/errors";
-import { openWorkspace, type Phone, type Workspace } from "./workspace";
+import { readStored, removeStored, writeStored } from "../storage/disk";
+import { openWorkspace, type PhoneServices, type Workspace } from "./workspace";
 
 // The keychain can outlive a reinstall, so a token counts only while this is stored beside it.
 const USER_KEY = "user";
@@ -18,7 +18,7 @@ type SessionState =
   | { status: "opening" }
   | { status: "unreadable"; reason: string }
   | { status: "signed_out"; wasRejected: boolean }
-  | ({ status: "signed_in"; token: string; life: AbortController } & SignedIn);
+  | ({ status: "signed_in"; token: string; abortController: AbortController } & SignedIn);
 
 export type Session = {
   state: StoreApi<SessionState>;
@@ -28,10 +28,10 @@ export type Session = {
   signOut: () => Promise<void>;
 };
 
-export function createSession(phone: Phone): Session {
+export function createSession(phone: PhoneServices): Session {
   const { device, connection } = phone;
   const state = createStore<SessionState>(() => ({ status: "opening" }));
-  const turns = new Mutex();
+  const mutex = new Mutex();
 
   function updateAccount(user: User): void {
     const now = state.getState();
@@ -42,17 +42,17 @@ export function createSession(phone: Phone): Session {
   }
 
   async function begin({ user, token }: VerifyReply): Promise<void> {
-    const life = new AbortController();
+    const abortController = new AbortController();
 
     const workspace = await openWorkspace(phone, {
       user,
       token,
-      ended: life.signal,
+      ended: abortController.signal,
       onAccount: updateAccount,
-      onRejected: () => void turns.runExclusive(() => end(life, { wasRejected: true })),
+      onRejected: () => void mutex.runExclusive(() => end(abortController, { wasRejected: true })),
     });
 
-    state.setState({ status: "signed_in", user, token, life, workspace }, true);
+    state.setState({ status: "signed_in", user, token, abortController, workspace }, true);
   }
 
   /** Clears the token and every cache. Drafts and the outbox stay for their owner. */
@@ -66,10 +66,13 @@ export function createSession(phone: Phone): Session {
     state.setState({ status: "signed_out", ...how }, true);
   }
 
-  async function end(life: AbortController, how: { wasRejected: boolean }): Promise<void> {
-    if (life.signal.aborted) return;
+  async function end(
+    abortController: AbortController,
+    how: { wasRejected: boolean },
+  ): Promise<void> {
+    if (abortController.signal.aborted) return;
 
-    life.abort();
+    abortController.abort();
     await forget(how);
   }
 
@@ -104,13 +107,13 @@ export function createSession(phone: Phone): Session {
     const lastCall = { token: now.token, ended: new AbortController().signal, onRejected: ignore };
     revokeToken(createApi(device, ignore, lastCall)).catch(ignore);
 
-    await end(now.life, { wasRejected: false });
+    await end(now.abortController, { wasRejected: false });
   }
 
   return {
     state,
-    restore: () => turns.runExclusive(restore),
-    signIn: reply => turns.runExclusive(() => signIn(reply)),
-    signOut: () => turns.runExclusive(signOut),
+    restore: () => mutex.runExclusive(restore),
+    signIn: reply => mutex.runExclusive(() => signIn(reply)),
+    signOut: () => mutex.runExclusive(signOut),
   };
 }

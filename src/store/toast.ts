@@ -11,7 +11,7 @@ function show(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
-export function showDone(message: string): void {
+export function showSuccess(message: string): void {
   show({ message, tone: "good" });
 }
 

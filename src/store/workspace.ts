@@ -33,7 +33,7 @@ export type Workspace = {
   refresh: () => Promise<void>;
 };
 
-export type Phone = { device: Device; connection: Connection; photos: Photos };
+export type PhoneServices = { device: Device; connection: Connection; photos: Photos };
 
 type SignIn = {
   user: User;
@@ -43,7 +43,7 @@ type SignIn = {
   onAccount: (user: User) => void;
 };
 
-export async function openWorkspace(phone: Phone, signIn: SignIn): Promise<Workspace> {
+export async function openWorkspace(phone: PhoneServices, signIn: SignIn): Promise<Workspace> {
   const { device, connection, photos } = phone;
   const { user, ended, onAccount } = signIn;
 

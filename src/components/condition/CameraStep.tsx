@@ -6,7 +6,7 @@ import type { Shutter } from "../../device/device";
 import { useCameraPermission } from "../../hooks/useCameraPermission";
 import { useServices } from "../../hooks/useServices";
 import { fixed, GUTTER, radius, space } from "../../theme/theme";
-import { CameraTrouble } from "../scanning/CameraTrouble";
+import { CameraError } from "../scanning/CameraError";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Header } from "../ui/Header";
@@ -40,7 +40,7 @@ export function CameraStep({ serial, onPhoto, onBack }: Props): ReactNode {
               />
             )}
           </View>
-          <CameraTrouble camera={camera} instead="You can go back and use the gallery." />
+          <CameraError camera={camera} instead="You can go back and use the gallery." />
         </View>
       </View>
 

@@ -1,8 +1,8 @@
 import { conditionSchema, type Condition } from "@baton/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { conditionWords } from "../../lib/wording";
 import { radius, space, themedStyles, tint, usePalette } from "../../theme/theme";
+import { conditionWords } from "../../views/wording";
 import { Icon } from "../ui/Icon";
 import { Tap } from "../ui/Tap";
 import { Text } from "../ui/Text";

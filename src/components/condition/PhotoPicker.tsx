@@ -6,8 +6,8 @@ import { useServices } from "../../hooks/useServices";
 import { radius, space } from "../../theme/theme";
 import { Button, Buttons } from "../ui/Button";
 import { Heading } from "../ui/Heading";
+import { IconButton } from "../ui/IconButton";
 import { Photo } from "../ui/Photo";
-import { RoundButton } from "../ui/RoundButton";
 import { Tap } from "../ui/Tap";
 import { Text } from "../ui/Text";
 
@@ -54,7 +54,7 @@ export function PhotoPicker({ ids, photos, onCamera, onOpen }: Props): ReactNode
                 </Tap>
 
                 <View style={styles.remove}>
-                  <RoundButton
+                  <IconButton
                     look="overlay"
                     icon="x"
                     label={`Remove photo ${index + 1}`}

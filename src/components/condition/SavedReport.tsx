@@ -5,10 +5,10 @@ import { reportQuery } from "../../api/damage";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useServices } from "../../hooks/useServices";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { itemStateWords } from "../../lib/outbox-words";
-import { facts, reportWords } from "../../lib/wording";
 import { isUnsent } from "../../outbox/item";
-import type { ScanRow } from "../../store/draft";
+import type { ScanRow } from "../../storage/draft";
+import { itemStateWords } from "../../views/outbox/item-words";
+import { joinDetails, reportWords } from "../../views/wording";
 import { PhotoPager } from "../damage/PhotoPager";
 import { Card } from "../ui/Card";
 import { Heading } from "../ui/Heading";
@@ -33,7 +33,7 @@ export function SavedReport({ id, known }: { id: string; known: ScanRow["report"
       <Card>
         <Quote
           text={report?.note ?? known?.note ?? "Damage has been reported."}
-          source={facts(known && countOf(known.photoCount, "photo"), state.label)}
+          source={joinDetails(known && countOf(known.photoCount, "photo"), state.label)}
         />
       </Card>
     </>

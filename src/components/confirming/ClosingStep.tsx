@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { closeScreen } from "../../hooks/close-screen";
 import { useFollowedItem } from "../../hooks/useOutbox";
-import { leave } from "../../lib/leave";
-import { describeItem } from "../../lib/outbox-words";
 import type { OutboxItem } from "../../outbox/item";
+import { describeItem } from "../../views/outbox/item-words";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
@@ -58,7 +58,7 @@ export function ClosingStep({ clientId }: { clientId: string }): ReactNode {
         {item.refusal && !isGone ? (
           <Button look="main" label="Fix" onPress={() => router.replace(`/outbox/${clientId}`)} />
         ) : (
-          <Button look="main" label="Done" onPress={leave} />
+          <Button look="main" label="Done" onPress={closeScreen} />
         )}
       </ActionBar>
     </Screen>

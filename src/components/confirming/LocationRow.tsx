@@ -1,10 +1,10 @@
 import { limits } from "@baton/domain";
 import type { ReactNode } from "react";
 import type { FixFailure } from "../../device/device";
-import type { Confirming } from "../../hooks/useConfirmation";
+import type { ConfirmationFlow } from "../../hooks/useConfirmation";
 import { useLocalDay } from "../../hooks/useLocalDay";
-import { dayAndTime } from "../../lib/when";
-import { facts, nameAccuracy, namePlace } from "../../lib/wording";
+import { formatDayAndTime } from "../../views/dates";
+import { joinDetails, formatAccuracy, formatPlace } from "../../views/wording";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Row";
 import { Tile } from "../ui/Tile";
@@ -16,7 +16,7 @@ const causes: Record<FixFailure, string> = {
   no_fix: `No position within ${limits.fixAccuracyM} m was found. Try near a door or a window.`,
 };
 
-export function LocationRow({ confirming }: { confirming: Confirming }): ReactNode {
+export function LocationRow({ confirming }: { confirming: ConfirmationFlow }): ReactNode {
   const today = useLocalDay();
   const { original, result, retry, openSettings } = confirming;
 
@@ -25,7 +25,7 @@ export function LocationRow({ confirming }: { confirming: Confirming }): ReactNo
       <Row
         lead={<Tile icon="clock" tone="info" />}
         title="Keeps its original time and place"
-        subtitle={facts(dayAndTime(original.confirmedAt, today), namePlace(original))}
+        subtitle={joinDetails(formatDayAndTime(original.confirmedAt, today), formatPlace(original))}
       />
     );
   }
@@ -45,7 +45,7 @@ export function LocationRow({ confirming }: { confirming: Confirming }): ReactNo
       <Row
         lead={<Tile icon="map-pin" tone="good" />}
         title="Location found"
-        subtitle={nameAccuracy(result.fix.accuracyM)}
+        subtitle={formatAccuracy(result.fix.accuracyM)}
       />
     );
   }

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { decideReport } from "../../api/damage";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { decisionWords } from "../../lib/wording";
-import { ask } from "../../store/question";
-import { showDone } from "../../store/toast";
+import { showQuestion } from "../../store/question";
+import { showSuccess } from "../../store/toast";
+import { decisionWords } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 
@@ -51,7 +51,7 @@ export function DecisionBar({ report, onDecided }: Props): ReactNode {
     const { label, effect, look } = choices[decision];
     const isStranded = takesOutOfService(decision) && headset?.holder.kind === "borrower";
 
-    const answer = await ask({
+    const answer = await showQuestion({
       title: `${label}: ${serial}?`,
       message: isStranded
         ? `${effect} It is at ${headset.holder.name}, and a carrier can't collect it afterwards. You may want it collected first.`
@@ -65,7 +65,7 @@ export function DecisionBar({ report, onDecided }: Props): ReactNode {
     const request = { decision, seenStatus, comment: answer.text || undefined };
     await decideReport(api, id, request).finally(() => void refresh());
 
-    showDone(`${serial}: ${decisionWords[decision].label.toLowerCase()}.`);
+    showSuccess(`${serial}: ${decisionWords[decision].label.toLowerCase()}.`);
     onDecided();
   }
 

@@ -1,8 +1,8 @@
 import type { Decision } from "@baton/domain";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
-import { dayAndTime } from "../../lib/when";
-import { decisionWords, facts } from "../../lib/wording";
+import { formatDayAndTime } from "../../views/dates";
+import { decisionWords, joinDetails } from "../../views/wording";
 import { Row } from "../ui/Row";
 import { Tile } from "../ui/Tile";
 
@@ -14,7 +14,7 @@ export function DecisionRow({ decision }: { decision: Decision }): ReactNode {
     <Row
       lead={<Tile {...words} />}
       title={words.label}
-      subtitle={facts(decision.decidedByName, dayAndTime(decision.decidedAt, today))}
+      subtitle={joinDetails(decision.decidedByName, formatDayAndTime(decision.decidedAt, today))}
       remark={{ label: decision.comment ?? "", tone: "neutral" }}
     />
   );

@@ -2,8 +2,8 @@ import { countOf, formatCount, type ReportDetail } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
-import { dayAndTime, dayOf } from "../../lib/when";
-import { facts, statusWords } from "../../lib/wording";
+import { formatDayAndTime, formatDay } from "../../views/dates";
+import { joinDetails, statusWords } from "../../views/wording";
 import { Card } from "../ui/Card";
 import { Heading } from "../ui/Heading";
 import { Quote } from "../ui/Quote";
@@ -31,9 +31,9 @@ export function Evidence({ report }: { report: ReportDetail }): ReactNode {
       <Card>
         <Quote
           text={report.note}
-          source={facts(
+          source={joinDetails(
             `Reported by ${report.reportedByName}`,
-            dayAndTime(report.createdAt, today),
+            formatDayAndTime(report.createdAt, today),
             nameOccasion(report),
           )}
         />
@@ -47,19 +47,19 @@ export function Evidence({ report }: { report: ReportDetail }): ReactNode {
           <Row
             lead={<Tile {...statusWords[headset.status]} />}
             title={`Now held by ${headset.holder.name}`}
-            subtitle={facts(
+            subtitle={joinDetails(
               statusWords[headset.status].label,
-              `since ${dayAndTime(headset.heldSince, today)}`,
+              `since ${formatDayAndTime(headset.heldSince, today)}`,
             )}
           />
           <Row
             lead={<Tile icon="thumbs-up" tone="info" />}
             title={
-              lastGood ? `Last checked Good ${dayOf(lastGood.at, today)}` : "Never checked Good"
+              lastGood ? `Last checked Good ${formatDay(lastGood.at, today)}` : "Never checked Good"
             }
             subtitle={
               lastGood
-                ? facts(
+                ? joinDetails(
                     `By ${lastGood.checkedByName}`,
                     `held since by ${lastGood.holderNames.join(", then ")}`,
                   )
@@ -70,7 +70,7 @@ export function Evidence({ report }: { report: ReportDetail }): ReactNode {
             chevron
             lead={<Tile icon="clock" tone="neutral" />}
             title="Full history"
-            subtitle={facts(
+            subtitle={joinDetails(
               countOf(report.eventCount, "event"),
               earlier > 0 ? countOf(earlier, "earlier report") : "no earlier damage",
             )}

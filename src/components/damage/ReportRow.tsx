@@ -2,9 +2,9 @@ import type { Report } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
-import { reportLink } from "../../lib/links";
-import { dayAndTime } from "../../lib/when";
-import { facts, reportWords } from "../../lib/wording";
+import { formatDayAndTime } from "../../views/dates";
+import { reportLink } from "../../views/links";
+import { joinDetails, reportWords } from "../../views/wording";
 import { Thumbnail } from "../ui/Photo";
 import { Row } from "../ui/Row";
 import { Text } from "../ui/Text";
@@ -26,12 +26,12 @@ export function ReportRow({ report, title, shipmentId }: Props): ReactNode {
       lead={<Thumbnail photoUrl={report.photoUrls[0]} />}
       title={title ?? report.serial}
       subtitle={report.note}
-      subtitleLines={2}
+      maxSubtitleLines={2}
       pill={reportWords(report)}
       onPress={() => router.navigate(reportLink(report.id, shipmentId))}
     >
       <Text variant="label" ink="neutral">
-        {facts(report.reportedByName, dayAndTime(report.createdAt, today))}
+        {joinDetails(report.reportedByName, formatDayAndTime(report.createdAt, today))}
       </Text>
     </Row>
   );

@@ -1,12 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { reportQuery } from "../../api/damage";
+import { closeScreen } from "../../hooks/close-screen";
 import { useReportQueue } from "../../hooks/useReportQueue";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
-import { leave } from "../../lib/leave";
-import { facts, reportWords } from "../../lib/wording";
+import { joinDetails, reportWords } from "../../views/wording";
 import { Header } from "../ui/Header";
-import { NoAnswerScreen, Staleness } from "../ui/Loaded";
+import { NotLoadedScreen, StaleDataWarning } from "../ui/Loaded";
 import { Body, Screen } from "../ui/Screen";
 import { DecisionBar } from "./DecisionBar";
 import { Evidence } from "./Evidence";
@@ -16,12 +16,12 @@ import { PhotoViewer } from "./PhotoViewer";
 export function ReportScreen({ id, shipmentId }: { id: string; shipmentId?: string }): ReactNode {
   const { api } = useWorkspace();
   const isManager = useUser().role === "manager";
-  const answer = useQuery(reportQuery(api, id));
+  const query = useQuery(reportQuery(api, id));
   const queue = useReportQueue(id, shipmentId);
   const [enlarged, setEnlarged] = useState<number | null>(null);
 
-  const report = answer.data;
-  if (!report) return <NoAnswerScreen title="Damage report" answer={answer} />;
+  const report = query.data;
+  if (!report) return <NotLoadedScreen title="Damage report" query={query} />;
 
   const sources = report.photoUrls.map(api.imageSource);
 
@@ -41,10 +41,10 @@ export function ReportScreen({ id, shipmentId }: { id: string; shipmentId?: stri
       <Header
         title={report.serial}
         mono="title"
-        subtitle={facts("Damage report", queue.position)}
+        subtitle={joinDetails("Damage report", queue.position)}
         pill={reportWords(report)}
       />
-      <Staleness answer={answer} />
+      <StaleDataWarning query={query} />
 
       <Body>
         <PhotoPager sources={sources} onOpen={setEnlarged} />
@@ -54,7 +54,7 @@ export function ReportScreen({ id, shipmentId }: { id: string; shipmentId?: stri
       {isManager && (
         <DecisionBar
           report={report}
-          onDecided={report.status === "open" ? queue.goToNext : leave}
+          onDecided={report.status === "open" ? queue.goToNext : closeScreen}
         />
       )}
     </Screen>

@@ -1,8 +1,8 @@
 import type { Counterpart, Directory } from "@baton/domain";
 import { useState, type ReactNode } from "react";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
-import { handoffTitle, partiesFor, type Party } from "../../lib/handoff";
-import type { HandoffDraft } from "../../store/draft";
+import type { HandoffDraft } from "../../storage/draft";
+import { handoffTitle, partiesFor, type Party } from "../../views/handoff/parties";
 import { Chip, ChipLine } from "../ui/Chip";
 import { ChooserList, type Option } from "../ui/ChooserList";
 import { Header } from "../ui/Header";

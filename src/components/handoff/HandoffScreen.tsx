@@ -5,12 +5,12 @@ import { useDirectory } from "../../hooks/useDirectory";
 import { useFleet } from "../../hooks/useFleet";
 import { useHandoffDraft } from "../../hooks/useHandoffDraft";
 import { useUser } from "../../hooks/useWorkspace";
-import { findParty, type Party } from "../../lib/handoff";
-import { moveRules } from "../../lib/scanning/move-rules";
-import { serverDraftId, type HandoffDraft } from "../../store/draft";
+import { serverDraftId, type HandoffDraft } from "../../storage/draft";
+import { findParty, type Party } from "../../views/handoff/parties";
+import { moveRules } from "../../views/scanning/move-rules";
 import { ClosingStep } from "../confirming/ClosingStep";
 import { ScanStep } from "../scanning/ScanStep";
-import { NoAnswerScreen } from "../ui/Loaded";
+import { NotLoadedScreen } from "../ui/Loaded";
 import { AcceptStep } from "./AcceptStep";
 import { CounterpartStep } from "./CounterpartStep";
 
@@ -20,7 +20,7 @@ export function HandoffScreen({ handoffId }: { handoffId: string }): ReactNode {
   const [isChoosing, setIsChoosing] = useState(false);
 
   if (isSubmitted) return <ClosingStep clientId={draft.id} />;
-  if (!directory.data) return <NoAnswerScreen title="Handoff" answer={directory} />;
+  if (!directory.data) return <NotLoadedScreen title="Handoff" query={directory} />;
 
   const party = findParty(directory.data, draft.counterpart);
 

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useFleet } from "../../hooks/useFleet";
 import { useScanFeedback } from "../../hooks/useScanFeedback";
-import { rejection } from "../../lib/scanning/outcome";
+import { rejection } from "../../views/scanning/outcome";
 import { SerialField } from "../scanning/SerialField";
 import { Viewfinder } from "../scanning/Viewfinder";
 import { EmptyState } from "../ui/EmptyState";

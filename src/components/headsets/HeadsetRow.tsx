@@ -1,7 +1,7 @@
 import type { HeadsetStatus, Serial } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { statusWords } from "../../lib/wording";
+import { statusWords } from "../../views/wording";
 import { Row } from "../ui/Row";
 import { Tile } from "../ui/Tile";
 

@@ -6,9 +6,9 @@ import { headsetQuery } from "../../api/headsets";
 import { useFleet } from "../../hooks/useFleet";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { conditionLink } from "../../lib/links";
-import { dayAndTime } from "../../lib/when";
-import { namePlace, statusWords } from "../../lib/wording";
+import { formatDayAndTime } from "../../views/dates";
+import { conditionLink } from "../../views/links";
+import { formatPlace, statusWords } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
@@ -17,7 +17,7 @@ import { CardList } from "../ui/CardList";
 import { Detail } from "../ui/Detail";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
-import { NoAnswerScreen } from "../ui/Loaded";
+import { NotLoadedScreen } from "../ui/Loaded";
 import { Screen } from "../ui/Screen";
 import { Skeleton } from "../ui/Skeleton";
 import { CopyAge } from "./CopyAge";
@@ -25,16 +25,16 @@ import { timelineOf } from "./timeline";
 
 export function HeadsetScreen({ serial }: { serial: Serial }): ReactNode {
   const today = useLocalDay();
-  const answer = useQuery(headsetQuery(useWorkspace().api, serial));
+  const query = useQuery(headsetQuery(useWorkspace().api, serial));
   const fleet = useFleet();
 
-  const headset = answer.data;
+  const headset = query.data;
   const known = fleet.find(serial);
   const onPhone = known && { status: known.status, holderName: known.holder.name };
   const isAhead = fleet.wasMovedHere(serial) && known?.holder.id !== headset?.holderId;
   const now = isAhead ? onPhone : (headset ?? onPhone);
 
-  if (!now) return <NoAnswerScreen title={serial} answer={answer} />;
+  if (!now) return <NotLoadedScreen title={serial} query={query} />;
 
   return (
     <Screen>
@@ -48,7 +48,7 @@ export function HeadsetScreen({ serial }: { serial: Serial }): ReactNode {
       <CardList
         above={
           <>
-            {answer.isError && <CopyAge />}
+            {query.isError && <CopyAge />}
             {isAhead && (
               <Callout tone="info" message="Your last move of it is not in its history yet." />
             )}
@@ -63,12 +63,12 @@ export function HeadsetScreen({ serial }: { serial: Serial }): ReactNode {
                   label="Last place"
                   value={
                     headset.lastSiteName ??
-                    namePlace({ lat: headset.lastLat, lng: headset.lastLng, accuracyM: null })
+                    formatPlace({ lat: headset.lastLat, lng: headset.lastLng, accuracyM: null })
                   }
                 />
               )}
               {headset && (
-                <Detail label="Last moved" value={dayAndTime(headset.lastEventAt, today)} />
+                <Detail label="Last moved" value={formatDayAndTime(headset.lastEventAt, today)} />
               )}
             </Card>
           </>
@@ -77,7 +77,7 @@ export function HeadsetScreen({ serial }: { serial: Serial }): ReactNode {
         keyOf={moment => moment.key}
         renderRow={moment => moment.row}
         empty={
-          answer.isError ? (
+          query.isError ? (
             <EmptyState
               icon="clock"
               title="No history to show"
@@ -87,7 +87,7 @@ export function HeadsetScreen({ serial }: { serial: Serial }): ReactNode {
             <Skeleton />
           )
         }
-        onRefresh={answer.refetch}
+        onRefresh={query.refetch}
       />
 
       {now.status !== "retired" && (

@@ -9,10 +9,10 @@ import { useOnReturn } from "../../hooks/useOnReturn";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { CardList } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
-import { asTyped, Field } from "../ui/Field";
+import { noAutocorrect, Field } from "../ui/Field";
 import { TabHeader } from "../ui/Header";
-import { NoAnswer } from "../ui/Loaded";
-import { RoundButton } from "../ui/RoundButton";
+import { IconButton } from "../ui/IconButton";
+import { NotLoaded } from "../ui/Loaded";
 import { Pinned, Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { CopyAge } from "./CopyAge";
@@ -26,13 +26,13 @@ export function HeadsetsScreen(): ReactNode {
   const [typed, setTyped] = useState("");
 
   const part = useDeferredValue(tidySerial(typed));
-  const answer = useQuery({
+  const query = useQuery({
     ...headsetSearchQuery(api, part),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  const usesCopy = hasCopy && (isOffline || answer.isError);
-  useOnReturn(() => void answer.refetch());
+  const usesCopy = hasCopy && (isOffline || query.isError);
+  useOnReturn(() => void query.refetch());
 
   function asKnownHere(serial: string): HeadsetLine[] {
     const known = fleet.find(serial);
@@ -41,14 +41,14 @@ export function HeadsetsScreen(): ReactNode {
 
   const lines = usesCopy
     ? fleet.search(part, limits.searchResults).flatMap(asKnownHere)
-    : answer.data?.headsets.flatMap(found =>
+    : query.data?.headsets.flatMap(found =>
         fleet.wasMovedHere(found.serial) ? asKnownHere(found.serial) : [found],
       );
 
   return (
     <Screen>
       <TabHeader title="Headsets">
-        <RoundButton
+        <IconButton
           look="lit"
           icon="maximize"
           label="Scan to find"
@@ -58,7 +58,7 @@ export function HeadsetsScreen(): ReactNode {
 
       <Pinned>
         <Field
-          {...asTyped}
+          {...noAutocorrect}
           icon="search"
           label="Any part of a serial"
           maxLength={32}
@@ -93,7 +93,7 @@ export function HeadsetsScreen(): ReactNode {
           onRefresh={refresh}
         />
       ) : (
-        <NoAnswer answer={answer} />
+        <NotLoaded query={query} />
       )}
     </Screen>
   );

@@ -1,8 +1,9 @@
 import type { CustodyEvent, FlaggedRecord } from "@baton/domain";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
-import { dayAndTime } from "../../lib/when";
-import { facts, moveWords, nameFlags, namePlace, type Worded } from "../../lib/wording";
+import type { StatusLabel } from "../../theme/labels";
+import { formatDayAndTime } from "../../views/dates";
+import { joinDetails, moveWords, formatFlags, formatPlace } from "../../views/wording";
 import { Row } from "../ui/Row";
 import { Text } from "../ui/Text";
 import { Tile } from "../ui/Tile";
@@ -11,7 +12,7 @@ type Props = {
   move: CustodyEvent | FlaggedRecord;
   /** A further line, about the headsets. */
   detail?: string;
-  pill?: Worded;
+  pill?: StatusLabel;
   buttons?: ReactNode;
 };
 
@@ -20,9 +21,9 @@ export function MoveRow({ move, detail, pill, buttons }: Props): ReactNode {
   const today = useLocalDay();
   const { kind, fromName, toName, performedByName, acceptedBy, confirmedAt, flags } = move;
 
-  const more = facts(
+  const more = joinDetails(
     acceptedBy && `Accepted by ${acceptedBy}`,
-    !move.siteName && move.lat !== null && namePlace(move),
+    !move.siteName && move.lat !== null && formatPlace(move),
     detail,
   );
 
@@ -30,12 +31,12 @@ export function MoveRow({ move, detail, pill, buttons }: Props): ReactNode {
     <Row
       lead={<Tile {...moveWords[kind]} />}
       title={fromName ? `${fromName} to ${toName}` : toName}
-      subtitle={facts(
+      subtitle={joinDetails(
         moveWords[kind].label,
-        dayAndTime(confirmedAt, today),
+        formatDayAndTime(confirmedAt, today),
         performedByName && `by ${performedByName}`,
       )}
-      remark={{ label: nameFlags(flags), tone: "warning" }}
+      remark={{ label: formatFlags(flags), tone: "warning" }}
       pill={pill}
       buttons={buttons}
     >

@@ -1,6 +1,6 @@
 import { countOf, type Serial } from "@baton/domain";
 import type { ReactNode } from "react";
-import { facts } from "../../lib/wording";
+import { joinDetails } from "../../views/wording";
 import { CardList } from "../ui/CardList";
 import { Header } from "../ui/Header";
 import { Row } from "../ui/Row";
@@ -26,7 +26,7 @@ export function SerialsStep({
     <Screen>
       <Header
         title={title}
-        subtitle={facts(subtitle, countOf(serials.length, "headset"))}
+        subtitle={joinDetails(subtitle, countOf(serials.length, "headset"))}
         onBack={onBack}
       />
       <CardList

@@ -1,7 +1,7 @@
 import type { CustodyEvent, HeadsetDetail, Report } from "@baton/domain";
 import type { ReactNode } from "react";
-import { dayAndTime } from "../../lib/when";
-import { conditionWords, facts } from "../../lib/wording";
+import { formatDayAndTime } from "../../views/dates";
+import { conditionWords, joinDetails } from "../../views/wording";
 import { DecisionRow } from "../damage/DecisionRow";
 import { ReportRow } from "../damage/ReportRow";
 import { Row } from "../ui/Row";
@@ -11,7 +11,7 @@ import { MoveRow } from "./MoveRow";
 type Moment = { key: string; at: string; row: ReactNode };
 
 function eventMoment(event: CustodyEvent): Moment {
-  const detail = facts(
+  const detail = joinDetails(
     event.fromCarton && "Read from a carton label",
     event.passedOver && "Recorded by both parties, counted once",
   );
@@ -47,7 +47,7 @@ function correctionMoment(
     <Row
       lead={<Tile icon="slash" tone="neutral" />}
       title="Retired as scanned in error"
-      subtitle={facts(byName, dayAndTime(at, today), note)}
+      subtitle={joinDetails(byName, formatDayAndTime(at, today), note)}
     />
   );
 

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useUser } from "../../hooks/useWorkspace";
-import type { HomeRow } from "../../lib/home/home-row";
+import type { HomeRow } from "../../views/home/home-row";
 import { Button, Buttons } from "../ui/Button";
 
 /** The one thing to do next, and the role's ways to start work without a task. */

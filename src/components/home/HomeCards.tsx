@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useFleet, useFleetCheckedAt } from "../../hooks/useFleet";
 import { useUser } from "../../hooks/useWorkspace";
-import { nameFlags } from "../../lib/wording";
+import { formatFlags } from "../../views/wording";
 import { Card } from "../ui/Card";
 import { Row } from "../ui/Row";
 import { Tile } from "../ui/Tile";
@@ -37,7 +37,7 @@ export function FlaggedCard({ flagged }: Pick<TasksReply, "flagged">): ReactNode
         chevron
         lead={<Tile icon="flag" tone="info" />}
         title={countOf(flagged.count, "flagged record")}
-        subtitle={nameFlags(flagged.flags)}
+        subtitle={formatFlags(flagged.flags)}
         onPress={() => router.navigate("/flags")}
       />
     </Card>

@@ -5,20 +5,20 @@ import { useHome } from "../../hooks/useHome";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useNotices } from "../../hooks/useNotices";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
-import { SECTIONS, type HomeRow } from "../../lib/home/home-row";
-import { mostPressing } from "../../lib/home/home-rows";
-import { daysUntil, recentTime } from "../../lib/when";
-import { facts, roleNames } from "../../lib/wording";
+import { daysUntil, formatRecentTime } from "../../views/dates";
+import { SECTIONS, type HomeRow } from "../../views/home/home-row";
+import { mostUrgent } from "../../views/home/home-rows";
+import { joinDetails, roleNames } from "../../views/wording";
 import { Button } from "../ui/Button";
 import { CardList, type Section } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { TabHeader } from "../ui/Header";
-import { NoAnswer } from "../ui/Loaded";
+import { IconButton } from "../ui/IconButton";
+import { NotLoaded } from "../ui/Loaded";
 import { Panel } from "../ui/Panel";
-import { RoundButton } from "../ui/RoundButton";
 import { Screen } from "../ui/Screen";
-import { FlaggedCard, HeldCard } from "./HomeCards";
 import { HomeActions } from "./HomeActions";
+import { FlaggedCard, HeldCard } from "./HomeCards";
 import { TaskRow } from "./TaskRow";
 
 type DueFilter = "Overdue" | "Due today";
@@ -39,7 +39,7 @@ function sectionsOf(rows: HomeRow[]): Section<HomeRow>[] {
 export function HomeScreen(): ReactNode {
   const user = useUser();
   const { refresh } = useWorkspace();
-  const { answer, rows } = useHome();
+  const { query, rows } = useHome();
   const unread = useNotices().data?.filter(notice => !notice.read).length ?? 0;
   const today = useLocalDay();
   const [filter, setFilter] = useState<DueFilter | null>(null);
@@ -80,7 +80,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title="Today">
-        <RoundButton
+        <IconButton
           icon="bell"
           label={`Notices, ${unread} unread`}
           badge={unread}
@@ -91,27 +91,27 @@ export function HomeScreen(): ReactNode {
       <CardList
         above={
           <>
-            {answer.data && (
+            {query.data && (
               <Panel
-                caption={facts(
+                caption={joinDetails(
                   user.siteName ?? roleNames[user.role],
-                  `${answer.error ? "not updated since" : "updated"} ${recentTime(answer.dataUpdatedAt, today)}`,
+                  `${query.error ? "not updated since" : "updated"} ${formatRecentTime(query.dataUpdatedAt, today)}`,
                 )}
                 count={waiting}
                 unit={waiting === 1 ? "task waiting" : "tasks waiting"}
                 boxes={[...dueBoxes, { label: "Unread", count: unread, onPress: openNotices }]}
               />
             )}
-            <HomeActions pressing={mostPressing(rows)} />
+            <HomeActions pressing={mostUrgent(rows)} />
             {user.role === "carrier" && <HeldCard />}
           </>
         }
         sections={sectionsOf(filter ? due[filter] : rows)}
         keyOf={row => row.key}
         renderRow={row => <TaskRow row={row} today={today} />}
-        empty={answer.data && empty}
+        empty={query.data && empty}
         below={
-          answer.data ? <FlaggedCard flagged={answer.data.flagged} /> : <NoAnswer answer={answer} />
+          query.data ? <FlaggedCard flagged={query.data.flagged} /> : <NotLoaded query={query} />
         }
         onRefresh={refresh}
       />

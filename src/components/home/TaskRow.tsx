@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useDiscardDraft } from "../../hooks/useDiscardDraft";
-import type { HomeRow } from "../../lib/home/home-row";
-import { dueWords } from "../../lib/when";
+import { dueWords } from "../../views/dates";
+import type { HomeRow } from "../../views/home/home-row";
+import { IconButton } from "../ui/IconButton";
 import { Thumbnail } from "../ui/Photo";
 import { Progress } from "../ui/Progress";
-import { RoundButton } from "../ui/RoundButton";
 import { Row } from "../ui/Row";
 import { Tile } from "../ui/Tile";
 
@@ -20,13 +20,13 @@ export function TaskRow({ row, today }: { row: HomeRow; today: Date }): ReactNod
       title={row.title}
       mono={row.isSerial}
       subtitle={row.subtitle}
-      subtitleLines={row.photoUrl ? 2 : undefined}
+      maxSubtitleLines={row.photoUrl ? 2 : undefined}
       remark={row.remark}
       pill={row.pill ?? due}
       chevron={!row.pill && !due && !looseDraftId}
       end={
         looseDraftId && (
-          <RoundButton
+          <IconButton
             look="quiet"
             icon="trash-2"
             label={`Discard ${row.title}`}

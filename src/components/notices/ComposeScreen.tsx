@@ -13,9 +13,9 @@ import { useExitQuestion } from "../../hooks/useExitQuestion";
 import { useNotices } from "../../hooks/useNotices";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { inputError } from "../../lib/input-error";
-import { audienceName } from "../../lib/wording";
-import { agrees } from "../../store/question";
-import { showDone } from "../../store/toast";
+import { askToConfirm } from "../../store/question";
+import { showSuccess } from "../../store/toast";
+import { audienceName } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Chip, ChipCloud } from "../ui/Chip";
@@ -47,7 +47,7 @@ export function ComposeScreen({ noticeId }: { noticeId?: string }): ReactNode {
   const change = (more: Partial<NoticeContent>): void => setChanges({ ...changes, ...more });
 
   const finish = useExitQuestion(Object.keys(changes).length > 0, () =>
-    agrees({ title: "Discard what you wrote?", label: "Discard", isDestructive: true }),
+    askToConfirm({ title: "Discard what you wrote?", label: "Discard", isDestructive: true }),
   );
 
   function toggle(role: Role): void {
@@ -68,7 +68,7 @@ export function ComposeScreen({ noticeId }: { noticeId?: string }): ReactNode {
     await (edited ? editNotice(api, edited.id, content) : post());
 
     void refresh();
-    showDone(edited ? "Notice saved." : "Notice posted.");
+    showSuccess(edited ? "Notice saved." : "Notice posted.");
     finish();
   }
 

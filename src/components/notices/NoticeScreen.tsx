@@ -4,28 +4,28 @@ import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { deleteNotice } from "../../api/notices";
+import { closeScreen } from "../../hooks/close-screen";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useNotices } from "../../hooks/useNotices";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
-import { leave } from "../../lib/leave";
-import { dayAndTime } from "../../lib/when";
-import { audienceName, facts } from "../../lib/wording";
-import { agrees } from "../../store/question";
+import { askToConfirm } from "../../store/question";
 import { showFailure } from "../../store/toast";
 import { space } from "../../theme/theme";
+import { formatDayAndTime } from "../../views/dates";
+import { audienceName, joinDetails } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Header } from "../ui/Header";
-import { GoneScreen, NoAnswerScreen } from "../ui/Loaded";
+import { GoneScreen, NotLoadedScreen } from "../ui/Loaded";
 import { Body, Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
 
 export function NoticeScreen({ id }: { id: string }): ReactNode {
-  const answer = useNotices();
-  if (!answer.data) return <NoAnswerScreen title="Notice" answer={answer} />;
+  const query = useNotices();
+  if (!query.data) return <NotLoadedScreen title="Notice" query={query} />;
 
-  const notice = answer.data.find(each => each.id === id);
+  const notice = query.data.find(each => each.id === id);
   return notice ? <OpenNotice notice={notice} /> : <GoneScreen title="Notice" />;
 }
 
@@ -45,16 +45,19 @@ function OpenNotice({ notice }: { notice: Notice }): ReactNode {
 
   async function remove(): Promise<void> {
     const question = { title: "Delete this notice?", message: "It goes for everyone." };
-    if (!(await agrees({ ...question, label: "Delete", isDestructive: true }))) return;
+    if (!(await askToConfirm({ ...question, label: "Delete", isDestructive: true }))) return;
 
     await deleteNotice(api, id);
     void refresh();
-    leave();
+    closeScreen();
   }
 
   return (
     <Screen>
-      <Header title="Notice" subtitle={facts(authorName, dayAndTime(publishedAt, today))} />
+      <Header
+        title="Notice"
+        subtitle={joinDetails(authorName, formatDayAndTime(publishedAt, today))}
+      />
 
       <Body>
         <Card>

@@ -4,13 +4,13 @@ import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useNotices } from "../../hooks/useNotices";
 import { useUser } from "../../hooks/useWorkspace";
-import { dayAndTime } from "../../lib/when";
-import { facts } from "../../lib/wording";
+import { formatDayAndTime } from "../../views/dates";
+import { joinDetails } from "../../views/wording";
 import { CardList } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
+import { IconButton } from "../ui/IconButton";
 import { Loaded } from "../ui/Loaded";
-import { RoundButton } from "../ui/RoundButton";
 import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { Tile } from "../ui/Tile";
@@ -24,7 +24,7 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
       lead={<Tile icon="bell" tone={read ? "neutral" : "accent"} />}
       title={title}
       titleVariant={read ? "quietRowTitle" : "boldRowTitle"}
-      subtitle={facts(authorName, dayAndTime(publishedAt, today))}
+      subtitle={joinDetails(authorName, formatDayAndTime(publishedAt, today))}
       pill={read ? undefined : { label: "Unread", tone: "accent" }}
       onPress={() => router.navigate(`/notices/${id}`)}
     />
@@ -32,14 +32,14 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
 }
 
 export function NoticesScreen(): ReactNode {
-  const answer = useNotices();
+  const query = useNotices();
   const isManager = useUser().role === "manager";
 
   return (
     <Screen>
       <Header title="Notices">
         {isManager && (
-          <RoundButton
+          <IconButton
             look="lit"
             icon="edit"
             label="Compose"
@@ -48,7 +48,7 @@ export function NoticesScreen(): ReactNode {
         )}
       </Header>
 
-      <Loaded answer={answer}>
+      <Loaded query={query}>
         {notices => (
           <CardList
             sections={[{ items: notices }]}
@@ -61,7 +61,7 @@ export function NoticesScreen(): ReactNode {
                 message="News from the operations team appears here."
               />
             }
-            onRefresh={answer.refetch}
+            onRefresh={query.refetch}
           />
         )}
       </Loaded>

@@ -4,11 +4,11 @@ import { useLocalDay } from "../../hooks/useLocalDay";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useOutboxActions } from "../../hooks/useOutboxActions";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { describeItem, whyUnsent, workWords } from "../../lib/outbox-words";
-import { recentTime } from "../../lib/when";
-import { facts } from "../../lib/wording";
 import { isStuck, maySetAside, type OutboxItem } from "../../outbox/item";
 import { findBlockers } from "../../outbox/order";
+import { formatRecentTime } from "../../views/dates";
+import { describeItem, whyUnsent, workWords } from "../../views/outbox/item-words";
+import { joinDetails } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { CardList, countedSection } from "../ui/CardList";
@@ -38,9 +38,9 @@ function ItemRow({ item, blocker }: { item: OutboxItem; blocker?: OutboxItem }):
     <Row
       lead={<Tile {...workWords[item.work.kind]} />}
       title={item.work.title}
-      subtitle={facts(
+      subtitle={joinDetails(
         describeItem(item),
-        `saved ${recentTime(item.queuedAt, today)}`,
+        `saved ${formatRecentTime(item.queuedAt, today)}`,
         item.attempts > 0 && countOf(item.attempts, "attempt"),
       )}
       remark={whyUnsent(item, blocker)}

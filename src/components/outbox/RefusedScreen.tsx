@@ -1,12 +1,12 @@
 import { formatCount } from "@baton/domain";
 import { useState, type ReactNode } from "react";
+import { closeScreen } from "../../hooks/close-screen";
 import { useOutboxActions } from "../../hooks/useOutboxActions";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { leave } from "../../lib/leave";
-import { describeItem } from "../../lib/outbox-words";
-import { conditionWords } from "../../lib/wording";
 import type { OutboxItem } from "../../outbox/item";
 import { itemsOf, withoutSerials } from "../../outbox/mend";
+import { describeItem } from "../../views/outbox/item-words";
+import { conditionWords } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
@@ -62,7 +62,7 @@ function Remedies({ item, named }: { item: OutboxItem; named: string[] }): React
   const { work } = item;
   const mended = withoutSerials(work, named);
 
-  const thenLeave = (isDone: boolean): void => (isDone ? leave() : undefined);
+  const thenLeave = (isDone: boolean): void => (isDone ? closeScreen() : undefined);
 
   return (
     <ActionBar
@@ -85,7 +85,7 @@ function Remedies({ item, named }: { item: OutboxItem; named: string[] }): React
         <Button
           look="main"
           label={`Remove ${formatCount(named.length)} and resend`}
-          onPress={() => submit(mended).then(leave)}
+          onPress={() => submit(mended).then(closeScreen)}
         />
       )}
     </ActionBar>

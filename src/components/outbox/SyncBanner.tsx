@@ -4,9 +4,9 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useOutbox } from "../../hooks/useOutbox";
-import { facts } from "../../lib/wording";
 import { isStuck } from "../../outbox/item";
 import { space, tint, usePalette } from "../../theme/theme";
+import { joinDetails } from "../../views/wording";
 import { Icon } from "../ui/Icon";
 import { Tap } from "../ui/Tap";
 import { Text } from "../ui/Text";
@@ -32,7 +32,7 @@ export function SyncBanner(): ReactNode {
     >
       <Icon name={isOffline ? "wifi-off" : "upload-cloud"} ink={tone} size={15} />
       <Text variant="strongLabel" aria-live="polite" style={styles.words}>
-        {facts(
+        {joinDetails(
           isOffline && "Offline",
           queued.length > 0 && countOf(queued.length, "queued item"),
           stuck > 0 && `${countOf(stuck, "item")} to fix`,

@@ -1,7 +1,7 @@
 import { parcelAsHolder, type Site } from "@baton/domain";
 import type { ReactNode } from "react";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
-import type { ParcelDraft } from "../../store/draft";
+import type { ParcelDraft } from "../../storage/draft";
 import { ChooserList, type Option } from "../ui/ChooserList";
 import { Header } from "../ui/Header";
 import { Screen } from "../ui/Screen";

@@ -9,19 +9,19 @@ import { useParcelDraft } from "../../hooks/useParcelDraft";
 import { useParcels } from "../../hooks/useParcels";
 import { useServices } from "../../hooks/useServices";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
-import { serialsInParcels, type ParcelView } from "../../lib/parcel-view";
-import { moveRules } from "../../lib/scanning/move-rules";
-import { itemOf, serverDraftId, type ParcelDraft } from "../../store/draft";
+import { rowToItem, serverDraftId, type ParcelDraft } from "../../storage/draft";
+import { serialsInParcels, type ParcelView } from "../../views/parcels/parcel-view";
+import { moveRules } from "../../views/scanning/move-rules";
 import { ScanStep } from "../scanning/ScanStep";
-import { NoAnswerScreen } from "../ui/Loaded";
+import { NotLoadedScreen } from "../ui/Loaded";
 import { DestinationStep } from "./DestinationStep";
 
 export function PackScreen({ parcelId }: { parcelId: string }): ReactNode {
   const directory = useDirectory();
-  const { answer, parcels } = useParcels();
+  const { query, parcels } = useParcels();
 
-  if (!directory.data) return <NoAnswerScreen title="Pack parcel" answer={directory} />;
-  if (!answer.data) return <NoAnswerScreen title="Pack parcel" answer={answer} />;
+  if (!directory.data) return <NotLoadedScreen title="Pack parcel" query={directory} />;
+  if (!query.data) return <NotLoadedScreen title="Pack parcel" query={query} />;
 
   return <PackFlow parcelId={parcelId} parcels={parcels} sites={directory.data.sites} />;
 }
@@ -80,7 +80,7 @@ function Packing({ draft, destination, otherParcels, onBack }: PackingProps): Re
   async function markPacked(): Promise<void> {
     if (!(await askBatchQuestions())) return;
 
-    const items = (await drafts.rowsOf(draft.id)).map(itemOf);
+    const items = (await drafts.rowsOf(draft.id)).map(rowToItem);
     const serials = items.map(item => item.serial);
 
     await submit({

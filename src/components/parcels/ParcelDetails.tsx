@@ -1,9 +1,9 @@
 import type { Site } from "@baton/domain";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
-import type { ParcelView } from "../../lib/parcel-view";
-import { dayAndTime } from "../../lib/when";
-import { namePlace } from "../../lib/wording";
+import { formatDayAndTime } from "../../views/dates";
+import type { ParcelView } from "../../views/parcels/parcel-view";
+import { formatPlace } from "../../views/wording";
 import { Callout } from "../ui/Callout";
 import { Card } from "../ui/Card";
 import { Detail } from "../ui/Detail";
@@ -36,12 +36,12 @@ export function ParcelDetails({
         <Card>
           <Detail label="Cargo company" value={cargoCompany ?? ""} />
           <Detail mono label="Tracking number" value={trackingNumber ?? ""} />
-          <Detail label="Sent" value={dayAndTime(sentAt, today)} />
+          <Detail label="Sent" value={formatDayAndTime(sentAt, today)} />
           <Detail
             label="Sent from"
-            value={namePlace({ lat: sentLat, lng: sentLng, accuracyM: null })}
+            value={formatPlace({ lat: sentLat, lng: sentLng, accuracyM: null })}
           />
-          {deliveredAt && <Detail label="Delivered" value={dayAndTime(deliveredAt, today)} />}
+          {deliveredAt && <Detail label="Delivered" value={formatDayAndTime(deliveredAt, today)} />}
         </Card>
       )}
     </>

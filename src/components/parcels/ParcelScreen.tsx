@@ -1,20 +1,20 @@
 import type { Site } from "@baton/domain";
 import { Redirect, router } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { closeScreen } from "../../hooks/close-screen";
 import { useDirectory } from "../../hooks/useDirectory";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useParcels } from "../../hooks/useParcels";
 import { useParcelSteps } from "../../hooks/useParcelSteps";
-import { leave } from "../../lib/leave";
-import type { ParcelView } from "../../lib/parcel-view";
-import { conditionWords, parcelWords } from "../../lib/wording";
 import { parcelItems } from "../../outbox/mend";
+import type { ParcelView } from "../../views/parcels/parcel-view";
+import { conditionWords, parcelWords } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { CardList, countedSection } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
-import { GoneScreen, NoAnswerScreen } from "../ui/Loaded";
+import { GoneScreen, NotLoadedScreen } from "../ui/Loaded";
 import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { ParcelDetails } from "./ParcelDetails";
@@ -22,15 +22,15 @@ import { SendStep } from "./SendStep";
 
 export function ParcelScreen({ parcelId }: { parcelId: string }): ReactNode {
   const directory = useDirectory();
-  const { answer, parcels } = useParcels();
+  const { query, parcels } = useParcels();
   const refused = useOutbox().find(item => item.refusal && item.work.subjectId === parcelId);
 
   const parcel = parcels.find(each => each.id === parcelId);
   const destination = directory.data?.sites.find(site => site.id === parcel?.destinationSiteId);
 
   if (refused) return <Redirect href={`/outbox/${refused.clientId}`} />;
-  if (!directory.data) return <NoAnswerScreen title="Parcel" answer={directory} />;
-  if (!answer.data) return <NoAnswerScreen title="Parcel" answer={answer} />;
+  if (!directory.data) return <NotLoadedScreen title="Parcel" query={directory} />;
+  if (!query.data) return <NotLoadedScreen title="Parcel" query={query} />;
   if (!parcel || !destination) return <GoneScreen title="Parcel" />;
 
   return <KnownParcel parcel={parcel} destination={destination} />;
@@ -53,7 +53,7 @@ function KnownParcel({
   }
 
   async function deleteDraft(): Promise<void> {
-    if (await steps.deleteDraft()) leave();
+    if (await steps.deleteDraft()) closeScreen();
   }
 
   return (

@@ -6,16 +6,16 @@ import { useDraftsWhileFocused } from "../../hooks/useDraft";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useOnReturn } from "../../hooks/useOnReturn";
 import { useParcels } from "../../hooks/useParcels";
-import { itemStateWords } from "../../lib/outbox-words";
-import { NOT_SENT, type ParcelView } from "../../lib/parcel-view";
-import { dayAndTime } from "../../lib/when";
-import { facts, parcelWords } from "../../lib/wording";
 import type { DraftsState } from "../../store/drafts";
+import { formatDayAndTime } from "../../views/dates";
+import { itemStateWords } from "../../views/outbox/item-words";
+import { NOT_SENT, type ParcelView } from "../../views/parcels/parcel-view";
+import { joinDetails, parcelWords } from "../../views/wording";
 import { CardList, countedSection } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { TabHeader } from "../ui/Header";
+import { IconButton } from "../ui/IconButton";
 import { Loaded } from "../ui/Loaded";
-import { RoundButton } from "../ui/RoundButton";
 import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { Tile } from "../ui/Tile";
@@ -42,11 +42,11 @@ function linesOf(parcels: ParcelView[], { drafts, pages }: DraftsState): Line[] 
 
 export function ParcelsScreen(): ReactNode {
   const today = useLocalDay();
-  const { answer, parcels } = useParcels();
+  const { query, parcels } = useParcels();
   const sites = useDirectory().data?.sites;
   const lines = linesOf(parcels, useDraftsWhileFocused());
 
-  useOnReturn(() => void answer.refetch());
+  useOnReturn(() => void query.refetch());
 
   function renderLine(line: Line): ReactNode {
     const destination = sites?.find(site => site.id === line.destinationSiteId);
@@ -57,10 +57,10 @@ export function ParcelsScreen(): ReactNode {
         chevron
         lead={<Tile {...parcelWords[line.status]} />}
         title={destination ? `To ${destination.name}` : "Parcel"}
-        subtitle={facts(
+        subtitle={joinDetails(
           countOf(line.serials.length, "headset"),
           line.cargoCompany,
-          time && dayAndTime(time, today),
+          time && formatDayAndTime(time, today),
         )}
         remark={line.unsent && itemStateWords[line.unsent.state]}
         onPress={() => router.navigate(line.link)}
@@ -71,7 +71,7 @@ export function ParcelsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title="Parcels">
-        <RoundButton
+        <IconButton
           look="lit"
           icon="plus"
           label="New parcel"
@@ -79,7 +79,7 @@ export function ParcelsScreen(): ReactNode {
         />
       </TabHeader>
 
-      <Loaded answer={answer}>
+      <Loaded query={query}>
         {() => (
           <CardList
             sections={parcelStatusSchema.options.map(status =>
@@ -97,7 +97,7 @@ export function ParcelsScreen(): ReactNode {
                 message="Tap + to pack the first one."
               />
             }
-            onRefresh={answer.refetch}
+            onRefresh={query.refetch}
           />
         )}
       </Loaded>

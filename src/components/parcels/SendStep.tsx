@@ -4,13 +4,13 @@ import { useState, type ReactNode } from "react";
 import { useConfirmation } from "../../hooks/useConfirmation";
 import { useDirectory } from "../../hooks/useDirectory";
 import { inputError } from "../../lib/input-error";
-import { agrees } from "../../store/question";
+import { askToConfirm } from "../../store/question";
 import { LocationRow } from "../confirming/LocationRow";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Chip, ChipCloud } from "../ui/Chip";
-import { asTyped, Field } from "../ui/Field";
+import { noAutocorrect, Field } from "../ui/Field";
 import { Header } from "../ui/Header";
 import { Heading } from "../ui/Heading";
 import { Body, Screen } from "../ui/Screen";
@@ -52,7 +52,7 @@ export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
   }
 
   async function goBack(): Promise<void> {
-    if (trackingNumber === "" || (await agrees(DROP_NUMBER))) onBack();
+    if (trackingNumber === "" || (await askToConfirm(DROP_NUMBER))) onBack();
   }
 
   return (
@@ -83,7 +83,7 @@ export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
           />
         )}
         <Field
-          {...asTyped}
+          {...noAutocorrect}
           mono
           label="Tracking number"
           value={tracking}

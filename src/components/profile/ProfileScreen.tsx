@@ -5,10 +5,10 @@ import { useStore } from "zustand";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useServices } from "../../hooks/useServices";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
-import { privacy } from "../../lib/privacy";
-import { roleNames } from "../../lib/wording";
 import { isUnsent } from "../../outbox/item";
-import { agrees, ask } from "../../store/question";
+import { askToConfirm, showQuestion } from "../../store/question";
+import { privacy } from "../../views/privacy";
+import { roleNames } from "../../views/wording";
 import { Button, Buttons } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Detail } from "../ui/Detail";
@@ -38,7 +38,9 @@ export function ProfileScreen(): ReactNode {
   async function signOut(): Promise<void> {
     const message = signOutWarning(unsent, drafts.state.getState().drafts.length);
 
-    if (await agrees({ title: "Sign out?", message, label: "Sign out", isDestructive: true })) {
+    if (
+      await askToConfirm({ title: "Sign out?", message, label: "Sign out", isDestructive: true })
+    ) {
       await session.signOut();
     }
   }
@@ -78,7 +80,7 @@ export function ProfileScreen(): ReactNode {
             lead={<Tile icon="shield" tone="good" />}
             title="Privacy"
             subtitle="What is recorded, and who sees it"
-            onPress={() => ask({ ...privacy, choices: [], cancelLabel: "Close" })}
+            onPress={() => showQuestion({ ...privacy, choices: [], cancelLabel: "Close" })}
           />
           <Detail label="Version" value={device.appVersion} />
         </Card>

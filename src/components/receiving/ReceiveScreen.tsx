@@ -3,21 +3,21 @@ import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
 import { useDraft } from "../../hooks/useDraft";
 import { useFleet } from "../../hooks/useFleet";
-import { useWorkInEffect } from "../../hooks/useOutbox";
+import { usePendingWork } from "../../hooks/useOutbox";
 import { usePackingList, usePackingLists } from "../../hooks/usePackingLists";
-import { receiptRules } from "../../lib/receiving/receipt-rules";
-import { viewShipment } from "../../lib/receiving/shipment-view";
-import type { ReceiptDraft } from "../../store/draft";
+import type { ReceiptDraft } from "../../storage/draft";
+import { receiptRules } from "../../views/receiving/receipt-rules";
+import { viewShipment } from "../../views/receiving/shipment-view";
 import { ClosingStep } from "../confirming/ClosingStep";
 import { ScanStep } from "../scanning/ScanStep";
-import { NoAnswerScreen } from "../ui/Loaded";
+import { NotLoadedScreen } from "../ui/Loaded";
 import { ReviewStep } from "./ReviewStep";
 
 type Props = { shipmentId: string; draftId?: string };
 
 export function ReceiveScreen({ shipmentId, draftId }: Props): ReactNode {
   const list = usePackingList(shipmentId);
-  if (!list.data) return <NoAnswerScreen title="Receive shipment" answer={list} />;
+  if (!list.data) return <NotLoadedScreen title="Receive shipment" query={list} />;
 
   return <ReceiveFlow list={list.data} draftId={draftId} />;
 }
@@ -37,7 +37,7 @@ function ReceiveFlow({ list, draftId }: { list: PackingList; draftId?: string })
     }),
   );
 
-  const unsentWork = useWorkInEffect();
+  const unsentWork = usePendingWork();
   const allLists = usePackingLists();
   const fleet = useFleet();
   const shipment = viewShipment(list, unsentWork);

@@ -1,16 +1,16 @@
 import { formatCount, type Serial } from "@baton/domain";
 import type { ReactNode } from "react";
 import { useDraftEditing } from "../../hooks/useDraftEditing";
-import type { ReceiptSummary } from "../../lib/receiving/receipt-summary";
-import { warningFor } from "../../lib/scanning/row-words";
-import type { ScanRules } from "../../lib/scanning/scan-rules";
-import type { ReceiptDraft } from "../../store/draft";
+import type { ReceiptDraft } from "../../storage/draft";
+import type { ReceiptSummary } from "../../views/receiving/receipt-summary";
+import { warningFor } from "../../views/scanning/row-words";
+import type { ScanRules } from "../../views/scanning/scan-rules";
+import type { SerialGroup } from "../headsets/SerialsStep";
 import { Button, Buttons } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Heading } from "../ui/Heading";
 import { Row } from "../ui/Row";
 import { Tile } from "../ui/Tile";
-import type { SerialGroup } from "../headsets/SerialsStep";
 
 const ROWS_SHOWN = 3;
 

@@ -7,12 +7,13 @@ import { usePages } from "../../hooks/useDraft";
 import { useDraftNote } from "../../hooks/useDraftNote";
 import { useHasJustAppeared } from "../../hooks/useHasJustAppeared";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { forecast, summarise } from "../../lib/receiving/receipt-summary";
-import type { ShipmentView } from "../../lib/receiving/shipment-view";
-import type { ScanRules } from "../../lib/scanning/scan-rules";
-import { facts } from "../../lib/wording";
-import type { ReceiptDraft } from "../../store/draft";
+import type { ReceiptDraft } from "../../storage/draft";
+import { confirmHint, summarizeReceipt } from "../../views/receiving/receipt-summary";
+import type { ShipmentView } from "../../views/receiving/shipment-view";
+import type { ScanRules } from "../../views/scanning/scan-rules";
+import { joinDetails } from "../../views/wording";
 import { LocationRow } from "../confirming/LocationRow";
+import { SerialsStep, type SerialGroup } from "../headsets/SerialsStep";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -24,7 +25,6 @@ import { Body, Screen } from "../ui/Screen";
 import { SwitchRow } from "../ui/SwitchRow";
 import { Tile } from "../ui/Tile";
 import { ReviewFindings } from "./ReviewFindings";
-import { SerialsStep, type SerialGroup } from "../headsets/SerialsStep";
 
 type Props = { draft: ReceiptDraft; shipment: ShipmentView; rules: ScanRules; onBack: () => void };
 
@@ -37,7 +37,7 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
   const hasJustAppeared = useHasJustAppeared();
   const [opened, setOpened] = useState<SerialGroup | null>(null);
 
-  const summary = summarise(shipment, pages.flat());
+  const summary = summarizeReceipt(shipment, pages.flat());
   const { received, missing, unexpected, damaged, short, over } = summary;
   const { reference, siteName, expectedSerials, expectedCount, receivedBy } = shipment;
 
@@ -50,11 +50,11 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
 
   return (
     <Screen>
-      <Header title="Confirm receipt" subtitle={facts(reference, siteName)} onBack={onBack} />
+      <Header title="Confirm receipt" subtitle={joinDetails(reference, siteName)} onBack={onBack} />
 
       <Body>
         <Panel
-          caption={facts(
+          caption={joinDetails(
             "Scanned",
             receivedBy.size > 0 && `${formatCount(receivedBy.size)} of them earlier`,
           )}
@@ -111,7 +111,7 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
         />
       </Body>
 
-      <ActionBar hint={forecast(summary, draft.moreToCome)}>
+      <ActionBar hint={confirmHint(summary, draft.moreToCome)}>
         <Button label="Keep scanning" onPress={onBack} />
         <Button
           look="main"

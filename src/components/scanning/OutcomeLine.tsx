@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Action } from "../../hooks/useAction";
-import type { IconName } from "../../lib/icon-name";
-import type { ScanOutcome } from "../../lib/scanning/outcome";
+import type { IconName } from "../../theme/labels";
 import { dark, fixed, radius, space, TOUCH_TARGET } from "../../theme/theme";
+import type { ScanOutcome } from "../../views/scanning/outcome";
 import { Icon } from "../ui/Icon";
 import { Tap } from "../ui/Tap";
 import { Text } from "../ui/Text";

@@ -1,7 +1,7 @@
 import { formatCount } from "@baton/domain";
 import type { ReactNode } from "react";
-import type { Filter } from "../../lib/scanning/listing";
-import type { ScanRules, Tally } from "../../lib/scanning/scan-rules";
+import type { Filter } from "../../views/scanning/listing";
+import type { ScanRules, Tally } from "../../views/scanning/scan-rules";
 import { Chip, ChipLine } from "../ui/Chip";
 
 type Props = { tally: Tally; rules: ScanRules; chosen: Filter; onChoose: (filter: Filter) => void };

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { useDraftEditing } from "../../hooks/useDraftEditing";
-import { listRows, type Filter, type Listed } from "../../lib/scanning/listing";
-import type { ScanRules } from "../../lib/scanning/scan-rules";
-import type { Pages, ScanDraft } from "../../store/draft";
+import type { Pages, ScanDraft } from "../../storage/draft";
+import { listRows, type Filter, type ListEntry } from "../../views/scanning/listing";
+import type { ScanRules } from "../../views/scanning/scan-rules";
 import { CardList } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { Row } from "../ui/Row";
@@ -27,7 +27,7 @@ export function ScanList({ draft, pages, rules, filter, search }: Props): ReactN
   const [limit, setLimit] = useState(STRETCH);
   const lines = listRows(pages, rules, { filter, search, limit });
 
-  function renderLine(line: Listed): ReactNode {
+  function renderLine(line: ListEntry): ReactNode {
     if (typeof line === "string") return <Row mono title={line} subtitle="Not scanned" />;
     return <ScannedRow row={line} draftId={draft.id} rules={rules} editing={editing} />;
   }

@@ -1,22 +1,22 @@
 import { formatCount } from "@baton/domain";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { closeScreen } from "../../hooks/close-screen";
 import type { Action } from "../../hooks/useAction";
 import { useDiscardDraft } from "../../hooks/useDiscardDraft";
 import { usePages } from "../../hooks/useDraft";
 import { useKeyboardShown } from "../../hooks/useKeyboardShown";
 import { useScanning } from "../../hooks/useScanning";
-import { leave } from "../../lib/leave";
-import type { Filter } from "../../lib/scanning/listing";
-import { headsetsSoFar, tallyRows, type ScanRules } from "../../lib/scanning/scan-rules";
-import type { ScanDraft } from "../../store/draft";
+import type { ScanDraft } from "../../storage/draft";
 import { space } from "../../theme/theme";
+import type { Filter } from "../../views/scanning/listing";
+import { headsetsSoFar, tallyRows, type ScanRules } from "../../views/scanning/scan-rules";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
-import { asTyped, Field } from "../ui/Field";
+import { noAutocorrect, Field } from "../ui/Field";
 import { Header } from "../ui/Header";
+import { IconButton } from "../ui/IconButton";
 import { Progress } from "../ui/Progress";
-import { RoundButton } from "../ui/RoundButton";
 import { Pinned, Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { ScanFilters } from "./ScanFilters";
@@ -48,7 +48,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
   const needsAScan = !goal && tally.rows === 0;
 
   async function discard(): Promise<void> {
-    if (await discardDraft(draft.id)) leave();
+    if (await discardDraft(draft.id)) closeScreen();
   }
 
   return (
@@ -72,7 +72,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
               <SerialField onEntry={scan} />
             ) : (
               <Field
-                {...asTyped}
+                {...noAutocorrect}
                 autoFocus
                 icon="search"
                 label="Search this list"
@@ -81,12 +81,12 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
             )}
           </View>
 
-          <RoundButton
+          <IconButton
             icon={search === null ? "search" : "x"}
             label={search === null ? "Search" : "Stop searching"}
             onPress={() => setSearch(search === null ? "" : null)}
           />
-          <RoundButton icon="trash-2" label="Discard draft" onPress={discard} />
+          <IconButton icon="trash-2" label="Discard draft" onPress={discard} />
         </View>
       </Pinned>
 

@@ -2,12 +2,12 @@ import { countOf } from "@baton/domain";
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import type { DraftEditing } from "../../hooks/useDraftEditing";
-import { conditionLink } from "../../lib/links";
-import { warningFor } from "../../lib/scanning/row-words";
-import type { ScanRules } from "../../lib/scanning/scan-rules";
-import { conditionWords, facts } from "../../lib/wording";
-import type { ScanRow } from "../../store/draft";
-import { RoundButton } from "../ui/RoundButton";
+import type { ScanRow } from "../../storage/draft";
+import { conditionLink } from "../../views/links";
+import { warningFor } from "../../views/scanning/row-words";
+import type { ScanRules } from "../../views/scanning/scan-rules";
+import { conditionWords, joinDetails } from "../../views/wording";
+import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Row";
 
 type Props = { row: ScanRow; draftId: string; rules: ScanRules; editing: DraftEditing };
@@ -27,12 +27,16 @@ export const ScannedRow = memo(function ScannedRow(props: Props): ReactNode {
     <Row
       mono
       title={row.serial}
-      subtitle={facts(rules.assess(row.serial).note, row.fromCarton && "Carton label", photos)}
+      subtitle={joinDetails(
+        rules.assess(row.serial).note,
+        row.fromCarton && "Carton label",
+        photos,
+      )}
       remark={{ label: warningFor(row, rules), tone: "warning" }}
       pill={row.doubt ? { label: "Check", tone: "warning" } : conditionWords[row.condition]}
       onPress={open}
       end={
-        <RoundButton
+        <IconButton
           look="quiet"
           icon="x"
           label={`Remove ${row.serial}`}

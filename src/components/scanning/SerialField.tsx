@@ -3,10 +3,10 @@ import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Keyboard, type TextInput } from "react-native";
 import { useStore } from "zustand";
 import { useKeyboardShown } from "../../hooks/useKeyboardShown";
-import { createTypedEntry } from "../../lib/scanning/typed-entry";
+import { createTypedEntry } from "../../lib/typed-entry";
 import { questions } from "../../store/question";
-import { asTyped, Field } from "../ui/Field";
-import { RoundButton } from "../ui/RoundButton";
+import { noAutocorrect, Field } from "../ui/Field";
+import { IconButton } from "../ui/IconButton";
 
 // Android runs focus() ahead of a prop that changed in the same frame.
 const PROP_ARRIVES_WITHIN_MS = 50;
@@ -22,11 +22,11 @@ export function SerialField({ onEntry }: Props): ReactNode {
   const [entry] = useState(createTypedEntry);
   const [wantsKeyboard, setWantsKeyboard] = useState(false);
   const isTyping = useKeyboardShown();
-  const isAsking = useStore(questions, state => state.open !== null);
-  const isInCharge = useIsFocused() && !isAsking;
+  const isQuestionOpen = useStore(questions, state => state.open !== null);
+  const shouldHoldFocus = useIsFocused() && !isQuestionOpen;
 
   useEffect(() => {
-    if (!isInCharge) return;
+    if (!shouldHoldFocus) return;
 
     // Whether a keyboard shows is settled as the focus arrives, so a change needs a new focus.
     const field = input.current;
@@ -36,7 +36,7 @@ export function SerialField({ onEntry }: Props): ReactNode {
       clearTimeout(timer);
       field?.blur();
     };
-  }, [isInCharge, wantsKeyboard]);
+  }, [shouldHoldFocus, wantsKeyboard]);
 
   useEffect(() => {
     if (!isTyping) return;
@@ -55,7 +55,7 @@ export function SerialField({ onEntry }: Props): ReactNode {
   // The field is uncontrolled: a scanner types faster than a controlled one can follow.
   return (
     <Field
-      {...asTyped}
+      {...noAutocorrect}
       ref={input}
       icon="edit-3"
       label="Type a serial"
@@ -67,7 +67,7 @@ export function SerialField({ onEntry }: Props): ReactNode {
       onSubmitEditing={event => submit(event.nativeEvent.text)}
       end={
         wantsKeyboard && (
-          <RoundButton
+          <IconButton
             look="bare"
             icon="chevron-down"
             label="Hide keyboard"

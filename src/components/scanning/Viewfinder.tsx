@@ -8,13 +8,13 @@ import type { Action } from "../../hooks/useAction";
 import { useCameraPermission } from "../../hooks/useCameraPermission";
 import { useKeyboardShown } from "../../hooks/useKeyboardShown";
 import { useServices } from "../../hooks/useServices";
-import { createLabelGate } from "../../lib/scanning/label-gate";
-import type { ScanOutcome } from "../../lib/scanning/outcome";
-import { isAsking } from "../../store/question";
+import { createLabelGate } from "../../lib/label-gate";
+import { isQuestionOpen } from "../../store/question";
 import { fixed, radius, space } from "../../theme/theme";
-import { RoundButton } from "../ui/RoundButton";
+import type { ScanOutcome } from "../../views/scanning/outcome";
+import { IconButton } from "../ui/IconButton";
 import { AimCorners } from "./AimCorners";
-import { CameraTrouble } from "./CameraTrouble";
+import { CameraError } from "./CameraError";
 import { OutcomeLine, outcomeLooks } from "./OutcomeLine";
 
 // The same value magnifies differently on each phone, so the steps have no "2x" names.
@@ -24,7 +24,7 @@ const ROOMY_HEIGHT = 720;
 
 function readsNeeded({ text, mayMisread }: Barcode, labels: LabelContext): number {
   // While the user reads a question, the camera points anywhere.
-  if (isAsking()) return Infinity;
+  if (isQuestionOpen()) return Infinity;
   if (!mayMisread) return 1;
 
   const reading = readLabel(text, labels);
@@ -75,19 +75,19 @@ export function Viewfinder({ labels, outcome, onScan, onUndo }: Props): ReactNod
 
       {!isTyping && (
         <View style={[styles.window, isShortOfRoom && styles.lowWindow]}>
-          <CameraTrouble camera={camera} instead="You can type serials below." />
+          <CameraError camera={camera} instead="You can type serials below." />
 
           {isUsable && (
             <>
               <AimCorners color={outcome ? outcomeLooks[outcome.kind].color : fixed.onDark} />
               <View style={styles.controls}>
-                <RoundButton
+                <IconButton
                   icon="zap"
                   look={torch ? "lit" : "overlay"}
                   label={torch ? "Turn torch off" : "Turn torch on"}
                   onPress={() => setTorch(!torch)}
                 />
-                <RoundButton
+                <IconButton
                   icon={isZoomedIn ? "zoom-out" : "zoom-in"}
                   look={zoomStep > 0 ? "lit" : "overlay"}
                   label={isZoomedIn ? "Zoom out" : "Zoom in"}

@@ -4,8 +4,8 @@ import { useStore } from "zustand";
 import { useLaunch } from "../../hooks/useLaunch";
 import { useServices } from "../../hooks/useServices";
 import { Button } from "../ui/Button";
+import { ErrorScreen } from "./ErrorScreen";
 import { Frame } from "./Frame";
-import { TroubleScreen } from "./TroubleScreen";
 
 export function RootLayout(): ReactNode {
   const { session } = useServices();
@@ -16,13 +16,13 @@ export function RootLayout(): ReactNode {
 
   if (state.status === "unreadable") {
     return (
-      <TroubleScreen
+      <ErrorScreen
         title="Couldn't read this phone's storage"
         detail={state.reason}
         onRetry={session.restore}
       >
         <Button label="Sign out" onPress={session.signOut} />
-      </TroubleScreen>
+      </ErrorScreen>
     );
   }
 

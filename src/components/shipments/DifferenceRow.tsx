@@ -1,13 +1,13 @@
 import type { Difference } from "@baton/domain";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
+import { formatDayAndTime } from "../../views/dates";
 import {
   explainDifference,
-  nameDifference,
+  differenceTitle,
   outcomeWords,
-} from "../../lib/shipments/difference-words";
-import { dayAndTime } from "../../lib/when";
-import { facts } from "../../lib/wording";
+} from "../../views/shipments/difference-words";
+import { joinDetails } from "../../views/wording";
 import { Row } from "../ui/Row";
 
 type Props = { difference: Difference; onDecide?: (difference: Difference) => Promise<void> };
@@ -15,12 +15,12 @@ type Props = { difference: Difference; onDecide?: (difference: Difference) => Pr
 export function DifferenceRow({ difference, onDecide }: Props): ReactNode {
   const today = useLocalDay();
   const { serial, outcome, settledByName, settledAt, note } = difference;
-  const name = { title: nameDifference(difference), mono: serial !== null };
+  const name = { title: differenceTitle(difference), mono: serial !== null };
 
   if (outcome) {
-    const subtitle = facts(
+    const subtitle = joinDetails(
       outcome === "arrived_later" ? "Scanned in" : settledByName,
-      settledAt && dayAndTime(settledAt, today),
+      settledAt && formatDayAndTime(settledAt, today),
       note,
     );
     return <Row {...name} subtitle={subtitle} pill={outcomeWords[outcome]} />;

@@ -14,9 +14,9 @@ import { useLocalDay } from "../../hooks/useLocalDay";
 import { useSettling } from "../../hooks/useSettling";
 import { useShareClaim } from "../../hooks/useShareClaim";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
-import { differenceHeadings, forecastSettlement } from "../../lib/shipments/difference-words";
-import { dayAndTime } from "../../lib/when";
-import { facts, namePlace, shipmentWords } from "../../lib/wording";
+import { formatDayAndTime } from "../../views/dates";
+import { differenceHeadings, settlementHint } from "../../views/shipments/difference-words";
+import { joinDetails, formatPlace, shipmentWords } from "../../views/wording";
 import { ReportRow } from "../damage/ReportRow";
 import { SerialsStep } from "../headsets/SerialsStep";
 import { ActionBar } from "../ui/ActionBar";
@@ -24,8 +24,8 @@ import { Button } from "../ui/Button";
 import { CardList, countedSection } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
-import { NoAnswerScreen, Staleness } from "../ui/Loaded";
-import { RoundButton } from "../ui/RoundButton";
+import { IconButton } from "../ui/IconButton";
+import { NotLoadedScreen, StaleDataWarning } from "../ui/Loaded";
 import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { Tile } from "../ui/Tile";
@@ -38,13 +38,13 @@ type Line = Difference | Report | Receipt;
 export function ShipmentScreen({ id }: { id: string }): ReactNode {
   const today = useLocalDay();
   const isManager = useUser().role === "manager";
-  const answer = useQuery(shipmentQuery(useWorkspace().api, id));
+  const query = useQuery(shipmentQuery(useWorkspace().api, id));
   const { settleOne, settleRest } = useSettling(id);
   const share = useShareClaim();
   const [opened, setOpened] = useState<Receipt | null>(null);
 
-  const shipment = answer.data;
-  if (!shipment) return <NoAnswerScreen title="Shipment" answer={answer} />;
+  const shipment = query.data;
+  if (!shipment) return <NotLoadedScreen title="Shipment" query={query} />;
 
   const { reference, siteName, status, receivedAt, differences, reports, receipts } = shipment;
   const open = differences.filter(difference => difference.outcome === null);
@@ -70,7 +70,7 @@ export function ShipmentScreen({ id }: { id: string }): ReactNode {
         chevron
         lead={<Tile icon="download" tone="accent" />}
         title={`${countOf(line.serials.length, "headset")} by ${line.receivedByName}`}
-        subtitle={facts(dayAndTime(line.confirmedAt, today), namePlace(line))}
+        subtitle={joinDetails(formatDayAndTime(line.confirmedAt, today), formatPlace(line))}
         onPress={() => setOpened(line)}
       />
     );
@@ -80,16 +80,18 @@ export function ShipmentScreen({ id }: { id: string }): ReactNode {
     <Screen>
       <Header
         title={reference}
-        subtitle={facts(
-          receivedAt ? `Received ${dayAndTime(receivedAt, today)}` : shipmentWords[status].label,
+        subtitle={joinDetails(
+          receivedAt
+            ? `Received ${formatDayAndTime(receivedAt, today)}`
+            : shipmentWords[status].label,
           siteName,
         )}
       >
         {receipts.length > 0 && (
-          <RoundButton icon="share" label="Share report" onPress={() => share(shipment)} />
+          <IconButton icon="share" label="Share report" onPress={() => share(shipment)} />
         )}
       </Header>
-      <Staleness answer={answer} />
+      <StaleDataWarning query={query} />
 
       <CardList<Line>
         above={<ShipmentSummaryPanel shipment={shipment} />}
@@ -112,11 +114,11 @@ export function ShipmentScreen({ id }: { id: string }): ReactNode {
             message="Each confirmed receipt will be listed here."
           />
         }
-        onRefresh={answer.refetch}
+        onRefresh={query.refetch}
       />
 
       {isManager && open.length > 0 && (
-        <ActionBar hint={forecastSettlement(open)}>
+        <ActionBar hint={settlementHint(open)}>
           <Button
             look="main"
             label={`Settle the remaining ${formatCount(open.length)}`}

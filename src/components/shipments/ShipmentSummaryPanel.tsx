@@ -1,7 +1,7 @@
 import { formatCount, type ShipmentDetail } from "@baton/domain";
 import type { ReactNode } from "react";
-import { countDamaged } from "../../lib/shipments/claim-html";
-import { shipmentWords } from "../../lib/wording";
+import { countDamaged } from "../../views/shipments/claim-html";
+import { shipmentWords } from "../../views/wording";
 import { Card } from "../ui/Card";
 import { Panel } from "../ui/Panel";
 import { Quote } from "../ui/Quote";

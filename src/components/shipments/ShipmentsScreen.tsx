@@ -11,8 +11,8 @@ import { shipmentsQuery } from "../../api/shipments";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
-import { dayAndTime } from "../../lib/when";
-import { facts, shipmentWords } from "../../lib/wording";
+import { formatDayAndTime } from "../../views/dates";
+import { joinDetails, shipmentWords } from "../../views/wording";
 import { Chip, ChipLine } from "../ui/Chip";
 import { EmptyState } from "../ui/EmptyState";
 import { TabHeader } from "../ui/Header";
@@ -20,7 +20,7 @@ import { PagedList } from "../ui/PagedList";
 import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { Tile } from "../ui/Tile";
-import { KeptShipments } from "./KeptShipments";
+import { OfflineShipments } from "./OfflineShipments";
 
 const emptyWords: Record<ShipmentStatus, { title: string; message: string }> = {
   expected: { title: "None expected", message: "Operations add a shipment when it is on its way." },
@@ -38,11 +38,11 @@ function ShipmentRow({ shipment }: { shipment: ShipmentSummary }): ReactNode {
       chevron
       lead={<Tile icon="download" tone={shipmentWords[shipment.status].tone} />}
       title={reference}
-      subtitle={facts(
+      subtitle={joinDetails(
         siteName,
         `${formatCount(receivedCount)} of ${formatCount(expectedCount)}`,
         shipment.receivedByNames.join(", "),
-        receivedAt && dayAndTime(receivedAt, today),
+        receivedAt && formatDayAndTime(receivedAt, today),
       )}
       remark={
         openDifferences > 0
@@ -76,7 +76,7 @@ export function ShipmentsScreen(): ReactNode {
       </ChipLine>
 
       {isKeeper && isOffline ? (
-        <KeptShipments status={status} />
+        <OfflineShipments status={status} />
       ) : (
         <PagedList
           key={status}

@@ -2,7 +2,7 @@ import { limits } from "@baton/domain";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { EmailCode } from "../../hooks/useEmailCode";
-import { showDone } from "../../store/toast";
+import { showSuccess } from "../../store/toast";
 import { Button, Buttons } from "../ui/Button";
 import { Field } from "../ui/Field";
 
@@ -20,7 +20,7 @@ export function CodeForm({ emailCode, submitLabel, children }: Props): ReactNode
 
   async function resend(): Promise<void> {
     setCode("");
-    if (await emailCode.send(emailCode.sentTo ?? "")) showDone("A new code is on its way.");
+    if (await emailCode.send(emailCode.sentTo ?? "")) showSuccess("A new code is on its way.");
   }
 
   return (

@@ -19,7 +19,7 @@ export function SignInHead({ title, message }: { title: string; message: string 
 
       <View style={styles.brand}>
         <Image source={mark} style={styles.smallMark} />
-        <Text variant="smallFigure" ink="onDark">
+        <Text variant="mediumNumber" ink="onDark">
           Baton
         </Text>
       </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { useAction, type Action } from "../../hooks/useAction";
-import type { IconName } from "../../lib/icon-name";
+import type { IconName } from "../../theme/labels";
 import { radius, space, themedStyles, tint, TOUCH_TARGET } from "../../theme/theme";
 import { Icon } from "./Icon";
 import { Tap } from "./Tap";

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import type { Action } from "../../hooks/useAction";
-import type { IconName } from "../../lib/icon-name";
 import { matchesSearch } from "../../lib/matches";
+import type { IconName } from "../../theme/labels";
 import { CardList } from "./CardList";
 import { EmptyState } from "./EmptyState";
 import { Field } from "./Field";

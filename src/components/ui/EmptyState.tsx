@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
-import type { IconName } from "../../lib/icon-name";
+import type { IconName } from "../../theme/labels";
 import { space, type Tone } from "../../theme/theme";
 import { Buttons } from "./Button";
 import { Text } from "./Text";

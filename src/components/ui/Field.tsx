@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
-import type { IconName } from "../../lib/icon-name";
+import type { IconName } from "../../theme/labels";
 import { radius, space, themedStyles, TOUCH_TARGET, usePalette } from "../../theme/theme";
 import { monospace, type } from "../../theme/type";
 import { Callout } from "./Callout";
@@ -51,7 +51,7 @@ export function Field({ label, icon, mono, error, end, ...input }: Props): React
 }
 
 /** For text that the keyboard must not improve, such as a serial. */
-export const asTyped = {
+export const noAutocorrect = {
   autoCapitalize: "characters",
   autoComplete: "off",
   autoCorrect: false,

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { closeScreen } from "../../hooks/close-screen";
 import { useStepBack } from "../../hooks/useStepBack";
-import { leave } from "../../lib/leave";
-import type { Worded } from "../../lib/wording";
+import type { StatusLabel } from "../../theme/labels";
 import { GUTTER, space } from "../../theme/theme";
+import { IconButton } from "./IconButton";
 import { Pill } from "./Pill";
-import { RoundButton } from "./RoundButton";
 import { Text } from "./Text";
 
 type Props = {
@@ -17,7 +17,7 @@ type Props = {
   isModal?: boolean;
   /** How many lines the title and the subtitle may each take. */
   lines?: number;
-  pill?: Worded;
+  pill?: StatusLabel;
   children?: ReactNode;
 };
 
@@ -27,11 +27,11 @@ export function Header(props: Props): ReactNode {
 
   return (
     <View style={styles.header}>
-      <RoundButton
+      <IconButton
         look="bare"
         icon={isModal ? "x" : "arrow-left"}
         label={isModal ? "Close" : "Back"}
-        onPress={onBack ?? leave}
+        onPress={onBack ?? closeScreen}
       />
 
       <View accessible role="heading" style={styles.words}>

@@ -1,6 +1,6 @@
 import Feather from "@expo/vector-icons/Feather";
 import type { ReactNode } from "react";
-import type { IconName } from "../../lib/icon-name";
+import type { IconName } from "../../theme/labels";
 import { useInk, type Ink } from "./Text";
 
 type Props = { name: IconName; ink?: Ink; size?: number };

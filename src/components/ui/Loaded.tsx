@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { isFailure } from "../../api/failure";
-import type { Answer } from "../../api/query";
+import type { QueryResult } from "../../api/query";
 import { useLocalDay } from "../../hooks/useLocalDay";
-import { dayAndTime } from "../../lib/when";
+import { formatDayAndTime } from "../../views/dates";
 import { Button } from "./Button";
 import { Callout } from "./Callout";
 import { EmptyState } from "./EmptyState";
@@ -10,35 +10,39 @@ import { Header } from "./Header";
 import { Pinned, Screen } from "./Screen";
 import { Skeleton } from "./Skeleton";
 
-type Props<Data> = { answer: Answer<Data>; children: (data: Data) => ReactNode };
+type Props<Data> = { query: QueryResult<Data>; children: (data: Data) => ReactNode };
 
 /** Shows the server's answer, or why there is none. An old answer stays when a refetch fails. */
-export function Loaded<Data>({ answer, children }: Props<Data>): ReactNode {
-  if (answer.data === undefined) return <NoAnswer answer={answer} />;
+export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
+  if (query.data === undefined) return <NotLoaded query={query} />;
 
   return (
     <>
-      <Staleness answer={answer} />
-      {children(answer.data)}
+      <StaleDataWarning query={query} />
+      {children(query.data)}
     </>
   );
 }
 
-export function Staleness({ answer }: { answer: Answer<unknown> }): ReactNode {
+export function StaleDataWarning({ query }: { query: QueryResult<unknown> }): ReactNode {
   const today = useLocalDay();
-  if (!answer.error) return null;
+  if (!query.error) return null;
 
   return (
     <Pinned>
       <Callout
         tone="warning"
-        message={`Couldn't refresh. Loaded ${dayAndTime(answer.dataUpdatedAt, today)}.`}
+        message={`Couldn't refresh. Loaded ${formatDayAndTime(query.dataUpdatedAt, today)}.`}
       />
     </Pinned>
   );
 }
 
-export function NoAnswer({ answer: { error, refetch } }: { answer: Answer<unknown> }): ReactNode {
+export function NotLoaded({
+  query: { error, refetch },
+}: {
+  query: QueryResult<unknown>;
+}): ReactNode {
   if (!error) return <Skeleton />;
 
   if (isFailure(error, "refused")) {
@@ -60,11 +64,11 @@ export function NoAnswer({ answer: { error, refetch } }: { answer: Answer<unknow
 }
 
 /** Stands in for a screen whose header needs the answer too. */
-export function NoAnswerScreen(props: { title: string; answer: Answer<unknown> }): ReactNode {
+export function NotLoadedScreen(props: { title: string; query: QueryResult<unknown> }): ReactNode {
   return (
     <Screen>
       <Header title={props.title} />
-      <NoAnswer answer={props.answer} />
+      <NotLoaded query={props.query} />
     </Screen>
   );
 }

@@ -19,22 +19,22 @@ export function PagedList<Page extends Paged, Item extends { id: string }>({
   renderRow,
   empty,
 }: Props<Page, Item>): ReactNode {
-  const answer = useInfiniteQuery(query);
-  useOnReturn(() => void answer.refetch({ cancelRefetch: false }));
+  const result = useInfiniteQuery(query);
+  useOnReturn(() => void result.refetch({ cancelRefetch: false }));
 
   function fetchMore(): void {
-    if (answer.hasNextPage && !answer.isFetchingNextPage) void answer.fetchNextPage();
+    if (result.hasNextPage && !result.isFetchingNextPage) void result.fetchNextPage();
   }
 
   return (
-    <Loaded answer={answer}>
+    <Loaded query={result}>
       {({ pages }) => (
         <CardList
           sections={[{ items: pages.flatMap(itemsOf) }]}
           keyOf={item => item.id}
           renderRow={renderRow}
           empty={empty}
-          onRefresh={answer.refetch}
+          onRefresh={result.refetch}
           onEndReached={fetchMore}
         />
       )}

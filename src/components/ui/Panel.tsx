@@ -20,8 +20,8 @@ export function Panel({ caption, count, unit, onPress, boxes }: Props): ReactNod
         <Text variant="label" ink="onDarkQuiet">
           {caption}
         </Text>
-        <View style={styles.figure}>
-          <Text variant="figure" ink="onDark">
+        <View style={styles.bigNumber}>
+          <Text variant="bigNumber" ink="onDark">
             {formatCount(count)}
           </Text>
           <Text variant="input" ink="onDarkQuiet">
@@ -42,7 +42,7 @@ export function Panel({ caption, count, unit, onPress, boxes }: Props): ReactNod
             <Text variant="label" ink="onDark">
               {box.label}
             </Text>
-            <Text variant="smallFigure" ink="onDark">
+            <Text variant="mediumNumber" ink="onDark">
               {formatCount(box.count)}
             </Text>
           </Part>
@@ -82,7 +82,12 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.panel,
   },
   head: { paddingHorizontal: space.sm, paddingTop: space.xs },
-  figure: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.sm },
+  bigNumber: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: space.sm,
+  },
   boxes: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   box: {
     flexGrow: 1,

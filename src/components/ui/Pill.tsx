@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Worded } from "../../lib/wording";
+import type { StatusLabel } from "../../theme/labels";
 import { radius, space, tint, usePalette } from "../../theme/theme";
 import { Text } from "./Text";
 
-export function Pill({ label, tone }: Worded): ReactNode {
+export function Pill({ label, tone }: StatusLabel): ReactNode {
   const backgroundColor = tint(usePalette()[tone]);
 
   return (

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Action } from "../../hooks/useAction";
-import { unbroken, type Worded } from "../../lib/wording";
+import type { StatusLabel } from "../../theme/labels";
 import { space } from "../../theme/theme";
+import { wrapBetweenDetails } from "../../views/wording";
 import { Buttons } from "./Button";
 import { Icon } from "./Icon";
 import { Pill } from "./Pill";
@@ -15,12 +16,12 @@ type Props = {
   titleVariant?: "quietRowTitle" | "boldRowTitle";
   subtitle?: string;
   /** Cuts a subtitle short that can be read whole after a tap. */
-  subtitleLines?: number;
+  maxSubtitleLines?: number;
   /** A coloured line that gives a reason. */
-  remark?: Worded;
+  remark?: StatusLabel;
   /** A tile or a thumbnail. */
   lead?: ReactNode;
-  pill?: Worded;
+  pill?: StatusLabel;
   chevron?: boolean;
   onPress?: Action;
   /** A control of its own at the row's end. */
@@ -43,8 +44,8 @@ export function Row(props: Props): ReactNode {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" ink="neutral" numberOfLines={props.subtitleLines}>
-            {unbroken(subtitle)}
+          <Text variant="label" ink="neutral" numberOfLines={props.maxSubtitleLines}>
+            {wrapBetweenDetails(subtitle)}
           </Text>
         ) : null}
         {remark?.label ? (

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { IconName } from "../../lib/icon-name";
+import type { IconName } from "../../theme/labels";
 import { radius, tint, usePalette, type Tone } from "../../theme/theme";
 import { Icon } from "./Icon";
 

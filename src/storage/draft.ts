@@ -1,0 +1,84 @@
+import type { Counterpart, Direction, Doubt, Item, Occasion, Serial } from "@baton/domain";
+
+type Common = {
+  /** The clientId that it will be sent with. */
+  id: string;
+  /** The shipment, handoff, parcel or report that it is about. A task's `refId` matches this. */
+  subjectId: string;
+  title: string;
+};
+
+export type ReceiptDraft = Common & { kind: "receipt"; note: string; moreToCome: boolean };
+
+export type HandoffDraft = Common & {
+  kind: "handoff";
+  direction: Direction;
+  counterpart: Counterpart | null;
+  /** A counterpart's code, once verified. It covers these serials or fewer. */
+  acceptance: { token: string; name: string; serials: Serial[] } | null;
+};
+
+export type ParcelDraft = Common & { kind: "parcel"; destinationSiteId: string | null };
+
+export type ReportDraft = Common & {
+  kind: "report";
+  serial: Serial;
+  note: string;
+  photoIds: string[];
+  /** The gallery was open for this report, so picks that outlive the app belong here. */
+  isPicking?: boolean;
+  occasion: Occasion;
+  /** The draft whose row this report is about, unless it was begun on the headset's page. */
+  scanDraftId: string | null;
+};
+
+export type ScanDraft = ReceiptDraft | HandoffDraft | ParcelDraft;
+export type Draft = ScanDraft | ReportDraft;
+
+export type ScanRow = Item & {
+  doubt?: Doubt;
+  report?: { note: string; photoCount: number };
+};
+
+/** A draft's rows, oldest first. A change replaces only the page that it touches. */
+export type Pages = readonly (readonly ScanRow[])[];
+
+export const NO_PAGES: Pages = [];
+
+export function countRows(pages: Pages): number {
+  return pages.reduce((count, page) => count + page.length, 0);
+}
+
+/** Whether deleting this draft would lose no scan, photo or word. */
+export function isEmpty(draft: Draft, pages: Pages = NO_PAGES): boolean {
+  const hasNote = "note" in draft && draft.note.trim() !== "";
+  const hasPhotos = draft.kind === "report" && draft.photoIds.length > 0;
+
+  return !hasNote && !hasPhotos && countRows(pages) === 0;
+}
+
+export function rowToItem({
+  serial,
+  condition,
+  damageReportId,
+  override,
+  fromCarton,
+}: ScanRow): Item {
+  // A row remembers a report that was kept when its condition changed, but no longer names it.
+  const report = condition === "damaged" ? { damageReportId } : {};
+
+  return { serial, condition, ...report, override, fromCarton };
+}
+
+/** The draft record on the server that this one fills in. One begun on the phone has none. */
+export function serverDraftId({ id, subjectId }: HandoffDraft | ParcelDraft): string | undefined {
+  return id === subjectId ? undefined : subjectId;
+}
+
+export function isReportOn(
+  draft: Draft,
+  serial: Serial,
+  scanDraftId: string | null,
+): draft is ReportDraft {
+  return draft.kind === "report" && draft.serial === serial && draft.scanDraftId === scanDraftId;
+}

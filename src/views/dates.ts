@@ -1,0 +1,46 @@
+import { countOf } from "@baton/domain";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
+import type { StatusLabel } from "../theme/labels";
+
+type Time = string | number;
+
+// Each of these is told what day it is. One that read the clock would be memoised past midnight.
+
+/** "today", "yesterday", "14 Dec" or "14 Dec 2025". */
+export function formatDay(time: Time, today: Date): string {
+  const days = daysUntil(time, today);
+
+  if (days === 0) return "today";
+  if (days === -1) return "yesterday";
+  return format(time, isSameYear(time, today) ? "d MMM" : "d MMM yyyy");
+}
+
+/** "today 09:41" or "14 Dec 09:41". */
+export function formatDayAndTime(time: Time, today: Date): string {
+  return `${formatDay(time, today)} ${format(time, "HH:mm")}`;
+}
+
+/** As `dayAndTime`, but today goes without saying. */
+export function formatRecentTime(time: Time, today: Date): string {
+  return daysUntil(time, today) === 0 ? format(time, "HH:mm") : formatDayAndTime(time, today);
+}
+
+/** For a document, which is read on another day and in another time zone. */
+export function formatFullTime(time: Time): string {
+  return format(time, "d MMM yyyy, HH:mm O");
+}
+
+export function daysUntil(time: Time, today: Date): number {
+  return differenceInCalendarDays(time, today);
+}
+
+export function dueWords(dueAt: Time, today: Date): StatusLabel {
+  const days = daysUntil(dueAt, today);
+
+  if (days < 0) return { label: `${countOf(-days, "day")} overdue`, tone: "danger" };
+  if (days === 0) return { label: "Due today", tone: "warning" };
+  if (days === 1) return { label: "Tomorrow", tone: "neutral" };
+  return { label: format(dueAt, "EEE d MMM"), tone: "neutral" };
+}

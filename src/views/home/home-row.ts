@@ -1,0 +1,37 @@
+import type { IconName, StatusLabel } from "../../theme/labels";
+import type { Tone } from "../../theme/palette";
+
+/** Home's sections, in order. */
+export const SECTIONS = [
+  "Needs fixing",
+  "Receive shipment",
+  "Handoff",
+  "Pack parcel",
+  "Shipment differences",
+  "Review damage",
+  "Unfinished",
+  "Waiting to send",
+] as const;
+
+export type HomeRow = {
+  key: string;
+  section: (typeof SECTIONS)[number];
+  state: "stuck" | "begun" | "to_do" | "queued";
+  /** How many of the user's tasks it stands for. */
+  taskCount: number;
+  title: string;
+  subtitle: string;
+  isSerial?: boolean;
+  tile: { icon: IconName; tone: Tone };
+  photoUrl?: string;
+  dueAt: string | null;
+  progress?: { done: number; total: number };
+  /** Takes the due date's place. */
+  pill?: StatusLabel;
+  remark?: StatusLabel;
+  link: string;
+  /** A draft that can be discarded from Home, since its flow may no longer open. */
+  looseDraftId?: string;
+  /** What the main button says when this is the most pressing row. */
+  action: string;
+};

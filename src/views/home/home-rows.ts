@@ -1,0 +1,113 @@
+import type { PackingList, Task } from "@baton/domain";
+import { isStuck, isUnsent, pendingWork, type OutboxItem, type Work } from "../../outbox/item";
+import type { DraftsState } from "../../store/drafts";
+import type { ParcelView } from "../parcels/parcel-view";
+import type { HomeRow } from "./home-row";
+import { draftRow, itemRow } from "./own-work-rows";
+import { shipmentReportsRow, taskRow } from "./task-rows";
+
+type Sources = DraftsState & {
+  tasks: Task[];
+  items: OutboxItem[];
+  packingLists: PackingList[];
+  parcels: ParcelView[];
+};
+
+function closesItsTask(work: Work): boolean {
+  if (work.kind === "receipt") return !work.payload.moreToCome;
+  return work.kind === "handoff" || work.kind === "send_parcel" || work.kind === "delete_parcel";
+}
+
+function overdueFirst(tasks: Task[]): Task[] {
+  const dated = tasks.flatMap(task => (task.dueAt ? [{ task, due: Date.parse(task.dueAt) }] : []));
+  dated.sort((one, other) => one.due - other.due);
+
+  return [...dated.map(each => each.task), ...tasks.filter(task => !task.dueAt)];
+}
+
+function shipmentOfReport({ subject }: Task): { id: string; reference: string } | null {
+  return subject.kind === "report" ? subject.shipment : null;
+}
+
+/** Each task alone, except that the reports from one shipment stay together. */
+function groupTasks(tasks: Task[]): { first: Task; count: number }[] {
+  const groups = new Map<string, { first: Task; count: number }>();
+
+  for (const task of tasks) {
+    const key = shipmentOfReport(task)?.id ?? task.id;
+    const { first, count } = groups.get(key) ?? { first: task, count: 0 };
+    groups.set(key, { first, count: count + 1 });
+  }
+
+  return [...groups.values()];
+}
+
+/** The server's tasks with this phone's drafts and outbox laid over them, soonest due first. */
+export function homeRows({
+  tasks,
+  items,
+  drafts,
+  pages,
+  packingLists,
+  parcels,
+}: Sources): HomeRow[] {
+  const unsentWork = pendingWork(items);
+  const listsById = new Map(packingLists.map(list => [list.id, list]));
+  const parcelsById = new Map(parcels.map(parcel => [parcel.id, parcel]));
+  const shownOnTasks = new Set<string>();
+
+  function rowOfItem(item: OutboxItem): HomeRow {
+    return itemRow(
+      item,
+      drafts.find(draft => draft.id === item.clientId),
+    );
+  }
+
+  function rowsOfTask(task: Task): HomeRow[] {
+    const ownItems = items.filter(item => item.work.subjectId === task.refId);
+    const item = ownItems.find(isStuck) ?? ownItems.find(each => closesItsTask(each.work));
+    const draft = item ? undefined : drafts.find(each => each.subjectId === task.refId);
+
+    const row = taskRow(task, {
+      pages: draft && pages[draft.id],
+      unsentWork,
+      packingList: listsById.get(task.refId),
+      parcel: parcelsById.get(task.refId),
+    });
+
+    if (draft) shownOnTasks.add(draft.id);
+    if (!item) return [row];
+
+    shownOnTasks.add(item.clientId);
+    const { state, pill, remark, link, action } = rowOfItem(item);
+    const onItsWay = { ...row, state, pill, remark, link, action, progress: undefined };
+
+    if (isStuck(item))
+      return [{ ...onItsWay, section: "Needs fixing", subtitle: rowOfItem(item).subtitle }];
+    return isUnsent(item) ? [{ ...onItsWay, taskCount: 0 }] : [];
+  }
+
+  const taskRows = groupTasks(overdueFirst(tasks)).flatMap(({ first, count }) => {
+    const shipment = shipmentOfReport(first);
+    return shipment && count > 1 ? [shipmentReportsRow(first, shipment, count)] : rowsOfTask(first);
+  });
+
+  const looseItems = items.filter(item => isUnsent(item) && !shownOnTasks.has(item.clientId));
+  const looseDrafts = drafts.filter(
+    ({ id }) => !shownOnTasks.has(id) && !items.some(item => item.clientId === id),
+  );
+
+  return [
+    ...taskRows,
+    ...looseItems.map(rowOfItem),
+    ...looseDrafts.map(draft => draftRow(draft, pages[draft.id])),
+  ];
+}
+
+/** Refused work first, then what is half done, then whatever is due soonest. */
+export function mostUrgent(rows: HomeRow[]): HomeRow | undefined {
+  const firstThatIs = (state: HomeRow["state"]): HomeRow | undefined =>
+    rows.find(row => row.state === state);
+
+  return firstThatIs("stuck") ?? firstThatIs("begun") ?? firstThatIs("to_do");
+}

@@ -1,0 +1,63 @@
+import { countOf, formatCount } from "@baton/domain";
+import { isStuck, type OutboxItem } from "../../outbox/item";
+import { countRows, type Draft, type Pages } from "../../storage/draft";
+import type { IconLabel } from "../../theme/labels";
+import { draftLink } from "../links";
+import { describeItem, itemStateWords, whyUnsent, workWords } from "../outbox/item-words";
+import { joinDetails } from "../wording";
+import type { HomeRow } from "./home-row";
+
+const draftWords: Record<Draft["kind"], IconLabel> = {
+  receipt: workWords.receipt,
+  handoff: workWords.handoff,
+  parcel: { ...workWords.pack_parcel, label: "Parcel" },
+  report: workWords.damage_report,
+};
+
+export function draftRow(draft: Draft, pages: Pages = []): HomeRow {
+  const words = draftWords[draft.kind];
+  const isReport = draft.kind === "report";
+
+  return {
+    key: draft.id,
+    section: "Unfinished",
+    state: "begun",
+    taskCount: 0,
+    dueAt: null,
+    tile: words,
+    title: draft.title,
+    isSerial: isReport,
+    subtitle: joinDetails(
+      words.label,
+      isReport
+        ? countOf(draft.photoIds.length, "photo")
+        : `${formatCount(countRows(pages))} scanned`,
+    ),
+    link: draftLink(draft),
+    looseDraftId: isReport ? undefined : draft.id,
+    action: `Continue ${words.label.toLowerCase()}`,
+  };
+}
+
+function itemLink(item: OutboxItem, reopened: Draft | undefined): string {
+  if (reopened) return draftLink(reopened);
+  return item.refusal ? `/outbox/${item.clientId}` : "/outbox";
+}
+
+export function itemRow(item: OutboxItem, reopened: Draft | undefined): HomeRow {
+  return {
+    key: item.clientId,
+    section: isStuck(item) ? "Needs fixing" : "Waiting to send",
+    state: isStuck(item) ? "stuck" : "queued",
+    taskCount: 0,
+    dueAt: null,
+    tile: workWords[item.work.kind],
+    title: item.work.title,
+    isSerial: item.work.kind === "damage_report" || item.work.kind === "withdraw_report",
+    subtitle: describeItem(item),
+    pill: itemStateWords[item.state],
+    remark: isStuck(item) ? whyUnsent(item) : undefined,
+    link: itemLink(item, reopened),
+    action: `Fix "${item.work.title}"`,
+  };
+}

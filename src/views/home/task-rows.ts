@@ -1,0 +1,143 @@
+import { countOf, formatCount, type PackingList, type Task, type TaskSubject } from "@baton/domain";
+import type { Work } from "../../outbox/item";
+import { countRows, type Pages } from "../../storage/draft";
+import { handoffTitle } from "../handoff/parties";
+import { reportLink } from "../links";
+import { workWords } from "../outbox/item-words";
+import type { ParcelView } from "../parcels/parcel-view";
+import { viewShipment } from "../receiving/shipment-view";
+import { joinDetails } from "../wording";
+import type { HomeRow } from "./home-row";
+
+/** What this phone knows about a task beyond what the server said. */
+export type TaskContext = {
+  /** The rows of its draft, if it has one. */
+  pages: Pages | undefined;
+  unsentWork: Work[];
+  packingList: PackingList | undefined;
+  parcel: ParcelView | undefined;
+};
+
+type Subject<Kind> = Extract<TaskSubject, { kind: Kind }>;
+type Particulars = Omit<HomeRow, "key" | "state" | "taskCount" | "dueAt">;
+
+function receivedSoFar(subject: Subject<"shipment">, context: TaskContext): number {
+  const { pages = [], packingList, unsentWork } = context;
+  if (!packingList) return subject.receivedCount + countRows(pages);
+
+  const { receivedBy } = viewShipment(packingList, unsentWork);
+  return receivedBy.size + pages.flat().filter(row => !receivedBy.has(row.serial)).length;
+}
+
+function shipmentRow(task: Task, subject: Subject<"shipment">, context: TaskContext): Particulars {
+  const done = receivedSoFar(subject, context);
+  const total = subject.expectedCount;
+
+  return {
+    section: "Receive shipment",
+    tile: workWords.receipt,
+    title: subject.reference,
+    subtitle: joinDetails(task.siteName, `${formatCount(done)} of ${formatCount(total)}`),
+    progress: done > 0 ? { done, total } : undefined,
+    link: `/receive/${task.refId}`,
+    action: `${done > 0 ? "Continue" : "Receive"} ${subject.reference}`,
+  };
+}
+
+function scannedDetail(pages: Pages | undefined): string | undefined {
+  return pages && `${formatCount(countRows(pages))} scanned`;
+}
+
+function handoffRow(task: Task, subject: Subject<"handoff">, { pages }: TaskContext): Particulars {
+  const title = handoffTitle(subject.direction, subject.counterpartName);
+
+  return {
+    section: "Handoff",
+    tile: workWords.handoff,
+    title,
+    subtitle: joinDetails(task.siteName && `At ${task.siteName}`, scannedDetail(pages)),
+    link: `/handoff/${task.refId}`,
+    action: pages ? "Continue handoff" : title,
+  };
+}
+
+function parcelRow(
+  task: Task,
+  subject: Subject<"parcel">,
+  { pages, parcel }: TaskContext,
+): Particulars {
+  const isPacked = parcel?.status === "packed";
+
+  return {
+    section: "Pack parcel",
+    tile: workWords.pack_parcel,
+    title: `To ${subject.destinationName}`,
+    subtitle: isPacked ? "Packed, not sent yet" : (scannedDetail(pages) ?? "Not packed yet"),
+    link: `/${isPacked ? "parcel" : "pack"}/${task.refId}`,
+    action: `${isPacked ? "Send" : "Pack"} parcel to ${subject.destinationName}`,
+  };
+}
+
+function discrepancyRow(task: Task, subject: Subject<"discrepancy">): Particulars {
+  return {
+    section: "Shipment differences",
+    tile: { icon: "alert-triangle", tone: "warning" },
+    title: subject.reference,
+    subtitle: joinDetails(task.siteName, `${formatCount(subject.openDifferences)} open`),
+    link: `/shipment/${task.refId}`,
+    action: `Review ${subject.reference}`,
+  };
+}
+
+function reportRow(task: Task, subject: Subject<"report">): Particulars {
+  return {
+    section: "Review damage",
+    tile: workWords.damage_report,
+    photoUrl: subject.photoUrl,
+    title: subject.serial,
+    isSerial: true,
+    subtitle: joinDetails(task.siteName, subject.note),
+    link: reportLink(task.refId),
+    action: `Review ${subject.serial}`,
+  };
+}
+
+function particularsOf(task: Task, context: TaskContext): Particulars {
+  switch (task.subject.kind) {
+    case "shipment":
+      return shipmentRow(task, task.subject, context);
+    case "handoff":
+      return handoffRow(task, task.subject, context);
+    case "parcel":
+      return parcelRow(task, task.subject, context);
+    case "discrepancy":
+      return discrepancyRow(task, task.subject);
+    case "report":
+      return reportRow(task, task.subject);
+  }
+}
+
+export function taskRow(task: Task, context: TaskContext): HomeRow {
+  const state = context.pages ? "begun" : "to_do";
+  return { key: task.id, state, taskCount: 1, dueAt: task.dueAt, ...particularsOf(task, context) };
+}
+
+/** Many reports from one shipment, as one row. `first` is the one that is due first. */
+export function shipmentReportsRow(
+  first: Task,
+  shipment: { id: string; reference: string },
+  count: number,
+): HomeRow {
+  return {
+    key: first.id,
+    section: "Review damage",
+    state: "to_do",
+    taskCount: count,
+    dueAt: first.dueAt,
+    tile: { icon: "layers", tone: "danger" },
+    title: `${countOf(count, "report")} from ${shipment.reference}`,
+    subtitle: joinDetails(first.siteName),
+    link: `/shipment-damage/${shipment.id}`,
+    action: `Review ${countOf(count, "report")}`,
+  };
+}

@@ -1,0 +1,25 @@
+import type { Serial } from "@baton/domain";
+import type { Draft } from "../storage/draft";
+
+export function conditionLink(serial: Serial, scanDraftId: string | null): string {
+  return `/condition?serial=${serial}${scanDraftId ? `&scanDraftId=${scanDraftId}` : ""}`;
+}
+
+/** Where work on a draft goes on. */
+export function draftLink(draft: Draft): string {
+  switch (draft.kind) {
+    case "receipt":
+      // A shipment can have two drafts: a refused receipt that was reopened, and a later one.
+      return `/receive/${draft.subjectId}?draftId=${draft.id}`;
+    case "handoff":
+      return `/handoff/${draft.subjectId}`;
+    case "parcel":
+      return `/pack/${draft.subjectId}`;
+    case "report":
+      return conditionLink(draft.serial, draft.scanDraftId);
+  }
+}
+
+export function reportLink(reportId: string, shipmentId?: string): string {
+  return `/report/${reportId}${shipmentId ? `?shipmentId=${shipmentId}` : ""}`;
+}

@@ -1,0 +1,82 @@
+import type { Parcel, Serial } from "@baton/domain";
+import { isUnsent, type OutboxItem, type Work } from "../../outbox/item";
+import type { FleetView } from "../headsets/fleet-view";
+
+export type ParcelView = Parcel & {
+  /** Its first step that the server doesn't have yet. */
+  unsent?: OutboxItem;
+};
+
+export const NOT_SENT = {
+  cargoCompany: null,
+  trackingNumber: null,
+  sentAt: null,
+  sentLat: null,
+  sentLng: null,
+  deliveredAt: null,
+};
+
+function afterStep(parcel: ParcelView | undefined, work: Work): ParcelView | undefined {
+  if (work.kind === "pack_parcel") {
+    const { destinationSiteId, serials, items = [] } = work.payload;
+    return {
+      ...NOT_SENT,
+      ...parcel,
+      id: work.subjectId,
+      status: "packed",
+      destinationSiteId,
+      serials,
+      items,
+    };
+  }
+
+  if (!parcel || work.kind === "delete_parcel") return undefined;
+  if (work.kind === "unpack_parcel") return { ...parcel, status: "draft" };
+
+  if (work.kind === "send_parcel") {
+    const {
+      cargoCompany,
+      trackingNumber,
+      confirmedAt: sentAt,
+      lat: sentLat,
+      lng: sentLng,
+    } = work.payload;
+    return { ...parcel, status: "sent", cargoCompany, trackingNumber, sentAt, sentLat, sentLng };
+  }
+
+  if (work.kind === "deliver_parcel") {
+    return { ...parcel, status: "delivered", deliveredAt: work.payload.confirmedAt };
+  }
+
+  return parcel;
+}
+
+/** The server's parcels with this phone's steps laid over them, newest first. */
+export function viewParcels(stored: Parcel[], items: OutboxItem[]): ParcelView[] {
+  const oldestFirst = [...stored].reverse();
+  const parcels = new Map<string, ParcelView>(oldestFirst.map(parcel => [parcel.id, parcel]));
+
+  for (const item of items) {
+    const { subjectId } = item.work;
+    const before = parcels.get(subjectId);
+    const after = item.state === "refused" ? before : afterStep(before, item.work);
+    const unsent = before?.unsent ?? (isUnsent(item) ? item : undefined);
+
+    if (after) parcels.set(subjectId, { ...after, unsent });
+    else parcels.delete(subjectId);
+  }
+
+  return [...parcels.values()].reverse();
+}
+
+/** The headsets that these parcels still hold. Any later move frees a headset from its parcel. */
+export function serialsInParcels(parcels: Parcel[], fleet: FleetView): Set<Serial> {
+  function isInside(serial: Serial, { id, status }: Parcel): boolean {
+    if (status === "packed") return !fleet.wasMovedHere(serial);
+    return status === "sent" && fleet.find(serial)?.holder.id === id;
+  }
+
+  return new Set(
+    parcels.flatMap(parcel => parcel.serials.filter(serial => isInside(serial, parcel))),
+  );
+}

@@ -1,0 +1,37 @@
+import { compareWithExpected, countOf, type Comparison, type Serial } from "@baton/domain";
+import type { ScanRow } from "../../storage/draft";
+import type { ShipmentView } from "./shipment-view";
+
+/** The whole shipment as it will stand once these rows are confirmed. */
+export type ReceiptSummary = Comparison & {
+  received: Serial[];
+  damaged: Serial[];
+  doubtful: ScanRow[];
+  isLateCarton: boolean;
+};
+
+export function summarizeReceipt(shipment: ShipmentView, rows: ScanRow[]): ReceiptSummary {
+  const received = [...new Set([...rows.map(row => row.serial), ...shipment.receivedBy.keys()])];
+
+  return {
+    ...compareWithExpected(shipment, received),
+    received,
+    damaged: rows.filter(row => row.condition === "damaged").map(row => row.serial),
+    doubtful: rows.filter(row => row.doubt),
+    isLateCarton: shipment.status === "received",
+  };
+}
+
+/** What pressing Confirm will do, or why it is off. */
+export function confirmHint(summary: ReceiptSummary, moreToCome: boolean): string {
+  const { doubtful, missing, unexpected, short, over } = summary;
+  const differences = missing.length + unexpected.length + (short + over > 0 ? 1 : 0);
+
+  if (doubtful.length > 0) return `Keep or remove ${countOf(doubtful.length, "scan")} first.`;
+  if (moreToCome) return "The shipment stays open for the rest.";
+  if (differences === 0) return "Everything matches. This closes the shipment.";
+
+  // The phone doesn't know which of a closed shipment's differences have been settled.
+  if (summary.isLateCarton) return "A manager will review any difference that is not settled yet.";
+  return `A manager will be asked to review ${countOf(differences, "difference")}.`;
+}

@@ -1,0 +1,48 @@
+import {
+  isSameHolder,
+  limits,
+  obstacleToMove,
+  refusalOf,
+  type HolderKind,
+  type NamedHolder,
+  type Serial,
+} from "@baton/domain";
+import type { FleetView } from "../headsets/fleet-view";
+import { statusWords } from "../wording";
+import type { Assessment, ScanRules } from "./scan-rules";
+
+type Move = {
+  record: "handoff" | "parcel";
+  from: NamedHolder;
+  destination: HolderKind;
+  fleet: FleetView;
+  inOtherParcels?: Set<Serial>;
+};
+
+/** The rules for scanning into a handoff or a parcel: the server's own, on the phone's copy. */
+export function moveRules({ record, from, destination, fleet, inOtherParcels }: Move): ScanRules {
+  function assess(serial: Serial): Assessment {
+    const known = fleet.find(serial);
+    // The copy may be old, so a serial that it lacks is left for the server to judge.
+    if (!known) return { note: "", warning: "Not known to this phone", needsOverride: false };
+
+    const isPacked = inOtherParcels?.has(serial);
+    const obstacle = obstacleToMove(known.status, destination) ?? (isPacked && "in_another_parcel");
+    const needsOverride = !isSameHolder(known.holder, from);
+
+    return {
+      refusal: obstacle ? refusalOf([{ serial, obstacle }]).message : undefined,
+      note: statusWords[known.status].label,
+      warning: needsOverride ? `Held by ${known.holder.name}` : "",
+      needsOverride,
+    };
+  }
+
+  return {
+    record,
+    limit: limits.serialsPerMove,
+    labels: { listed: null, isKnown: serial => fleet.find(serial) !== undefined },
+    assess,
+    hasOpenReport: fleet.hasOpenReport,
+  };
+}

@@ -1,0 +1,25 @@
+import type { Doubt } from "@baton/domain";
+import type { ScanRow } from "../../storage/draft";
+import { joinDetails } from "../wording";
+import type { ScanRules } from "./scan-rules";
+
+const doubtReasons: Record<Doubt["reason"], string> = {
+  product_barcode: "Looks like the product barcode",
+  unlike_list: "Doesn't look like this shipment's serials",
+  look_alike: "Looks like a typo",
+  run_together: "Looks like two scans run together",
+};
+
+export function describeDoubt({ reason, suggestion }: Doubt): string {
+  return suggestion ? `${doubtReasons[reason]}. Is it ${suggestion}?` : doubtReasons[reason];
+}
+
+/** Empty when there is nothing to warn of. */
+export function warningFor(row: ScanRow, rules: ScanRules): string {
+  if (row.doubt) return describeDoubt(row.doubt);
+
+  const { refusal, warning } = rules.assess(row.serial);
+  const wasReportedBefore = !row.damageReportId && rules.hasOpenReport(row.serial);
+
+  return refusal ?? joinDetails(warning, wasReportedBefore && "Damage already reported");
+}

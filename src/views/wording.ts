@@ -1,0 +1,112 @@
+import type {
+  Condition,
+  DecisionKind,
+  Flag,
+  HeadsetStatus,
+  MoveKind,
+  ParcelStatus,
+  Place,
+  Report,
+  Role,
+  ShipmentStatus,
+} from "@baton/domain";
+import type { IconLabel, StatusLabel } from "../theme/labels";
+
+export const roleNames: Record<Role, string> = {
+  keeper: "Warehouse keeper",
+  carrier: "Carrier",
+  manager: "Device manager",
+};
+
+export function audienceName(role: Role): string {
+  return `${roleNames[role]}s`;
+}
+
+export const statusWords: Record<HeadsetStatus, IconLabel> = {
+  in_warehouse: { label: "In warehouse", tone: "good", icon: "home" },
+  with_carrier: { label: "With carrier", tone: "info", icon: "user" },
+  at_borrower: { label: "At borrower", tone: "info", icon: "briefcase" },
+  in_transit: { label: "In transit", tone: "warning", icon: "truck" },
+  under_repair: { label: "Under repair", tone: "danger", icon: "tool" },
+  retired: { label: "Retired", tone: "neutral", icon: "archive" },
+};
+
+export const conditionWords: Record<Condition, IconLabel> = {
+  good: { label: "Good", tone: "good", icon: "thumbs-up" },
+  minor: { label: "Minor wear", tone: "warning", icon: "minus-circle" },
+  damaged: { label: "Damaged", tone: "danger", icon: "alert-octagon" },
+};
+
+export const shipmentWords: Record<ShipmentStatus, StatusLabel> = {
+  expected: { label: "Expected", tone: "neutral" },
+  receiving: { label: "Receiving", tone: "warning" },
+  received: { label: "Received", tone: "good" },
+};
+
+export const parcelWords: Record<ParcelStatus, IconLabel> = {
+  draft: { label: "Draft", tone: "neutral", icon: "edit-3" },
+  packed: { label: "Packed", tone: "info", icon: "package" },
+  sent: { label: "Sent", tone: "warning", icon: "truck" },
+  delivered: { label: "Delivered", tone: "good", icon: "check-circle" },
+};
+
+export const decisionWords: Record<DecisionKind, IconLabel> = {
+  repair: { label: "In repair", tone: "danger", icon: "tool" },
+  write_off: { label: "Written off", tone: "neutral", icon: "archive" },
+  dismiss: { label: "Dismissed", tone: "neutral", icon: "x-circle" },
+  return_to_service: { label: "Back in service", tone: "good", icon: "check-circle" },
+  withdraw: { label: "Withdrawn", tone: "neutral", icon: "corner-up-left" },
+};
+
+export function reportWords({ decisions }: Report): StatusLabel {
+  const last = decisions.at(-1);
+  return last ? decisionWords[last.kind] : { label: "Open", tone: "warning" };
+}
+
+export const moveWords: Record<MoveKind, IconLabel> = {
+  import: { label: "Added to the fleet", tone: "neutral", icon: "plus-circle" },
+  receipt: { label: "Received", tone: "accent", icon: "download" },
+  handoff: { label: "Handoff", tone: "info", icon: "repeat" },
+  parcel_sent: { label: "Parcel sent", tone: "warning", icon: "truck" },
+  parcel_delivered: { label: "Parcel delivered", tone: "good", icon: "package" },
+};
+
+const flagNames: Record<Flag, string> = {
+  no_location: "No location",
+  override: "Holder override",
+  holder_mismatch: "Holder mismatch",
+  unverified_acceptance: "Unverified acceptance",
+  doubtful_time: "Doubtful time",
+};
+
+/** Joins the details that apply with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+const LONGEST_UNWRAPPED_DETAIL = 20;
+
+/** Makes a line of details wrap between them rather than inside a short one. */
+export function wrapBetweenDetails(line: string): string {
+  const parts = line.split(" · ");
+  return joinDetails(
+    ...parts.map(detail =>
+      detail.length > LONGEST_UNWRAPPED_DETAIL ? detail : detail.replaceAll(" ", "\u00A0"),
+    ),
+  );
+}
+
+export function formatFlags(flags: Flag[]): string {
+  return joinDetails(...flags.map(flag => flagNames[flag]));
+}
+
+export function formatAccuracy(accuracyM: number): string {
+  return `±${Math.ceil(accuracyM)} m`;
+}
+
+export function formatPlace({ lat, lng, accuracyM }: Place): string {
+  if (lat === null || lng === null) return "Location unavailable";
+
+  const point = `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+  return accuracyM === null ? point : `${point} ${formatAccuracy(accuracyM)}`;
+}
