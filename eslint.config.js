@@ -18,6 +18,10 @@ const appFloors = [
   ["lib", "theme"],
 ];
 
+// Every other folder of the server is a feature, and lies above these.
+const serverFloors = [["custody"], ["directory"], ["http"], ["db", "mail"], ["lib"]];
+const serverTop = ["main", "build-app", "routes"].map(name => `./server/src/${name}.ts`);
+
 function floorZones(root, floors) {
   return floors.flatMap((floor, level) =>
     floor.map(folder => ({
@@ -31,6 +35,8 @@ function floorZones(root, floors) {
 
 const zones = [
   ...floorZones("./src", appFloors),
+  ...floorZones("./server/src", serverFloors),
+  { target: "./server/src/*/**", from: serverTop },
   { target: shipped, from: ["./dev", "./testing", "./server/testing", "./bench"] },
   { target: "./src", from: ["./app", "./server"] },
   { target: "./app", from: "./src", except: ["./components", "./hooks"] },

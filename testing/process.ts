@@ -4,7 +4,7 @@ let running = null;
 
 /** Stops the app's timers and calls without telling it, as the system does when it kills an app. */
 function killServices() {
-  running?.session.state.getState().life?.abort();
+  running?.session.state.getState().abortController?.abort();
   running = null;
 }
 
