@@ -71,7 +71,7 @@ const drafts = [
 ] as const;
 
 const CONFIRMED = `headsets custody_events moves handoffs handoff_items inbound_shipments receipts
-  shipment_differences damage_reports damage_decisions photos parcels serial_pages`.split(/\s+/);
+  shipment_differences damage_reports damage_decisions photos parcels`.split(/\s+/);
 
 onPostgres(() => {
   it("lets someone added at the console sign in", async ({ sql, signedOut }) => {

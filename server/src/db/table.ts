@@ -1,6 +1,9 @@
 import type { PgTable } from "drizzle-orm/pg-core";
 
-/** Every entry must hold: the column has the value, one of the values, or at least the value. */
+/**
+ * Every entry must hold: the column has the value, one of the values, or at least the value.
+ * Reads skip an undefined entry. `update`, `delete` and `lock` refuse it, and refuse having none.
+ */
 export type Where<Row> = {
   [Column in keyof Row]?: Row[Column] | Row[Column][] | { atLeast: Row[Column] };
 };

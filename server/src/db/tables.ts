@@ -1,5 +1,6 @@
 import { is } from "drizzle-orm";
 import { PgTable } from "drizzle-orm/pg-core";
+import { requireConditions } from "./require-conditions";
 import * as schema from "./schema";
 import type { ReadOnlyTable, TableOf } from "./table";
 
@@ -17,8 +18,12 @@ const definitions = Object.entries(schema).flatMap(([name, definition]) =>
   is(definition, PgTable) ? [{ name, definition }] : [],
 );
 
-export function openTables(open: (definition: PgTable) => unknown): Tables {
-  const tables = definitions.map(({ name, definition }) => [name, open(definition)]);
+/** Both stores open their tables here, so both refuse the same mistakes. */
+export function openTables(open: (definition: PgTable) => TableOf<PgTable>): Tables {
+  const tables = definitions.map(({ name, definition }) => [
+    name,
+    requireConditions(open(definition)),
+  ]);
   return Object.fromEntries(tables) as Tables;
 }
 

@@ -1,7 +1,8 @@
 import type { Notice, NoticeContent, NoticeRequest, Saved, User } from "@baton/domain";
-import { requireManager } from "../directory/permissions";
+import type { NoticeRow } from "../db/schema";
 import type { Reader, Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
+import { requireManager } from "../directory/permissions";
 import { clientIdReused } from "../http/save-once";
 import { distinct, idsOf } from "../lib/lists";
 import { forbidden, notFound } from "../lib/refusal";
@@ -9,8 +10,21 @@ import { now } from "../lib/time";
 
 const NOTICES_SHOWN = 200;
 
+/** People see the notices that are addressed to their role, and those that they wrote. */
+async function findVisibleNotices(db: Reader, user: User): Promise<NoticeRow[]> {
+  const addressed = await db.findNoticesTo(user.role, NOTICES_SHOWN);
+  const own = await db.notices.find(
+    { authorId: user.id },
+    { by: ["publishedAt"], descending: true, limit: NOTICES_SHOWN },
+  );
+
+  return [...own, ...addressed.filter(notice => notice.authorId !== user.id)]
+    .sort((one, other) => other.publishedAt.localeCompare(one.publishedAt))
+    .slice(0, NOTICES_SHOWN);
+}
+
 export async function listNotices(db: Reader, user: User): Promise<Notice[]> {
-  const notices = await db.findNoticesFor(user, NOTICES_SHOWN);
+  const notices = await findVisibleNotices(db, user);
   const authorIds = notices.map(notice => notice.authorId);
   const names = await lookUpNames(db, authorIds);
 

@@ -4,6 +4,7 @@ import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, serialsOf } from "../lib/lists";
 import { readPackingList } from "./packing-lists";
+import { findOtherListings } from "./other-listings";
 import { findRetractable } from "./scanned-in-error";
 
 async function describeDifferences(db: Reader, shipmentId: string): Promise<Difference[]> {
@@ -15,8 +16,7 @@ async function describeDifferences(db: Reader, shipmentId: string): Promise<Diff
   const names = await lookUpNames(db, managerIds);
 
   const unexpected = serialsOf(differences.filter(({ kind }) => kind === "unexpected"));
-  const listings = await db.findListings(unexpected, shipmentId);
-  const listedOn = new Map(listings.map(({ serial, reference }) => [serial, reference]));
+  const listedOn = await findOtherListings(db, shipmentId, unexpected);
   const retractable = await findRetractable(db, shipmentId, unexpected);
 
   return differences.map(({ serial, settledBy, ...difference }) => ({

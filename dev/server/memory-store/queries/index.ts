@@ -6,7 +6,6 @@ import { headsetWrites } from "./headset-writes";
 import { nameQueries } from "./names";
 import { noticeQueries } from "./notices";
 import { searchQueries } from "./search";
-import { shipmentQueries } from "./shipments";
 import { userQueries } from "./users";
 
 export function readQueries(db: ReadOnlyTables): ReadQueries {
@@ -16,7 +15,6 @@ export function readQueries(db: ReadOnlyTables): ReadQueries {
     ...nameQueries(db),
     ...noticeQueries(db),
     ...searchQueries(db),
-    ...shipmentQueries(db),
     ...userQueries(db),
   };
 }

@@ -3,11 +3,9 @@ import type { ReadOnlyTables } from "../../../../server/src/db/tables";
 
 export function noticeQueries(db: ReadOnlyTables): NoticeQueries {
   return {
-    async findNoticesFor({ id, role }, limit) {
+    async findNoticesTo(role, limit) {
       const notices = await db.notices.find({}, { by: ["publishedAt"], descending: true });
-      return notices
-        .filter(notice => notice.authorId === id || notice.audienceRoles.includes(role))
-        .slice(0, limit);
+      return notices.filter(notice => notice.audienceRoles.includes(role)).slice(0, limit);
     },
   };
 }

@@ -6,7 +6,6 @@ import { type Locks, locks } from "./locks";
 import { type NameQueries, nameQueries } from "./names";
 import { type NoticeQueries, noticeQueries } from "./notices";
 import { type SearchQueries, searchQueries } from "./search";
-import { type ShipmentQueries, shipmentQueries } from "./shipments";
 import { type UserQueries, userQueries } from "./users";
 
 /** The reads that need a join or a total, which a table's plain reads can't do. */
@@ -15,7 +14,6 @@ export type ReadQueries = FleetQueries &
   NameQueries &
   NoticeQueries &
   SearchQueries &
-  ShipmentQueries &
   UserQueries;
 
 /** Only a transaction has these. */
@@ -28,7 +26,6 @@ export function readQueries(db: Database): ReadQueries {
     ...nameQueries(db),
     ...noticeQueries(db),
     ...searchQueries(db),
-    ...shipmentQueries(db),
     ...userQueries(db),
   };
 }

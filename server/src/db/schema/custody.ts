@@ -20,7 +20,7 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
-import { bytes, holdsSerial, instant, NOW } from "./columns";
+import { holdsSerial, instant, NOW } from "./columns";
 import { staffUsers } from "./directory";
 import { inboundShipments } from "./shipments";
 
@@ -55,16 +55,6 @@ export const headsets = pgTable(
   headset => [check("headset_has_a_serial", holdsSerial(headset.serial))],
 );
 export type HeadsetRow = typeof headsets.$inferSelect;
-
-/**
- * Every serial again, for searching: up to 50 in a row, with spaces between. A trigger adds them,
- * and they never change. Reading the whole fleet this way takes a few milliseconds. A trigram index
- * can't serve one or two characters, and costs receipts far more.
- */
-export const serialPages = pgTable("serial_pages", {
-  /** Bytes, in which PostgreSQL finds a short part twice as fast as in text. */
-  serials: bytes().notNull(),
-});
 
 /** One confirmation: all that its custody events have in common. */
 export const moves = pgTable(
