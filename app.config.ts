@@ -19,7 +19,9 @@ const reasons = {
 
 const plugins: ExpoConfig["plugins"] = [
   // Of two plugins that edit one file, the earlier has the last word, so ours come first.
+  "./plugins/with-hardware-scanners.ts",
   "./plugins/with-storage-cap.ts",
+  "./plugins/without-ios-backup.ts",
   "./plugins/without-unused-capabilities.ts",
   "./plugins/without-unused-permissions.ts",
 
@@ -29,6 +31,8 @@ const plugins: ExpoConfig["plugins"] = [
     "expo-audio",
     { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
   ],
+  // Built with Xcode 27, an app without scenes crashes at launch on iOS 27.
+  ["expo-build-properties", { ios: { enableSceneSupport: true } }],
   [
     "expo-camera",
     { cameraPermission: reasons.camera, microphonePermission: false, recordAudioAndroid: false },

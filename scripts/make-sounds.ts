@@ -28,11 +28,13 @@ function tone(
 }
 
 const pause = tone(0, 0.04);
+const tick = tone(1047, 0.04);
 
-// One high beep, two falling notes, and a low buzz.
+// One high beep, two falling notes, three quick ticks, and a low buzz.
 const sounds = {
   "added.wav": tone(2093, 0.08),
   "unexpected.wav": [...tone(1319, 0.1), ...pause, ...tone(880, 0.14)],
+  "duplicate.wav": [...tick, ...pause, ...tick, ...pause, ...tick],
   "invalid.wav": tone(196, 0.3, buzz),
 };
 

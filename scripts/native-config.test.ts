@@ -10,7 +10,8 @@ const ROOT = join(import.meta.dirname, "..");
 const project = mkdtempSync(join(tmpdir(), "baton-prebuild-"));
 const APP_MANIFEST = join(project, "android/app/src/main/AndroidManifest.xml");
 
-const { readAndroidManifestAsync, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+const { readAndroidManifestAsync, getMainActivityOrThrow, getMainApplicationOrThrow } =
+  AndroidConfig.Manifest;
 
 const generated = (file: string) => readFileSync(join(project, file), "utf8");
 const infoPlist = () => plist.parse(generated("ios/Baton/Info.plist"));
@@ -82,6 +83,14 @@ describe("the Android project", () => {
     expect(await androidApplication()).toHaveProperty("android:allowBackup", "false");
   });
 
+  it("keeps its screen when a Bluetooth scanner wakes", async () => {
+    const activity = getMainActivityOrThrow(await readAndroidManifestAsync(APP_MANIFEST)).$;
+
+    expect(activity["android:configChanges"].split("|")).toEqual(
+      expect.arrayContaining(["keyboard", "keyboardHidden", "navigation"]),
+    );
+  });
+
   it("allows no plain HTTP", async () => {
     expect(await androidApplication()).not.toHaveProperty("android:usesCleartextTraffic");
   });
@@ -92,6 +101,18 @@ describe("the Android project", () => {
 });
 
 describe("the iOS project", () => {
+  it("has the scene manifest that iOS 27 needs to launch it", () => {
+    expect(infoPlist().UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }],
+    });
+  });
+
+  it("takes Documents out of backups as it launches", () => {
+    expect(generated("ios/Baton/AppDelegate.swift")).toMatch(
+      /didFinishLaunchingWithOptions[^}]+documentsDirectory[^}]+isExcludedFromBackup = true/,
+    );
+  });
+
   it("explains each permission in its own words, and has no others", () => {
     const reasons = Object.entries(infoPlist()).filter(([key]) => key.endsWith("UsageDescription"));
 
