@@ -1,5 +1,5 @@
 import type { HeadsetStatus, HolderKind } from "../schemas/custody";
-import type { DecisionKind, ReportStatus } from "../schemas/damage";
+import type { Decision, DecisionKind, ReportStatus } from "../schemas/damage";
 import { statusWith } from "./holders";
 
 const outcomes: Record<ReportStatus, Partial<Record<DecisionKind, ReportStatus>>> = {
@@ -31,4 +31,16 @@ export function statusAfterDecisions(
   if (before === "retired" || reports.includes("written_off")) return "retired";
   if (reports.includes("under_repair")) return "under_repair";
   return statusWith[heldBy];
+}
+
+type PastDecision = { reportId: string; kind: DecisionKind };
+
+/** What kept a headset out of service besides this report. `earlier` are its decisions, in order. */
+export function otherReportAt(reportId: string, earlier: PastDecision[]): Decision["otherReport"] {
+  const lastOnEachReport = new Map(earlier.map(decision => [decision.reportId, decision.kind]));
+  lastOnEachReport.delete(reportId);
+  const standing = new Set(lastOnEachReport.values());
+
+  if (standing.has("write_off")) return "written_off";
+  return standing.has("repair") ? "under_repair" : null;
 }

@@ -6,6 +6,7 @@ import {
   noteSchema,
   pageQuerySchema,
   phoneTimeSchema,
+  savedSchema,
   timeSchema,
   typedText,
   writeSchema,
@@ -64,11 +65,19 @@ export const decisionRequestSchema = writeSchema.extend({
 });
 export type DecisionRequest = z.infer<typeof decisionRequestSchema>;
 
+export const decisionReplySchema = savedSchema.extend({
+  /** What all of the headset's reports make it now. Left out until it has been received. */
+  headsetStatus: headsetStatusSchema.optional(),
+});
+export type DecisionReply = z.infer<typeof decisionReplySchema>;
+
 const decisionSchema = z.object({
   kind: decisionKindSchema,
   decidedByName: z.string(),
   decidedAt: timeSchema,
   comment: z.string().nullable(),
+  /** Another report that kept the headset out of service when this one was decided. */
+  otherReport: reportStatusSchema.extract(["under_repair", "written_off"]).nullable(),
 });
 export type Decision = z.infer<typeof decisionSchema>;
 
@@ -115,5 +124,6 @@ export const reportDetailSchema = reportSchema.extend({
     .nullable(),
   eventCount: z.number(),
   earlierReports: z.array(reportSchema),
+  laterReports: z.array(reportSchema),
 });
 export type ReportDetail = z.infer<typeof reportDetailSchema>;

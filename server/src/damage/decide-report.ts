@@ -1,8 +1,10 @@
 import {
   type DecisionKind,
+  type DecisionReply,
   type DecisionRequest,
-  reportStatusAfter,
+  type HeadsetStatus,
   type Saved,
+  type Serial,
   statusAfterDecisions,
   type User,
 } from "@baton/domain";
@@ -13,15 +15,18 @@ import type { Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { forbidden, notFound, type Refusal, refused } from "../lib/refusal";
 import { now } from "../lib/time";
-import { closeTasks } from "../directory/assignments";
-
-type NewDecision = { kind: DecisionKind; decidedBy: string; comment?: string | null };
+import {
+  findLastDecision,
+  lockReportsOn,
+  type NewDecision,
+  recordDecision,
+} from "./record-decision";
 
 const whatWasDone: Record<DecisionKind, string> = {
   repair: "marked this headset repairable",
   write_off: "written this headset off",
   dismiss: "dismissed this report",
-  return_to_service: "returned this headset to service",
+  return_to_service: "ended this repair",
   withdraw: "withdrawn this report",
 };
 
@@ -29,18 +34,22 @@ export function noSuchReport(): Refusal {
   return notFound("That damage report isn't on record.");
 }
 
+async function requireReport(tx: Transaction, id: string): Promise<ReportRow> {
+  const report = await tx.damageReports.first({ id });
+  if (!report) throw noSuchReport();
+
+  return report;
+}
+
 async function lockReport(
   tx: Transaction,
   id: string,
 ): Promise<{ report: ReportRow; last?: NewDecision }> {
-  const [report] = await tx.damageReports.lock({ id });
-  if (!report) throw noSuchReport();
+  const { serial } = await requireReport(tx, id);
+  await lockReportsOn(tx, serial);
 
-  const last = await tx.damageDecisions.first(
-    { reportId: id },
-    { by: ["number"], descending: true },
-  );
-  return { report, last };
+  // Read again, because a colleague may have decided it while this waited for the lock.
+  return { report: await requireReport(tx, id), last: await findLastDecision(tx, id) };
 }
 
 async function alreadyDecided(tx: Transaction, { kind, decidedBy }: NewDecision): Promise<Refusal> {
@@ -48,22 +57,7 @@ async function alreadyDecided(tx: Transaction, { kind, decidedBy }: NewDecision)
   return refused("already_decided", `${names.person(decidedBy)} has already ${whatWasDone[kind]}.`);
 }
 
-async function recordDecision(
-  tx: Transaction,
-  report: ReportRow,
-  decision: NewDecision,
-): Promise<Saved> {
-  const status = reportStatusAfter(report.status, decision.kind);
-  if (!status) throw refused("decision_not_allowed", "This report can't be decided that way now.");
-
-  await tx.damageDecisions.insert({ ...decision, reportId: report.id, decidedAt: now() });
-  await tx.damageReports.update({ id: report.id }, { status, reviewedBy: decision.decidedBy });
-  await closeTasks(tx, "review_damage", report.id);
-
-  return { id: report.id, status };
-}
-
-async function followDecisions(tx: Transaction, headset: HeadsetRow): Promise<void> {
+async function followDecisions(tx: Transaction, headset: HeadsetRow): Promise<HeadsetStatus> {
   const { serial } = headset;
   const reports = (await tx.damageReports.pick(["status"], { serial })).map(
     report => report.status,
@@ -81,6 +75,18 @@ async function followDecisions(tx: Transaction, headset: HeadsetRow): Promise<vo
       retiredReason: reports.includes("written_off") ? "written_off" : headset.retiredReason,
     },
   );
+  return status;
+}
+
+async function writeOffRemainingReports(
+  tx: Transaction,
+  serial: Serial,
+  decidedBy: string,
+): Promise<void> {
+  const remaining = await tx.damageReports.find({ serial, status: ["open", "under_repair"] });
+
+  for (const report of remaining)
+    await recordDecision(tx, report, { kind: "write_off", decidedBy });
 }
 
 export async function decideReport(
@@ -88,7 +94,7 @@ export async function decideReport(
   user: User,
   id: string,
   request: DecisionRequest,
-): Promise<Saved> {
+): Promise<DecisionReply> {
   requireManager(user);
   const { decision: kind, seenStatus, comment } = request;
 
@@ -105,7 +111,7 @@ export async function decideReport(
       [serial],
     );
   }
-  if (headset?.status === "retired" && kind === "repair") {
+  if (headset?.status === "retired" && (kind === "repair" || kind === "return_to_service")) {
     throw refused("headset_retired", `${serial} is retired, so it can't be repaired.`, [serial]);
   }
 
@@ -114,16 +120,17 @@ export async function decideReport(
     decidedBy: user.id,
     comment: comment || null,
   });
-  if (headset) await followDecisions(tx, headset);
+  if (kind === "write_off") await writeOffRemainingReports(tx, serial, user.id);
 
-  return saved;
+  return { ...saved, headsetStatus: headset && (await followDecisions(tx, headset)) };
 }
 
 export async function withdrawReport(tx: Transaction, user: User, id: string): Promise<Saved> {
   const { report, last } = await lockReport(tx, id);
   if (report.reportedBy !== user.id) throw forbidden("Only whoever made a report can withdraw it.");
 
-  if (last?.kind === "withdraw") return { id, status: report.status };
+  // It may have waited in an outbox, and a dismissal meanwhile has had the same effect.
+  if (last?.kind === "withdraw" || last?.kind === "dismiss") return { id, status: report.status };
   if (last) throw await alreadyDecided(tx, last);
 
   return recordDecision(tx, report, { kind: "withdraw", decidedBy: user.id });

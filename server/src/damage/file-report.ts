@@ -4,6 +4,7 @@ import { distinct } from "../lib/lists";
 import { notInFuture, now } from "../lib/time";
 import { requireUploaded } from "../media/photos";
 import { askManagersToReview } from "../directory/assignments";
+import { lockReportsOn, recordDecision } from "./record-decision";
 
 export async function fileReport(
   tx: Transaction,
@@ -15,14 +16,21 @@ export async function fileReport(
   const photoUrls = distinct(content.photoUrls);
   await requireUploaded(tx, photoUrls);
 
-  await tx.damageReports.insert({
+  await lockReportsOn(tx, content.serial);
+  const report = await tx.damageReports.create({
     ...content,
     id,
     photoUrls,
     reportedBy: user.id,
     createdAt: notInFuture(createdAt),
   });
-  await askManagersToReview(tx, id);
 
+  // A report that syncs after a write-off ends as it would have if it had come first.
+  const writtenOff = await tx.damageReports.first({ serial: report.serial, status: "written_off" });
+  if (writtenOff?.reviewedBy) {
+    return recordDecision(tx, report, { kind: "write_off", decidedBy: writtenOff.reviewedBy });
+  }
+
+  await askManagersToReview(tx, id);
   return { id, status: "open" };
 }

@@ -1,10 +1,19 @@
-import type { Report, ReportsPage, ReportStage, ReportStatus, Serial, User } from "@baton/domain";
+import {
+  type Decision,
+  otherReportAt,
+  type Report,
+  type ReportsPage,
+  type ReportStage,
+  type ReportStatus,
+  type Serial,
+  type User,
+} from "@baton/domain";
 import { requireManager } from "../directory/permissions";
 import type { ReportRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { cutPage, pageFrom } from "../http/paging";
-import { groupBy, idsOf } from "../lib/lists";
+import { distinct, groupBy, idsOf, serialsOf } from "../lib/lists";
 
 const statusesAt: Record<ReportStage, ReportStatus | ReportStatus[]> = {
   open: "open",
@@ -16,22 +25,39 @@ export async function describeReports(
   db: Reader,
   reports: ReportRow[],
 ): Promise<(Report & ReportRow)[]> {
-  const decisions = await db.damageDecisions.find({ reportId: idsOf(reports) }, { by: ["number"] });
+  // What a decision did depends on the decisions on the same headset's other reports.
+  const related = await db.damageReports.pick(["id", "serial"], {
+    serial: distinct(serialsOf(reports)),
+  });
+  const serialOf = new Map(related.map(({ id, serial }) => [id, serial]));
+
+  const decisions = await db.damageDecisions.find({ reportId: idsOf(related) }, { by: ["number"] });
+  const decisionsBySerial = groupBy(decisions, decision => serialOf.get(decision.reportId));
+
   const names = await lookUpNames(db, [
     ...reports.map(report => report.reportedBy),
     ...decisions.map(decision => decision.decidedBy),
   ]);
 
-  const named = decisions.map(decision => ({
-    ...decision,
-    decidedByName: names.person(decision.decidedBy),
-  }));
-  const decisionsOn = groupBy(named, decision => decision.reportId);
+  function decisionsOn({ id, serial }: ReportRow): Decision[] {
+    const onHeadset = decisionsBySerial.get(serial) ?? [];
+
+    return onHeadset
+      .filter(decision => decision.reportId === id)
+      .map(decision => ({
+        ...decision,
+        decidedByName: names.person(decision.decidedBy),
+        otherReport: otherReportAt(
+          id,
+          onHeadset.filter(each => each.number < decision.number),
+        ),
+      }));
+  }
 
   return reports.map(report => ({
     ...report,
     reportedByName: names.person(report.reportedBy),
-    decisions: decisionsOn.get(report.id) ?? [],
+    decisions: decisionsOn(report),
   }));
 }
 

@@ -66,4 +66,11 @@ onBothStores(() => {
 
     expect((await manager.review(report)).earlierReports).toMatchObject([{ id: earlier.id }]);
   });
+
+  it("lists the headset's later reports apart", async ({ keeper, manager }) => {
+    const report = await keeper.report(A, { createdAt: ago(HOUR) });
+    const later = await keeper.report(A);
+
+    expect((await manager.review(report)).laterReports).toMatchObject([{ id: later.id }]);
+  });
 });

@@ -1,11 +1,12 @@
-import { isSameHolder, type ReportDetail } from "@baton/domain";
+import type { ReportDetail } from "@baton/domain";
 import { idsNamedBy } from "../custody/describe-move";
 import { holderOf, sidesOf } from "../custody/move";
 import type { ReportRow } from "../db/schema";
 import type { Reader } from "../db/store";
-import { lookUpNames, type Names } from "../directory/names";
-import { type ReplayedHistory, replayHistory } from "../custody/replay-history";
+import { lookUpNames } from "../directory/names";
+import { replayHistory } from "../custody/replay-history";
 import { noSuchReport } from "./decide-report";
+import { lastGoodBefore } from "./last-good";
 import { describeReports, reportsOn } from "./list-reports";
 
 /** A phone knows a handoff by its draft's id, or by its clientId, which is the id of its move. */
@@ -32,31 +33,6 @@ async function occasionOf(db: Reader, report: ReportRow): Promise<ReportDetail["
   return null;
 }
 
-function lastGoodBefore(
-  time: string,
-  { steps }: ReplayedHistory,
-  names: Names,
-): ReportDetail["lastGood"] {
-  const check = steps.findLast(
-    ({ event }) => event.move.condition === "good" && event.confirmedAt <= time,
-  );
-  if (!check?.event.performedBy) return null;
-
-  const holders = steps
-    .slice(steps.indexOf(check))
-    .map(({ event, passedOver, heldBefore }) => (passedOver && heldBefore ? heldBefore : event.to));
-  const changesOfHands = holders.filter((holder, index) => {
-    const previous = holders[index - 1];
-    return !previous || !isSameHolder(previous, holder);
-  });
-
-  return {
-    at: check.event.confirmedAt,
-    checkedByName: names.person(check.event.performedBy),
-    holderNames: changesOfHands.map(holder => names.holder(holder).name),
-  };
-}
-
 export async function readReport(db: Reader, id: string): Promise<ReportDetail> {
   const [report] = await describeReports(db, await db.damageReports.find({ id }));
   if (!report) throw noSuchReport();
@@ -73,6 +49,8 @@ export async function readReport(db: Reader, id: string): Promise<ReportDetail> 
     ...replay.steps.flatMap(step => idsNamedBy(step.event.move)),
   ]);
 
+  const position = reports.findIndex(each => each.id === id);
+
   return {
     ...report,
     during,
@@ -83,8 +61,9 @@ export async function readReport(db: Reader, id: string): Promise<ReportDetail> 
           heldSince: headset.lastEventAt,
         }
       : null,
-    lastGood: lastGoodBefore(report.createdAt, replay, names),
+    lastGood: lastGoodBefore(report.createdAt, replay, reports, names),
     eventCount: replay.steps.length,
-    earlierReports: reports.slice(reports.findIndex(each => each.id === id) + 1),
+    earlierReports: reports.slice(position + 1),
+    laterReports: reports.slice(0, position),
   };
 }

@@ -1,4 +1,5 @@
 import {
+  decisionReplySchema,
   decisionRequestSchema,
   reportDetailSchema,
   reportRequestSchema,
@@ -42,7 +43,13 @@ export function damageRoutes(api: Api): void {
 
   api.post(
     "/damage-reports/:id/decision",
-    { schema: { params: idParams, body: decisionRequestSchema, response: savedResponse } },
+    {
+      schema: {
+        params: idParams,
+        body: decisionRequestSchema,
+        response: { 200: decisionReplySchema },
+      },
+    },
     request =>
       saveOnce(request, tx => decideReport(tx, request.user, request.params.id, request.body)),
   );
