@@ -69,6 +69,13 @@ export const moveWords: Record<MoveKind, IconLabel> = {
   handoff: { label: "Handoff", tone: "info", icon: "repeat" },
   parcel_sent: { label: "Parcel sent", tone: "warning", icon: "truck" },
   parcel_delivered: { label: "Parcel delivered", tone: "good", icon: "package" },
+  parcel_packed: { label: "Packed", tone: "info", icon: "package" },
+  count: { label: "Counted", tone: "accent", icon: "check-square" },
+  missing: { label: "Marked missing", tone: "danger", icon: "help-circle" },
+  lost: { label: "Written off as lost", tone: "neutral", icon: "archive" },
+  not_a_headset: { label: "Not a headset", tone: "neutral", icon: "slash" },
+  holder_set: { label: "Holder set", tone: "warning", icon: "edit-3" },
+  put_on_loan: { label: "Put on loan", tone: "info", icon: "calendar" },
 };
 
 const flagNames: Record<Flag, string> = {
@@ -77,6 +84,7 @@ const flagNames: Record<Flag, string> = {
   holder_mismatch: "Holder mismatch",
   unverified_acceptance: "Unverified acceptance",
   doubtful_time: "Doubtful time",
+  retired_but_scanned: "Retired, but scanned",
 };
 
 /** Joins the details that apply with a middle dot. */

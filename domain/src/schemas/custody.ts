@@ -80,6 +80,13 @@ export const moveKindSchema = z.enum([
   "handoff",
   "parcel_sent",
   "parcel_delivered",
+  "parcel_packed",
+  "count",
+  "missing",
+  "lost",
+  "not_a_headset",
+  "holder_set",
+  "put_on_loan",
 ]);
 export type MoveKind = z.infer<typeof moveKindSchema>;
 
@@ -89,5 +96,6 @@ export const flagSchema = z.enum([
   "holder_mismatch",
   "unverified_acceptance",
   "doubtful_time",
+  "retired_but_scanned",
 ]);
 export type Flag = z.infer<typeof flagSchema>;

@@ -38,6 +38,8 @@ export function staysPut(move: RecordedMove, headset: HeadsetRow): boolean {
       return false;
     case "parcel_delivered":
       return headset.holderId !== move.fromId;
+    default:
+      return false;
   }
 }
 

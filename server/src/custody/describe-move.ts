@@ -3,7 +3,10 @@ import type { Names } from "../directory/names";
 import { type RecordedMove, sidesOf } from "./move";
 
 /** As much of a move as is shown to people. */
-export type ShownMove = Omit<RecordedMove, "toKind" | "arrivedAt" | "headsetLat" | "headsetLng">;
+export type ShownMove = Omit<
+  RecordedMove,
+  "loanId" | "reason" | "toKind" | "arrivedAt" | "headsetLat" | "headsetLng"
+>;
 
 type MoveInWords = Omit<FlaggedRecord, "headsetCount" | "serials">;
 

@@ -93,6 +93,7 @@ export async function moveHeadsets(tx: Transaction, move: Move): Promise<MoveRes
     creates: created.has(item.serial) || revived.has(item.serial),
     override: item.override ?? false,
     holderMismatch: mismatched.has(item.serial),
+    wasRetired: false,
     fromCarton: item.fromCarton ?? false,
     damageReportId: item.damageReportId ?? null,
   }));

@@ -39,15 +39,25 @@ export type Move = {
   /** The site whose coordinates the headsets take, instead of the fix. */
   at?: { lat: number; lng: number };
   shipmentId?: string;
+  loanId?: string | null;
   performedBy?: string;
   acceptedBy?: string;
+  reason?: string | null;
   flags?: Flag[];
 };
 
 /** A move's row, less what depends on its headsets or comes later. */
 export type RecordedMove = Omit<
   MoveRow,
-  "number" | "headsetCount" | "flaggedSerials" | "awaitsManager" | "seenBy" | "seenAt"
+  | "number"
+  | "headsetCount"
+  | "flaggedSerials"
+  | "awaitsManager"
+  | "seenBy"
+  | "seenAt"
+  | "struckAt"
+  | "struckBy"
+  | "strikeReason"
 >;
 
 function usableFix({ lat, lng, accuracyM }: Place): Place {
@@ -79,6 +89,8 @@ export function toRecordedMove(move: Move): RecordedMove {
     toId: move.to.id,
     toKind: move.to.kind,
     shipmentId: move.shipmentId ?? null,
+    loanId: move.loanId ?? null,
+    reason: move.reason ?? null,
     performedBy: move.performedBy ?? null,
     acceptedBy: move.acceptedBy ?? null,
     confirmedAt: believableTime(move),

@@ -25,7 +25,7 @@ import { staffUsers } from "./directory";
 import { inboundShipments } from "./shipments";
 
 export const headsetStatus = pgEnum("headset_status", headsetStatusSchema.enum);
-export const retiredReason = pgEnum("retired_reason", ["written_off", "scanned_in_error"]);
+export const retiredReason = pgEnum("retired_reason", ["written_off", "scanned_in_error", "lost"]);
 export const holderType = pgEnum("holder_type", holderTypeSchema.enum);
 export const holderKind = pgEnum("holder_kind", namedHolderSchema.shape.kind.enum);
 export const headsetCondition = pgEnum("headset_condition", conditionSchema.enum);
@@ -46,6 +46,14 @@ export const headsets = pgTable(
     lastEventAt: instant().notNull(),
     /** The time of the latest event that the replay passed over. */
     lastPassedOverAt: instant(),
+    /** The time of its latest event, even one that moved nothing. */
+    lastRecordAt: instant(),
+    /** As it was last scanned. Its reports say whether it is damaged now. */
+    lastCondition: headsetCondition(),
+    lastScannedAt: instant(),
+    lastCountedAt: instant(),
+    missingSince: instant(),
+    loanId: uuid(),
     /** The packed parcel that it lies in, until that is sent. */
     packedIn: uuid(),
     /** When a manager sent it to repair or retired it. */
@@ -56,7 +64,7 @@ export const headsets = pgTable(
 );
 export type HeadsetRow = typeof headsets.$inferSelect;
 
-/** One confirmation: all that its custody events have in common. */
+/** One confirmation or correction: all that its custody events have in common. */
 export const moves = pgTable(
   "moves",
   {
@@ -70,8 +78,12 @@ export const moves = pgTable(
     toId: uuid().notNull(),
     toKind: holderKind().notNull(),
     shipmentId: uuid().references(() => inboundShipments.id),
+    /** The loan that its headsets join, if it takes them to a borrower. */
+    loanId: uuid(),
     performedBy: uuid().references(() => staffUsers.id),
     acceptedBy: text(),
+    /** Why a correction or a mark was made. */
+    reason: text(),
     confirmedAt: instant().notNull(),
     arrivedAt: instant().notNull().default(NOW),
     /** The phone's fix. */
@@ -88,6 +100,9 @@ export const moves = pgTable(
     awaitsManager: boolean().notNull().default(false),
     seenBy: uuid().references(() => staffUsers.id),
     seenAt: instant(),
+    struckAt: instant(),
+    struckBy: uuid().references(() => staffUsers.id),
+    strikeReason: text(),
   },
   move => [
     index("moves_by_shipment")
@@ -100,7 +115,7 @@ export const moves = pgTable(
 );
 export type MoveRow = typeof moves.$inferSelect;
 
-/** Millions of rows, written thousands at a time: hence one index and no foreign keys. */
+/** Millions of rows, written thousands at a time: hence no foreign keys. */
 export const custodyEvents = pgTable(
   "custody_events",
   {
@@ -110,11 +125,17 @@ export const custodyEvents = pgTable(
     serial: text().notNull(),
     creates: boolean().notNull().default(false),
     override: boolean().notNull().default(false),
+    /** Follows the replay, so a record that arrives late can set or clear it. */
     holderMismatch: boolean().notNull().default(false),
+    /** A manager had called it lost or not a headset when this scan arrived. */
+    wasRetired: boolean().notNull().default(false),
     fromCarton: boolean().notNull().default(false),
     damageReportId: uuid(),
   },
-  event => [primaryKey({ columns: [event.serial, event.moveNumber] })],
+  event => [
+    primaryKey({ columns: [event.serial, event.moveNumber] }),
+    index("events_by_move").on(event.moveNumber),
+  ],
 );
 export type EventRow = typeof custodyEvents.$inferSelect;
 

@@ -26,7 +26,12 @@ export const parcels = pgTable(
       .notNull()
       .references(() => sites.id),
     status: parcelStatus().notNull().default("draft"),
+    /** What it holds, or held when it was sent. */
     serials: text().array().notNull().default([]),
+    /** What was scanned into it, of which some may have been taken out. Unpacking empties this. */
+    packedSerials: text().array().notNull().default([]),
+    /** Those of its serials that were delivered or received from it. */
+    arrivedSerials: text().array().notNull().default([]),
     /** Only those with something noted while packing. */
     items: jsonb().$type<Item[]>().notNull().default([]),
     cargoCompany: text(),
