@@ -60,11 +60,14 @@ export function useBatchQuestions(draft: ScanDraft, rules: ScanRules): () => Pro
     const answer = await showQuestion({
       title: `${countOf(serials.length, "scan")} to check`,
       message: `These may not be headset serials: ${nameSerials(serials)}.`,
-      choices: [{ label: "Remove", isDestructive: true }, { label: "Keep" }],
+      choices: [
+        { value: "remove", label: "Remove", isDestructive: true },
+        { value: "keep", label: "Keep" },
+      ],
     });
     if (!answer) return false;
 
-    if (answer.choice.isDestructive) {
+    if (answer.choice.value === "remove") {
       // The list has changed, and may be empty, so the user sees it again before going on.
       await removeRows(serials);
       return false;

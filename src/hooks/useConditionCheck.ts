@@ -1,6 +1,8 @@
 import type { Condition, Occasion, Serial } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
+import { damageReportWork } from "../outbox/kinds/damage";
+import { confirmationOf } from "../outbox/kinds/table";
 import { isEmpty, isReportOn, type Draft, type ReportDraft, type ScanRow } from "../storage/draft";
 import { askToConfirm, showQuestion } from "../store/question";
 import { useCorrectedWork } from "./useCorrectedWork";
@@ -65,31 +67,19 @@ export function useConditionCheck(serial: Serial, scanDraftId: string | null): C
     const answer = await showQuestion({
       title: "Leave without saving?",
       message: "No manager will see this report until you save it.",
-      choices: [{ label: "Discard", isDestructive: true }, { label: "Finish later" }],
+      choices: [
+        { value: "discard", label: "Discard", isDestructive: true },
+        { value: "later", label: "Finish later" },
+      ],
     });
 
-    if (answer?.choice.isDestructive) await discard(draft.id);
+    if (answer?.choice.value === "discard") await discard(draft.id);
     return answer !== null;
   });
 
   async function queueReport(): Promise<void> {
-    const latest = await drafts.latest(draft);
-    const createdAt = corrected?.kind === "damage_report" ? corrected.payload.createdAt : now();
-
-    await submit({
-      kind: "damage_report",
-      draft: latest,
-      subjectId: draft.id,
-      title: serial,
-      serials: [serial],
-      payload: {
-        clientId: draft.id,
-        serial,
-        note: latest.note.trim(),
-        createdAt,
-        ...draft.occasion,
-      },
-    });
+    const original = corrected && confirmationOf(corrected);
+    await submit(damageReportWork(await drafts.latest(draft), original?.confirmedAt ?? now()));
   }
 
   async function markUndamaged(): Promise<boolean> {

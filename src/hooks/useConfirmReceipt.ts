@@ -1,4 +1,4 @@
-import { siteAsHolder } from "@baton/domain";
+import { receiptWork } from "../outbox/kinds/receipt";
 import { countRows, rowToItem, type ReceiptDraft } from "../storage/draft";
 import { askToConfirm } from "../store/question";
 import type { ShipmentView } from "../views/receiving/shipment-view";
@@ -35,19 +35,6 @@ export function useConfirmReceipt(
     const latest = await drafts.latest(draft);
     const items = (await drafts.rowsOf(draft.id)).map(rowToItem);
 
-    await submit({
-      kind: "receipt",
-      draft: latest,
-      subjectId: shipment.id,
-      title: draft.title,
-      serials: items.map(item => item.serial).filter(serial => !shipment.receivedBy.has(serial)),
-      movesTo: siteAsHolder({ id: shipment.siteId, name: shipment.siteName, kind: "warehouse" }),
-      payload: {
-        ...confirmation,
-        items,
-        moreToCome: latest.moreToCome,
-        note: latest.note.trim() || undefined,
-      },
-    });
+    await submit(receiptWork(latest, items, shipment, confirmation));
   };
 }

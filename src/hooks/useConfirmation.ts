@@ -1,7 +1,8 @@
-import { confirmationSchema, NO_PLACE, type Confirmation, type Place } from "@baton/domain";
+import { NO_PLACE, type Confirmation, type Place } from "@baton/domain";
 import { useEffect, useRef, useState } from "react";
 import type { FixResult } from "../device/device";
-import type { Work } from "../outbox/item";
+import { confirmationOf } from "../outbox/kinds/table";
+import type { Work } from "../outbox/work";
 import { askToConfirm } from "../store/question";
 import { startLocationSearch, type LocationSearch } from "./location-search";
 import { useOnForeground } from "./useOnForeground";
@@ -18,7 +19,7 @@ const WITHOUT_FIX = {
 
 export type ConfirmationFlow = {
   /** Refused work that is being corrected keeps the time and place at which it really happened. */
-  original: Confirmation | undefined;
+  original: Confirmation | null;
   /** Null while searching. */
   result: FixResult | null;
   /** Confirm has been pressed and waits for the search. What is typed now would not be sent. */
@@ -32,7 +33,7 @@ export type ConfirmationFlow = {
 /** Looks for the phone's position from the moment that a confirmation is on screen. */
 export function useConfirmation(clientId: string, corrected?: Work): ConfirmationFlow {
   const { device, connection } = useServices();
-  const [original] = useState(() => confirmationSchema.safeParse(corrected?.payload).data);
+  const [original] = useState(() => (corrected ? confirmationOf(corrected) : null));
   const [isStamping, setIsStamping] = useState(false);
   const [result, setResult] = useState<FixResult | null>(null);
   const search = useRef<LocationSearch>(null);

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import type { Work } from "../outbox/item";
-import { isCorrectionOf } from "../outbox/mend";
+import { isCorrectionOf } from "../outbox/corrections";
+import type { Work } from "../outbox/work";
 import type { Draft } from "../storage/draft";
 import { usePages } from "./useDraft";
 import { useWorkspace } from "./useWorkspace";

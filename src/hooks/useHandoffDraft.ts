@@ -19,6 +19,7 @@ export function useHandoffDraft(handoffId: string): FlowDraft<HandoffDraft> {
       return {
         ...common,
         id: handoffId,
+        serverDraftId: null,
         title: "New handoff",
         direction: "give",
         counterpart: null,
@@ -29,6 +30,7 @@ export function useHandoffDraft(handoffId: string): FlowDraft<HandoffDraft> {
     return {
       ...common,
       id: randomUUID(),
+      serverDraftId: handoffId,
       title: handoffTitle(direction, counterpartName),
       direction,
       counterpart,

@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { pendingWork, type OutboxItem, type Work } from "../outbox/item";
+import { pendingWork, type OutboxItem } from "../outbox/item";
+import type { Work } from "../outbox/work";
 import { useWorkspace } from "./useWorkspace";
 
 export function useOutbox(): OutboxItem[] {

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { OutboxItem } from "../outbox/item";
-import { itemsOf } from "../outbox/mend";
+import { itemsOf } from "../outbox/kinds/table";
+import { draftOf } from "../outbox/work";
 import type { Draft } from "../storage/draft";
 import { askToConfirm } from "../store/question";
 import { draftLink } from "../views/links";
@@ -37,19 +38,20 @@ export function useOutboxActions(): OutboxActions {
       if (drafts.find(clientId) && !(await askToConfirm(dropChanges))) return false;
 
       await drafts.remove(clientId);
-      await outbox.note(clientId, { state: "queued", refusal: null });
+      await outbox.update(clientId, { state: "queued", refusal: null });
       void flush();
       return true;
     },
 
     async setAside({ clientId }) {
-      await outbox.note(clientId, { state: "set_aside" });
+      await outbox.update(clientId, { state: "set_aside" });
       void flush();
     },
 
     async discard(item) {
       const { work } = item;
-      const hasRow = work.kind === "damage_report" && drafts.find(work.draft.scanDraftId ?? "");
+      const draft = draftOf(work);
+      const hasRow = draft?.kind === "report" && drafts.find(draft.scanDraftId ?? "");
       const rowWarning = hasRow ? " Its row will no longer say Damaged." : "";
 
       const isSure = await askToConfirm({

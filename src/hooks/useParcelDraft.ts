@@ -1,7 +1,7 @@
 import { parcelAsHolder, type Parcel, type Site } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent } from "react";
-import { parcelItems } from "../outbox/mend";
+import { parcelItems } from "../outbox/kinds/pack-parcel";
 import type { ParcelDraft } from "../storage/draft";
 import { showFailure } from "../store/toast";
 import { useDraft, type FlowDraft } from "./useDraft";
@@ -22,6 +22,7 @@ export function useParcelDraft(
       kind: "parcel",
       id: known ? randomUUID() : parcelId,
       subjectId: parcelId,
+      serverDraftId: known?.id ?? null,
       title: destination ? parcelAsHolder(parcelId, destination.name).name : "New parcel",
       destinationSiteId: destination?.id ?? null,
     }),

@@ -1,12 +1,17 @@
 import {
   parcelAsHolder,
   personNameSchema,
-  siteAsHolder,
+  type Confirmation,
   type Parcel,
-  type SendRequest,
   type Site,
 } from "@baton/domain";
-import { randomUUID } from "expo-crypto";
+import {
+  deleteParcelWork,
+  deliverParcelWork,
+  sendParcelWork,
+  unpackParcelWork,
+  type Tracking,
+} from "../outbox/kinds/parcel-steps";
 import { askToConfirm, showQuestion } from "../store/question";
 import { useFleet } from "./useFleet";
 import { useServices } from "./useServices";
@@ -14,7 +19,7 @@ import { useWorkspace } from "./useWorkspace";
 
 type ParcelSteps = {
   unpack: () => Promise<void>;
-  markSent: (request: SendRequest) => Promise<void>;
+  markSent: (tracking: Tracking, confirmation: Confirmation) => Promise<void>;
   markDelivered: () => Promise<void>;
   deleteDraft: () => Promise<boolean>;
 };
@@ -24,8 +29,7 @@ export function useParcelSteps(parcel: Parcel, destination: Site): ParcelSteps {
   const { drafts, submit, discard } = useWorkspace();
   const fleet = useFleet();
 
-  const asHolder = parcelAsHolder(parcel.id, destination.name);
-  const step = { subjectId: parcel.id, title: asHolder.name, serials: parcel.serials };
+  const shown = { id: parcel.id, serials: parcel.serials, destination };
 
   return {
     async unpack() {
@@ -36,11 +40,11 @@ export function useParcelSteps(parcel: Parcel, destination: Site): ParcelSteps {
       };
       if (!(await askToConfirm(question))) return;
 
-      await submit({ ...step, kind: "unpack_parcel", payload: { clientId: randomUUID() } });
+      await submit(unpackParcelWork(shown));
     },
 
-    markSent(payload) {
-      return submit({ ...step, kind: "send_parcel", movesTo: asHolder, payload });
+    markSent(tracking, confirmation) {
+      return submit(sendParcelWork(shown, tracking, confirmation));
     },
 
     async markDelivered() {
@@ -52,13 +56,8 @@ export function useParcelSteps(parcel: Parcel, destination: Site): ParcelSteps {
       });
       if (!answer) return;
 
-      await submit({
-        ...step,
-        kind: "deliver_parcel",
-        serials: fleet.heldBy(asHolder),
-        movesTo: siteAsHolder(destination),
-        payload: { clientId: randomUUID(), confirmedAt: connection.now(), acceptedBy: answer.text },
-      });
+      const serials = fleet.heldBy(parcelAsHolder(parcel.id, destination.name));
+      await submit(deliverParcelWork({ ...shown, serials }, answer.text, connection.now()));
     },
 
     async deleteDraft() {
@@ -69,12 +68,7 @@ export function useParcelSteps(parcel: Parcel, destination: Site): ParcelSteps {
       if (!(await askToConfirm({ ...question, label: "Delete", isDestructive: true })))
         return false;
 
-      await submit({
-        ...step,
-        kind: "delete_parcel",
-        serials: [],
-        payload: { clientId: randomUUID() },
-      });
+      await submit(deleteParcelWork(shown));
 
       const scans = drafts.state.getState().drafts.find(draft => draft.subjectId === parcel.id);
       if (scans) await discard(scans.id);

@@ -1,5 +1,5 @@
 import { nameSerials } from "@baton/domain";
-import { randomUUID } from "expo-crypto";
+import { withdrawReportWork } from "../outbox/kinds/damage";
 import type { ScanRow } from "../storage/draft";
 import { showQuestion } from "../store/question";
 import { useWorkspace } from "./useWorkspace";
@@ -14,13 +14,7 @@ export function useReportWithdrawal(): (rows: ScanRow[]) => Promise<Fate | null>
     // The server has no record of a report that it refused.
     if (outbox.find(reportId)?.state === "refused") return discard(reportId);
 
-    await submit({
-      kind: "withdraw_report",
-      payload: { clientId: randomUUID() },
-      subjectId: reportId,
-      title: serial,
-      serials: [serial],
-    });
+    await submit(withdrawReportWork(reportId, serial));
   }
 
   return async rows => {
@@ -31,10 +25,13 @@ export function useReportWithdrawal(): (rows: ScanRow[]) => Promise<Fate | null>
     const answer = await showQuestion({
       title: `Withdraw the damage ${report} too?`,
       message: `You reported damage to ${nameSerials(reported.map(row => row.serial))}. A withdrawn report stays on record, but no manager has to decide it.`,
-      choices: [{ label: `Keep ${report}` }, { label: "Withdraw", isDestructive: true }],
+      choices: [
+        { value: "keep", label: `Keep ${report}` },
+        { value: "withdraw", label: "Withdraw", isDestructive: true },
+      ],
     });
     if (!answer) return null;
-    if (!answer.choice.isDestructive) return "kept";
+    if (answer.choice.value === "keep") return "kept";
 
     for (const { serial, damageReportId } of reported) {
       if (damageReportId) await withdraw(serial, damageReportId);

@@ -1,36 +1,7 @@
-import type {
-  DeliverRequest,
-  HandoffRequest,
-  NamedHolder,
-  PackRequest,
-  Problem,
-  ReceiptRequest,
-  ReportRequest,
-  SendRequest,
-  Serial,
-  Write,
-} from "@baton/domain";
-import type { HandoffDraft, ParcelDraft, ReceiptDraft, ReportDraft } from "../storage/draft";
+import type { Problem } from "@baton/domain";
+import type { Work } from "./work";
 
-/** Work that began as a draft keeps it, so that it can be reopened if the server refuses. */
-type Request =
-  | { kind: "receipt"; payload: ReceiptRequest; draft: ReceiptDraft }
-  | { kind: "handoff"; payload: HandoffRequest; draft: HandoffDraft }
-  | { kind: "pack_parcel"; payload: PackRequest; draft: ParcelDraft }
-  | { kind: "damage_report"; payload: Omit<ReportRequest, "photoUrls">; draft: ReportDraft }
-  | { kind: "send_parcel"; payload: SendRequest }
-  | { kind: "deliver_parcel"; payload: DeliverRequest }
-  | { kind: "unpack_parcel" | "delete_parcel" | "withdraw_report" | "read_notice"; payload: Write };
-
-/** One thing that the user did. It never changes while it is queued. */
-export type Work = Request & {
-  /** The shipment, handoff, parcel, report or notice that it is about. */
-  subjectId: string;
-  title: string;
-  serials: Serial[];
-  /** Who holds those serials once the server has it. */
-  movesTo?: NamedHolder;
-};
+export type { Work };
 
 export type Progress = {
   clientId: string;
@@ -45,6 +16,8 @@ export type Progress = {
   refusal: Problem | null;
   /** A photo has its url once it is uploaded. */
   photos: { id: string; url: string | null }[];
+  /** The names of the phone's copies that already include this sent item. */
+  includedIn?: string[];
 };
 
 export type OutboxItem = Progress & { work: Work };

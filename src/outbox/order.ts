@@ -1,13 +1,13 @@
-import { isStuck, type OutboxItem, type Work } from "./item";
+import { isStuck, isUnsent, type OutboxItem } from "./item";
+import { kindOf } from "./kinds/table";
+import type { Work } from "./work";
 
 function needs(work: Work): string[] {
   return [work.subjectId, ...work.serials];
 }
 
 function holdsBack(work: Work): string[] {
-  // A receipt or a handoff may name a report that hasn't arrived, so a report holds back no serial.
-  const isAboutReport = work.kind === "damage_report" || work.kind === "withdraw_report";
-  return isAboutReport ? [work.subjectId] : needs(work);
+  return kindOf(work).holdsBackSerials ? needs(work) : [work.subjectId];
 }
 
 /** For each queued item that shares a serial or a record with a stuck one, the item it waits for. */
@@ -29,4 +29,15 @@ export function findBlockers(items: OutboxItem[]): Map<string, OutboxItem> {
 export function nextToSend(items: OutboxItem[]): OutboxItem | undefined {
   const blockers = findBlockers(items);
   return items.find(item => item.state === "queued" && !blockers.has(item.clientId));
+}
+
+/** The unsent work that makes no sense without this item, such as Mark sent without its packing. */
+export function laterStepsOf(item: OutboxItem, items: OutboxItem[]): OutboxItem[] {
+  if (!kindOf(item.work).discardsLaterSteps) return [];
+
+  return items
+    .filter(isUnsent)
+    .filter(
+      later => later.position > item.position && later.work.subjectId === item.work.subjectId,
+    );
 }

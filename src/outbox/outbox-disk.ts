@@ -1,6 +1,14 @@
 import { randomUUID } from "expo-crypto";
-import { readAllStored, readStored, removeStored, storedKeys, writeStored } from "../storage/disk";
-import type { OutboxItem, Progress, Work } from "./item";
+import {
+  readAllStored,
+  readWithFormat,
+  removeStored,
+  storedKeys,
+  writeStored,
+} from "../storage/disk";
+import { migrate, type OldValue } from "../storage/migrations";
+import type { OutboxItem, Progress } from "./item";
+import type { Work } from "./work";
 
 const ITEMS = "outbox/";
 
@@ -21,10 +29,15 @@ export type OutboxDisk = {
 };
 
 async function readWork({ partKeys }: Head): Promise<Work> {
-  const parts = await Promise.all(partKeys.map(key => readStored<string>(key)));
-  if (parts.includes(null)) throw new Error("Part of an unsent item can't be read.");
+  const parts = await Promise.all(partKeys.map(key => readWithFormat<string>(key)));
+  const [first] = parts;
+  if (!first || !parts.every(part => part !== null)) {
+    throw new Error("Part of an unsent item can't be read.");
+  }
 
-  return JSON.parse(parts.join("")) as Work;
+  // The head is rewritten at each attempt, so its format can be newer than that of the parts.
+  const work = JSON.parse(parts.map(part => part.value).join("")) as OldValue;
+  return migrate<Work>("work", work, first.format);
 }
 
 export function outboxDisk(userId: string): OutboxDisk {
@@ -37,7 +50,7 @@ export function outboxDisk(userId: string): OutboxDisk {
 
   return {
     async readItems() {
-      const heads = await readAllStored<Head>(ownItems);
+      const heads = await readAllStored<Head>(ownItems, "progress");
       heads.sort((one, other) => one.position - other.position);
 
       return Promise.all(heads.map(async head => ({ ...head, work: await readWork(head) })));
@@ -72,5 +85,5 @@ export function outboxDisk(userId: string): OutboxDisk {
 }
 
 export function readEveryonesProgress(): Promise<Progress[]> {
-  return readAllStored<Head>(ITEMS);
+  return readAllStored<Head>(ITEMS, "progress");
 }

@@ -1,22 +1,24 @@
 import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { ignore } from "../lib/errors";
-import type { OutboxItem, Progress, Work } from "./item";
+import type { OutboxItem, Progress } from "./item";
+import { kindOf } from "./kinds/table";
 import { outboxDisk, type StoredItem } from "./outbox-disk";
+import type { Work } from "./work";
 
 /** One user's work on its way to the server, oldest first. */
 export type Outbox = {
   state: StoreApi<{ items: StoredItem[] }>;
   items: () => OutboxItem[];
   find: (clientId: string) => OutboxItem | undefined;
-  /** Resolves once the work is on disk. Mended work takes the place of the item that was refused. */
+  /** Resolves once the work is on disk. Corrected work takes the place of the item that was refused. */
   enqueue: (work: Work) => Promise<void>;
-  note: (clientId: string, changes: Partial<Progress>) => Promise<void>;
+  update: (clientId: string, changes: Partial<Progress>) => Promise<void>;
   remove: (clientId: string) => Promise<void>;
 };
 
 function newItem(work: Work, position: number): OutboxItem {
-  const photoIds = work.kind === "damage_report" ? work.draft.photoIds : [];
+  const photoIds = kindOf(work).photoIds(work);
 
   return {
     work,
@@ -41,9 +43,9 @@ export async function openOutbox(userId: string): Promise<Outbox> {
   const items = (): StoredItem[] => state.getState().items;
   const find = (id: string): StoredItem | undefined => items().find(item => item.clientId === id);
   const allBut = (id: string): StoredItem[] => items().filter(item => item.clientId !== id);
-  const tidy = (): Promise<void> => disk.removePartsExcept(items()).catch(ignore);
+  const removeUnusedParts = (): Promise<void> => disk.removePartsExcept(items()).catch(ignore);
 
-  function show(item: StoredItem): void {
+  function publish(item: StoredItem): void {
     const all = [...allBut(item.clientId), item];
     state.setState({ items: all.sort((one, other) => one.position - other.position) });
   }
@@ -56,29 +58,32 @@ export async function openOutbox(userId: string): Promise<Outbox> {
     const position = earlier?.position ?? (items().at(-1)?.position ?? 0) + 1;
 
     try {
-      show(await disk.writeItem(newItem(work, position)));
+      publish(await disk.writeItem(newItem(work, position)));
     } catch (error) {
       // iOS keeps a failed write in memory, and would store it with the next one that succeeds.
-      await (earlier ? disk.writeProgress(earlier) : disk.remove(clientId)).then(tidy, ignore);
+      await (earlier ? disk.writeProgress(earlier) : disk.remove(clientId)).then(
+        removeUnusedParts,
+        ignore,
+      );
       throw error;
     }
 
-    await tidy();
+    await removeUnusedParts();
   }
 
-  async function note(clientId: string, changes: Partial<Progress>): Promise<void> {
+  async function update(clientId: string, changes: Partial<Progress>): Promise<void> {
     const item = find(clientId);
     if (!item) return;
 
-    // A full disk must not stop the sending that would empty it. Losing a note costs only a repeat.
+    // A full disk must not stop the sending that would empty it. At worst the item is sent again.
     await disk.writeProgress({ ...item, ...changes }).catch(ignore);
-    show({ ...item, ...changes });
+    publish({ ...item, ...changes });
   }
 
   async function remove(clientId: string): Promise<void> {
     await disk.remove(clientId);
     state.setState({ items: allBut(clientId) });
-    await tidy();
+    await removeUnusedParts();
   }
 
   return {
@@ -86,7 +91,7 @@ export async function openOutbox(userId: string): Promise<Outbox> {
     items,
     find,
     enqueue: work => mutex.runExclusive(() => enqueue(work)),
-    note: (clientId, changes) => mutex.runExclusive(() => note(clientId, changes)),
+    update: (clientId, changes) => mutex.runExclusive(() => update(clientId, changes)),
     remove: clientId => mutex.runExclusive(() => remove(clientId)),
   };
 }

@@ -3,21 +3,9 @@ import type { Api } from "../api/client";
 import { uploadPhoto } from "../api/damage";
 import { CallFailure } from "../api/failure";
 import type { Device } from "../device/device";
-import type { OutboxItem, Work } from "./item";
+import type { OutboxItem } from "./item";
+import { kindOf } from "./kinds/table";
 import type { Outbox } from "./outbox";
-
-const paths: Record<Work["kind"], (subjectId: string) => string> = {
-  receipt: id => `/shipments/${id}/confirm`,
-  handoff: () => "/handoffs",
-  damage_report: () => "/damage-reports",
-  withdraw_report: id => `/damage-reports/${id}/withdraw`,
-  pack_parcel: () => "/parcels",
-  unpack_parcel: id => `/parcels/${id}/unpack`,
-  send_parcel: id => `/parcels/${id}/sent`,
-  deliver_parcel: id => `/parcels/${id}/delivered`,
-  delete_parcel: id => `/parcels/${id}/delete`,
-  read_notice: id => `/notices/${id}/read`,
-};
 
 const PHOTO_MISSING = {
   code: "photo_missing",
@@ -39,7 +27,7 @@ async function uploadPhotos(
     if (!file) throw new CallFailure("refused", PHOTO_MISSING);
 
     photos[index] = { id, url: await uploadPhoto(api, id, file) };
-    await outbox.note(item.clientId, { photos: [...photos] });
+    await outbox.update(item.clientId, { photos: [...photos] });
   }
 
   return photos.flatMap(photo => photo.url ?? []);
@@ -47,10 +35,10 @@ async function uploadPhotos(
 
 /** Sends one item, its photos first. */
 export async function sendItem(context: SendContext, item: OutboxItem): Promise<void> {
-  const { kind, subjectId, payload } = item.work;
+  const { work } = item;
 
   const photoUrls = await uploadPhotos(context, item);
-  const body = kind === "damage_report" ? { ...payload, photoUrls } : payload;
+  const body = photoUrls.length > 0 ? { ...work.payload, photoUrls } : work.payload;
 
-  await context.api.send("POST", paths[kind](subjectId), body, savedSchema);
+  await context.api.send("POST", kindOf(work).path(work), body, savedSchema);
 }

@@ -12,15 +12,31 @@ function pauseAfter(attempts: number): number {
   return Math.min(FIRST_PAUSE_MS * 2 ** attempts, LONGEST_PAUSE_MS);
 }
 
-function afterFailure(item: OutboxItem, error: unknown): Partial<Progress> {
+type Attempt = { outcome: "sent" | "refused" | "retry"; progress: Partial<Progress> };
+
+function failedAttempt(item: OutboxItem, error: unknown): Attempt {
   const tried = { attempts: item.attempts + 1, lastError: messageOf(error) };
-  if (isFailure(error, "refused")) return { ...tried, state: "refused", refusal: error.problem };
+
+  if (isFailure(error, "refused")) {
+    return { outcome: "refused", progress: { ...tried, state: "refused", refusal: error.problem } };
+  }
 
   const isServerFault = error instanceof CallFailure && error.status === 500;
-  return { ...tried, serverFaults: item.serverFaults + (isServerFault ? 1 : 0) };
+  const serverFaults = item.serverFaults + (isServerFault ? 1 : 0);
+  return { outcome: "retry", progress: { ...tried, serverFaults } };
+}
+
+async function attempt(context: SendContext, item: OutboxItem): Promise<Attempt> {
+  try {
+    await sendItem(context, item);
+    return { outcome: "sent", progress: { state: "sent" } };
+  } catch (error) {
+    return failedAttempt(item, error);
+  }
 }
 
 type Context = SendContext & {
+  /** Aborted at sign-out. */
   ended: AbortSignal;
   /** Called after a run in which the server accepted or refused something. */
   onAnswered: () => void;
@@ -29,44 +45,50 @@ type Context = SendContext & {
 /** Gives the function that sends what can be sent: one item at a time, in order. */
 export function createSender(context: Context): () => Promise<void> {
   const { outbox, device, ended, onAnswered } = context;
-  let retry: ReturnType<typeof setTimeout> | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let hadToWait = false;
 
-  /** False when the item stays queued, which stops the run so that nothing overtakes it. */
-  async function attempt(item: OutboxItem): Promise<boolean> {
-    const changes = await sendItem(context, item).then(
-      (): Partial<Progress> => ({ state: "sent" }),
-      (error: unknown) => afterFailure(item, error),
-    );
-    if (ended.aborted) return false;
-
-    await outbox.note(item.clientId, changes);
-    return changes.state !== undefined;
+  function nextItem(): OutboxItem | undefined {
+    return ended.aborted ? undefined : nextToSend(outbox.items());
   }
 
-  async function run(): Promise<void> {
-    clearTimeout(retry);
-    let item = nextToSend(outbox.items());
-    let answered = 0;
+  function retryLater({ attempts }: OutboxItem): void {
+    if (!ended.aborted) retryTimer = setTimeout(() => void flush(), pauseAfter(attempts));
+  }
 
-    while (item && !ended.aborted && (await attempt(item))) {
-      hadToWait ||= item.attempts > 0;
-      answered += 1;
-      item = nextToSend(outbox.items());
+  async function notifyIfAllSent(): Promise<void> {
+    if (!hadToWait || outbox.items().some(isUnsent)) return;
+
+    hadToWait = false;
+    await device.notifications.show("All sent", "The work that waited on this phone is in.");
+  }
+
+  async function sendAll(): Promise<void> {
+    clearTimeout(retryTimer);
+    let wasAnswered = false;
+
+    for (let item = nextItem(); item; item = nextItem()) {
+      const { outcome, progress } = await attempt(context, item);
+      if (ended.aborted) return;
+      await outbox.update(item.clientId, progress);
+
+      if (outcome === "retry") {
+        // The run stops here, so that nothing overtakes this item.
+        retryLater(item);
+        break;
+      }
+
+      wasAnswered = true;
+      if (item.attempts > 0) hadToWait = true;
     }
 
     if (ended.aborted) return;
-    if (item) retry = setTimeout(() => void flush(), pauseAfter(item.attempts));
-    if (answered > 0) onAnswered();
-
-    if (hadToWait && !outbox.items().some(isUnsent)) {
-      hadToWait = false;
-      await device.notifications.show("All sent", "The work that waited on this phone is in.");
-    }
+    if (wasAnswered) onAnswered();
+    await notifyIfAllSent();
   }
 
-  const flush = oneAtATime(run);
-  ended.addEventListener("abort", () => clearTimeout(retry));
+  const flush = oneAtATime(sendAll);
+  ended.addEventListener("abort", () => clearTimeout(retryTimer));
 
   return flush;
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { FORMAT, migrate, type OldValue, type Shape } from "./migrations";
 
-/** Raising this needs a migration in `readStored`: what a released version wrote must still open. */
-const FORMAT = 1;
+type WithFormat<Value> = { format: number; value: Value };
 
 const NOT_SAVED = "Not saved: this phone's storage is full or failing. Free some space.";
 
@@ -14,14 +14,20 @@ export async function writeStored(key: string, value: unknown): Promise<void> {
 }
 
 /** Null means that nothing is stored. A failed read rejects. */
-export async function readStored<Value>(key: string): Promise<Value | null> {
+export async function readWithFormat<Value>(key: string): Promise<WithFormat<Value> | null> {
   const text = await AsyncStorage.getItem(key);
   if (text === null) return null;
 
-  const { format, value } = JSON.parse(text) as { format: number; value: Value };
-  if (format !== FORMAT) throw new Error("This was saved by a newer Baton. Update the app.");
+  const stored = JSON.parse(text) as WithFormat<Value>;
+  if (stored.format > FORMAT) throw new Error("This was saved by a newer Baton. Update the app.");
 
-  return value;
+  return stored;
+}
+
+/** For a value whose shape is the same in every format. */
+export async function readStored<Value>(key: string): Promise<Value | null> {
+  const stored = await readWithFormat<Value>(key);
+  return stored && stored.value;
 }
 
 export async function storedKeys(prefix: string): Promise<string[]> {
@@ -29,11 +35,13 @@ export async function storedKeys(prefix: string): Promise<string[]> {
   return keys.filter(key => key.startsWith(prefix));
 }
 
-export async function readAllStored<Value>(prefix: string): Promise<Value[]> {
+export async function readAllStored<Value>(prefix: string, shape: Shape): Promise<Value[]> {
   const keys = await storedKeys(prefix);
-  const values = await Promise.all(keys.map(key => readStored<Value>(key)));
+  const stored = await Promise.all(keys.map(key => readWithFormat<OldValue>(key)));
 
-  return values.filter(value => value !== null);
+  return stored
+    .filter(each => each !== null)
+    .map(({ value, format }) => migrate<Value>(shape, value, format));
 }
 
 export async function removeStored(keys: string[]): Promise<void> {

@@ -1,5 +1,6 @@
-import { readAllStored, readStored, removeStored, storedKeys, writeStored } from "./disk";
+import { readAllStored, readWithFormat, removeStored, storedKeys, writeStored } from "./disk";
 import type { Draft, Pages, ScanRow } from "./draft";
+import { migrate, type OldValue } from "./migrations";
 
 const DRAFTS = "draft/";
 
@@ -13,20 +14,25 @@ type DraftDisk = {
   remove: (draftId: string) => Promise<void>;
 };
 
+async function readPage(key: string): Promise<ScanRow[]> {
+  const page = await readWithFormat<OldValue[]>(key);
+  if (!page) throw new Error("Part of a draft can't be read.");
+
+  return page.value.map(row => migrate<ScanRow>("row", row, page.format));
+}
+
 export function draftDisk(userId: string): DraftDisk {
   const ownDrafts = `${DRAFTS}${userId}/`;
   const pagesOf = (draftId: string): string => `draft-page/${userId}/${draftId}/`;
 
   const disk: DraftDisk = {
-    readDrafts: () => readAllStored<Draft>(ownDrafts),
+    readDrafts: () => readAllStored<Draft>(ownDrafts, "draft"),
 
     async readPages(draftId) {
       const { length } = await storedKeys(pagesOf(draftId));
       const keysInOrder = Array.from({ length }, (_, number) => `${pagesOf(draftId)}${number}`);
-      const pages = await Promise.all(keysInOrder.map(key => readStored<ScanRow[]>(key)));
 
-      if (!pages.every(page => page !== null)) throw new Error("Part of a draft can't be read.");
-      return pages;
+      return Promise.all(keysInOrder.map(readPage));
     },
 
     async create(draft, pages) {
@@ -51,5 +57,5 @@ export function draftDisk(userId: string): DraftDisk {
 }
 
 export function readEveryonesDrafts(): Promise<Draft[]> {
-  return readAllStored<Draft>(DRAFTS);
+  return readAllStored<Draft>(DRAFTS, "draft");
 }

@@ -8,17 +8,24 @@ type Common = {
   title: string;
 };
 
-export type ReceiptDraft = Common & { kind: "receipt"; note: string; moreToCome: boolean };
-
-export type HandoffDraft = Common & {
-  kind: "handoff";
-  direction: Direction;
-  counterpart: Counterpart | null;
-  /** A counterpart's code, once verified. It covers these serials or fewer. */
-  acceptance: { token: string; name: string; serials: Serial[] } | null;
+type FillsServerDraft = {
+  /** The draft record on the server that this one fills in. Null if it was begun on the phone. */
+  serverDraftId: string | null;
 };
 
-export type ParcelDraft = Common & { kind: "parcel"; destinationSiteId: string | null };
+export type ReceiptDraft = Common & { kind: "receipt"; note: string; moreToCome: boolean };
+
+export type HandoffDraft = Common &
+  FillsServerDraft & {
+    kind: "handoff";
+    direction: Direction;
+    counterpart: Counterpart | null;
+    /** A counterpart's code, once verified. It covers these serials or fewer. */
+    acceptance: { token: string; name: string; serials: Serial[] } | null;
+  };
+
+export type ParcelDraft = Common &
+  FillsServerDraft & { kind: "parcel"; destinationSiteId: string | null };
 
 export type ReportDraft = Common & {
   kind: "report";
@@ -68,11 +75,6 @@ export function rowToItem({
   const report = condition === "damaged" ? { damageReportId } : {};
 
   return { serial, condition, ...report, override, fromCarton };
-}
-
-/** The draft record on the server that this one fills in. One begun on the phone has none. */
-export function serverDraftId({ id, subjectId }: HandoffDraft | ParcelDraft): string | undefined {
-  return id === subjectId ? undefined : subjectId;
 }
 
 export function isReportOn(

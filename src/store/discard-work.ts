@@ -1,5 +1,7 @@
 import { isStuck } from "../outbox/item";
+import { laterStepsOf } from "../outbox/order";
 import type { Outbox } from "../outbox/outbox";
+import { draftOf } from "../outbox/work";
 import type { ReportDraft } from "../storage/draft";
 import type { Drafts } from "./drafts";
 
@@ -22,14 +24,13 @@ export async function discardWork(drafts: Drafts, outbox: Outbox, clientId: stri
   const item = outbox.find(clientId);
   if (!item || !isStuck(item)) return;
 
-  if (item.work.kind === "damage_report") {
-    await takeOffItsRow(drafts, item.work.draft);
+  const draft = draftOf(item.work);
+  if (draft?.kind === "report") await takeOffItsRow(drafts, draft);
 
-    const withdrawal = outbox
-      .items()
-      .find(({ work }) => work.kind === "withdraw_report" && work.subjectId === clientId);
-    if (withdrawal) await outbox.remove(withdrawal.clientId);
+  // The item goes last. If the app is killed halfway, it still holds back what is left.
+  for (const step of laterStepsOf(item, outbox.items())) {
+    await drafts.remove(step.clientId);
+    await outbox.remove(step.clientId);
   }
-
   await outbox.remove(clientId);
 }

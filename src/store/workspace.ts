@@ -7,9 +7,9 @@ import { refetchAll } from "../api/refetch-all";
 import type { Device } from "../device/device";
 import { ignore } from "../lib/errors";
 import { oneAtATime } from "../lib/one-at-a-time";
-import type { Work } from "../outbox/item";
 import { openOutbox, type Outbox } from "../outbox/outbox";
 import { createSender } from "../outbox/sender";
+import type { Work } from "../outbox/work";
 import { closeDraft } from "./close-draft";
 import type { Connection } from "./connection";
 import { discardWork } from "./discard-work";
@@ -23,7 +23,7 @@ export type Workspace = {
   copies: Copies;
   drafts: Drafts;
   outbox: Outbox;
-  /** The one way for a screen to record something. Resolves once it is safe on this phone. */
+  /** Queues work for the server. Resolves once it is safe on this phone. */
   submit: (work: Work) => Promise<void>;
   /** Deletes a draft, or stuck work, or both when the one was reopened from the other. */
   discard: (clientId: string) => Promise<void>;

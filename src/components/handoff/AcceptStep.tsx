@@ -5,7 +5,8 @@ import { useCorrectedWork } from "../../hooks/useCorrectedWork";
 import { usePages } from "../../hooks/useDraft";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { inputError } from "../../lib/input-error";
-import { rowToItem, serverDraftId, type HandoffDraft } from "../../storage/draft";
+import { handoffWork } from "../../outbox/kinds/handoff";
+import { rowToItem, type HandoffDraft } from "../../storage/draft";
 import type { Party } from "../../views/handoff/parties";
 import { conditionWords } from "../../views/wording";
 import { LocationRow } from "../confirming/LocationRow";
@@ -51,24 +52,16 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
     const confirmation = await confirming.stamp();
     if (!confirmation) return;
 
-    await submit({
-      kind: "handoff",
-      draft,
-      subjectId: draft.subjectId,
-      title: draft.title,
-      serials,
-      movesTo: sides.to,
-      payload: {
-        ...confirmation,
-        direction: draft.direction,
+    await submit(
+      handoffWork(draft, {
+        user,
         counterpart: party.counterpart,
-        acceptedBy,
+        receiver: sides.to,
         items,
-        acceptanceToken: acceptance?.token,
-        draftId: serverDraftId(draft),
-        siteId: user.role === "keeper" ? (user.siteId ?? undefined) : undefined,
-      },
-    });
+        acceptance: acceptance ?? { name: acceptedBy },
+        confirmation,
+      }),
+    );
   }
 
   return (

@@ -5,7 +5,7 @@ import { useDirectory } from "../../hooks/useDirectory";
 import { useFleet } from "../../hooks/useFleet";
 import { useHandoffDraft } from "../../hooks/useHandoffDraft";
 import { useUser } from "../../hooks/useWorkspace";
-import { serverDraftId, type HandoffDraft } from "../../storage/draft";
+import type { HandoffDraft } from "../../storage/draft";
 import { findParty, type Party } from "../../views/handoff/parties";
 import { moveRules } from "../../views/scanning/move-rules";
 import { ClosingStep } from "../confirming/ClosingStep";
@@ -34,7 +34,7 @@ export function HandoffScreen({ handoffId }: { handoffId: string }): ReactNode {
     );
   }
 
-  const isFromTask = serverDraftId(draft) !== undefined;
+  const isFromTask = draft.serverDraftId !== null;
   return (
     <ScanAndAccept
       draft={draft}

@@ -8,6 +8,7 @@ import { closeScreen } from "../../hooks/close-screen";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useNotices } from "../../hooks/useNotices";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
+import { readNoticeWork } from "../../outbox/kinds/notice";
 import { askToConfirm } from "../../store/question";
 import { showFailure } from "../../store/toast";
 import { space } from "../../theme/theme";
@@ -37,10 +38,7 @@ function OpenNotice({ notice }: { notice: Notice }): ReactNode {
   const [clientId] = useState(() => randomUUID());
 
   useEffect(() => {
-    if (read) return;
-
-    const payload = { clientId };
-    submit({ kind: "read_notice", payload, subjectId: id, title, serials: [] }).catch(showFailure);
+    if (!read) submit(readNoticeWork({ id, title }, clientId)).catch(showFailure);
   }, [read, clientId, id, title, submit]);
 
   async function remove(): Promise<void> {

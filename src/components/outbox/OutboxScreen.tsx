@@ -5,9 +5,10 @@ import { useOutbox } from "../../hooks/useOutbox";
 import { useOutboxActions } from "../../hooks/useOutboxActions";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { isStuck, maySetAside, type OutboxItem } from "../../outbox/item";
+import { kindOf } from "../../outbox/kinds/table";
 import { findBlockers } from "../../outbox/order";
 import { formatRecentTime } from "../../views/dates";
-import { describeItem, whyUnsent, workWords } from "../../views/outbox/item-words";
+import { describeItem, whyUnsent } from "../../views/outbox/item-words";
 import { joinDetails } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
@@ -36,7 +37,7 @@ function ItemRow({ item, blocker }: { item: OutboxItem; blocker?: OutboxItem }):
 
   return (
     <Row
-      lead={<Tile {...workWords[item.work.kind]} />}
+      lead={<Tile {...kindOf(item.work).words} />}
       title={item.work.title}
       subtitle={joinDetails(
         describeItem(item),

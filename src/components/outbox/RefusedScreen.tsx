@@ -3,8 +3,9 @@ import { useState, type ReactNode } from "react";
 import { closeScreen } from "../../hooks/close-screen";
 import { useOutboxActions } from "../../hooks/useOutboxActions";
 import { useWorkspace } from "../../hooks/useWorkspace";
+import { withoutSerials } from "../../outbox/corrections";
 import type { OutboxItem } from "../../outbox/item";
-import { itemsOf, withoutSerials } from "../../outbox/mend";
+import { itemsOf } from "../../outbox/kinds/table";
 import { describeItem } from "../../views/outbox/item-words";
 import { conditionWords } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
@@ -60,7 +61,7 @@ function Remedies({ item, named }: { item: OutboxItem; named: string[] }): React
   const { submit } = useWorkspace();
   const actions = useOutboxActions();
   const { work } = item;
-  const mended = withoutSerials(work, named);
+  const corrected = withoutSerials(work, named);
 
   const thenLeave = (isDone: boolean): void => (isDone ? closeScreen() : undefined);
 
@@ -81,11 +82,11 @@ function Remedies({ item, named }: { item: OutboxItem; named: string[] }): React
         </>
       }
     >
-      {mended && (
+      {corrected && (
         <Button
           look="main"
           label={`Remove ${formatCount(named.length)} and resend`}
-          onPress={() => submit(mended).then(closeScreen)}
+          onPress={() => submit(corrected).then(closeScreen)}
         />
       )}
     </ActionBar>

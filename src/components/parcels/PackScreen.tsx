@@ -1,4 +1,4 @@
-import { staffAsHolder, type Item, type Site } from "@baton/domain";
+import { staffAsHolder, type Site } from "@baton/domain";
 import { Redirect } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useBatchQuestions } from "../../hooks/useBatchQuestions";
@@ -9,7 +9,9 @@ import { useParcelDraft } from "../../hooks/useParcelDraft";
 import { useParcels } from "../../hooks/useParcels";
 import { useServices } from "../../hooks/useServices";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
-import { rowToItem, serverDraftId, type ParcelDraft } from "../../storage/draft";
+import { packParcelWork } from "../../outbox/kinds/pack-parcel";
+import { confirmationOf } from "../../outbox/kinds/table";
+import { rowToItem, type ParcelDraft } from "../../storage/draft";
 import { serialsInParcels, type ParcelView } from "../../views/parcels/parcel-view";
 import { moveRules } from "../../views/scanning/move-rules";
 import { ScanStep } from "../scanning/ScanStep";
@@ -50,10 +52,6 @@ function PackFlow({ parcelId, parcels, sites }: FlowProps): ReactNode {
   );
 }
 
-function hasSomethingNoted(item: Item): boolean {
-  return item.condition !== "good" || item.override === true || item.fromCarton === true;
-}
-
 type PackingProps = {
   draft: ParcelDraft;
   destination: Site;
@@ -81,23 +79,10 @@ function Packing({ draft, destination, otherParcels, onBack }: PackingProps): Re
     if (!(await askBatchQuestions())) return;
 
     const items = (await drafts.rowsOf(draft.id)).map(rowToItem);
-    const serials = items.map(item => item.serial);
+    const original = corrected && confirmationOf(corrected);
+    const packedAt = original?.confirmedAt ?? connection.now();
 
-    await submit({
-      kind: "pack_parcel",
-      draft,
-      subjectId: draft.subjectId,
-      title: draft.title,
-      serials,
-      payload: {
-        clientId: draft.id,
-        draftId: serverDraftId(draft),
-        packedAt: corrected?.kind === "pack_parcel" ? corrected.payload.packedAt : connection.now(),
-        destinationSiteId: destination.id,
-        serials,
-        items: items.filter(hasSomethingNoted),
-      },
-    });
+    await submit(packParcelWork(draft, items, destination.id, packedAt));
   }
 
   return (

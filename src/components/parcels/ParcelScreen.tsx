@@ -6,7 +6,7 @@ import { useDirectory } from "../../hooks/useDirectory";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useParcels } from "../../hooks/useParcels";
 import { useParcelSteps } from "../../hooks/useParcelSteps";
-import { parcelItems } from "../../outbox/mend";
+import { parcelItems } from "../../outbox/kinds/pack-parcel";
 import type { ParcelView } from "../../views/parcels/parcel-view";
 import { conditionWords, parcelWords } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";

@@ -1,9 +1,10 @@
-import { cargoCompanySchema, trackingNumberSchema, type SendRequest } from "@baton/domain";
+import { cargoCompanySchema, trackingNumberSchema, type Confirmation } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
 import { useConfirmation } from "../../hooks/useConfirmation";
 import { useDirectory } from "../../hooks/useDirectory";
 import { inputError } from "../../lib/input-error";
+import type { Tracking } from "../../outbox/kinds/parcel-steps";
 import { askToConfirm } from "../../store/question";
 import { LocationRow } from "../confirming/LocationRow";
 import { ActionBar } from "../ui/ActionBar";
@@ -25,7 +26,7 @@ const DROP_NUMBER = {
 
 type Props = {
   subtitle: string;
-  onSend: (request: SendRequest) => Promise<void>;
+  onSend: (tracking: Tracking, confirmation: Confirmation) => Promise<void>;
   onBack: () => void;
 };
 
@@ -48,7 +49,7 @@ export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
 
   async function send(): Promise<void> {
     const confirmation = await confirming.stamp();
-    if (confirmation) await onSend({ ...confirmation, cargoCompany, trackingNumber });
+    if (confirmation) await onSend({ cargoCompany, trackingNumber }, confirmation);
   }
 
   async function goBack(): Promise<void> {

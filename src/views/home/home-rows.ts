@@ -1,5 +1,6 @@
 import type { PackingList, Task } from "@baton/domain";
-import { isStuck, isUnsent, pendingWork, type OutboxItem, type Work } from "../../outbox/item";
+import { isStuck, isUnsent, pendingWork, type OutboxItem } from "../../outbox/item";
+import { closesTask } from "../../outbox/kinds/table";
 import type { DraftsState } from "../../store/drafts";
 import type { ParcelView } from "../parcels/parcel-view";
 import type { HomeRow } from "./home-row";
@@ -12,11 +13,6 @@ type Sources = DraftsState & {
   packingLists: PackingList[];
   parcels: ParcelView[];
 };
-
-function closesItsTask(work: Work): boolean {
-  if (work.kind === "receipt") return !work.payload.moreToCome;
-  return work.kind === "handoff" || work.kind === "send_parcel" || work.kind === "delete_parcel";
-}
 
 function overdueFirst(tasks: Task[]): Task[] {
   const dated = tasks.flatMap(task => (task.dueAt ? [{ task, due: Date.parse(task.dueAt) }] : []));
@@ -65,7 +61,7 @@ export function homeRows({
 
   function rowsOfTask(task: Task): HomeRow[] {
     const ownItems = items.filter(item => item.work.subjectId === task.refId);
-    const item = ownItems.find(isStuck) ?? ownItems.find(each => closesItsTask(each.work));
+    const item = ownItems.find(isStuck) ?? ownItems.find(each => closesTask(each.work));
     const draft = item ? undefined : drafts.find(each => each.subjectId === task.refId);
 
     const row = taskRow(task, {

@@ -1,17 +1,18 @@
 import { countOf, formatCount } from "@baton/domain";
 import { isStuck, type OutboxItem } from "../../outbox/item";
+import { kindOf, workKinds } from "../../outbox/kinds/table";
 import { countRows, type Draft, type Pages } from "../../storage/draft";
 import type { IconLabel } from "../../theme/labels";
 import { draftLink } from "../links";
-import { describeItem, itemStateWords, whyUnsent, workWords } from "../outbox/item-words";
+import { describeItem, itemStateWords, whyUnsent } from "../outbox/item-words";
 import { joinDetails } from "../wording";
 import type { HomeRow } from "./home-row";
 
 const draftWords: Record<Draft["kind"], IconLabel> = {
-  receipt: workWords.receipt,
-  handoff: workWords.handoff,
-  parcel: { ...workWords.pack_parcel, label: "Parcel" },
-  report: workWords.damage_report,
+  receipt: workKinds.receipt.words,
+  handoff: workKinds.handoff.words,
+  parcel: { ...workKinds.pack_parcel.words, label: "Parcel" },
+  report: workKinds.damage_report.words,
 };
 
 export function draftRow(draft: Draft, pages: Pages = []): HomeRow {
@@ -51,9 +52,9 @@ export function itemRow(item: OutboxItem, reopened: Draft | undefined): HomeRow 
     state: isStuck(item) ? "stuck" : "queued",
     taskCount: 0,
     dueAt: null,
-    tile: workWords[item.work.kind],
+    tile: kindOf(item.work).words,
     title: item.work.title,
-    isSerial: item.work.kind === "damage_report" || item.work.kind === "withdraw_report",
+    isSerial: kindOf(item.work).isTitledBySerial,
     subtitle: describeItem(item),
     pill: itemStateWords[item.state],
     remark: isStuck(item) ? whyUnsent(item) : undefined,

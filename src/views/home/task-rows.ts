@@ -1,9 +1,9 @@
 import { countOf, formatCount, type PackingList, type Task, type TaskSubject } from "@baton/domain";
-import type { Work } from "../../outbox/item";
+import { workKinds } from "../../outbox/kinds/table";
+import type { Work } from "../../outbox/work";
 import { countRows, type Pages } from "../../storage/draft";
 import { handoffTitle } from "../handoff/parties";
 import { reportLink } from "../links";
-import { workWords } from "../outbox/item-words";
 import type { ParcelView } from "../parcels/parcel-view";
 import { viewShipment } from "../receiving/shipment-view";
 import { joinDetails } from "../wording";
@@ -35,7 +35,7 @@ function shipmentRow(task: Task, subject: Subject<"shipment">, context: TaskCont
 
   return {
     section: "Receive shipment",
-    tile: workWords.receipt,
+    tile: workKinds.receipt.words,
     title: subject.reference,
     subtitle: joinDetails(task.siteName, `${formatCount(done)} of ${formatCount(total)}`),
     progress: done > 0 ? { done, total } : undefined,
@@ -53,7 +53,7 @@ function handoffRow(task: Task, subject: Subject<"handoff">, { pages }: TaskCont
 
   return {
     section: "Handoff",
-    tile: workWords.handoff,
+    tile: workKinds.handoff.words,
     title,
     subtitle: joinDetails(task.siteName && `At ${task.siteName}`, scannedDetail(pages)),
     link: `/handoff/${task.refId}`,
@@ -70,7 +70,7 @@ function parcelRow(
 
   return {
     section: "Pack parcel",
-    tile: workWords.pack_parcel,
+    tile: workKinds.pack_parcel.words,
     title: `To ${subject.destinationName}`,
     subtitle: isPacked ? "Packed, not sent yet" : (scannedDetail(pages) ?? "Not packed yet"),
     link: `/${isPacked ? "parcel" : "pack"}/${task.refId}`,
@@ -92,7 +92,7 @@ function discrepancyRow(task: Task, subject: Subject<"discrepancy">): Particular
 function reportRow(task: Task, subject: Subject<"report">): Particulars {
   return {
     section: "Review damage",
-    tile: workWords.damage_report,
+    tile: workKinds.damage_report.words,
     photoUrl: subject.photoUrl,
     title: subject.serial,
     isSerial: true,

@@ -1,20 +1,8 @@
 import { countOf } from "@baton/domain";
-import type { OutboxItem, Work } from "../../outbox/item";
-import type { IconLabel, StatusLabel } from "../../theme/labels";
+import type { OutboxItem } from "../../outbox/item";
+import { kindOf } from "../../outbox/kinds/table";
+import type { StatusLabel } from "../../theme/labels";
 import { joinDetails } from "../wording";
-
-export const workWords: Record<Work["kind"], IconLabel> = {
-  receipt: { label: "Receipt", icon: "download", tone: "accent" },
-  handoff: { label: "Handoff", icon: "repeat", tone: "info" },
-  damage_report: { label: "Damage report", icon: "camera", tone: "danger" },
-  withdraw_report: { label: "Report withdrawn", icon: "corner-up-left", tone: "neutral" },
-  pack_parcel: { label: "Parcel packed", icon: "package", tone: "warning" },
-  unpack_parcel: { label: "Parcel unpacked", icon: "package", tone: "neutral" },
-  send_parcel: { label: "Parcel sent", icon: "truck", tone: "warning" },
-  deliver_parcel: { label: "Parcel delivered", icon: "check-circle", tone: "good" },
-  delete_parcel: { label: "Parcel deleted", icon: "trash-2", tone: "neutral" },
-  read_notice: { label: "Notice read", icon: "bell", tone: "neutral" },
-};
 
 export const itemStateWords: Record<OutboxItem["state"], StatusLabel> = {
   queued: { label: "Waiting to send", tone: "warning" },
@@ -25,10 +13,11 @@ export const itemStateWords: Record<OutboxItem["state"], StatusLabel> = {
 
 /** "Handoff · 40 headsets", "Damage report · 2 photos". */
 export function describeItem({ work, photos }: OutboxItem): string {
-  const { label } = workWords[work.kind];
+  const { words, isTitledBySerial } = kindOf(work);
+  const { label } = words;
 
   if (photos.length > 0) return joinDetails(label, countOf(photos.length, "photo"));
-  if (work.kind === "withdraw_report") return label;
+  if (isTitledBySerial) return label;
   return joinDetails(label, work.serials.length > 0 && countOf(work.serials.length, "headset"));
 }
 

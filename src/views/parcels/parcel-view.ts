@@ -1,5 +1,7 @@
 import type { Parcel, Serial } from "@baton/domain";
-import { isUnsent, type OutboxItem, type Work } from "../../outbox/item";
+import { isUnsent, type OutboxItem } from "../../outbox/item";
+import { effectOf } from "../../outbox/kinds/table";
+import type { Work } from "../../outbox/work";
 import type { FleetView } from "../headsets/fleet-view";
 
 export type ParcelView = Parcel & {
@@ -17,38 +19,13 @@ export const NOT_SENT = {
 };
 
 function afterStep(parcel: ParcelView | undefined, work: Work): ParcelView | undefined {
-  if (work.kind === "pack_parcel") {
-    const { destinationSiteId, serials, items = [] } = work.payload;
-    return {
-      ...NOT_SENT,
-      ...parcel,
-      id: work.subjectId,
-      status: "packed",
-      destinationSiteId,
-      serials,
-      items,
-    };
+  const { packedParcel, parcelChanges, deletedParcelId } = effectOf(work);
+
+  if (packedParcel) {
+    return { ...NOT_SENT, ...parcel, ...packedParcel, id: work.subjectId, status: "packed" };
   }
-
-  if (!parcel || work.kind === "delete_parcel") return undefined;
-  if (work.kind === "unpack_parcel") return { ...parcel, status: "draft" };
-
-  if (work.kind === "send_parcel") {
-    const {
-      cargoCompany,
-      trackingNumber,
-      confirmedAt: sentAt,
-      lat: sentLat,
-      lng: sentLng,
-    } = work.payload;
-    return { ...parcel, status: "sent", cargoCompany, trackingNumber, sentAt, sentLat, sentLng };
-  }
-
-  if (work.kind === "deliver_parcel") {
-    return { ...parcel, status: "delivered", deliveredAt: work.payload.confirmedAt };
-  }
-
-  return parcel;
+  if (!parcel || parcel.id === deletedParcelId) return undefined;
+  return { ...parcel, ...parcelChanges };
 }
 
 /** The server's parcels with this phone's steps laid over them, newest first. */

@@ -1,5 +1,6 @@
 import type { PackingList, Serial } from "@baton/domain";
-import type { Work } from "../../outbox/item";
+import { effectOf } from "../../outbox/kinds/table";
+import type { Work } from "../../outbox/work";
 
 /** A shipment as this phone knows it: the server's copy and the receipts that it has yet to hear of. */
 export type ShipmentView = Omit<PackingList, "receipts"> & {
@@ -12,10 +13,11 @@ export function viewShipment({ receipts, ...list }: PackingList, unsentWork: Wor
   let { status } = list;
 
   for (const work of unsentWork) {
-    if (work.kind !== "receipt" || work.subjectId !== list.id) continue;
+    const { shipmentStatus } = effectOf(work);
+    if (!shipmentStatus || work.subjectId !== list.id) continue;
 
     work.serials.forEach(serial => receivedBy.set(serial, "you"));
-    if (status !== "received") status = work.payload.moreToCome ? "receiving" : "received";
+    if (status !== "received") status = shipmentStatus;
   }
 
   for (const { serials, receivedByName } of receipts) {

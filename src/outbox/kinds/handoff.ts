@@ -1,0 +1,51 @@
+import type { Confirmation, Counterpart, Item, NamedHolder, User } from "@baton/domain";
+import type { HandoffDraft } from "../../storage/draft";
+import type { Work } from "../work";
+import { pickConfirmation, type KindDefinition } from "./definition";
+
+type ConfirmedHandoff = {
+  user: User;
+  counterpart: Counterpart;
+  receiver: NamedHolder;
+  items: Item[];
+  /** It has a token when the counterpart gave their code. */
+  acceptance: { name: string; token?: string };
+  confirmation: Confirmation;
+};
+
+export function handoffWork(draft: HandoffDraft, confirmed: ConfirmedHandoff): Work {
+  const { user, counterpart, receiver, items, acceptance, confirmation } = confirmed;
+
+  return {
+    kind: "handoff",
+    draft,
+    subjectId: draft.subjectId,
+    title: draft.title,
+    serials: items.map(item => item.serial),
+    movesTo: receiver,
+    payload: {
+      ...confirmation,
+      direction: draft.direction,
+      counterpart,
+      acceptedBy: acceptance.name,
+      items,
+      acceptanceToken: acceptance.token,
+      draftId: draft.serverDraftId ?? undefined,
+      siteId: user.role === "keeper" ? (user.siteId ?? undefined) : undefined,
+    },
+  };
+}
+
+export const handoff: KindDefinition<"handoff"> = {
+  words: { label: "Handoff", icon: "repeat", tone: "info" },
+  isTitledBySerial: false,
+  path: () => "/handoffs",
+  photoIds: () => [],
+  confirmation: pickConfirmation,
+  rows: work => work.payload.items,
+  withOnlyRows: (work, items) => ({ ...work, payload: { ...work.payload, items } }),
+  closesTask: () => true,
+  holdsBackSerials: true,
+  discardsLaterSteps: false,
+  effect: work => ({ scanned: work.payload.items }),
+};

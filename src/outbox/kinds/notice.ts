@@ -1,0 +1,27 @@
+import type { Notice } from "@baton/domain";
+import type { Work } from "../work";
+import type { KindDefinition } from "./definition";
+
+export function readNoticeWork(notice: Pick<Notice, "id" | "title">, clientId: string): Work {
+  return {
+    kind: "read_notice",
+    subjectId: notice.id,
+    title: notice.title,
+    serials: [],
+    payload: { clientId },
+  };
+}
+
+export const readNotice: KindDefinition<"read_notice"> = {
+  words: { label: "Notice read", icon: "bell", tone: "neutral" },
+  isTitledBySerial: false,
+  path: work => `/notices/${work.subjectId}/read`,
+  photoIds: () => [],
+  confirmation: () => null,
+  rows: () => [],
+  withOnlyRows: null,
+  closesTask: () => false,
+  holdsBackSerials: false,
+  discardsLaterSteps: false,
+  effect: work => ({ readNoticeId: work.subjectId }),
+};
