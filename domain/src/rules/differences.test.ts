@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { allowedSettlements, compareWithExpected } from "./differences";
+import { allowedSettlements, compareWithExpected, hasWholeList } from "./differences";
 
 const none = { missing: [], unexpected: [], short: 0, over: 0 };
 const listOfTwo = { expectedSerials: ["UNIT-1", "UNIT-2"], expectedCount: 2 };
@@ -28,6 +28,20 @@ it("counts as short what the list doesn't name", () => {
     missing: ["UNIT-2"],
     short: 3,
   });
+});
+
+it("doesn't miss a listed serial that came with another shipment", () => {
+  const expectation = { ...listOfTwo, cameWithOthers: [{ serial: "UNIT-2" }] };
+
+  expect(compareWithExpected(expectation, ["UNIT-1"])).toEqual(none);
+});
+
+it("doesn't take a full count for a whole list", () => {
+  expect(hasWholeList({ expectedSerials: null, expectedCount: 1 }, ["UNIT-1"])).toBe(false);
+});
+
+it("waits for the rest when the count is higher than the list", () => {
+  expect(hasWholeList({ ...listOfTwo, expectedCount: 5 }, ["UNIT-1", "UNIT-2"])).toBe(false);
 });
 
 it("offers scanned in error only for a record that can still be taken back", () => {

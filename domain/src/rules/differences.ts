@@ -1,7 +1,12 @@
 import type { Serial } from "../schemas/custody";
 import type { Difference, DifferenceKind, Settlement } from "../schemas/differences";
 
-export type Expectation = { expectedSerials: Serial[] | null; expectedCount: number };
+export type Expectation = {
+  expectedSerials: Serial[] | null;
+  expectedCount: number;
+  /** Listed serials that came with other shipments, and so are not missing. */
+  cameWithOthers?: { serial: Serial }[];
+};
 
 export type Comparison = {
   missing: Serial[];
@@ -11,19 +16,36 @@ export type Comparison = {
   over: number;
 };
 
+function compareCounts(expected: number, actual: number): Pick<Comparison, "short" | "over"> {
+  return { short: Math.max(0, expected - actual), over: Math.max(0, actual - expected) };
+}
+
 /** Compares all that a shipment has received with what it should hold. */
 export function compareWithExpected(
-  { expectedSerials, expectedCount }: Expectation,
+  { expectedSerials, expectedCount, cameWithOthers = [] }: Expectation,
   received: Serial[],
 ): Comparison {
-  const expectedSet = new Set(expectedSerials);
-  const receivedSet = new Set(received);
+  if (!expectedSerials) {
+    return { missing: [], unexpected: [], ...compareCounts(expectedCount, received.length) };
+  }
 
-  const missing = [...expectedSet].filter(serial => !receivedSet.has(serial));
-  const unexpected = expectedSerials ? received.filter(serial => !expectedSet.has(serial)) : [];
-  const surplus = received.length - unexpected.length + missing.length - expectedCount;
+  const listed = new Set(expectedSerials);
+  const arrived = new Set([...received, ...cameWithOthers.map(each => each.serial)]);
 
-  return { missing, unexpected, short: Math.max(0, -surplus), over: Math.max(0, surplus) };
+  return {
+    missing: expectedSerials.filter(serial => !arrived.has(serial)),
+    unexpected: received.filter(serial => !listed.has(serial)),
+    // Operations can give a count that differs from the length of the list.
+    ...compareCounts(expectedCount, expectedSerials.length),
+  };
+}
+
+/** Such a shipment closes even if its keeper said that more is to come. */
+export function hasWholeList(expectation: Expectation, received: Serial[]): boolean {
+  if (!expectation.expectedSerials) return false;
+
+  const { missing, short } = compareWithExpected(expectation, received);
+  return missing.length === 0 && short === 0;
 }
 
 /** How each kind of difference ends when a manager settles the rest at once. */

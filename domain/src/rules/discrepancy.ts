@@ -1,15 +1,21 @@
 import type { Serial } from "../schemas/custody";
 import type { Difference, DifferenceKind } from "../schemas/differences";
-import { compareWithExpected, type Expectation } from "./differences";
+import { compareWithExpected, type Expectation, usualSettlement } from "./differences";
 
-type Finding = Pick<Difference, "kind" | "serial" | "count">;
-type OnRecord = Finding & Pick<Difference, "id" | "outcome">;
+export type Finding = Pick<Difference, "kind" | "serial" | "count">;
+
+/** One line of a shipment's record of differences. */
+type Line = Finding &
+  Pick<Difference, "id" | "outcome" | "followsSettlement"> & { settledBy: string | null };
 
 type DiscrepancyUpdate = {
   opened: Finding[];
-  recounted: OnRecord[];
-  /** On record, but no longer a difference. */
-  ended: OnRecord[];
+  /** Open lines whose count has changed. */
+  recounted: Line[];
+  /** Open lines with nothing left to decide. */
+  closed: Line[];
+  /** Settled as not delivered, but no longer lacking. Each gets a line of its own. */
+  madeUp: Finding[];
 };
 
 /** How a shipment differs now. A written-off headset did arrive, and is listed only as that. */
@@ -36,31 +42,53 @@ export function findDifferences(
   ];
 }
 
-function subjectOf({ kind, serial }: Finding): string {
+export function isShortfall({ kind }: Finding): boolean {
+  return kind === "missing" || kind === "short";
+}
+
+function keyOf({ kind, serial }: Finding): string {
   return `${kind} ${serial ?? ""}`;
 }
 
-/** Brings the record in line with the findings, without asking again about what was settled. */
-export function updateDiscrepancy(onRecord: OnRecord[], findings: Finding[]): DiscrepancyUpdate {
-  const unexplained = new Map(findings.map(finding => [subjectOf(finding), finding.count]));
-  const settled = onRecord.filter(({ outcome }) => outcome !== null && outcome !== "arrived_later");
-  const open = onRecord.filter(({ outcome }) => outcome === null);
+/** What is left of `findings` without `taken`: 5 short less 2 short is 3 short. */
+function subtract(findings: Finding[], taken: Finding[]): Finding[] {
+  const left = new Map<string, Finding>();
 
-  const recounted: OnRecord[] = [];
-  const ended: OnRecord[] = [];
-
-  for (const difference of [...settled, ...open]) {
-    const left = unexplained.get(subjectOf(difference)) ?? 0;
-    const count = difference.outcome === null ? left : Math.min(left, difference.count);
-    unexplained.set(subjectOf(difference), left - count);
-
-    if (count === 0) ended.push(difference);
-    else if (count !== difference.count) recounted.push({ ...difference, count });
+  function add(finding: Finding, change: number): void {
+    const count = (left.get(keyOf(finding))?.count ?? 0) + change;
+    left.set(keyOf(finding), { kind: finding.kind, serial: finding.serial, count });
   }
 
-  const opened = findings
-    .map(finding => ({ ...finding, count: unexplained.get(subjectOf(finding)) ?? 0 }))
-    .filter(finding => finding.count > 0);
+  for (const finding of findings) add(finding, finding.count);
+  for (const finding of taken) add(finding, -finding.count);
 
-  return { opened, recounted, ended };
+  return [...left.values()].filter(finding => finding.count > 0);
+}
+
+/** The differences that managers have accepted, less what has been made up since. */
+function acceptedIn(lines: Line[]): Finding[] {
+  return subtract(
+    lines.filter(line => line.settledBy !== null && line.outcome === usualSettlement[line.kind]),
+    lines.filter(line => line.followsSettlement),
+  );
+}
+
+/** Brings the record in line with the findings. A settled line is never changed or asked again. */
+export function updateDiscrepancy(lines: Line[], findings: Finding[]): DiscrepancyUpdate {
+  const accepted = acceptedIn(lines);
+  const undecided = subtract(findings, accepted);
+  const undecidedCounts = new Map(undecided.map(finding => [keyOf(finding), finding.count]));
+
+  const open = lines.filter(line => line.outcome === null);
+  const openKeys = new Set(open.map(keyOf));
+
+  return {
+    opened: undecided.filter(finding => !openKeys.has(keyOf(finding))),
+    recounted: open.flatMap(line => {
+      const count = undecidedCounts.get(keyOf(line));
+      return count === undefined || count === line.count ? [] : [{ ...line, count }];
+    }),
+    closed: open.filter(line => !undecidedCounts.has(keyOf(line))),
+    madeUp: subtract(accepted, findings).filter(isShortfall),
+  };
 }

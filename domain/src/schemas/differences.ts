@@ -18,11 +18,12 @@ export const outcomeSchema = z.enum([
   "scanned_in_error",
   "stays_retired",
   "arrived_later",
+  "no_longer_expected",
 ]);
 export type Outcome = z.infer<typeof outcomeSchema>;
 
-/** A manager's choices. `arrived_later` is set only by a later receipt. */
-const settlementSchema = outcomeSchema.exclude(["arrived_later"]);
+/** A manager's choices. The other outcomes are how a difference closes by itself. */
+const settlementSchema = outcomeSchema.exclude(["arrived_later", "no_longer_expected"]);
 export type Settlement = z.infer<typeof settlementSchema>;
 
 export const differenceSchema = z.object({
@@ -37,6 +38,10 @@ export const differenceSchema = z.object({
   mayBeScannedInError: z.boolean(),
   /** Null while the difference is open. */
   outcome: outcomeSchema.nullable(),
+  /** For `arrived_later`: the reference of the other shipment that brought it, before or after. */
+  cameWith: z.string().nullable(),
+  /** This line says what became of headsets that an earlier line settled as not delivered. */
+  followsSettlement: z.boolean(),
   settledByName: z.string().nullable(),
   settledAt: timeSchema.nullable(),
   note: z.string().nullable(),

@@ -29,7 +29,7 @@ const receiptSchema = placeSchema.extend({
   receivedByName: z.string(),
   confirmedAt: timeSchema,
   note: z.string().nullable(),
-  /** What this receipt added to the shipment: a serial stands on one receipt only. */
+  /** What it added to the shipment, less what was struck off. A serial is on one receipt only. */
   serials: storedSerialsSchema,
 });
 export type Receipt = z.infer<typeof receiptSchema>;
@@ -63,14 +63,27 @@ export const shipmentsPageSchema = z.object({
 });
 export type ShipmentsPage = z.infer<typeof shipmentsPageSchema>;
 
+/** Listed serials that came with shipments that didn't list them, and those shipments. */
+const cameWithOthersSchema = z.array(z.object({ serial: z.string(), reference: z.string() }));
+
 /** GET /shipments/:id */
 export const shipmentDetailSchema = shipmentSummarySchema.extend({
   receipts: z.array(receiptSchema),
   differences: z.array(differenceSchema),
-  /** Made while receiving it, less those that were withdrawn. */
+  /** As things stand now, settled or not. Nothing is missing until the shipment closes. */
+  missingCount: z.number(),
+  unexpectedCount: z.number(),
+  cameWithOthers: cameWithOthersSchema,
+  /** Scanned but not counted: struck off by a manager, or in stock before this shipment. */
+  struckOffSerials: storedSerialsSchema,
+  alreadyInStockSerials: storedSerialsSchema,
+  /** Damage to what it brought, less the reports that were dismissed or withdrawn. */
   reports: z.array(reportSchema),
 });
 export type ShipmentDetail = z.infer<typeof shipmentDetailSchema>;
+
+/** GET /shipments/:id/unmoved-serials: those that a manager can strike off as not a headset. */
+export const unmovedSerialsSchema = z.object({ serials: storedSerialsSchema });
 
 /** GET /shipments/:id/packing-list: all that a phone needs to receive a shipment offline. */
 export const packingListSchema = shipmentSchema.extend({
@@ -78,6 +91,8 @@ export const packingListSchema = shipmentSchema.extend({
   /** The parcel that this shipment is, when another warehouse sent it. */
   parcelId: idSchema.nullable(),
   receipts: z.array(receiptSchema),
+  cameWithOthers: cameWithOthersSchema,
+  damagedSerials: storedSerialsSchema,
 });
 export type PackingList = z.infer<typeof packingListSchema>;
 

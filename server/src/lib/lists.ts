@@ -5,6 +5,11 @@ export function distinct<Value>(values: (Value | null | undefined)[]): Value[] {
   return [...new Set(values)].filter(value => value !== null && value !== undefined);
 }
 
+export function without<Value>(values: Value[], unwanted: Value[]): Value[] {
+  const unwantedSet = new Set(unwanted);
+  return values.filter(value => !unwantedSet.has(value));
+}
+
 export function serialsOf(things: { serial: Serial | null }[]): Serial[] {
   return things.map(thing => thing.serial).filter(serial => serial !== null);
 }

@@ -78,6 +78,33 @@ onBothStores(() => {
     expect(await manager.tasks()).toEqual([]);
   });
 
+  it("closes when the whole list has come, though both keepers said more is to come", async ({
+    operations,
+    warehouse,
+    keeper,
+  }) => {
+    const colleague = await operations.hire("Kai", "keeper", warehouse);
+    const shipment = await operations.expectShipment(warehouse, [A, B, C, D]);
+    await colleague.confirm(shipment, [A, B], { moreToCome: true });
+
+    const reply = await keeper.confirm(shipment, [C, D], { moreToCome: true });
+
+    expect(reply.body.status).toBe("received");
+    expect(await colleague.tasks()).toEqual([]);
+  });
+
+  it("stays open at its full count when it has no list and more is to come", async ({
+    operations,
+    warehouse,
+    keeper,
+  }) => {
+    const shipment = await operations.expectShipment(warehouse, 1);
+
+    const reply = await keeper.confirm(shipment, [A], { moreToCome: true });
+
+    expect(reply.body.status).toBe("receiving");
+  });
+
   it("stays received when a late carton says more is to come", async ({
     operations,
     warehouse,

@@ -12,11 +12,13 @@ import { moveHeadsets } from "../custody/move-headsets";
 import type { ShipmentRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { requireSite } from "../directory/sites";
+import { without } from "../lib/lists";
 import { tooLarge } from "../lib/refusal";
-import { closeTasks } from "../directory/assignments";
-import { lockShipment } from "./find-shipment";
-import { reviewDiscrepancy } from "./review-discrepancy";
+import { readContents } from "./contents";
+import { adoptReports } from "./damage-claimed";
+import { lockReceiving, readShipment } from "./find-shipment";
 import { tallyReceipt } from "./tally-receipt";
+import { updateShipment, updateShipmentsThatList } from "./update-shipment";
 
 async function moveInto(
   tx: Transaction,
@@ -45,24 +47,6 @@ async function moveInto(
   };
 }
 
-/** A shipment keeps the time at which it first closed, whatever arrives later. */
-async function closeShipment(
-  tx: Transaction,
-  shipment: ShipmentRow,
-  receivedCount: number,
-  confirmedAt: string,
-): Promise<void> {
-  const { id, parcelId } = shipment;
-  const receivedAt = shipment.receivedAt ?? confirmedAt;
-
-  await tx.inboundShipments.update({ id }, { status: "received", receivedCount, receivedAt });
-  await closeTasks(tx, "receive_shipment", id);
-
-  if (parcelId) {
-    await tx.parcels.update({ id: parcelId }, { status: "delivered", deliveredAt: receivedAt });
-  }
-}
-
 export async function confirmReceipt(
   tx: Transaction,
   user: User,
@@ -70,15 +54,20 @@ export async function confirmReceipt(
   receipt: ReceiptRequest,
 ): Promise<Saved> {
   requireKeeper(user);
-  const shipment = await lockShipment(tx, user, id);
+  await lockReceiving(tx);
+  const shipment = await readShipment(tx, user, id);
 
-  const { items, added, broughtBack, received, writtenOffEarlier } = await tallyReceipt(
+  const earlier = await readContents(tx, shipment);
+  const { items, added, broughtBack, alreadyInStock } = await tallyReceipt(
     tx,
     shipment,
+    earlier.received,
     receipt,
   );
-  const receivedCount = received.length;
-  if (receivedCount > limits.serialsPerShipment) {
+
+  const arrived = [...added, ...broughtBack];
+  const received = [...earlier.received, ...arrived];
+  if (received.length > limits.serialsPerShipment) {
     throw tooLarge(tooManyHeadsets("shipment", limits.serialsPerShipment));
   }
 
@@ -90,21 +79,23 @@ export async function confirmReceipt(
     note: receipt.note || null,
     serials: added,
     writtenOffSerials: stayed,
+    alreadyInStockSerials: alreadyInStock,
   });
+  await adoptReports(tx, shipment, receipt.items);
 
-  if (receipt.moreToCome && shipment.status !== "received") {
-    await tx.inboundShipments.update({ id }, { status: "receiving", receivedCount });
-    return { id, status: "receiving" };
-  }
-
-  const writtenOff = [...writtenOffEarlier, ...stayed];
-  await closeShipment(tx, shipment, receivedCount, recorded.confirmedAt);
-  await reviewDiscrepancy(
+  const status = await updateShipment(
     tx,
-    shipment,
-    { received, writtenOff, broughtBack },
+    {
+      ...shipment,
+      status: receipt.moreToCome && shipment.status !== "received" ? "receiving" : "received",
+      struckOffSerials: without(shipment.struckOffSerials, broughtBack),
+    },
+    { received, writtenOff: [...earlier.writtenOff, ...stayed] },
     recorded.confirmedAt,
   );
 
-  return { id, status: "received" };
+  const unlisted = without(arrived, shipment.expectedSerials ?? []);
+  await updateShipmentsThatList(tx, unlisted, recorded.confirmedAt);
+
+  return { id, status };
 }

@@ -15,8 +15,10 @@ export async function readShipment(db: Reader, user: User, id: string): Promise<
   return visibleTo(user, await db.inboundShipments.first({ id }));
 }
 
-/** Receipts and settlements of one shipment take turns, so each sees all that came before it. */
-export async function lockShipment(tx: Transaction, user: User, id: string): Promise<ShipmentRow> {
-  const [shipment] = await tx.inboundShipments.lock({ id });
-  return visibleTo(user, shipment);
+/**
+ * A receipt or a strike-off can change any shipment that lists its serials. So receipts, settlements
+ * and strike-offs run one at a time, and each takes this lock before any other.
+ */
+export function lockReceiving(tx: Transaction): Promise<void> {
+  return tx.advisoryLock("receiving");
 }

@@ -1,16 +1,37 @@
-import type { PackingList, Receipt, User } from "@baton/domain";
+import type { PackingList, Receipt, Report, User } from "@baton/domain";
 import { requireKeeper } from "../directory/permissions";
-import type { ShipmentRow } from "../db/schema";
+import type { ReceiptRow, ShipmentRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
-import { groupBy, idsOf, keyBy } from "../lib/lists";
+import { distinct, groupBy, idsOf, keyBy, serialsOf, without } from "../lib/lists";
 import { ago, DAY } from "../lib/time";
+import { type CameWith, findCameWithOthers } from "./came-with";
+import { findStandingReports, reportsOnReceived } from "./damage-claimed";
 import { readShipment } from "./find-shipment";
 
 const LATE_CARTONS_WITHIN = 30 * DAY;
 
+type StoredReceipt = Receipt & ReceiptRow;
+
+/** What is on record about some of one warehouse's shipments, read once for all of them. */
+type SiteRecords = {
+  siteName: string;
+  receiptsOf: Map<string, StoredReceipt[]>;
+  reportsOf: Map<string | null, Report[]>;
+};
+
+type DescribedShipment = ShipmentRow &
+  Pick<PackingList, "siteName" | "damagedSerials"> & {
+    receipts: StoredReceipt[];
+    reports: Report[];
+    cameWithOthers: CameWith[];
+  };
+
 /** Each shipment's receipts, in order of arrival. */
-async function findReceipts(db: Reader, shipmentIds: string[]): Promise<Map<string, Receipt[]>> {
+async function findReceipts(
+  db: Reader,
+  shipmentIds: string[],
+): Promise<Map<string, StoredReceipt[]>> {
   const moves = await db.moves.find({ shipmentId: shipmentIds }, { by: ["number"] });
   const contents = keyBy(await db.receipts.find({ id: idsOf(moves) }), receipt => receipt.id);
   const keeperIds = moves.map(move => move.performedBy);
@@ -28,16 +49,49 @@ async function findReceipts(db: Reader, shipmentIds: string[]): Promise<Map<stri
   return groupBy(receipts, receipt => receipt.shipmentId);
 }
 
+async function readRecords(
+  db: Reader,
+  siteId: string,
+  shipmentIds: string[],
+): Promise<SiteRecords> {
+  const reports = await findStandingReports(db, shipmentIds);
+
+  return {
+    siteName: (await lookUpNames(db, [siteId])).site(siteId),
+    receiptsOf: await findReceipts(db, shipmentIds),
+    reportsOf: groupBy(reports, report => report.shipmentId),
+  };
+}
+
+async function describeShipment(
+  db: Reader,
+  shipment: ShipmentRow,
+  { siteName, receiptsOf, reportsOf }: SiteRecords,
+): Promise<DescribedShipment> {
+  const receipts = (receiptsOf.get(shipment.id) ?? []).map(receipt => ({
+    ...receipt,
+    serials: without(receipt.serials, shipment.struckOffSerials),
+  }));
+  const received = receipts.flatMap(receipt => receipt.serials);
+  const reports = reportsOnReceived(reportsOf.get(shipment.id) ?? [], received);
+
+  return {
+    ...shipment,
+    siteName,
+    receipts,
+    reports,
+    damagedSerials: distinct(serialsOf(reports)),
+    cameWithOthers: await findCameWithOthers(db, shipment, received),
+  };
+}
+
 export async function readPackingList(
   db: Reader,
   user: User,
   id: string,
-): Promise<PackingList & ShipmentRow> {
+): Promise<DescribedShipment> {
   const shipment = await readShipment(db, user, id);
-  const receipts = await findReceipts(db, [id]);
-  const names = await lookUpNames(db, [shipment.siteId]);
-
-  return { ...shipment, siteName: names.site(shipment.siteId), receipts: receipts.get(id) ?? [] };
+  return describeShipment(db, shipment, await readRecords(db, shipment.siteId, [id]));
 }
 
 export async function listPackingLists(db: Reader, user: User): Promise<PackingList[]> {
@@ -57,12 +111,7 @@ export async function listPackingLists(db: Reader, user: User): Promise<PackingL
     { id: ids },
     { by: ["createdAt", "id"], descending: true },
   );
-  const receipts = await findReceipts(db, ids);
-  const siteName = (await lookUpNames(db, [siteId])).site(siteId);
+  const records = await readRecords(db, siteId, ids);
 
-  return shipments.map(shipment => ({
-    ...shipment,
-    siteName,
-    receipts: receipts.get(shipment.id) ?? [],
-  }));
+  return Promise.all(shipments.map(shipment => describeShipment(db, shipment, records)));
 }

@@ -94,8 +94,53 @@ onBothStores(() => {
 
     await keeper.confirm(shipment, [B]);
 
-    expect((await manager.shipment(shipment)).differences).toMatchObject([
+    expect(await manager.shipment(shipment)).toMatchObject({
+      missingCount: 0,
+      differences: [
+        { serial: B, outcome: "not_delivered", settledByName: "Mia" },
+        { serial: B, outcome: "arrived_later", settledByName: null },
+      ],
+    });
+  });
+
+  it("leaves a settled count as it was, and gives each later arrival its own line", async ({
+    receive,
+    keeper,
+    manager,
+  }) => {
+    const shipment = await receive(6, [A]);
+    await manager.settle(shipment, "short", "not_delivered", { note: "Claim for 5 sent" });
+
+    await keeper.confirm(shipment, [B, C], hoursAgo(1));
+    await keeper.confirm(shipment, [D]);
+
+    expect(await manager.shipment(shipment)).toMatchObject({
+      missingCount: 2,
+      openDifferences: 0,
+      differences: [
+        { count: 5, outcome: "not_delivered", note: "Claim for 5 sent" },
+        { count: 2, outcome: "arrived_later" },
+        { count: 1, outcome: "arrived_later" },
+      ],
+    });
+  });
+
+  it("doesn't say that a serial arrived when operations took it off the list", async ({
+    store,
+    receive,
+    keeper,
+    manager,
+  }) => {
+    const { id } = await receive([A, B, C], [A]);
+    await store.transaction(tx =>
+      tx.inboundShipments.update({ id }, { expectedSerials: [A, B], expectedCount: 2 }),
+    );
+
+    await keeper.confirm({ id }, [B]);
+
+    expect((await manager.shipment({ id })).differences).toMatchObject([
       { serial: B, outcome: "arrived_later" },
+      { serial: C, outcome: "no_longer_expected" },
     ]);
   });
 

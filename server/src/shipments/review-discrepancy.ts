@@ -1,52 +1,103 @@
-import { findDifferences, type Serial, updateDiscrepancy } from "@baton/domain";
+import {
+  findDifferences,
+  type Finding,
+  isShortfall,
+  type Serial,
+  updateDiscrepancy,
+} from "@baton/domain";
 import type { DifferenceRow, ShipmentRow } from "../db/schema";
 import type { Transaction } from "../db/store";
-import { idsOf } from "../lib/lists";
-import { now } from "../lib/time";
 import { askManagersToReview, closeTasks } from "../directory/assignments";
+import { groupBy, idsOf, keyBy } from "../lib/lists";
+import type { CameWith } from "./came-with";
+import type { Contents } from "./contents";
 
-type Contents = { received: Serial[]; writtenOff: Serial[]; broughtBack: Serial[] };
+type Ending = Pick<DifferenceRow, "outcome" | "settledAt" | "cameWithShipmentId">;
 
-/** A record that came back is a new difference, whatever was settled about the mistaken scan. */
-function stillStanding(differences: DifferenceRow[], broughtBack: Serial[]): DifferenceRow[] {
-  const open = differences.filter(difference => difference.outcome === null);
-  const inQuestion = new Set([...broughtBack, ...open.map(difference => difference.serial)]);
+type Evidence = {
+  listed: Set<Serial | null>;
+  cameWith: Map<Serial | null, CameWith>;
+  hasStrikeOffs: boolean;
+  at: string;
+};
 
-  return differences.filter(
-    ({ outcome, serial }) => outcome !== "scanned_in_error" || !inQuestion.has(serial),
+/** Why a difference is no longer one, when no manager settled it. */
+function explainEnding(finding: Finding, evidence: Evidence): Ending {
+  const { kind, serial } = finding;
+  const ending = { settledAt: evidence.at, cameWithShipmentId: null };
+
+  if (kind === "over" && evidence.hasStrikeOffs) return { ...ending, outcome: "scanned_in_error" };
+  // Any other surplus ends only when operations add it to what was expected.
+  if (!isShortfall(finding)) return { ...ending, outcome: "kept" };
+
+  const other = evidence.cameWith.get(serial);
+  if (other) {
+    const { confirmedAt, shipmentId } = other;
+    return { outcome: "arrived_later", settledAt: confirmedAt, cameWithShipmentId: shipmentId };
+  }
+
+  const hasArrived = kind === "short" || evidence.listed.has(serial);
+  return { ...ending, outcome: hasArrived ? "arrived_later" : "no_longer_expected" };
+}
+
+/** These came with another shipment before this one closed, so they have no line yet. */
+function neverMissed(cameWithOthers: CameWith[], lines: DifferenceRow[]): Finding[] {
+  const onRecord = new Set(lines.map(line => line.serial));
+
+  return cameWithOthers
+    .filter(({ serial }) => !onRecord.has(serial))
+    .map(({ serial }) => ({ kind: "missing", serial, count: 1 }));
+}
+
+/** One statement for each ending, however many lines share it. */
+async function closeLines(tx: Transaction, lines: (Ending & { id: string })[]): Promise<void> {
+  const groups = groupBy(lines, line =>
+    [line.outcome, line.settledAt, line.cameWithShipmentId].join(),
   );
+
+  for (const alike of groups.values()) {
+    const [{ outcome, settledAt, cameWithShipmentId }] = alike;
+    await tx.shipmentDifferences.update(
+      { id: idsOf(alike) },
+      { outcome, settledAt, cameWithShipmentId },
+    );
+  }
 }
 
 /** Compares a closed shipment with what it should hold, and opens or closes the managers' task. */
 export async function reviewDiscrepancy(
   tx: Transaction,
-  shipment: ShipmentRow,
-  { received, writtenOff, broughtBack }: Contents,
-  receivedAt: string,
+  shipment: ShipmentRow & { cameWithOthers: CameWith[] },
+  { received, writtenOff }: Contents,
+  at: string,
 ): Promise<void> {
   const differences = tx.shipmentDifferences;
+  const { id: shipmentId, cameWithOthers } = shipment;
 
-  const onRecord = stillStanding(await differences.find({ shipmentId: shipment.id }), broughtBack);
+  const lines = await differences.find({ shipmentId });
   const findings = findDifferences(shipment, received, writtenOff);
-  if (findings.length === 0 && onRecord.length === 0) return;
+  if (findings.length + lines.length + cameWithOthers.length === 0) return;
 
-  const { opened, recounted, ended } = updateDiscrepancy(onRecord, findings);
+  const evidence = {
+    listed: new Set(shipment.expectedSerials),
+    cameWith: keyBy(cameWithOthers, arrival => arrival.serial),
+    hasStrikeOffs: shipment.struckOffSerials.length > 0,
+    at,
+  };
+  const ended = <Line extends Finding>(line: Line): Line & Ending => ({
+    ...line,
+    ...explainEnding(line, evidence),
+  });
 
-  await differences.insertMany(opened, { shipmentId: shipment.id });
+  const { opened, recounted, closed, madeUp } = updateDiscrepancy(lines, findings);
+
+  await differences.insertMany(opened, { shipmentId });
+  await differences.insertMany(madeUp.map(ended), { shipmentId, followsSettlement: true });
+  await differences.insertMany(neverMissed(cameWithOthers, lines).map(ended), { shipmentId });
   for (const { id, count } of recounted) await differences.update({ id }, { count });
+  await closeLines(tx, closed.map(ended));
 
-  const arrived = ended.filter(({ kind }) => kind === "missing" || kind === "short");
-  await differences.update(
-    { id: idsOf(arrived) },
-    { outcome: "arrived_later", settledAt: receivedAt },
-  );
-  // A surplus ends only when operations add it to what was expected.
-  await differences.update(
-    { id: idsOf(ended), outcome: null },
-    { outcome: "kept", settledAt: now() },
-  );
-
-  const stillOpen = await differences.first({ shipmentId: shipment.id, outcome: null });
-  if (stillOpen) await askManagersToReview(tx, shipment.id);
-  else await closeTasks(tx, "review_damage", shipment.id);
+  const stillOpen = await differences.first({ shipmentId, outcome: null });
+  if (stillOpen) await askManagersToReview(tx, shipmentId);
+  else await closeTasks(tx, "review_damage", shipmentId);
 }

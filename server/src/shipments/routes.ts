@@ -6,6 +6,7 @@ import {
   shipmentDetailSchema,
   shipmentsPageSchema,
   shipmentsQuerySchema,
+  unmovedSerialsSchema,
 } from "@baton/domain";
 import { type Api, idParams, savedResponse } from "../http/api";
 import { withEtags } from "../http/etags";
@@ -15,6 +16,7 @@ import { listShipments } from "./list-shipments";
 import { listPackingLists, readPackingList } from "./packing-lists";
 import { settleDifferences } from "./settle-differences";
 import { readShipmentDetail } from "./shipment-detail";
+import { listUnmoved } from "./strike-off";
 
 export function shipmentRoutes(api: Api): void {
   const db = api.store.read;
@@ -35,6 +37,12 @@ export function shipmentRoutes(api: Api): void {
     "/shipments/:id/packing-list",
     { schema: { params: idParams, response: { 200: packingListSchema } } },
     ({ user, params }) => readPackingList(db, user, params.id),
+  );
+
+  api.get(
+    "/shipments/:id/unmoved-serials",
+    { schema: { params: idParams, response: { 200: unmovedSerialsSchema } } },
+    async ({ user, params }) => ({ serials: await listUnmoved(db, user, params.id) }),
   );
 
   withEtags(api, tagged => {

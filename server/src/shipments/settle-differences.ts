@@ -15,8 +15,8 @@ import { groupBy, idsOf, serialsOf } from "../lib/lists";
 import { refused } from "../lib/refusal";
 import { now } from "../lib/time";
 import { closeTasks } from "../directory/assignments";
-import { lockShipment } from "./find-shipment";
-import { findRetractable } from "./scanned-in-error";
+import { lockReceiving, readShipment } from "./find-shipment";
+import { findUnmoved, strikeOffShipments } from "./strike-off";
 
 type Choice = DifferenceRow & { settlement: Settlement };
 
@@ -44,9 +44,9 @@ async function refuseSettled(tx: Transaction, choices: Choice[]): Promise<void> 
   throw refused("already_settled", `${who} has already settled this.`, serialsOf(settled));
 }
 
-function refuseUnfitting(choices: Choice[], retractable: Set<string | null>): void {
+function refuseUnfitting(choices: Choice[], unmoved: Set<string | null>): void {
   const unfitting = choices.filter(({ kind, serial, settlement }) => {
-    return !allowedSettlements({ kind, mayBeScannedInError: retractable.has(serial) }).includes(
+    return !allowedSettlements({ kind, mayBeScannedInError: unmoved.has(serial) }).includes(
       settlement,
     );
   });
@@ -64,7 +64,8 @@ export async function settleDifferences(
   request: SettleRequest,
 ): Promise<Saved> {
   requireManager(user);
-  const shipment = await lockShipment(tx, user, shipmentId);
+  await lockReceiving(tx);
+  const shipment = await readShipment(tx, user, shipmentId);
 
   const differences = await tx.shipmentDifferences.find({ shipmentId });
   const choices = choicesIn(request, differences);
@@ -72,7 +73,7 @@ export async function settleDifferences(
 
   const inError = serialsOf(choices.filter(choice => choice.settlement === "scanned_in_error"));
   await lockHeadsets(tx, inError);
-  refuseUnfitting(choices, await findRetractable(tx, shipmentId, inError));
+  refuseUnfitting(choices, new Set(await findUnmoved(tx, shipmentId, inError)));
 
   const settled = { settledBy: user.id, settledAt: now(), note: request.note || null };
   for (const [outcome, alike] of groupBy(choices, choice => choice.settlement)) {
@@ -83,9 +84,10 @@ export async function settleDifferences(
     { serial: inError },
     { status: "retired", retiredReason: "scanned_in_error", outOfServiceSince: settled.settledAt },
   );
+  await strikeOffShipments(tx, inError, settled);
 
-  const openBefore = differences.filter(difference => difference.outcome === null);
-  if (choices.length === openBefore.length) await closeTasks(tx, "review_damage", shipmentId);
+  const stillOpen = await tx.shipmentDifferences.first({ shipmentId, outcome: null });
+  if (!stillOpen) await closeTasks(tx, "review_damage", shipmentId);
 
   return { id: shipmentId, status: shipment.status };
 }

@@ -1,31 +1,60 @@
-import type { Difference, ShipmentDetail, User } from "@baton/domain";
-import { describeReports } from "../damage/list-reports";
+import {
+  type Difference,
+  type DifferenceKind,
+  findDifferences,
+  type Finding,
+  type ShipmentDetail,
+  type User,
+} from "@baton/domain";
+import type { DifferenceRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
-import { distinct, serialsOf } from "../lib/lists";
+import { distinct, keyBy, serialsOf } from "../lib/lists";
+import type { CameWith } from "./came-with";
+import { findListings } from "./listings";
 import { readPackingList } from "./packing-lists";
-import { findOtherListings } from "./other-listings";
-import { findRetractable } from "./scanned-in-error";
+import { findUnmoved } from "./strike-off";
 
-async function describeDifferences(db: Reader, shipmentId: string): Promise<Difference[]> {
-  const differences = await db.shipmentDifferences.find(
-    { shipmentId },
-    { by: ["serial", "settledAt"] },
+/** "Came with" stops being true when that scan is struck off, and a new line then takes its place. */
+function stillTrue(lines: DifferenceRow[], cameWithOthers: CameWith[]): DifferenceRow[] {
+  const arrivals = keyBy<CameWith, string | null>(cameWithOthers, arrival => arrival.serial);
+
+  return lines.filter(
+    ({ serial, cameWithShipmentId }) =>
+      cameWithShipmentId === null || cameWithShipmentId === arrivals.get(serial)?.shipmentId,
   );
-  const managerIds = differences.map(difference => difference.settledBy);
-  const names = await lookUpNames(db, managerIds);
+}
 
-  const unexpected = serialsOf(differences.filter(({ kind }) => kind === "unexpected"));
-  const listedOn = await findOtherListings(db, shipmentId, unexpected);
-  const retractable = await findRetractable(db, shipmentId, unexpected);
+async function describeDifferences(
+  db: Reader,
+  shipmentId: string,
+  lines: DifferenceRow[],
+): Promise<Difference[]> {
+  const ids = lines.flatMap(line => [line.settledBy, line.cameWithShipmentId]);
+  const names = await lookUpNames(db, ids);
 
-  return differences.map(({ serial, settledBy, ...difference }) => ({
-    ...difference,
+  const unexpected = lines.filter(line => line.kind === "unexpected");
+  const listings = await findListings(db, serialsOf(unexpected));
+  const elsewhere = listings.filter(listing => listing.shipmentId !== shipmentId);
+  const listedOn = keyBy(elsewhere, listing => listing.serial);
+
+  const undecided = serialsOf(unexpected.filter(line => line.outcome === null));
+  const unmoved = new Set(await findUnmoved(db, shipmentId, undecided));
+
+  return lines.map(({ serial, settledBy, cameWithShipmentId, ...line }) => ({
+    ...line,
     serial,
-    listedOn: serial && (listedOn.get(serial) ?? null),
-    mayBeScannedInError: difference.outcome === null && serial !== null && retractable.has(serial),
+    listedOn: serial && (listedOn.get(serial)?.reference ?? null),
+    mayBeScannedInError: line.outcome === null && serial !== null && unmoved.has(serial),
+    cameWith: cameWithShipmentId && names.shipment(cameWithShipmentId),
     settledByName: settledBy && names.person(settledBy),
   }));
+}
+
+function countHeadsets(findings: Finding[], kinds: DifferenceKind[]): number {
+  return findings
+    .filter(finding => kinds.includes(finding.kind))
+    .reduce((total, finding) => total + finding.count, 0);
 }
 
 export async function readShipmentDetail(
@@ -34,16 +63,27 @@ export async function readShipmentDetail(
   id: string,
 ): Promise<ShipmentDetail> {
   const shipment = await readPackingList(db, user, id);
-  const differences = await describeDifferences(db, id);
+  const { receipts, cameWithOthers, status } = shipment;
 
-  const made = await db.damageReports.find({ shipmentId: id }, { by: ["createdAt", "id"] });
-  const reports = await describeReports(db, made);
+  const lines = await db.shipmentDifferences.find(
+    { shipmentId: id },
+    { by: ["serial", "followsSettlement", "settledAt"] },
+  );
+  const differences = await describeDifferences(db, id, stillTrue(lines, cameWithOthers));
+
+  const findings = findDifferences(
+    shipment,
+    receipts.flatMap(receipt => receipt.serials),
+    receipts.flatMap(receipt => receipt.writtenOffSerials),
+  );
 
   return {
     ...shipment,
-    receivedByNames: distinct(shipment.receipts.map(receipt => receipt.receivedByName)),
+    receivedByNames: distinct(receipts.map(receipt => receipt.receivedByName)),
+    alreadyInStockSerials: distinct(receipts.flatMap(receipt => receipt.alreadyInStockSerials)),
     differences,
     openDifferences: differences.filter(difference => difference.outcome === null).length,
-    reports: reports.filter(report => report.decisions.every(({ kind }) => kind !== "withdraw")),
+    missingCount: status === "received" ? countHeadsets(findings, ["missing", "short"]) : 0,
+    unexpectedCount: countHeadsets(findings, ["unexpected", "over"]),
   };
 }

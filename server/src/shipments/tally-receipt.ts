@@ -1,7 +1,13 @@
-import { conditionSchema, type Item, type ReceiptRequest, type Serial } from "@baton/domain";
-import type { ShipmentRow } from "../db/schema";
-import type { Transaction } from "../db/store";
-import { serialsOf } from "../lib/lists";
+import {
+  type Condition,
+  conditionSchema,
+  type Item,
+  type ReceiptRequest,
+  type Serial,
+} from "@baton/domain";
+import type { HeadsetRow, ShipmentRow } from "../db/schema";
+import type { Reader } from "../db/store";
+import { groupBy, keyBy, serialsOf, without } from "../lib/lists";
 import { notInFuture } from "../lib/time";
 
 /** How a receipt stands against those that its shipment already has. */
@@ -9,16 +15,14 @@ type Tally = {
   /** Those that get a custody event. */
   items: Item[];
   added: Serial[];
-  /** Already on the shipment, struck off as scanned in error, and now really here. */
+  /** Struck off this shipment as scanned in error, and now really here. */
   broughtBack: Serial[];
-  /** All that is on the shipment, with this receipt. */
-  received: Serial[];
-  writtenOffEarlier: Serial[];
+  alreadyInStock: Serial[];
 };
 
-function isWorse(item: Item, than: Item): boolean {
+function isWorse(condition: Condition, than: Condition | null): boolean {
   const fromGoodToDamaged = conditionSchema.options;
-  return fromGoodToDamaged.indexOf(item.condition) > fromGoodToDamaged.indexOf(than.condition);
+  return fromGoodToDamaged.indexOf(condition) > fromGoodToDamaged.indexOf(than ?? "good");
 }
 
 /** One serial never sinks a receipt: listed twice, it counts once, in its worse condition. */
@@ -27,43 +31,77 @@ function oncePerSerial(items: Item[]): Item[] {
 
   for (const item of items) {
     const earlier = kept.get(item.serial);
-    if (!earlier || isWorse(item, earlier)) kept.set(item.serial, item);
+    if (!earlier || isWorse(item.condition, earlier.condition)) kept.set(item.serial, item);
   }
 
   return [...kept.values()];
 }
 
+async function readHeadsets(db: Reader, items: Item[]): Promise<Map<Serial, HeadsetRow>> {
+  return keyBy(await db.headsets.find({ serial: serialsOf(items) }), headset => headset.serial);
+}
+
+/** Without a list, only the records can tell a new arrival from a headset off the shelf. */
+async function findInStock(db: Reader, shipment: ShipmentRow, items: Item[]): Promise<Item[]> {
+  if (shipment.expectedSerials) return [];
+
+  const held = await db.headsets.find({ serial: serialsOf(items), holderId: shipment.siteId });
+  const inStock = new Set(serialsOf(held.filter(headset => headset.status !== "retired")));
+
+  return items.filter(item => inStock.has(item.serial));
+}
+
 /** A scan from before the record was struck off is only a colleague's copy of the mistake. */
-async function struckOffBefore(
-  tx: Transaction,
-  time: string,
-  serials: Serial[],
-): Promise<Serial[]> {
-  const struckOff = await tx.headsets.find({ serial: serials, retiredReason: "scanned_in_error" });
-  return serialsOf(struckOff.filter(({ outOfServiceSince: since }) => since && since <= time));
+async function findBroughtBack(db: Reader, items: Item[], time: string): Promise<Item[]> {
+  const headsets = await readHeadsets(db, items);
+
+  return items.filter(({ serial }) => {
+    const headset = headsets.get(serial);
+    return headset && (headset.outOfServiceSince ?? headset.lastEventAt) <= time;
+  });
+}
+
+/** A scan that counts nothing still gets an event if the headset is worse, or was missing. */
+async function findWorthRecording(db: Reader, shipmentId: string, items: Item[]): Promise<Item[]> {
+  const headsets = await readHeadsets(db, items);
+  const scans = await db.findReceiptScans(serialsOf(items));
+  const ownScans = groupBy(
+    scans.filter(scan => scan.shipmentId === shipmentId),
+    scan => scan.serial,
+  );
+
+  return items.filter(({ serial, condition }) => {
+    const headset = headsets.get(serial);
+    if (!headset || headset.status === "retired") return false;
+
+    const onRecord = ownScans.get(serial)?.map(scan => scan.condition) ?? [headset.lastCondition];
+    return headset.missingSince !== null || onRecord.every(each => isWorse(condition, each));
+  });
 }
 
 export async function tallyReceipt(
-  tx: Transaction,
+  db: Reader,
   shipment: ShipmentRow,
+  receivedEarlier: Serial[],
   receipt: ReceiptRequest,
 ): Promise<Tally> {
-  const earlier =
-    shipment.status === "expected" ? [] : await tx.receipts.find({ shipmentId: shipment.id });
-  const onShipment = new Set(earlier.flatMap(each => each.serials));
+  const received = new Set(receivedEarlier);
+  const struckOff = new Set(shipment.struckOffSerials);
 
   const scanned = oncePerSerial(receipt.items);
-  const fresh = scanned.filter(item => !onShipment.has(item.serial));
-  const again = scanned.filter(item => onShipment.has(item.serial));
-  const broughtBack = new Set(
-    await struckOffBefore(tx, notInFuture(receipt.confirmedAt), serialsOf(again)),
-  );
+  const repeated = scanned.filter(({ serial }) => received.has(serial));
+  const struck = scanned.filter(({ serial }) => struckOff.has(serial));
+  const fresh = scanned.filter(({ serial }) => !received.has(serial) && !struckOff.has(serial));
+
+  const inStock = await findInStock(db, shipment, fresh);
+  const added = without(fresh, inStock);
+  const broughtBack = await findBroughtBack(db, struck, notInFuture(receipt.confirmedAt));
+  const noted = await findWorthRecording(db, shipment.id, [...repeated, ...inStock]);
 
   return {
-    items: [...fresh, ...again.filter(item => broughtBack.has(item.serial))],
-    added: serialsOf(fresh),
-    broughtBack: [...broughtBack],
-    received: [...onShipment, ...serialsOf(fresh)],
-    writtenOffEarlier: earlier.flatMap(each => each.writtenOffSerials),
+    items: [...added, ...broughtBack, ...noted],
+    added: serialsOf(added),
+    broughtBack: serialsOf(broughtBack),
+    alreadyInStock: serialsOf(inStock),
   };
 }

@@ -22,6 +22,7 @@ export const outcomeWords: Record<Outcome, StatusLabel> = {
   scanned_in_error: { label: "Scanned in error", tone: "neutral" },
   stays_retired: { label: "Left retired", tone: "neutral" },
   arrived_later: { label: "Arrived later", tone: "good" },
+  no_longer_expected: { label: "No longer expected", tone: "neutral" },
 };
 
 export function differenceTitle({ serial, count }: Difference): string {

@@ -5,6 +5,7 @@ import { historyQueries } from "./headset-history";
 import { headsetWrites } from "./headset-writes";
 import { nameQueries } from "./names";
 import { noticeQueries } from "./notices";
+import { receiptScanQueries } from "./receipt-scans";
 import { searchQueries } from "./search";
 import { userQueries } from "./users";
 
@@ -14,6 +15,7 @@ export function readQueries(db: ReadOnlyTables): ReadQueries {
     ...historyQueries(db),
     ...nameQueries(db),
     ...noticeQueries(db),
+    ...receiptScanQueries(db),
     ...searchQueries(db),
     ...userQueries(db),
   };

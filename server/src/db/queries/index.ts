@@ -5,6 +5,7 @@ import { type HeadsetWrites, headsetWrites } from "./headset-writes";
 import { type Locks, locks } from "./locks";
 import { type NameQueries, nameQueries } from "./names";
 import { type NoticeQueries, noticeQueries } from "./notices";
+import { type ReceiptScanQueries, receiptScanQueries } from "./receipt-scans";
 import { type SearchQueries, searchQueries } from "./search";
 import { type UserQueries, userQueries } from "./users";
 
@@ -13,6 +14,7 @@ export type ReadQueries = FleetQueries &
   HistoryQueries &
   NameQueries &
   NoticeQueries &
+  ReceiptScanQueries &
   SearchQueries &
   UserQueries;
 
@@ -25,6 +27,7 @@ export function readQueries(db: Database): ReadQueries {
     ...historyQueries(db),
     ...nameQueries(db),
     ...noticeQueries(db),
+    ...receiptScanQueries(db),
     ...searchQueries(db),
     ...userQueries(db),
   };

@@ -7,6 +7,7 @@ import {
 } from "@baton/domain";
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   check,
   index,
   integer,
@@ -38,7 +39,10 @@ export const inboundShipments = pgTable(
     /** The model of each serial, where the supplier's list gives one. */
     expectedModels: json().$type<Record<Serial, string>>(),
     expectedCount: integer().notNull(),
+    /** The serials on its receipts, less those struck off. */
     receivedCount: integer().notNull().default(0),
+    /** On a receipt, but found by a manager to have been scanned in error. */
+    struckOffSerials: text().array().notNull().default([]),
     status: shipmentStatus().notNull().default("expected"),
     receivedAt: instant(),
     parcelId: uuid().references(() => parcels.id),
@@ -69,9 +73,12 @@ export const receipts = pgTable(
     serials: text().array().notNull(),
     /** Those among them that had been written off, and so were not moved. */
     writtenOffSerials: text().array().notNull().default([]),
+    /** Scanned but not added, because the shipment has no list and the warehouse had them. */
+    alreadyInStockSerials: text().array().notNull().default([]),
   },
   receipt => [index("receipts_by_shipment").on(receipt.shipmentId)],
 );
+export type ReceiptRow = typeof receipts.$inferSelect;
 
 export const shipmentDifferences = pgTable(
   "shipment_differences",
@@ -84,6 +91,10 @@ export const shipmentDifferences = pgTable(
     serial: text(),
     count: integer().notNull(),
     outcome: differenceOutcome(),
+    /** The other shipment that brought a serial which this one lists. */
+    cameWithShipmentId: uuid().references(() => inboundShipments.id),
+    /** It says what became of headsets that an earlier line settled as not delivered. */
+    followsSettlement: boolean().notNull().default(false),
     settledBy: uuid().references(() => staffUsers.id),
     settledAt: instant(),
     note: text(),

@@ -1,0 +1,75 @@
+import type { Serial, User } from "@baton/domain";
+import { loadHistories } from "../custody/history";
+import type { DifferenceRow } from "../db/schema";
+import type { Reader, Transaction } from "../db/store";
+import { requireManager } from "../directory/permissions";
+import { distinct, serialsOf, without } from "../lib/lists";
+import { readContents } from "./contents";
+import { readShipment } from "./find-shipment";
+import { updateShipment, updateShipmentsThatList } from "./update-shipment";
+
+/** Who decided something, when and why. */
+export type Decision = Pick<DifferenceRow, "note"> & { settledBy: string; settledAt: string };
+
+/** Those whose record this shipment created, and which have neither moved nor been retired since. */
+export async function findUnmoved(
+  db: Reader,
+  shipmentId: string,
+  serials: Serial[],
+): Promise<Serial[]> {
+  const headsets = await db.headsets.pick(
+    ["serial", "status"],
+    { serial: serials },
+    { by: ["serial"] },
+  );
+  const inUse = serialsOf(headsets.filter(headset => headset.status !== "retired"));
+  const histories = await loadHistories(db, inUse);
+
+  return inUse.filter(serial => {
+    const newest = histories
+      .get(serial)
+      ?.sort((one, other) => one.arrival - other.arrival)
+      .at(-1);
+    return newest?.creates && newest.move.shipmentId === shipmentId;
+  });
+}
+
+export async function listUnmoved(db: Reader, user: User, id: string): Promise<Serial[]> {
+  requireManager(user);
+
+  const { received } = await readContents(db, await readShipment(db, user, id));
+  return findUnmoved(db, id, received);
+}
+
+/**
+ * Takes records that were just retired as not headsets off the shipments that received them.
+ * The caller has taken `lockReceiving`.
+ */
+export async function strikeOffShipments(
+  tx: Transaction,
+  serials: Serial[],
+  decision: Decision,
+): Promise<void> {
+  const scans = await tx.findReceiptScans(serials);
+  const ids = distinct(scans.map(scan => scan.shipmentId));
+
+  await tx.shipmentDifferences.update(
+    { shipmentId: ids, kind: "unexpected", serial: serials, outcome: null },
+    { outcome: "scanned_in_error", ...decision },
+  );
+
+  for (const shipment of await tx.inboundShipments.lock({ id: ids }, { by: ["id"] })) {
+    const before = await readContents(tx, shipment);
+    const received = without(before.received, serials);
+    const struckOffSerials = [...shipment.struckOffSerials, ...without(before.received, received)];
+
+    await updateShipment(
+      tx,
+      { ...shipment, struckOffSerials },
+      { ...before, received },
+      decision.settledAt,
+    );
+  }
+
+  await updateShipmentsThatList(tx, serials, decision.settledAt);
+}
