@@ -4,9 +4,10 @@ import { createPostgresStore, type Store } from "../../server/src/db/store";
 import { readDatabaseUrl } from "../../server/src/settings";
 import { buildStandIn } from "./build-stand-in";
 import { accounts } from "./demo/cast";
-import { seedDemo, type Seeding } from "./demo/seed-demo";
+import { seedDemo } from "./demo/seed-demo";
 import { createMemoryStore } from "./memory-store";
 import { requireFreePort } from "./ports";
+import { refuseRealDatabase } from "./refuse-real-database";
 
 /** Where the app looks for its server in development. */
 export const API_PORT = 4000;
@@ -20,15 +21,14 @@ async function openStore(): Promise<Store> {
   }
 
   const databaseUrl = readDatabaseUrl(process.env);
+  await refuseRealDatabase(databaseUrl);
   await migrateDatabase(databaseUrl);
 
   console.log("Data is in the PostgreSQL database that DATABASE_URL names.");
   return createPostgresStore(databaseUrl);
 }
 
-function describeAccounts(seeding: Seeding): string {
-  if (seeding === "in_real_use") return "It holds other accounts, so no demo data was added.";
-
+function describeAccounts(): string {
   const lines = Object.values(accounts).map(
     ({ email, displayName, about }) => `  ${email.padEnd(24)} ${displayName}, ${about}`,
   );
@@ -50,7 +50,8 @@ export async function runStandIn(host: string, port: number): Promise<() => Prom
   }
 
   try {
-    console.log(describeAccounts(await seedDemo(store)));
+    await seedDemo(store);
+    console.log(describeAccounts());
     await app.listen({ host, port });
   } catch (error) {
     await stop();

@@ -34,12 +34,16 @@ onPostgres(() => {
     expect((await new Caller(app).askForCode(carrier.email)).status).toBe(200);
   });
 
-  it("believes only its own proxy that a request came over HTTPS", async ({ store, mailbox }) => {
+  it("believes only its own proxy that a request came over HTTPS", async ({
+    store,
+    mailbox,
+    keeper,
+  }) => {
     const app = await buildApp({ store, mailer: mailbox, trustProxy: "192.0.2.1" });
     const statusFrom = async (remoteAddress: string, protocol: string) =>
       (
-        await app.inject({
-          url: "/health",
+        await new Caller(app, keeper.token).inject({
+          url: "/me",
           remoteAddress,
           headers: { "x-forwarded-proto": protocol },
         })
@@ -48,6 +52,12 @@ onPostgres(() => {
     expect(await statusFrom("192.0.2.1", "https")).toBe(200);
     expect(await statusFrom("192.0.2.1", "http")).toBe(403);
     expect(await statusFrom("192.0.2.99", "https")).toBe(403);
+  });
+
+  it("answers a load balancer's plain health check behind a proxy", async ({ store, mailbox }) => {
+    const app = await buildApp({ store, mailer: mailbox, trustProxy: "192.0.2.1" });
+
+    expect((await app.inject("/health")).statusCode).toBe(200);
   });
 
   it("runs a hook that is handed in before it checks the token", async ({ store, mailbox }) => {

@@ -14,6 +14,8 @@ import { apiRoutes } from "./routes";
 export type AppOptions = {
   store: Store;
   mailer: Mailer;
+  /** An address that fails this gets no code, and its tokens don't work. All pass when left out. */
+  maySignIn?: (email: string) => boolean;
   /** Silent when left out. */
   logger?: LogOptions | boolean;
   tls?: { cert: Buffer; key: Buffer };
@@ -52,6 +54,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
 
   app.decorate("store", store);
   app.decorate("mailer", mailer);
+  app.decorate("maySignIn", options.maySignIn ?? (() => true));
 
   app.removeContentTypeParser("text/plain");
   app.setValidatorCompiler(validateWithZod);
@@ -63,7 +66,9 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
 
   app.addHook("onRequest", (request, _reply, done) => {
     const inTheClear = trustProxy !== undefined && request.protocol !== "https";
-    done(inTheClear ? forbidden("This server answers only over HTTPS.") : undefined);
+    const needsTls = !request.routeOptions.config.withoutTls;
+
+    done(inTheClear && needsTls ? forbidden("This server answers only over HTTPS.") : undefined);
   });
   app.addHook("onSend", (_request, reply, _payload, done) => {
     addStandardHeaders(reply);

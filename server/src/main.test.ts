@@ -1,15 +1,21 @@
+import { once } from "node:events";
 import { request } from "node:https";
 import { json } from "node:stream/consumers";
 import { afterAll, afterEach, beforeAll, beforeEach, expect, it, onTestFinished } from "vitest";
+import { accounts } from "../../dev/server/demo/cast";
 import { behindProxy, buildServer, startBuiltServer } from "../testing/built-server";
 import type { Reply } from "../testing/caller";
 import { type Certificate, makeCertificate } from "../testing/certificate";
 import { A, confirmation, itemsOf } from "../testing/inputs";
 import { type SmtpInbox, startSmtpInbox } from "../testing/smtp-inbox";
 import { createThrowawayDatabase, type ThrowawayDatabase } from "../testing/throwaway-database";
+import { startSession } from "./auth/sessions";
+import { requireAccount } from "./auth/sign-in";
 import { withConnection } from "./db/connection";
+import { createPostgresStore } from "./db/store";
 
 const email = "kim@example.com";
+const demoEmail = accounts.manager.email;
 const shipmentId = "7b0e6a1c-3d52-4f6b-9a44-2c8d1e5f7a90";
 
 let certificate: Certificate;
@@ -28,6 +34,7 @@ beforeAll(async () => {
       insert into sites (name, kind, city, lat, lng) values ('Depot', 'warehouse', 'Delft', 52, 4.3);
       insert into staff_users (email, display_name, role, site_id)
         select '${email}', 'Kim', 'keeper', id from sites;
+      insert into staff_users (email, display_name, role) values ('${demoEmail}', 'Helen', 'manager');
       insert into inbound_shipments (id, reference, site_id, expected_count)
         select '${shipmentId}', 'CN-1', id, 1 from sites`),
   );
@@ -65,6 +72,13 @@ function post(url: string, body: object, token = "") {
       .on("error", reject)
       .end(JSON.stringify(body));
   });
+}
+
+async function tokenFor(address: string) {
+  const store = createPostgresStore(database.url);
+  onTestFinished(() => store.close());
+
+  return store.transaction(async tx => startSession(tx, (await requireAccount(tx, address)).id));
 }
 
 it("goes from sign-in to a confirmed shipment over HTTPS, mailing the code over TLS", async () => {
@@ -116,11 +130,45 @@ it("finishes the request in progress and exits cleanly when told to stop", async
   expect([reply.status, exitCode]).toEqual([200, 0]);
 });
 
+it("exits when told to stop, though an upload has stalled", async () => {
+  const server = await start();
+  const upload = request(`${server.url}/media`, {
+    method: "POST",
+    ca: certificate.cert,
+    headers: {
+      authorization: `Bearer ${await tokenFor(email)}`,
+      "content-type": "multipart/form-data; boundary=part",
+      expect: "100-continue",
+    },
+  });
+  await once(upload, "continue");
+  upload.on("error", () => undefined).write("--part\r\n");
+
+  expect(await server.stop()).toBe(0);
+});
+
 it("answers behind a proxy only what arrived as HTTPS", async () => {
   const { url } = await start({ TLS_CERT_FILE: "", TLS_KEY_FILE: "", ...behindProxy.settings });
 
-  expect((await fetch(`${url}/health`, { headers: behindProxy.headers })).status).toBe(200);
-  expect((await fetch(`${url}/health`)).status).toBe(403);
+  expect((await fetch(`${url}/me`, { headers: behindProxy.headers })).status).toBe(401);
+  expect((await fetch(`${url}/me`)).status).toBe(403);
+});
+
+it("mails no code to a demo account", async () => {
+  const { url } = await start();
+
+  const reply = await post(`${url}/auth/code`, { email: demoEmail.toUpperCase() });
+
+  expect(reply).toMatchObject({ status: 404, body: { code: "no_account" } });
+  expect(inbox.deliveries).toEqual([]);
+});
+
+it("refuses a token that a demo account got from the stand-in", async () => {
+  const { url } = await start();
+
+  const reply = await post(`${url}/auth/sign-out`, {}, await tokenFor(demoEmail));
+
+  expect(reply.status).toBe(401);
 });
 
 it("won't start with neither a certificate nor a proxy", async () => {

@@ -22,7 +22,7 @@ export async function apiRoutes(api: Api, options: { requestsPerMinute: number }
   api.decorateRequest("user");
   api.addHook("onRequest", async request => {
     if (request.routeOptions.config.withoutToken) return;
-    request.user = await authenticate(api.store, request.headers.authorization);
+    request.user = await authenticate(api, request.headers.authorization);
   });
 
   await api.register(rateLimit, {
@@ -39,7 +39,9 @@ export async function apiRoutes(api: Api, options: { requestsPerMinute: number }
   });
   await publishOpenApi(api);
 
-  api.get("/health", { config: { withoutToken: true, rateLimit: false } }, async () => {
+  // A load balancer checks each process directly, without passing through the proxy's TLS.
+  const forLoadBalancers = { withoutToken: true, withoutTls: true, rateLimit: false } as const;
+  api.get("/health", { config: forLoadBalancers }, async () => {
     await api.store.read.sites.first({});
     return { status: "ok" };
   });

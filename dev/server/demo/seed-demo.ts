@@ -1,15 +1,12 @@
 import { buildApp } from "../../../server/src/build-app";
 import type { Transaction, Store } from "../../../server/src/db/store";
 import { createConsoleMailer } from "../console-mailer";
-import { accounts } from "./cast";
 import { createCompany } from "./company";
 import { addDamage } from "./damage";
 import { addFlaggedHandoffs, addHandoffTasks, addLoans } from "./handoffs";
 import { addNotices } from "./notices";
 import { addParcels } from "./parcels";
 import { addExpectedShipments, addStock, addTroubledShipment } from "./shipments";
-
-export type Seeding = "seeded" | "seeded_before" | "in_real_use";
 
 const steps = [
   addStock,
@@ -41,17 +38,10 @@ async function createDemoData(tx: Transaction): Promise<void> {
 }
 
 /** Confirmed records can't be deleted, so demo data goes only where there is no account at all. */
-export function seedDemo(store: Store): Promise<Seeding> {
-  const demoEmails = Object.values(accounts).map(account => account.email);
-
+export function seedDemo(store: Store): Promise<void> {
   return store.transaction(async tx => {
     await tx.advisoryLock("demo data");
 
-    const staff = await tx.staffUsers.pick(["email"], {});
-    if (staff.some(({ email }) => !demoEmails.includes(email))) return "in_real_use";
-    if (staff.length > 0) return "seeded_before";
-
-    await createDemoData(tx);
-    return "seeded";
+    if (!(await tx.staffUsers.first({}))) await createDemoData(tx);
   });
 }

@@ -10,7 +10,7 @@ import { acceptanceChallenge } from "../handoffs/acceptance";
 import type { Api } from "../http/api";
 import { type Challenge, redeemCode, sendCode } from "./codes";
 import { authenticate, endSession } from "./sessions";
-import { signInChallenge } from "./sign-in";
+import { noAccount, signInChallenge } from "./sign-in";
 
 const config = { withoutToken: true };
 
@@ -21,9 +21,10 @@ export function authRoutes(api: Api): void {
     { email, acceptance }: CodeRequest,
     authorization?: string,
   ): Promise<Challenge> {
+    if (!api.maySignIn(email)) throw noAccount();
     if (!acceptance) return signInChallenge(store.read, email);
 
-    const requester = await authenticate(store, authorization);
+    const requester = await authenticate(api, authorization);
     return acceptanceChallenge(store.read, requester, email, acceptance);
   }
 

@@ -24,6 +24,24 @@ onBothStores(() => {
     expect((await keeper.get("/tasks")).status).toBe(200);
     expect((await carrier.get("/tasks")).status).toBe(401);
   });
+
+  it("deletes expired sessions, and only those, when anyone signs in", async ({
+    store,
+    keeper,
+    carrier,
+    signedOut,
+    mailbox,
+  }) => {
+    letTimePass(29 * DAY);
+    await keeper.tasks();
+    letTimePass(2 * DAY);
+
+    await signedOut.askForCode(carrier.email);
+    await signedOut.enterCode(carrier.email, mailbox.lastCode());
+
+    const owners = (await store.read.sessions.find({})).map(session => session.userId);
+    expect(owners.sort()).toEqual([keeper.id, carrier.id].sort());
+  });
 });
 
 onPostgres(() => {

@@ -4,11 +4,15 @@ import { Refusal } from "../lib/refusal";
 import type { Challenge } from "./codes";
 import { startSession } from "./sessions";
 
+export function noAccount(): Refusal {
+  return new Refusal(404, { code: "no_account", message: "No account found. Ask operations." });
+}
+
 export async function requireAccount(db: Reader, email: string): Promise<User> {
   const user = await db.findActiveUser(email);
-  if (user) return user;
+  if (!user) throw noAccount();
 
-  throw new Refusal(404, { code: "no_account", message: "No account found. Ask operations." });
+  return user;
 }
 
 export async function signInChallenge(db: Reader, email: string): Promise<Challenge> {

@@ -15,6 +15,7 @@ declare module "fastify" {
   interface FastifyInstance {
     store: Store;
     mailer: Mailer;
+    maySignIn: (email: string) => boolean;
   }
 
   interface FastifyRequest {
@@ -24,6 +25,7 @@ declare module "fastify" {
 
   interface FastifyContextConfig {
     withoutToken?: boolean;
+    withoutTls?: boolean;
   }
 }
 

@@ -1,4 +1,5 @@
 import { limits } from "@baton/domain";
+import fastq from "fastq";
 import sharp from "sharp";
 import { refused, tooLarge } from "../lib/refusal";
 
@@ -19,15 +20,29 @@ function redraw(photo: Buffer, longSide: number): Promise<Buffer> {
     .toBuffer();
 }
 
+function shrink(upload: Buffer): Promise<Buffer> {
+  return redraw(upload, limits.photoLongSide);
+}
+
+// A progressive JPEG is decoded whole, which takes 300 MB at 50 megapixels, so each queue does one
+// at a time. Phones send photos already shrunk, and those don't wait behind the large ones.
+const smallPhotos = fastq.promise(shrink, 1);
+const largePhotos = fastq.promise(shrink, 1);
+
+// No photo is read twice, so Sharp's cache would only hold on to that memory.
+sharp.cache(false);
+
 export async function redrawPhoto(upload: Buffer): Promise<{ image: Buffer; thumbnail: Buffer }> {
   // Sharp would just as readily open an SVG or a TIFF.
   if (!JPEG_SIGNATURE.equals(upload.subarray(0, JPEG_SIGNATURE.length))) refuseAsNotJpeg();
 
   const header = await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseAsNotJpeg);
-  if (header.width * header.height > limits.photoPixels) {
+  const pixels = header.width * header.height;
+  if (pixels > limits.photoPixels) {
     throw tooLarge(`A photo can have at most ${limits.photoPixels / 1_000_000} megapixels.`);
   }
 
-  const image = await redraw(upload, limits.photoLongSide).catch(refuseAsNotJpeg);
+  const queue = pixels <= limits.photoLongSide ** 2 ? smallPhotos : largePhotos;
+  const image = await queue.push(upload).catch(refuseAsNotJpeg);
   return { image, thumbnail: await redraw(image, THUMBNAIL_LONG_SIDE) };
 }
