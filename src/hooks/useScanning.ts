@@ -5,6 +5,7 @@ import {
   NOT_A_SERIAL,
   readLabel,
   tooManyHeadsets,
+  type Doubt,
   type Serial,
 } from "@baton/domain";
 import { messageOf } from "../lib/errors";
@@ -52,14 +53,7 @@ export function useScanning(draft: ScanDraft, rules: ScanRules): Scanning {
     signal(serialOutcome(row, added.length > 0, rules));
   }
 
-  function cartonRow(serial: Serial): ScanRow {
-    const reading = readLabel(serial, rules.labels);
-    const doubt = reading.kind === "serial" ? reading.doubt : undefined;
-
-    return { serial, condition: "good", fromCarton: true, doubt };
-  }
-
-  async function addCarton(serials: Serial[]): Promise<void> {
+  async function addCarton(serials: Serial[], doubts?: Map<Serial, Doubt>): Promise<void> {
     const isNew = serials.some(serial => !drafts.hasRow(draft.id, serial));
     const question = {
       title: `Carton label with ${countOf(serials.length, "headset")}`,
@@ -71,14 +65,18 @@ export function useScanning(draft: ScanDraft, rules: ScanRules): Scanning {
     const refusals = serials.flatMap(serial => rules.assess(serial).refusal ?? []);
     const allowed = serials.filter(serial => !rules.assess(serial).refusal);
 
-    signal(cartonOutcome(await add(allowed.map(cartonRow)), refusals, rules));
+    const rows = allowed.map((serial): ScanRow => {
+      return { serial, condition: "good", fromCarton: true, doubt: doubts?.get(serial) };
+    });
+
+    signal(cartonOutcome(await add(rows), refusals, rules));
   }
 
   async function read(text: string): Promise<void> {
     const reading = readLabel(text, rules.labels);
 
     if (reading.kind === "invalid") return signal(rejection(NOT_A_SERIAL));
-    if (reading.kind === "carton") return addCarton(reading.serials);
+    if (reading.kind === "carton") return addCarton(reading.serials, reading.doubts);
     return addOne({ serial: reading.serial, condition: "good", doubt: reading.doubt });
   }
 

@@ -34,9 +34,68 @@ describe("a product barcode", () => {
   });
 });
 
+it.each([
+  ["a pallet's number", "00340123450000000017", "pallet_code"],
+  ["a MAC address", "3C-22-FB-10-9A-0E", "network_address"],
+])("doubts %s without a list", (_, text, reason) => {
+  expect(doubtAbout(text, nothingKnown)).toEqual({ reason });
+});
+
+describe("a serial that is buried in a longer code", () => {
+  const offer = { reason: "buried", suggestion: "QM4C100017" };
+
+  it.each(["1S82KT0004GEQM4C100017", "QM4C10001710B44", "QM4C100017-02", "X9QM4C100017Y"])(
+    "is offered from the list: %s",
+    text => {
+      expect(doubtAbout(text, shipment)).toEqual(offer);
+    },
+  );
+
+  it("is offered from the fleet, and the lot behind it is not", () => {
+    expect(doubtAbout("QM4C10001710BATCH4", knowing("QM4C100017"))).toEqual(offer);
+  });
+
+  it.each(["10BATCH4", "11260315"])("is offered without a list when GS1 runs on into %s", tail => {
+    expect(readLabel(`010400638133393121QM4C100017${tail}`, nothingKnown).doubt).toEqual(offer);
+  });
+
+  it("is itself the row to check when the code is too long to be a serial", () => {
+    expect(readLabel("010400638133393110BATCH421QM4C100017", shipment)).toEqual({
+      kind: "serial",
+      serial: "QM4C100017",
+      doubt: { reason: "buried" },
+    });
+  });
+});
+
+describe("a serial that is already scanned", () => {
+  const context = { ...nothingKnown, isScanned: serial => serial === "QM4C100017" };
+  const repeat = { reason: "repeat", suggestion: "QM4C100017" };
+
+  it.each(["SQM4C100017", "SN-QM4C100017", "QM4C10001710B44"])("is seen again in %s", text => {
+    expect(doubtAbout(text, context)).toEqual(repeat);
+  });
+
+  it("is seen behind its prefix on a carton", () => {
+    expect(readLabel("SQM4C100017,SQM4C100018", context).doubts.get("SQM4C100017")).toEqual(repeat);
+  });
+
+  it("raises no doubt as itself", () => {
+    expect(doubtAbout("QM4C100017", context)).toBeUndefined();
+  });
+});
+
 describe("a value that the shipment doesn't list", () => {
   it.each(["301-00450-02", "BOX-014"])("is a row to check when its length is odd: %s", text => {
     expect(doubtAbout(text, shipment)).toEqual({ reason: "unlike_list" });
+  });
+
+  it("offers itself without its prefix when that has the list's length", () => {
+    expect(doubtAbout("SQM4C100944", shipment)?.suggestion).toBe("QM4C100944");
+  });
+
+  it("raises no doubt for lacking the prefix that the whole list carries", () => {
+    expect(doubtAbout("QM4C100944", listing("SQM4C100017"))).toBeUndefined();
   });
 
   it("raises no doubt when it looks like the listed serials", () => {
@@ -80,8 +139,6 @@ describe("a typo", () => {
 describe("scans that ran together", () => {
   it.each([
     ["both are listed", "QM4C100017QM4C100018", shipment],
-    ["the first was unexpected", "ZT900044QM4C100018", shipment],
-    ["only the first is known", "ZT900044QM4C100018", knowing("ZT900044")],
     ["neither is known", "QM4C100017QM4C100018", nothingKnown],
     ["there were three", "QM4C100025QM4C100017QM4C100018", shipment],
   ])("offer the last one when %s", (_, text, context) => {

@@ -1,38 +1,31 @@
 import { isSerial, type Serial } from "../schemas/custody";
-import { isListedOrKnown, type LabelContext } from "./context";
-import { isProductNumber } from "./gs1";
+import { buriedKnownSerial, buriedListedSerial, findInside } from "./buried";
+import { possibleSerials, type LabelContext } from "./context";
+import { isPalletNumber, isProductNumber, startsWithProductField } from "./gs1";
 
 export type Doubt = {
-  reason: "product_barcode" | "unlike_list" | "look_alike" | "run_together";
+  reason:
+    | "product_barcode"
+    | "pallet_code"
+    | "network_address"
+    | "unlike_list"
+    | "look_alike"
+    | "run_together"
+    | "buried"
+    | "repeat"
+    | "unnamed";
   suggestion?: Serial;
 };
 
 const SERIES_PREFIX_LENGTH = 4;
+const MAC_ADDRESS = /^([0-9A-F]{2}-){5}[0-9A-F]{2}$/;
 
-/** Digits alone don't make a series: a long number padded with zeros would be cut in two. */
-function areOfOneSeries(one: Serial, other: Serial): boolean {
-  const prefix = one.slice(0, SERIES_PREFIX_LENGTH);
-  return /[A-Z]/.test(prefix) && other.startsWith(prefix) && other.length % one.length === 0;
-}
+/** One of the other codes on a box, which its own form gives away. */
+export function otherCodeDoubt(value: string): Doubt | undefined {
+  if (isProductNumber(value) || startsWithProductField(value)) return { reason: "product_barcode" };
+  if (isPalletNumber(value)) return { reason: "pallet_code" };
 
-function areTwoScans(front: string, back: string, context: LabelContext): boolean {
-  if (!isSerial(front) || !isSerial(back)) return false;
-
-  return (
-    isListedOrKnown(front, context) || isListedOrKnown(back, context) || areOfOneSeries(front, back)
-  );
-}
-
-/** Android can fail to clear the field between two fast scans, which leaves the first in front. */
-function lastOfRunTogether(serial: Serial, context: LabelContext): Serial | undefined {
-  for (let cut = 1; cut < serial.length; cut++) {
-    const back = serial.slice(cut);
-    if (!areTwoScans(serial.slice(0, cut), back, context)) continue;
-
-    return isListedOrKnown(back, context) ? back : (lastOfRunTogether(back, context) ?? back);
-  }
-
-  return undefined;
+  return MAC_ADDRESS.test(value) ? { reason: "network_address" } : undefined;
 }
 
 function lookAlikesOf(serial: Serial, context: LabelContext): Serial[] {
@@ -44,16 +37,61 @@ function lookAlikesOf(serial: Serial, context: LabelContext): Serial[] {
   return context.isKnown(retyped) ? [retyped] : [];
 }
 
+function typoDoubt(serial: Serial, context: LabelContext): Doubt | undefined {
+  const [suggestion, ...others] = lookAlikesOf(serial, context);
+  if (!suggestion) return undefined;
+
+  return others.length > 0 ? { reason: "look_alike" } : { reason: "look_alike", suggestion };
+}
+
+/** Android can fail to clear the field between two fast scans, which leaves the first in front. */
+function runTogetherDoubt(serial: Serial): Doubt | undefined {
+  const series = serial.slice(0, SERIES_PREFIX_LENGTH);
+  const last = serial.slice(serial.lastIndexOf(series));
+
+  // Digits alone don't make a series: a long number padded with zeros would be cut in two.
+  const repeats = /[A-Z]/.test(series) && last !== serial && serial.length % last.length === 0;
+  return repeats && isSerial(last) ? { reason: "run_together", suggestion: last } : undefined;
+}
+
+function buriedDoubt(serial: Serial, context: LabelContext): Doubt | undefined {
+  const suggestion = buriedListedSerial(serial, context) ?? buriedKnownSerial(serial, context);
+  return suggestion ? { reason: "buried", suggestion } : undefined;
+}
+
+function repeatDoubt(serial: Serial, { isScanned }: LabelContext): Doubt | undefined {
+  const suggestion = isScanned && findInside(serial, isScanned);
+  return suggestion ? { reason: "repeat", suggestion } : undefined;
+}
+
+function unlikeListDoubt(serial: Serial, { listed }: LabelContext): Doubt | undefined {
+  if (!listed?.isUnlike(serial)) return undefined;
+
+  const suggestion = possibleSerials(serial).find(each => !listed.isUnlike(each));
+  return suggestion ? { reason: "unlike_list", suggestion } : { reason: "unlike_list" };
+}
+
 /** Why a value that is neither listed nor known may not be a headset's serial at all. */
 export function doubtAbout(serial: Serial, context: LabelContext): Doubt | undefined {
-  if (isProductNumber(serial)) return { reason: "product_barcode" };
+  return (
+    otherCodeDoubt(serial) ??
+    typoDoubt(serial, context) ??
+    runTogetherDoubt(serial) ??
+    buriedDoubt(serial, context) ??
+    repeatDoubt(serial, context) ??
+    unlikeListDoubt(serial, context)
+  );
+}
 
-  const [lookAlike, ...otherLookAlikes] = lookAlikesOf(serial, context);
-  if (otherLookAlikes.length > 0) return { reason: "look_alike" };
-  if (lookAlike) return { reason: "look_alike", suggestion: lookAlike };
+/** The same for one of a carton's many values, without the slow search of the fleet inside each. */
+export function doubtInCarton(serial: Serial, context: LabelContext): Doubt | undefined {
+  const repeated = possibleSerials(serial).find(
+    each => each !== serial && context.isScanned?.(each),
+  );
+  if (repeated) return { reason: "repeat", suggestion: repeated };
 
-  const last = lastOfRunTogether(serial, context);
-  if (last) return { reason: "run_together", suggestion: last };
+  const buried = buriedListedSerial(serial, context);
+  if (buried) return { reason: "buried", suggestion: buried };
 
-  return context.listed?.isUnlike(serial) ? { reason: "unlike_list" } : undefined;
+  return otherCodeDoubt(serial) ?? typoDoubt(serial, context) ?? unlikeListDoubt(serial, context);
 }

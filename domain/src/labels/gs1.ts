@@ -1,43 +1,49 @@
 /// <reference types="./gs1-barcode-parser-mod.d.ts" />
 import { parseBarcode } from "gs1-barcode-parser-mod";
-
-export const GROUP_SEPARATOR = "\u001D";
+import type { Field } from "./field";
 
 const SERIAL_FIELD = "21";
 
-/** How a scanner says that it read GS1: a symbology identifier, or a field number in brackets. */
-const GS1_OPENING = /^(\](C1|D2|E0|Q3)|\(\d{2,4}\))/;
 const LEADING_PRODUCT_FIELD = /^01(\d{14})/;
-const DIGITAL_LINK = /^HTTPS?:\/\/[^?#]+\/01\/\d{8,14}(?:\/(?:22|10)\/[^/?#]+)*\/21\/([^/?#]+)/;
+const DIGITAL_LINK = /\/01\/\d{8,14}(?:\/(?:22|10)\/[^/?#]+)*\/21\/([^/?#]+)/;
 
-/** A UPC-A, EAN-13 or ITF-14 number whose check digit is right. */
-export function isProductNumber(text: string): boolean {
-  if (!/^\d{12,14}$/.test(text)) return false;
+/** A serial, then what looks like a lot (field 10) or a date (fields 11 to 17). */
+const SERIAL_WITH_TAIL = /^(.{6,}?)(?:10[A-Z].{2}|1[1357]\d\d(?:0[1-9]|1[0-2])[0-3]\d)/;
 
-  const weighted = [...text].reverse().map((digit, place) => Number(digit) * (place % 2 ? 3 : 1));
+function hasRightCheckDigit(digits: string): boolean {
+  const weighted = [...digits].reverse().map((digit, place) => Number(digit) * (place % 2 ? 3 : 1));
   return weighted.reduce((sum, each) => sum + each) % 10 === 0;
 }
 
-/** Judged on the scan as it came, since unwrapping it removes these marks. */
-export function isMarkedAsGs1(scan: string): boolean {
-  return GS1_OPENING.test(scan) || scan.includes(GROUP_SEPARATOR);
+/** A UPC-A, EAN-13 or ITF-14 number. */
+export function isProductNumber(text: string): boolean {
+  return /^\d{12,14}$/.test(text) && hasRightCheckDigit(text);
+}
+
+/** An SSCC, with or without its field number 00. */
+export function isPalletNumber(text: string): boolean {
+  return /^(00)?\d{18}$/.test(text) && hasRightCheckDigit(text);
 }
 
 /** Some decoders drop every mark, and then only a leading product number gives GS1 away. */
-export function startsWithProductField(value: string): boolean {
-  return isProductNumber(LEADING_PRODUCT_FIELD.exec(value)?.[1] ?? "");
+export function startsWithProductField(text: string): boolean {
+  return isProductNumber(LEADING_PRODUCT_FIELD.exec(text)?.[1] ?? "");
 }
 
-/** Null when the value is not GS1 after all. A label for a product or a pallet has no serial. */
-export function parseGs1(value: string): { serial: string | undefined } | null {
+function toField({ ai, raw }: { ai: string; raw: string }): Field {
+  if (ai !== SERIAL_FIELD) return { value: raw, role: "other" };
+  return { value: raw, role: "serial", shorterValue: SERIAL_WITH_TAIL.exec(raw)?.[1] };
+}
+
+/** Null when the text is not a GS1 element string after all. */
+export function gs1Fields(text: string): Field[] | null {
   try {
-    const { parsedCodeItems } = parseBarcode(value);
-    return { serial: parsedCodeItems.find(field => field.ai === SERIAL_FIELD)?.raw };
+    return parseBarcode(text).parsedCodeItems.map(toField);
   } catch {
     return null;
   }
 }
 
-export function serialInDigitalLink(value: string): string | undefined {
-  return DIGITAL_LINK.exec(value)?.[1];
+export function serialInDigitalLink(link: string): string | undefined {
+  return DIGITAL_LINK.exec(link)?.[1];
 }

@@ -2,6 +2,8 @@ import type { Serial } from "../schemas/custody";
 
 export type ListedSerials = {
   has: (serial: Serial) => boolean;
+  /** Longest first. */
+  lengths: number[];
   /** No listed serial has this one's length. */
   isUnlike: (serial: Serial) => boolean;
   /** The listed serials that differ from this one only in characters that people confuse. */
@@ -11,13 +13,19 @@ export type ListedSerials = {
 const digitLike: Record<string, string> = { O: "0", I: "1", L: "1", Z: "2", S: "5", B: "8" };
 
 function outlineOf(serial: Serial): string {
-  return serial.replace(/[A-Z]/g, letter => digitLike[letter] ?? letter);
+  return serial.replace(/[OILZSB]/g, letter => digitLike[letter] ?? letter);
+}
+
+/** The entry of a list that names this serial: itself, or itself behind the supplier's prefix S. */
+export function listEntryFor(serial: Serial, list: Pick<ListedSerials, "has">): Serial | undefined {
+  return [serial, `S${serial}`].find(entry => list.has(entry));
 }
 
 /** Built once per list, so that a read costs the same however long the list is. */
 export function indexListedSerials(serials: Serial[]): ListedSerials {
   const listed = new Set(serials);
   const lengths = new Set(serials.map(serial => serial.length));
+  const mayBePrefixed = serials.every(serial => serial.startsWith("S"));
   const byOutline = new Map<string, Serial[]>();
 
   for (const serial of listed) {
@@ -25,9 +33,15 @@ export function indexListedSerials(serials: Serial[]): ListedSerials {
     byOutline.set(outline, [...(byOutline.get(outline) ?? []), serial]);
   }
 
+  function isUnlike(serial: Serial): boolean {
+    const lacksPrefix = mayBePrefixed && !serial.startsWith("S") && lengths.has(serial.length + 1);
+    return lengths.size > 0 && !lengths.has(serial.length) && !lacksPrefix;
+  }
+
   return {
     has: serial => listed.has(serial),
-    isUnlike: serial => lengths.size > 0 && !lengths.has(serial.length),
+    lengths: [...lengths].sort((one, other) => other - one),
+    isUnlike,
     lookAlikesOf: serial => byOutline.get(outlineOf(serial)) ?? [],
   };
 }

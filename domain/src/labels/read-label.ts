@@ -1,76 +1,62 @@
-import { isSerial, type Serial } from "../schemas/custody";
+import type { Serial } from "../schemas/custody";
 import { isListedOrKnown, type LabelContext } from "./context";
-import { doubtAbout, type Doubt } from "./doubts";
-import {
-  GROUP_SEPARATOR,
-  isMarkedAsGs1,
-  parseGs1,
-  serialInDigitalLink,
-  startsWithProductField,
-} from "./gs1";
+import { doubtAbout, doubtInCarton, type Doubt } from "./doubts";
+import { GROUP_SEPARATOR } from "./field";
+import { labelFields } from "./label-fields";
+import { pickSerials, type PickedSerial } from "./pick-serials";
 import { tidySerial } from "./tidy";
 
 export type Reading =
   | { kind: "invalid" }
   | { kind: "serial"; serial: Serial; doubt?: Doubt }
-  /** A carton's label may name the carton too, so read each of these again for its doubt. */
-  | { kind: "carton"; serials: Serial[] };
+  | { kind: "carton"; serials: Serial[]; doubts?: Map<Serial, Doubt> };
 
-const INVALID: Reading = { kind: "invalid" };
+/** A scanner can put the kind of barcode in front of its text. These four kinds hold GS1. */
+const SYMBOLOGY_IDENTIFIER = /^\][A-Z]\d/;
+const GS1_IDENTIFIER = /^\](C1|D2|E0|Q3)/;
 
-const CARTON_SEPARATOR = /[,;|\t\r\n]/;
-const SYMBOLOGY_IDENTIFIER = /^\][A-Z][0-9A-Z]/;
+const FIRST_TO_LAST_PRINTED = /[!-\uFFFF](?:[^]*[!-\uFFFF])?/;
 
-/** What makers print ahead of a serial: the data identifier S, or "SN" and "S/N:". */
-const SERIAL_PREFIXES = [/^S/, /^S\/?N[:#\s-]*/];
-
-/** Some scanners frame each scan with control characters. Only GS1's separator means anything. */
+/** Some scanners frame each scan with control characters. */
 function withoutFraming(scan: string): string {
-  return [...scan].filter(character => character >= " " || character === GROUP_SEPARATOR).join("");
+  return FIRST_TO_LAST_PRINTED.exec(scan)?.[0] ?? "";
 }
 
-/** Takes off what a scanner puts around a label's own text. */
-function unwrap(scan: string): string {
-  const fields = scan.replace(SYMBOLOGY_IDENTIFIER, "").split(GROUP_SEPARATOR);
-  return fields.filter(Boolean).join(GROUP_SEPARATOR);
+function readSerial(picked: PickedSerial, context: LabelContext): Reading {
+  const { serial } = picked;
+  const ownDoubt = isListedOrKnown(serial, context) ? undefined : doubtAbout(serial, context);
+  const doubt = ownDoubt ?? picked.doubt;
+
+  return doubt ? { kind: "serial", serial, doubt } : { kind: "serial", serial };
 }
 
-function readSerial(value: string, context: LabelContext): Reading {
-  const readings = [value, ...SERIAL_PREFIXES.map(prefix => value.replace(prefix, ""))];
-  const serial = readings.find(each => isSerial(each) && isListedOrKnown(each, context));
-  if (serial) return { kind: "serial", serial };
-  if (!isSerial(value)) return INVALID;
+function readCarton(picked: PickedSerial[], context: LabelContext): Reading {
+  const serials = picked.map(each => each.serial);
+  const doubts = new Map<Serial, Doubt>();
 
-  const doubt = doubtAbout(value, context);
-  return doubt ? { kind: "serial", serial: value, doubt } : { kind: "serial", serial: value };
+  for (const each of picked.filter(({ serial }) => !isListedOrKnown(serial, context))) {
+    const doubt = doubtInCarton(each.serial, context) ?? each.doubt;
+    if (doubt) doubts.set(each.serial, doubt);
+  }
+
+  return doubts.size > 0 ? { kind: "carton", serials, doubts } : { kind: "carton", serials };
 }
 
-function readOne(scan: string, context: LabelContext): Reading {
-  const value = unwrap(scan);
-  if (isSerial(value) && isListedOrKnown(value, context)) return { kind: "serial", serial: value };
+function oncePerSerial(picked: PickedSerial[]): PickedSerial[] {
+  const bySerial = new Map<Serial, PickedSerial>();
+  for (const each of picked) bySerial.set(each.serial, bySerial.get(each.serial) ?? each);
 
-  const gs1 = isMarkedAsGs1(scan) || startsWithProductField(value) ? parseGs1(value) : null;
-  if (!gs1) return readSerial(serialInDigitalLink(value) ?? value, context);
-  if (gs1.serial) return readSerial(gs1.serial, context);
-  if (!isSerial(value)) return INVALID;
-
-  return { kind: "serial", serial: value, doubt: { reason: "product_barcode" } };
-}
-
-function partsOf(text: string): string[] {
-  const parts = tidySerial(text).split(CARTON_SEPARATOR);
-  return parts.map(part => withoutFraming(part).trim()).filter(Boolean);
+  return [...bySerial.values()];
 }
 
 /** Reads anything that was scanned or typed. A listed or known serial wins over other readings. */
-export function readLabel(text: string, context: LabelContext): Reading {
-  const readings = partsOf(text).map(part => readOne(part, context));
-  const found = readings.filter(reading => reading.kind === "serial");
-  const serials = [...new Set(found.map(reading => reading.serial))];
+export function readLabel(input: string, context: LabelContext): Reading {
+  const scan = withoutFraming(tidySerial(input));
+  const isGs1 = GS1_IDENTIFIER.test(scan) || input.includes(GROUP_SEPARATOR);
+  const text = withoutFraming(scan.replace(SYMBOLOGY_IDENTIFIER, ""));
 
-  // Any sentence has commas, so text such as "QTY: 20" is passed over only beside a real serial.
-  const hasOtherText = found.length < readings.length;
-  if (hasOtherText && !serials.some(serial => isListedOrKnown(serial, context))) return INVALID;
+  const picked = oncePerSerial(pickSerials({ text, fields: labelFields(text, isGs1) }, context));
+  if (picked.length > 1) return readCarton(picked, context);
 
-  return serials.length > 1 ? { kind: "carton", serials } : (found[0] ?? INVALID);
+  return picked[0] ? readSerial(picked[0], context) : { kind: "invalid" };
 }

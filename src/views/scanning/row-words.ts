@@ -5,6 +5,11 @@ import type { ScanRules } from "./scan-rules";
 
 const doubtReasons: Record<Doubt["reason"], string> = {
   product_barcode: "Looks like the product barcode",
+  pallet_code: "Looks like a pallet's code",
+  network_address: "Looks like a MAC address",
+  buried: "The label holds more than a serial",
+  repeat: "Looks like a headset that is already scanned",
+  unnamed: "The label doesn't call this a serial",
   unlike_list: "Doesn't look like this shipment's serials",
   look_alike: "Looks like a typo",
   run_together: "Looks like two scans run together",
