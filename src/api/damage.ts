@@ -1,16 +1,17 @@
 import {
+  decisionReplySchema,
   mediaReplySchema,
   reportDetailSchema,
   reportsPageSchema,
+  type DecisionReply,
   type DecisionRequest,
   type ReportDetail,
   type ReportsPage,
   type ReportStage,
-  type Saved,
 } from "@baton/domain";
 import type { Api } from "./client";
 import { pagedQuery, type PagedQueryOf, type QueryOf } from "./query";
-import { writeOnline } from "./write";
+import { writeOnlineWithReply } from "./write";
 
 export function reportsQuery(
   api: Api,
@@ -32,8 +33,9 @@ export function decideReport(
   api: Api,
   id: string,
   request: Omit<DecisionRequest, "clientId">,
-): Promise<Saved> {
-  return writeOnline(api, "POST", `/damage-reports/${id}/decision`, request);
+): Promise<DecisionReply> {
+  const path = `/damage-reports/${id}/decision`;
+  return writeOnlineWithReply(api, "POST", path, request, decisionReplySchema);
 }
 
 export async function uploadPhoto(api: Api, id: string, file: Blob): Promise<string> {

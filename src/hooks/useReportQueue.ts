@@ -1,3 +1,4 @@
+import type { DecisionKind } from "@baton/domain";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { reportsQuery } from "../api/damage";
@@ -8,7 +9,7 @@ import { useUser, useWorkspace } from "./useWorkspace";
 type ReportQueue = {
   /** "1 of 4", while the report is among the open ones. */
   position: string | null;
-  goToNext: () => void;
+  goToNext: (afterDecision: DecisionKind) => void;
 };
 
 /** Where a report stands among those that a manager has yet to decide. */
@@ -17,12 +18,21 @@ export function useReportQueue(reportId: string, shipmentId?: string): ReportQue
   const enabled = useUser().role === "manager";
   const { data, hasNextPage } = useInfiniteQuery({ ...query, enabled });
 
-  const ids = data?.pages.flatMap(page => page.reports.map(report => report.id)) ?? [];
-  const index = ids.indexOf(reportId);
-  const nextId = ids[index + 1] ?? ids.find(id => id !== reportId);
+  const reports = data?.pages.flatMap(page => page.reports) ?? [];
+  const index = reports.findIndex(report => report.id === reportId);
+
+  function goToNext(afterDecision: DecisionKind): void {
+    // A write-off has also closed the headset's other reports.
+    const writtenOff = afterDecision === "write_off" ? reports[index]?.serial : undefined;
+    const fromHereOn = [...reports.slice(index + 1), ...reports];
+    const next = fromHereOn.find(({ id, serial }) => id !== reportId && serial !== writtenOff);
+
+    if (next) router.replace(reportLink(next.id, shipmentId));
+    else closeScreen();
+  }
 
   return {
-    position: index < 0 ? null : `${index + 1} of ${ids.length}${hasNextPage ? "+" : ""}`,
-    goToNext: () => (nextId ? router.replace(reportLink(nextId, shipmentId)) : closeScreen()),
+    position: index < 0 ? null : `${index + 1} of ${reports.length}${hasNextPage ? "+" : ""}`,
+    goToNext,
   };
 }

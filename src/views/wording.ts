@@ -1,5 +1,6 @@
 import type {
   Condition,
+  Decision,
   DecisionKind,
   Flag,
   HeadsetStatus,
@@ -50,7 +51,7 @@ export const parcelWords: Record<ParcelStatus, IconLabel> = {
   delivered: { label: "Delivered", tone: "good", icon: "check-circle" },
 };
 
-export const decisionWords: Record<DecisionKind, IconLabel> = {
+const decisionKindWords: Record<DecisionKind, IconLabel> = {
   repair: { label: "In repair", tone: "danger", icon: "tool" },
   write_off: { label: "Written off", tone: "neutral", icon: "archive" },
   dismiss: { label: "Dismissed", tone: "neutral", icon: "x-circle" },
@@ -58,9 +59,19 @@ export const decisionWords: Record<DecisionKind, IconLabel> = {
   withdraw: { label: "Withdrawn", tone: "neutral", icon: "corner-up-left" },
 };
 
+export function decisionWords({ kind, otherReport }: Decision): IconLabel {
+  if (kind === "return_to_service" && otherReport) {
+    return { label: "Repair ended", tone: "neutral", icon: "check" };
+  }
+  if (kind === "write_off" && otherReport === "written_off") {
+    return { label: "Report closed", tone: "neutral", icon: "archive" };
+  }
+  return decisionKindWords[kind];
+}
+
 export function reportWords({ decisions }: Report): StatusLabel {
   const last = decisions.at(-1);
-  return last ? decisionWords[last.kind] : { label: "Open", tone: "warning" };
+  return last ? decisionWords(last) : { label: "Open", tone: "warning" };
 }
 
 export const moveWords: Record<MoveKind, IconLabel> = {

@@ -1,6 +1,7 @@
 import { beforeEach, expect, it } from "vitest";
-import { A, B, X } from "../../testing/inputs";
+import { A, B, letTimePass, X } from "../../testing/inputs";
 import { onBothStores } from "../../testing/stores";
+import { DAY, now } from "../lib/time";
 
 onBothStores(() => {
   beforeEach(({ stock }) => stock([A]));
@@ -118,5 +119,27 @@ onBothStores(() => {
     const reply = await keeper.write(`/damage-reports/${report.id}/withdraw`);
 
     expect(reply).toEqual({ status: 200, body: { id: report.id, status: "dismissed" } });
+  });
+
+  it("dates a retirement from the write-off, not from the repair before it", async ({
+    store,
+    keeper,
+    manager,
+  }) => {
+    const report = await keeper.report(A);
+    await manager.decide(report, "repair");
+    letTimePass(DAY);
+
+    await manager.decide(report, "write_off", { seenStatus: "under_repair" });
+
+    expect((await store.read.headsets.first({ serial: A }))?.outOfServiceSince).toBe(now());
+  });
+
+  it("ends a missing mark with the write-off", async ({ store, keeper, manager }) => {
+    await store.transaction(tx => tx.headsets.update({ serial: A }, { missingSince: now() }));
+
+    await manager.decide(await keeper.report(A), "write_off");
+
+    expect((await store.read.headsets.first({ serial: A }))?.missingSince).toBeNull();
   });
 });

@@ -66,12 +66,14 @@ async function followDecisions(tx: Transaction, headset: HeadsetRow): Promise<He
 
   const status = statusAfterDecisions(headset.status, holder.kind, reports);
   const outOfService = status === "under_repair" || status === "retired";
+  const since = status === headset.status ? headset.outOfServiceSince : now();
 
   await tx.headsets.update(
     { serial },
     {
       status,
-      outOfServiceSince: outOfService ? (headset.outOfServiceSince ?? now()) : null,
+      outOfServiceSince: outOfService ? since : null,
+      missingSince: status === "retired" ? null : headset.missingSince,
       retiredReason: reports.includes("written_off") ? "written_off" : headset.retiredReason,
     },
   );

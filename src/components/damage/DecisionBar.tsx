@@ -1,41 +1,27 @@
-import { noteSchema, type DecisionRequest, type ReportDetail } from "@baton/domain";
+import { noteSchema, type ReportDetail } from "@baton/domain";
 import type { ReactNode } from "react";
 import { decideReport } from "../../api/damage";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { showQuestion } from "../../store/question";
 import { showSuccess } from "../../store/toast";
-import { decisionWords } from "../../views/wording";
+import {
+  describeOutcome,
+  explainDecision,
+  takesOutOfService,
+  type ManagerDecision,
+} from "../../views/damage/decision-words";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 
-type Kind = DecisionRequest["decision"];
+const buttons: Record<ManagerDecision, { label: string; look: "main" | "plain" | "danger" }> = {
+  repair: { label: "Mark repairable", look: "main" },
+  return_to_service: { label: "Return to service", look: "main" },
+  dismiss: { label: "Dismiss", look: "plain" },
+  write_off: { label: "Write off", look: "danger" },
+};
 
-const choices: Record<Kind, { label: string; effect: string; look: "main" | "plain" | "danger" }> =
-  {
-    repair: {
-      label: "Mark repairable",
-      effect: "Until it returns to service, it can only be given to a warehouse.",
-      look: "main",
-    },
-    return_to_service: {
-      label: "Return to service",
-      effect: "It can be handed off and packed again.",
-      look: "main",
-    },
-    dismiss: {
-      label: "Dismiss",
-      effect: "The report closes, and the headset stays as it is.",
-      look: "plain",
-    },
-    write_off: {
-      label: "Write off",
-      effect: "It is retired for good. This can't be undone.",
-      look: "danger",
-    },
-  };
-
-type Props = { report: ReportDetail; onDecided: () => void };
+type Props = { report: ReportDetail; onDecided: (decision: ManagerDecision) => void };
 
 export function DecisionBar({ report, onDecided }: Props): ReactNode {
   const { api, refresh } = useWorkspace();
@@ -45,32 +31,29 @@ export function DecisionBar({ report, onDecided }: Props): ReactNode {
   if (status !== "open" && status !== "under_repair") return null;
   const seenStatus = status;
 
-  const takesOutOfService = (kind: Kind): boolean => kind === "repair" || kind === "write_off";
+  async function send(decision: ManagerDecision, comment: string): Promise<void> {
+    const request = { decision, seenStatus, comment: comment || undefined };
+    // After a refusal too: a colleague may have decided first, and the screen should show it.
+    const { headsetStatus } = await decideReport(api, id, request).finally(() => void refresh());
 
-  async function decide(decision: Kind): Promise<void> {
-    const { label, effect, look } = choices[decision];
-    const isStranded = takesOutOfService(decision) && headset?.holder.kind === "borrower";
+    showSuccess(describeOutcome(decision, serial, headsetStatus));
+  }
+
+  async function decide(decision: ManagerDecision): Promise<void> {
+    const { label } = buttons[decision];
 
     const answer = await showQuestion({
       title: `${label}: ${serial}?`,
-      message: isStranded
-        ? `${effect} It is at ${headset.holder.name}, and a carrier can't collect it afterwards. You may want it collected first.`
-        : effect,
+      message: explainDecision(decision, report),
       field: { label: "Comment (optional)", schema: noteSchema },
-      choices: [{ label, isDestructive: look === "danger" }],
+      choices: [{ label, isDestructive: decision === "write_off" }],
     });
-    if (!answer) return;
-
-    // After a refusal too: a colleague may have decided first, and the screen should show it.
-    const request = { decision, seenStatus, comment: answer.text || undefined };
-    await decideReport(api, id, request).finally(() => void refresh());
-
-    showSuccess(`${serial}: ${decisionWords[decision].label.toLowerCase()}.`);
-    onDecided();
+    if (answer) await send(decision, answer.text);
+    if (answer) onDecided(decision);
   }
 
-  function button(kind: Kind): ReactNode {
-    const { label, look } = choices[kind];
+  function button(kind: ManagerDecision): ReactNode {
+    const { label, look } = buttons[kind];
     return (
       <Button
         label={label}

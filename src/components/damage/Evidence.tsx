@@ -1,4 +1,4 @@
-import { countOf, formatCount, type ReportDetail } from "@baton/domain";
+import { countOf, formatCount, type Report, type ReportDetail } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
@@ -18,6 +18,21 @@ function nameOccasion({ during }: ReportDetail): string | null {
 
   const occasion = during.kind === "handoff" ? "during a handoff" : "while packing a parcel";
   return during.name ? `${occasion} (${during.name})` : occasion;
+}
+
+function OtherReports({ title, reports }: { title: string; reports: Report[] }): ReactNode {
+  if (reports.length === 0) return null;
+
+  return (
+    <>
+      <Heading title={title} aside={formatCount(reports.length)} />
+      <Card>
+        {reports.map(report => (
+          <ReportRow key={report.id} report={report} />
+        ))}
+      </Card>
+    </>
+  );
 }
 
 /** What a manager needs to know beside the photos. */
@@ -87,16 +102,8 @@ export function Evidence({ report }: { report: ReportDetail }): ReactNode {
         </Card>
       )}
 
-      {earlier > 0 && (
-        <>
-          <Heading title="Earlier reports" aside={formatCount(earlier)} />
-          <Card>
-            {earlierReports.map(each => (
-              <ReportRow key={each.id} report={each} />
-            ))}
-          </Card>
-        </>
-      )}
+      <OtherReports title="Later reports" reports={report.laterReports} />
+      <OtherReports title="Earlier reports" reports={earlierReports} />
     </>
   );
 }

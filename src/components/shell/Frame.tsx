@@ -6,9 +6,8 @@ import { useStore } from "zustand";
 import { questions } from "../../store/question";
 import { themedStyles } from "../../theme/theme";
 import { QuestionSheet } from "../ui/QuestionSheet";
-import { Toast } from "../ui/Toast";
 
-/** What surrounds every screen: room for the keyboard, the open question and the toast. */
+/** What surrounds every screen: room for the keyboard, and the open question. */
 export function Frame({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const question = useStore(questions, state => state.open);
@@ -26,7 +25,6 @@ export function Frame({ children }: { children: ReactNode }): ReactNode {
           </View>
 
           {question && <QuestionSheet key={question.number} question={question} />}
-          <Toast />
         </View>
       </KeyboardAvoidingView>
     </GestureHandlerRootView>

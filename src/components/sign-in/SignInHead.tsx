@@ -7,6 +7,7 @@ import mark from "../../../assets/mark.svg";
 import { useKeyboardShown } from "../../hooks/useKeyboardShown";
 import { radius, space, themedStyles } from "../../theme/theme";
 import { Text } from "../ui/Text";
+import { Toast } from "../ui/Toast";
 
 export function SignInHead({ title, message }: { title: string; message: string }): ReactNode {
   const styles = useStyles();
@@ -17,11 +18,14 @@ export function SignInHead({ title, message }: { title: string; message: string 
     <View style={[styles.head, { paddingTop }]}>
       <StatusBar style="light" />
 
-      <View style={styles.brand}>
-        <Image source={mark} style={styles.smallMark} />
-        <Text variant="mediumNumber" ink="onDark">
-          Baton
-        </Text>
+      <View>
+        <Toast />
+        <View style={styles.brand}>
+          <Image source={mark} style={styles.smallMark} />
+          <Text variant="mediumNumber" ink="onDark">
+            Baton
+          </Text>
+        </View>
       </View>
 
       {!isTyping && <Image source={mark} style={styles.largeMark} />}

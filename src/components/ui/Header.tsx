@@ -7,6 +7,7 @@ import { GUTTER, space } from "../../theme/theme";
 import { IconButton } from "./IconButton";
 import { Pill } from "./Pill";
 import { Text } from "./Text";
+import { Toast } from "./Toast";
 
 type Props = {
   title: string;
@@ -26,47 +27,53 @@ export function Header(props: Props): ReactNode {
   useStepBack(onBack);
 
   return (
-    <View style={styles.header}>
-      <IconButton
-        look="bare"
-        icon={isModal ? "x" : "arrow-left"}
-        label={isModal ? "Close" : "Back"}
-        onPress={onBack ?? closeScreen}
-      />
+    <>
+      <View style={styles.header}>
+        <IconButton
+          look="bare"
+          icon={isModal ? "x" : "arrow-left"}
+          label={isModal ? "Close" : "Back"}
+          onPress={onBack ?? closeScreen}
+        />
 
-      <View accessible role="heading" style={styles.words}>
-        <Text
-          variant={subtitle ? "heading" : "title"}
-          mono={mono === "title"}
-          numberOfLines={lines}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="label" ink="neutral" mono={mono === "subtitle"} numberOfLines={lines}>
-            {subtitle}
+        <View accessible role="heading" style={styles.words}>
+          <Text
+            variant={subtitle ? "heading" : "title"}
+            mono={mono === "title"}
+            numberOfLines={lines}
+          >
+            {title}
           </Text>
-        ) : null}
-      </View>
-
-      {pill && (
-        <View style={styles.pill}>
-          <Pill {...pill} />
+          {subtitle ? (
+            <Text variant="label" ink="neutral" mono={mono === "subtitle"} numberOfLines={lines}>
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
-      )}
-      {children}
-    </View>
+
+        {pill && (
+          <View style={styles.pill}>
+            <Pill {...pill} />
+          </View>
+        )}
+        {children}
+      </View>
+      <Toast />
+    </>
   );
 }
 
 export function TabHeader({ title, children }: Pick<Props, "title" | "children">): ReactNode {
   return (
-    <View style={[styles.header, styles.tabHeader]}>
-      <Text variant="tabTitle" role="heading" style={styles.words}>
-        {title}
-      </Text>
-      {children}
-    </View>
+    <>
+      <View style={[styles.header, styles.tabHeader]}>
+        <Text variant="tabTitle" role="heading" style={styles.words}>
+          {title}
+        </Text>
+        {children}
+      </View>
+      <Toast />
+    </>
   );
 }
 

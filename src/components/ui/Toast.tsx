@@ -1,6 +1,7 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, type ReactNode } from "react";
-import Animated, { FadeInUp } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { useStore } from "zustand";
 import { hideToast, toasts } from "../../store/toast";
 import { fixed, GUTTER, radius, space, themedStyles } from "../../theme/theme";
@@ -10,10 +11,11 @@ import { Text } from "./Text";
 
 const SHOWN_FOR_MS = { good: 2_500, danger: 8_000 };
 
+/** Takes no room, and floats over what follows it. Placed after a header, it never covers that. */
 export function Toast(): ReactNode {
   const styles = useStyles();
   const { toast } = useStore(toasts);
-  const top = useSafeAreaInsets().top + space.sm;
+  const isFocused = useIsFocused();
 
   useEffect(() => {
     if (!toast) return;
@@ -22,22 +24,25 @@ export function Toast(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
+  if (!toast || !isFocused) return null;
 
   return (
-    <Animated.View entering={FadeInUp.duration(200)} style={[styles.layer, { top }]}>
-      <Tap onPress={hideToast} role="alert" style={styles.toast}>
-        <Icon name={toast.tone === "good" ? "check-circle" : "alert-circle"} ink={toast.tone} />
-        <Text variant="rowTitle" style={styles.message}>
-          {toast.message}
-        </Text>
-      </Tap>
-    </Animated.View>
+    <View style={styles.anchor}>
+      <Animated.View entering={FadeIn.duration(200)} style={styles.layer}>
+        <Tap onPress={hideToast} role="alert" style={styles.toast}>
+          <Icon name={toast.tone === "good" ? "check-circle" : "alert-circle"} ink={toast.tone} />
+          <Text variant="rowTitle" style={styles.message}>
+            {toast.message}
+          </Text>
+        </Tap>
+      </Animated.View>
+    </View>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  layer: { position: "absolute", left: GUTTER, right: GUTTER },
+  anchor: { zIndex: 1 },
+  layer: { position: "absolute", top: 0, left: GUTTER, right: GUTTER },
   toast: {
     flexDirection: "row",
     alignItems: "center",
