@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { create } from "zustand";
 
 import type { ScannerProps } from "../../src/device/device";
+import { setSerialFieldInert } from "./keep-focus";
 import { fetchLabels, type LabelGroup } from "./labels";
 import { useCameraFailure } from "./useCameraFailure";
 
@@ -35,7 +36,12 @@ export function Scanner({ torch, onBarcode, onFailure }: ScannerProps): ReactEle
       <select
         aria-label="Scan a label"
         value=""
-        onChange={event => scan(Number(event.target.value))}
+        onPointerDown={() => setSerialFieldInert(true)}
+        onBlur={() => setSerialFieldInert(false)}
+        onChange={event => {
+          scan(Number(event.target.value));
+          event.target.blur();
+        }}
       >
         <option value="" disabled>
           Labels

@@ -5,7 +5,7 @@ import { App } from "../../src/App";
 import { createServices } from "../../src/store/services";
 import { showsControls } from "./address";
 import { Controls } from "./Controls";
-import { keepFocusAfterEnter } from "./keep-focus";
+import { keepFocusOnTaps } from "./keep-focus";
 import { previewDevice } from "./preview-device";
 import "./preview.css";
 
@@ -20,5 +20,5 @@ function Preview(): ReactElement {
   );
 }
 
-keepFocusAfterEnter();
+keepFocusOnTaps();
 registerRootComponent(Preview);

@@ -1,11 +1,20 @@
-/** react-native-web ignores `submitBehavior`, and would blur the serial field after each Enter. */
-export function keepFocusAfterEnter(): void {
-  function onKeyDown({ key, target }: KeyboardEvent): void {
-    const isSerialField = target instanceof HTMLInputElement && target.enterKeyHint === "enter";
-    if (key !== "Enter" || !isSerialField) return;
+const SERIAL_FIELD = 'input[enterkeyhint="enter"]';
 
-    target.addEventListener("focusout", () => target.focus(), { signal: AbortSignal.timeout(100) });
+/** On a phone, tapping a button leaves the focus in its field. A browser would move it. */
+export function keepFocusOnTaps(): void {
+  document.addEventListener("mousedown", event => {
+    const isField =
+      event.target instanceof Element && event.target.closest("input,textarea,select");
+    const isTyping = document.activeElement instanceof HTMLInputElement;
+
+    if (isTyping && !isField) event.preventDefault();
+  });
+}
+
+/** The serial field takes the focus back from anything, which would close the list of labels. */
+export function setSerialFieldInert(isInert: boolean): void {
+  for (const field of document.querySelectorAll<HTMLInputElement>(SERIAL_FIELD)) {
+    field.inert = isInert;
+    if (!isInert) field.focus();
   }
-
-  document.addEventListener("keydown", onKeyDown, { capture: true });
 }

@@ -1,7 +1,18 @@
+body {
+  background: #2c3436;
+}
+
+/* As wide as the largest phones. */
+#root {
+  max-width: 440px;
+  margin: 0 auto;
+  overflow: hidden;
+}
+
 .preview-drawer {
   position: fixed;
   top: 50%;
-  left: 0;
+  left: max(0px, 50% - 220px);
   z-index: 10000;
   display: flex;
   align-items: center;

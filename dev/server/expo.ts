@@ -10,17 +10,28 @@ const repository = fileURLToPath(new URL("../..", import.meta.url));
 // Run without npx or a shell in between, so that a signal reaches Expo itself.
 const expoCli = createRequire(import.meta.url).resolve("expo/bin/cli");
 
-function startExpo(options: string[], localhost: boolean, stdio: StdioOptions): ChildProcess {
-  const env = {
-    ...process.env,
-    EXPO_OFFLINE: "1",
-    EXPO_NO_TELEMETRY: "1",
-    // Stops Metro from announcing itself to the network over Bonjour.
-    ...(localhost && { EXPO_UNSTABLE_HEADLESS: "1" }),
-  };
-  const command = [expoCli, "start", ...options, localhost ? "--localhost" : "--lan"];
+type ExpoSettings = { hostOption: string; env: Record<string, string> };
 
-  return spawn(process.execPath, command, { cwd: repository, env, stdio });
+export function expoSettings(localhost: boolean): ExpoSettings {
+  const env = { EXPO_NO_TELEMETRY: "1" };
+
+  // Offline, Expo drops the developer's account, and Expo Go on an iPhone refuses to open the app.
+  if (!localhost) return { hostOption: "--lan", env };
+
+  // Headless stops Metro from announcing itself to the network over Bonjour.
+  const offline = { EXPO_OFFLINE: "1", EXPO_UNSTABLE_HEADLESS: "1" };
+  return { hostOption: "--localhost", env: { ...env, ...offline } };
+}
+
+function startExpo(options: string[], localhost: boolean, stdio: StdioOptions): ChildProcess {
+  const { hostOption, env } = expoSettings(localhost);
+  const command = [expoCli, "start", ...options, hostOption];
+
+  return spawn(process.execPath, command, {
+    cwd: repository,
+    env: { ...process.env, ...env },
+    stdio,
+  });
 }
 
 /** It gets the terminal, because Expo shows its QR code and takes keys only on one. */

@@ -2,6 +2,7 @@ import { CameraView } from "expo-camera";
 import { useImperativeHandle, useRef, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { PhotoCameraProps } from "./device";
+import { useReadyDeadline } from "./useReadyDeadline";
 
 // On Android a capture that starts while the camera is opening never ends.
 const CAPTURE_TIMEOUT_MS = 10_000;
@@ -21,6 +22,7 @@ function capture(view: CameraView): Promise<string> {
 
 export function PhotoCamera({ ref, onReady, onFailure }: PhotoCameraProps): ReactNode {
   const view = useRef<CameraView>(null);
+  const markReady = useReadyDeadline(onFailure);
 
   useImperativeHandle(ref, () => ({
     takePhoto: () =>
@@ -31,7 +33,10 @@ export function PhotoCamera({ ref, onReady, onFailure }: PhotoCameraProps): Reac
     <CameraView
       ref={view}
       style={StyleSheet.absoluteFill}
-      onCameraReady={onReady}
+      onCameraReady={() => {
+        markReady();
+        onReady();
+      }}
       onMountError={onFailure}
     />
   );

@@ -1,5 +1,4 @@
 import {
-  addExpirationListener,
   BackgroundTaskResult,
   BackgroundTaskStatus,
   getStatusAsync,
@@ -7,25 +6,18 @@ import {
 } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 
-type Flush = (stop: AbortSignal) => Promise<void>;
-
 // Registering a name again changes nothing, so a new interval needs a new name.
 const TASK = "flush-outbox";
 const INTERVAL_MINUTES = 15;
 
 /** Call this while the bundle loads: the system unregisters a task that it finds undefined. */
-export function defineBackgroundFlush(flush: Flush): void {
+export function defineBackgroundFlush(flush: () => Promise<void>): void {
   defineTask(TASK, async () => {
-    const stop = new AbortController();
-    const expiry = addExpirationListener(() => stop.abort());
-
     try {
-      await flush(stop.signal);
+      await flush();
       return BackgroundTaskResult.Success;
     } catch {
       return BackgroundTaskResult.Failed;
-    } finally {
-      expiry.remove();
     }
   });
 }

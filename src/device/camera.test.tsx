@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { CameraView } from "expo-camera";
 import { createRef } from "react";
+import { Platform } from "react-native";
 import { camera } from "./camera";
 import type { Shutter } from "./device";
 
@@ -23,7 +24,17 @@ const onFailure = jest.fn();
 
 const view = () => screen.UNSAFE_getByType(CameraView);
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
+
+afterEach(() => jest.useRealTimers());
+
+function renderScanner(zoom = "none") {
+  render(<camera.Scanner torch zoom={zoom} onBarcode={onBarcode} onFailure={onFailure} />);
+  fireEvent(view(), "layout", { nativeEvent: { layout: { x: 0, y: 0, width: 358, height: 190 } } });
+}
 
 it.each([
   ["granted", true, "granted"],
@@ -38,21 +49,47 @@ it.each([
 });
 
 describe("the scanner", () => {
-  beforeEach(() => {
-    render(<camera.Scanner torch zoom={0.25} onBarcode={onBarcode} onFailure={onFailure} />);
-  });
+  beforeEach(() => renderScanner());
 
-  it("looks for no retail barcode", () => {
+  function readAt(x, y, width, height) {
+    const bounds = { origin: { x, y }, size: { width, height } };
+    fireEvent(view(), "barcodeScanned", { type: "code128", data: "QT4B000017", bounds });
+  }
+
+  it("looks for the labels of headsets and cartons, and for no retail barcode", () => {
     expect(view().props.barcodeScannerSettings.barcodeTypes).toEqual([
       "code128",
       "qr",
       "datamatrix",
+      "pdf417",
       "code39",
     ]);
   });
 
-  it("lights the torch and zooms", () => {
-    expect(view().props).toMatchObject({ enableTorch: true, zoom: 0.25 });
+  it("lights the torch", () => {
+    expect(view().props.enableTorch).toBe(true);
+  });
+
+  it.each([
+    ["above", 80, -110],
+    ["below", 80, 240],
+    ["left of", -260, 70],
+    ["right of", 400, 70],
+  ])("drops a barcode %s the strip that is on screen", (_, x, y) => {
+    readAt(x, y, 200, 50);
+
+    expect(onBarcode).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ["in the middle", 80, 70, 200, 50],
+    ["that is mostly out of view", 80, -40, 200, 50],
+    ["larger than the view", -30, -60, 420, 320],
+    ["with empty bounds", 0, 0, 0, 0],
+  ])("takes a barcode %s", (_, x, y, width, height) => {
+    readAt(x, y, width, height);
+
+    expect(onBarcode).toHaveBeenCalled();
   });
 
   it.each([
@@ -85,15 +122,54 @@ describe("the scanner", () => {
   });
 });
 
+describe("each step of the zoom", () => {
+  function zoomValuesOn(platform) {
+    const replaced = jest.replaceProperty(Platform, "OS", platform);
+    const values = ["none", "medium", "close"].map(zoom => {
+      renderScanner(zoom);
+      return view().props.zoom;
+    });
+
+    replaced.restore();
+    return values;
+  }
+
+  it("magnifies on an Android camera that reaches only 4x", () => {
+    expect(zoomValuesOn("android").map(value => Math.max(1, value * 4))).toEqual([1, 1.2, 2]);
+  });
+
+  it("stays usable on an iPhone camera that reaches 120x", () => {
+    expect(zoomValuesOn("ios").map(value => Math.round(120 ** value))).toEqual([1, 2, 3]);
+  });
+});
+
+describe.each(["Scanner", "PhotoCamera"])("%s, a few seconds after opening", name => {
+  const Camera = camera[name];
+
+  beforeEach(() => {
+    render(<Camera zoom="none" onReady={onReady} onFailure={onFailure} />);
+  });
+
+  it("fails if the camera is busy, which Android never reports", () => {
+    jest.advanceTimersByTime(6_000);
+
+    expect(onFailure).toHaveBeenCalledTimes(1);
+  });
+
+  it("goes on if the camera became ready", () => {
+    fireEvent(view(), "cameraReady");
+    jest.advanceTimersByTime(60_000);
+
+    expect(onFailure).not.toHaveBeenCalled();
+  });
+});
+
 describe("the photo camera", () => {
   const shutter = createRef<Shutter>();
 
   beforeEach(() => {
-    jest.useFakeTimers();
     render(<camera.PhotoCamera ref={shutter} onReady={onReady} onFailure={onFailure} />);
   });
-
-  afterEach(() => jest.useRealTimers());
 
   it("says when it is ready", () => {
     fireEvent(view(), "cameraReady");

@@ -9,11 +9,13 @@ export type Barcode = {
   mayMisread: boolean;
 };
 
+/** A step magnifies differently on each phone, so none is named "2x". */
+export type Zoom = "none" | "medium" | "close";
+
 export type ScannerProps = {
   torch: boolean;
-  /** From 0 to 1. */
-  zoom: number;
-  /** Called for every frame in which a barcode is seen, so many times for one label. */
+  zoom: Zoom;
+  /** Called for every frame in which a barcode is in view, so many times for one label. */
   onBarcode: (barcode: Barcode) => void;
   onFailure: () => void;
 };
@@ -33,7 +35,7 @@ export type Fix = { lat: number; lng: number; accuracyM: number };
 export type FixFailure = "denied" | "switched_off" | "approximate" | "no_fix";
 export type FixResult = { fix: Fix } | { failure: FixFailure };
 
-export type Sound = "added" | "unexpected" | "invalid";
+export type Sound = "added" | "unexpected" | "duplicate" | "invalid";
 
 /** What only a phone can do. Everything else imports its library directly. */
 export type Device = {

@@ -1,6 +1,7 @@
 import { Directory, Paths } from "expo-file-system";
 
 // The system may empty the cache, so whatever is needed without signal is among the documents.
+// plugins/without-ios-backup.ts keeps those out of backups.
 export const folders = {
   photos: new Directory(Paths.document, "photos"),
   copies: new Directory(Paths.document, "copies"),

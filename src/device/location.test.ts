@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { location } from "./location";
 
 jest.mock("expo-location", () => ({
@@ -32,6 +33,7 @@ const after = (ms: number, value: unknown) => new Promise(done => setTimeout(don
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  jest.replaceProperty(Platform, "OS", "android");
   gps.hasServicesEnabledAsync.mockResolvedValue(true);
   gps.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, status: "undetermined" });
   prompt.mockResolvedValue({ granted: true });
@@ -64,12 +66,22 @@ it.each([101, 0, -1, null])("waits for better than an accuracy of %s", async acc
 });
 
 it("passes over the position that an iPhone remembers from the last stop", async () => {
+  jest.replaceProperty(Platform, "OS", "ios");
   const { result } = await startSearch();
 
   reportPosition(5, 600_000);
   reportPosition(35);
 
   expect(await result).toMatchObject({ fix: { accuracyM: 35 } });
+});
+
+it("takes a fix on an Android phone whose clock is ten minutes fast", async () => {
+  const { result } = await startSearch();
+
+  reportPosition(5, 600_000);
+  reportPosition(35);
+
+  expect(await result).toMatchObject({ fix: { accuracyM: 5 } });
 });
 
 it("keeps fixes coming for someone who stands still, with no system dialog", async () => {

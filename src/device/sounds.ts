@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from "expo-audio";
 import added from "../../assets/sounds/added.wav";
+import duplicate from "../../assets/sounds/duplicate.wav";
 import invalid from "../../assets/sounds/invalid.wav";
 import unexpected from "../../assets/sounds/unexpected.wav";
 import { ignore } from "../lib/errors";
@@ -21,6 +22,7 @@ async function createPlayers(): Promise<Players> {
   return {
     added: createAudioPlayer(added, options),
     unexpected: createAudioPlayer(unexpected, options),
+    duplicate: createAudioPlayer(duplicate, options),
     invalid: createAudioPlayer(invalid, options),
   };
 }

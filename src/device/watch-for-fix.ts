@@ -5,6 +5,7 @@ import {
   type LocationObject,
   type LocationOptions,
 } from "expo-location";
+import { Platform } from "react-native";
 import { ignore } from "../lib/errors";
 import type { Fix } from "./device";
 
@@ -21,7 +22,8 @@ const OPTIONS: LocationOptions = {
 const OLDEST_FIX_MS = 30_000;
 
 function toGoodFix({ coords, timestamp }: LocationObject): Fix | null {
-  if (Date.now() - timestamp > OLDEST_FIX_MS) return null;
+  // Android stamps a fix with satellite time, so on a phone whose clock is fast all would look old.
+  if (Platform.OS === "ios" && Date.now() - timestamp > OLDEST_FIX_MS) return null;
 
   // Zero or less means that the phone doesn't know how far off it is.
   const accuracyM = coords.accuracy ?? 0;

@@ -11,13 +11,10 @@ export type LocationSearch = {
 async function explainThenFind({ location }: Device, signal: AbortSignal): Promise<FixResult> {
   const isFirstTime = (await location.permission().catch(() => "denied")) === "undetermined";
 
-  if (
-    isFirstTime &&
-    !(await askToConfirm({ ...privacy, label: "Continue", cancelLabel: "Not now" }))
-  ) {
-    return { failure: "denied" };
-  }
-  return location.findFix(signal);
+  // Apple rejects an explanation that offers a way around the system's prompt (guideline 5.1.1).
+  if (isFirstTime) await askToConfirm({ ...privacy, label: "Continue", hidesCancel: true });
+
+  return signal.aborted ? { failure: "no_fix" } : location.findFix(signal);
 }
 
 export function startLocationSearch(

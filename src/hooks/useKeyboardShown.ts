@@ -1,22 +1,18 @@
-import { useSyncExternalStore } from "react";
-import { Keyboard } from "react-native";
-
-function subscribe(onChange: () => void): () => void {
-  const shown = Keyboard.addListener("keyboardDidShow", onChange);
-  const hidden = Keyboard.addListener("keyboardDidHide", onChange);
-
-  return () => {
-    shown.remove();
-    hidden.remove();
-  };
-}
-
-// With a hardware scanner attached, iOS reports a keyboard that is only a thin toolbar.
-const TOOLBAR_HEIGHT = 100;
+import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from "react";
+import { isKeyboardShown, watchKeyboard } from "../lib/keyboard";
 
 export function useKeyboardShown(): boolean {
-  return useSyncExternalStore(
-    subscribe,
-    () => Keyboard.isVisible() && (Keyboard.metrics()?.height ?? 0) > TOOLBAR_HEIGHT,
-  );
+  return useSyncExternalStore(watchKeyboard, isKeyboardShown);
+}
+
+/** Android's back button hides the keyboard without a blur, so a field has no event for it. */
+export function useOnKeyboardHidden(onHidden: () => void): void {
+  const isShown = useKeyboardShown();
+  const wasShown = useRef(false);
+  const notify = useEffectEvent(onHidden);
+
+  useEffect(() => {
+    if (wasShown.current && !isShown) notify();
+    wasShown.current = isShown;
+  }, [isShown]);
 }

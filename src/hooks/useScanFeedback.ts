@@ -33,12 +33,10 @@ export function useScanFeedback(): ScanFeedback {
     setOutcome(next);
     AccessibilityInfo.announceForAccessibility(`${next.serial ?? ""} ${next.message}`);
 
-    if (next.kind === "duplicate") {
-      Vibration.vibrate(DUPLICATE_BUZZ_MS);
-      return;
-    }
+    if (next.kind === "duplicate") Vibration.vibrate(DUPLICATE_BUZZ_MS);
+    else haptics[next.kind]().catch(ignore);
 
-    haptics[next.kind]().catch(ignore);
+    // A duplicate has a sound too, because an iPhone may not vibrate while its camera is on.
     if (preferences.state.getState().scanSound) device.playSound(next.kind);
   }
 

@@ -2,22 +2,36 @@ const OUT_OF_VIEW_MS = 1_500;
 
 type Sighting = { lastSeenAt: number; reads: number; hasPassed: boolean };
 
-/** Whether this read of a label counts as a scan. It must be read `readsNeeded` times first. */
-export type LabelGate = (text: string, readsNeeded: number, now: number) => boolean;
+export type LabelGate = {
+  /** Whether this read counts as a scan. The label must have been read `readsNeeded` times. */
+  passes: (text: string, readsNeeded: number, now: number) => boolean;
+  /** For a read while scanning is paused: it counts for nothing, but its label stays in view. */
+  keepInView: (text: string, now: number) => void;
+};
 
 /** A camera reports a label in every frame. The gate lets it pass once each time it comes into view. */
 export function createLabelGate(): LabelGate {
   const inView = new Map<string, Sighting>();
 
-  return (text, readsNeeded, now) => {
+  function keepInView(text: string, now: number): Sighting {
     for (const [label, { lastSeenAt }] of inView) {
       if (now - lastSeenAt > OUT_OF_VIEW_MS) inView.delete(label);
     }
 
-    const { reads, hasPassed } = inView.get(text) ?? { reads: 0, hasPassed: false };
-    const passes = !hasPassed && reads + 1 >= readsNeeded;
+    const sighting = { reads: 0, hasPassed: false, ...inView.get(text), lastSeenAt: now };
+    inView.set(text, sighting);
+    return sighting;
+  }
 
-    inView.set(text, { lastSeenAt: now, reads: reads + 1, hasPassed: hasPassed || passes });
-    return passes;
-  };
+  function passes(text: string, readsNeeded: number, now: number): boolean {
+    const sighting = keepInView(text, now);
+
+    sighting.reads += 1;
+    if (sighting.hasPassed || sighting.reads < readsNeeded) return false;
+
+    sighting.hasPassed = true;
+    return true;
+  }
+
+  return { passes, keepInView };
 }

@@ -1,6 +1,7 @@
 import { AccessibilityInfo, Keyboard } from "react-native";
 import type { ZodString } from "zod";
 import { createStore } from "zustand/vanilla";
+import { isKeyboardShown } from "../lib/keyboard";
 
 export type Choice = { label: string; isDestructive?: boolean };
 
@@ -10,6 +11,7 @@ type Question<Option extends Choice> = {
   field?: { label: string; schema: ZodString };
   choices: Option[];
   cancelLabel?: string;
+  hidesCancel?: boolean;
 };
 
 export type OpenQuestion = Question<Choice> & {
@@ -34,7 +36,8 @@ export function showQuestion<Option extends Choice>(
   question: Question<Option>,
 ): Promise<{ choice: Option; text: string } | null> {
   cancelQuestion();
-  Keyboard.dismiss();
+  // Dismissing also blurs the field, and a hardware scanner's field must keep the focus.
+  if (isKeyboardShown()) Keyboard.dismiss();
   AccessibilityInfo.announceForAccessibility(question.title);
   asked += 1;
 

@@ -12,14 +12,15 @@ export type Services = PhoneServices & {
   publicApi: Api;
   session: Session;
   preferences: Preferences;
-  flushInBackground: (stop: AbortSignal) => Promise<void>;
+  flushInBackground: () => Promise<void>;
 };
 
 export function createServices(device: Device): Services {
   const phone = { device, connection: createConnection(), photos: createPhotos(device) };
   const session = createSession(phone);
 
-  async function flush(): Promise<void> {
+  // Progress is on disk after each item, so the system may suspend the app at any point.
+  async function flushInBackground(): Promise<void> {
     await session.restore();
 
     const now = session.state.getState();
@@ -31,10 +32,6 @@ export function createServices(device: Device): Services {
     session,
     publicApi: createApi(device, phone.connection.noteContact),
     preferences: createPreferences(),
-
-    async flushInBackground(stop) {
-      // Progress is on disk after each item, so the system may suspend the app at any point.
-      await Promise.race([flush(), new Promise(done => stop.addEventListener("abort", done))]);
-    },
+    flushInBackground,
   };
 }

@@ -34,7 +34,7 @@ export function FindScreen(): ReactNode {
       <Header title="Find a headset" />
 
       <Pinned>
-        <Viewfinder labels={labels} outcome={outcome} onScan={find} />
+        <Viewfinder outcome={outcome} onScan={find} />
         <SerialField onEntry={find} />
       </Pinned>
 

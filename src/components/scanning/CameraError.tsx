@@ -7,7 +7,7 @@ import { Text } from "../ui/Text";
 
 const words = {
   forbidden: { cause: "Baton isn't allowed to use the camera.", button: "Allow camera" },
-  failed: { cause: "The camera didn't start.", button: "Try again" },
+  failed: { cause: "The camera didn't start. Another app may be using it.", button: "Try again" },
 };
 
 /** Stands where the camera's picture would be. `instead` says how to go on without it. */

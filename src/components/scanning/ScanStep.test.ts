@@ -15,6 +15,7 @@ import {
   see,
   showLabel,
   tap,
+  type,
 } from "../../../testing/user";
 
 let company;
@@ -48,10 +49,11 @@ it("reopens with 25 rows after being killed as row 25 is signalled", async () =>
   await see("East Depot · 25 of 60");
 });
 
-it("gives added, unexpected and invalid each their own sound", async () => {
+it("gives added, unexpected, invalid and duplicate each their own sound", async () => {
   await scan(phone, A, X, "https://example.com/help");
+  await enterSerial(A);
 
-  expect(phone.sounds).toEqual(["added", "unexpected", "invalid"]);
+  expect(phone.sounds).toEqual(["added", "unexpected", "invalid", "duplicate"]);
 });
 
 it("is silent once scan sounds are turned off in Profile", async () => {
@@ -77,13 +79,22 @@ it("vibrates for a duplicate, but not for a label that only stays in view", asyn
   expect(vibrate).toHaveBeenCalledTimes(1);
 });
 
-it("adds an unlisted Code 39 serial only after a second read", async () => {
-  showLabel(phone, "VR2K000978", true);
-  showLabel(phone, X, true);
-  showLabel(phone, X, true);
+it("adds a Code 39 serial only after a second read, even a listed one", async () => {
+  showLabel(phone, B, true);
+  showLabel(phone, A, true);
   showLabel(phone, A, true);
 
-  await eventually(() => expect(scannedRows()).toEqual([A, X]));
+  await eventually(() => expect(scannedRows()).toEqual([A]));
+});
+
+it("takes a hardware scan again while a search's results are on screen", async () => {
+  await tap("Search");
+  fireEvent(await type("Search this list", "vr2k"), "blur");
+  await see("Showing only serials that contain VR2K");
+
+  await enterSerial(A);
+
+  await see("Scanned 1");
 });
 
 it("asks once for a carton label, and marks its rows", async () => {
@@ -107,7 +118,7 @@ it("hands the torch and the zoom to the camera", async () => {
   await tap("Turn torch on");
   await tap("Zoom in");
 
-  expect([...phone.cameras]).toMatchObject([{ torch: true, zoom: 0.12 }]);
+  expect([...phone.cameras]).toMatchObject([{ torch: true, zoom: "medium" }]);
 });
 
 it("leaves typing when the camera fails", async () => {

@@ -1,6 +1,6 @@
 import { formatCount } from "@baton/domain";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { closeScreen } from "../../hooks/close-screen";
 import type { Action } from "../../hooks/useAction";
 import { useDiscardDraft } from "../../hooks/useDiscardDraft";
@@ -13,15 +13,13 @@ import type { Filter } from "../../views/scanning/listing";
 import { headsetsSoFar, tallyRows, type ScanRules } from "../../views/scanning/scan-rules";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
-import { noAutocorrect, Field } from "../ui/Field";
 import { Header } from "../ui/Header";
-import { IconButton } from "../ui/IconButton";
 import { Progress } from "../ui/Progress";
 import { Pinned, Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { ScanFilters } from "./ScanFilters";
 import { ScanList } from "./ScanList";
-import { SerialField } from "./SerialField";
+import { ScanTools } from "./ScanTools";
 import { Viewfinder } from "./Viewfinder";
 
 type Props = {
@@ -39,7 +37,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
   const { outcome, scan, undo } = useScanning(draft, rules);
   const discardDraft = useDiscardDraft();
   const [filter, setFilter] = useState<Filter>("scanned");
-  const [search, setSearch] = useState<string | null>(null);
+  const [search, setSearch] = useState("");
   const isTyping = useKeyboardShown();
 
   const { goal } = rules;
@@ -64,30 +62,8 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
 
       <Pinned>
         {goal && <Progress done={count} total={goal.expected} />}
-        <Viewfinder labels={rules.labels} outcome={outcome} onScan={scan} onUndo={undo} />
-
-        <View style={styles.tools}>
-          <View style={styles.field}>
-            {search === null ? (
-              <SerialField onEntry={scan} />
-            ) : (
-              <Field
-                {...noAutocorrect}
-                autoFocus
-                icon="search"
-                label="Search this list"
-                onChangeText={setSearch}
-              />
-            )}
-          </View>
-
-          <IconButton
-            icon={search === null ? "search" : "x"}
-            label={search === null ? "Search" : "Stop searching"}
-            onPress={() => setSearch(search === null ? "" : null)}
-          />
-          <IconButton icon="trash-2" label="Discard draft" onPress={discard} />
-        </View>
+        <Viewfinder outcome={outcome} onScan={scan} onUndo={undo} />
+        <ScanTools search={search} onSearch={setSearch} onEntry={scan} onDiscard={discard} />
       </Pinned>
 
       <ScanFilters tally={tally} rules={rules} chosen={filter} onChoose={setFilter} />
@@ -97,7 +73,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
         pages={pages}
         rules={rules}
         filter={filter}
-        search={search?.trim().toUpperCase() ?? ""}
+        search={search}
       />
 
       {!isTyping && (
@@ -111,6 +87,4 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
 
 const styles = StyleSheet.create({
   count: { marginRight: space.xs },
-  tools: { flexDirection: "row", alignItems: "center", marginRight: -space.xs },
-  field: { flex: 1, marginRight: space.xs },
 });

@@ -1,56 +1,52 @@
-import { useIsFocused } from "expo-router";
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { Keyboard, type TextInput } from "react-native";
-import { useStore } from "zustand";
-import { useKeyboardShown } from "../../hooks/useKeyboardShown";
+import type { TextInput } from "react-native";
+import { useScanFeedback } from "../../hooks/useScanFeedback";
+import { useScannerFocus } from "../../hooks/useScannerFocus";
 import { createTypedEntry } from "../../lib/typed-entry";
-import { questions } from "../../store/question";
+import { isQuestionOpen } from "../../store/question";
+import { showFailure } from "../../store/toast";
+import { rejection } from "../../views/scanning/outcome";
 import { noAutocorrect, Field } from "../ui/Field";
 import { IconButton } from "../ui/IconButton";
-
-// Android runs focus() ahead of a prop that changed in the same frame.
-const PROP_ARRIVES_WITHIN_MS = 50;
 
 type Props = { onEntry: (text: string) => void };
 
 /**
  * Holds the focus without a keyboard on screen, so that a hardware scanner can type one serial
- * after another. A tap brings the keyboard up.
+ * after another, each ended by Enter or Tab. A tap brings the keyboard up.
  */
 export function SerialField({ onEntry }: Props): ReactNode {
   const input = useRef<TextInput>(null);
   const [entry] = useState(createTypedEntry);
-  const [wantsKeyboard, setWantsKeyboard] = useState(false);
-  const isTyping = useKeyboardShown();
-  const isQuestionOpen = useStore(questions, state => state.open !== null);
-  const shouldHoldFocus = useIsFocused() && !isQuestionOpen;
+  const [submitCount, setSubmitCount] = useState(0);
+  const { signal } = useScanFeedback();
 
+  // clear() is ignored unless TextInput has rendered since the last key, so it waits for a render.
+  // By then the next scan may have begun, and its first keys must stay.
   useEffect(() => {
-    if (!shouldHoldFocus) return;
+    if (submitCount > 0 && !entry.isUnfinished()) input.current?.clear();
+  }, [entry, submitCount]);
 
-    // Whether a keyboard shows is settled as the focus arrives, so a change needs a new focus.
-    const field = input.current;
-    const timer = setTimeout(() => field?.focus(), PROP_ARRIVES_WITHIN_MS);
-
-    return () => {
-      clearTimeout(timer);
-      field?.blur();
-    };
-  }, [shouldHoldFocus, wantsKeyboard]);
-
-  useEffect(() => {
-    if (!isTyping) return;
-
-    const subscription = Keyboard.addListener("keyboardDidHide", () => setWantsKeyboard(false));
-    return () => subscription.remove();
-  }, [isTyping]);
-
-  function submit(text: string): void {
-    const typed = entry.submitted(text);
-
-    input.current?.clear();
-    if (typed !== null) onEntry(typed);
+  function refuseScan(): void {
+    signal(rejection("Not added"));
+    // The question's backdrop covers the result line, and a toast shows above it.
+    showFailure(new Error("Not added. Answer the question, then scan it again."));
   }
+
+  function submit(): void {
+    for (const text of entry.end()) {
+      if (isQuestionOpen()) refuseScan();
+      else onEntry(text);
+    }
+    setSubmitCount(count => count + 1);
+  }
+
+  function change(text: string): void {
+    entry.changed(text);
+    if (text.endsWith("\t")) submit();
+  }
+
+  const { showsKeyboard, setWantsKeyboard, onFocus, onBlur } = useScannerFocus(input, submit);
 
   // The field is uncontrolled: a scanner types faster than a controlled one can follow.
   return (
@@ -59,21 +55,22 @@ export function SerialField({ onEntry }: Props): ReactNode {
       ref={input}
       icon="edit-3"
       label="Type a serial"
-      showSoftInputOnFocus={wantsKeyboard}
+      showSoftInputOnFocus={showsKeyboard}
       submitBehavior="submit"
       enterKeyHint="enter"
+      onFocus={onFocus}
+      onBlur={onBlur}
       onPressIn={() => setWantsKeyboard(true)}
-      onChangeText={entry.changed}
-      onSubmitEditing={event => submit(event.nativeEvent.text)}
+      onChangeText={change}
+      onSubmitEditing={submit}
       end={
-        wantsKeyboard && (
-          <IconButton
-            look="bare"
-            icon="chevron-down"
-            label="Hide keyboard"
-            onPress={() => setWantsKeyboard(false)}
-          />
-        )
+        // TalkBack's double tap on the field sends no onPressIn, so it needs a button.
+        <IconButton
+          look="quiet"
+          icon={showsKeyboard ? "chevron-down" : "chevron-up"}
+          label={showsKeyboard ? "Hide keyboard" : "Show keyboard"}
+          onPress={() => setWantsKeyboard(!showsKeyboard)}
+        />
       }
     />
   );

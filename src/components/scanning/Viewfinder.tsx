@@ -1,9 +1,8 @@
-import { readLabel, type LabelContext } from "@baton/domain";
 import { useKeepAwake } from "expo-keep-awake";
 import { useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import type { Barcode } from "../../device/device";
+import type { Barcode, Zoom } from "../../device/device";
 import type { Action } from "../../hooks/useAction";
 import { useCameraPermission } from "../../hooks/useCameraPermission";
 import { useKeyboardShown } from "../../hooks/useKeyboardShown";
@@ -17,47 +16,39 @@ import { AimCorners } from "./AimCorners";
 import { CameraError } from "./CameraError";
 import { OutcomeLine, outcomeLooks } from "./OutcomeLine";
 
-// The same value magnifies differently on each phone, so the steps have no "2x" names.
-const ZOOM_STEPS = [0, 0.12, 0.25];
+const NEXT_ZOOM: Record<Zoom, Zoom> = { none: "medium", medium: "close", close: "none" };
 
 const ROOMY_HEIGHT = 720;
 
-function readsNeeded({ text, mayMisread }: Barcode, labels: LabelContext): number {
-  // While the user reads a question, the camera points anywhere.
-  if (isQuestionOpen()) return Infinity;
-  if (!mayMisread) return 1;
-
-  const reading = readLabel(text, labels);
-  if (reading.kind !== "serial") return 2;
-
-  return labels.listed?.has(reading.serial) || labels.isKnown(reading.serial) ? 1 : 2;
-}
-
 type Props = {
-  labels: LabelContext;
   outcome: ScanOutcome | null;
   onScan: (text: string) => void;
   onUndo?: Action;
 };
 
-export function Viewfinder({ labels, outcome, onScan, onUndo }: Props): ReactNode {
+export function Viewfinder({ outcome, onScan, onUndo }: Props): ReactNode {
   const { Scanner } = useServices().device.camera;
   const camera = useCameraPermission();
-  const [passes] = useState(createLabelGate);
+  const [gate] = useState(createLabelGate);
   const [torch, setTorch] = useState(false);
-  const [zoomStep, setZoomStep] = useState(0);
+  const [zoom, setZoom] = useState<Zoom>("none");
   // On Android a second camera view stops the first for good, so a covered screen gives its up.
   const isFocused = useIsFocused();
   const isTyping = useKeyboardShown();
   const { height, fontScale } = useWindowDimensions();
   const isShortOfRoom = height / fontScale < ROOMY_HEIGHT;
   const isUsable = camera.status === "usable";
-  const isZoomedIn = zoomStep === ZOOM_STEPS.length - 1;
+  const isZoomedIn = zoom === "close";
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  function see(barcode: Barcode): void {
-    if (passes(barcode.text, readsNeeded(barcode, labels), Date.now())) onScan(barcode.text);
+  function onBarcode({ text, mayMisread }: Barcode): void {
+    // While the user reads a question, the camera points anywhere.
+    if (isQuestionOpen()) return gate.keepInView(text, Date.now());
+
+    // A listed serial is read twice too: serials run in sequence, so a misread is often listed.
+    const readsNeeded = mayMisread ? 2 : 1;
+    if (gate.passes(text, readsNeeded, Date.now())) onScan(text);
   }
 
   return (
@@ -66,8 +57,8 @@ export function Viewfinder({ labels, outcome, onScan, onUndo }: Props): ReactNod
         {isUsable && isFocused && !isTyping && (
           <Scanner
             torch={torch}
-            zoom={ZOOM_STEPS[zoomStep] ?? 0}
-            onBarcode={see}
+            zoom={zoom}
+            onBarcode={onBarcode}
             onFailure={camera.reportFailure}
           />
         )}
@@ -89,9 +80,9 @@ export function Viewfinder({ labels, outcome, onScan, onUndo }: Props): ReactNod
                 />
                 <IconButton
                   icon={isZoomedIn ? "zoom-out" : "zoom-in"}
-                  look={zoomStep > 0 ? "lit" : "overlay"}
+                  look={zoom === "none" ? "overlay" : "lit"}
                   label={isZoomedIn ? "Zoom out" : "Zoom in"}
-                  onPress={() => setZoomStep(isZoomedIn ? 0 : zoomStep + 1)}
+                  onPress={() => setZoom(NEXT_ZOOM[zoom])}
                 />
               </View>
             </>

@@ -38,8 +38,14 @@ export function Field({ label, icon, mono, error, end, ...input }: Props): React
           placeholderTextColor={palette.neutral}
           cursorColor={palette.accent}
           {...input}
-          onFocus={() => setHasFocus(true)}
-          onBlur={() => setHasFocus(false)}
+          onFocus={event => {
+            setHasFocus(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={event => {
+            setHasFocus(false);
+            input.onBlur?.(event);
+          }}
           style={[styles.input, mono && monospace, input.multiline && styles.tall]}
         />
         {end}

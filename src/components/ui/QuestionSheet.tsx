@@ -53,7 +53,7 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
         </ScrollView>
 
         <Buttons>
-          <Button label={cancelLabel} onPress={cancelQuestion} />
+          {!question.hidesCancel && <Button label={cancelLabel} onPress={cancelQuestion} />}
           {choices.map(choice => (
             <Button
               key={choice.label}
