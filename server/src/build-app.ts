@@ -48,7 +48,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     logger: logger ? withoutSecrets(logger) : false,
     logController: new OneLinePerRequest(),
     bodyLimit: LARGEST_BODY_MB * 1024 * 1024,
-    requestTimeout: 2 * MINUTE,
+    // Long enough for the largest body to arrive at 50 kbit/s.
+    requestTimeout: 15 * MINUTE,
     frameworkErrors: sendError,
   });
 

@@ -2,10 +2,13 @@ import { SERVER_TIME_HEADER } from "@baton/domain";
 import { fromByteArray } from "base64-js";
 import { z, type ZodType } from "zod";
 import type { Device } from "../device/device";
-import { failureFromReply, unexpectedReply, noReply, timedOut } from "./failure";
+import { CALL_TIMEOUT_MS, startDeadline, timeoutForSize } from "./deadline";
+import { failureFromReply, noReply, timedOut, unreadableReply, type Reply } from "./failure";
 
-const CALL_TIMEOUT_MS = 15_000;
-const UPLOAD_TIMEOUT_MS = 60_000;
+// The largest copy is a fleet of 100,000, compressed. A compressed reply doesn't give its size.
+const LARGEST_COPY_BYTES = 1_000_000;
+
+const JSON_HEADERS = { "content-type": "application/json" };
 
 type Call = {
   method: "GET" | "POST" | "PUT" | "DELETE";
@@ -13,24 +16,43 @@ type Call = {
   headers?: Record<string, string>;
   body?: string | FormData;
   timeoutMs?: number;
+  /** Takes over from `timeoutMs` once the reply has begun. */
+  downloadTimeoutMs?: (response: Response) => number;
   /** How to read a successful reply, if it isn't JSON. */
   decode?: (response: Response) => Promise<unknown>;
 };
 
-type Reply = { status: number; etag: string | null; body: unknown };
-
 export type WithEtag<Value> = { etag: string | null; value: Value };
+
+type Upload = { clientId: string; file: Blob };
 
 export type Api = {
   get: <T>(path: string, schema: ZodType<T>) => Promise<T>;
-  /** Gives `held` back when the server's copy is the same. */
+  /** Gives `held` back when the server's copy is the same. A large reply gets time for its size. */
   getIfChanged: <T>(path: string, schema: ZodType<T>, held?: WithEtag<T>) => Promise<WithEtag<T>>;
   send: <T>(method: Call["method"], path: string, body: object, schema: ZodType<T>) => Promise<T>;
-  upload: <T>(path: string, form: FormData, schema: ZodType<T>) => Promise<T>;
+  /** These two are the outbox's, and get time for the size of what they send. */
+  sendQueued: <T>(path: string, body: object, schema: ZodType<T>) => Promise<T>;
+  upload: <T>(path: string, form: Upload, schema: ZodType<T>) => Promise<T>;
   /** Gives a data URI. */
   getJpeg: (path: string) => Promise<string>;
   imageSource: (path: string) => { uri: string; headers: Record<string, string> };
 };
+
+function timeToDownload(response: Response): number {
+  return timeoutForSize(Number(response.headers.get("content-length") ?? LARGEST_COPY_BYTES));
+}
+
+/** Rejects if the body doesn't arrive, and gives undefined if it arrives but isn't JSON. */
+async function asJson(response: Response): Promise<unknown> {
+  const text = await response.text();
+
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
 
 async function asJpegUri(response: Response): Promise<string> {
   return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(await response.arrayBuffer()))}`;
@@ -39,7 +61,12 @@ async function asJpegUri(response: Response): Promise<string> {
 // "/9j/" is how every JPEG begins in base64, and a Wi-Fi login page doesn't.
 const jpegUriSchema = z.string().startsWith("data:image/jpeg;base64,/9j/");
 
-type Session = { token: string; ended: AbortSignal; onRejected: () => void };
+type Session = {
+  token: string;
+  ended: AbortSignal;
+  onRejected: () => void;
+  onGoodReply?: () => void;
+};
 
 /** `onContact` hears the server's time after each reply of ours, and null after any other call. */
 export function createApi(
@@ -52,10 +79,9 @@ export function createApi(
     : {};
 
   async function exchange(call: Call): Promise<Reply> {
-    const { method, path, headers, body, timeoutMs = CALL_TIMEOUT_MS, decode } = call;
-    const dueAt = Date.now() + timeoutMs;
-    const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), timeoutMs);
+    const { method, path, headers, body, timeoutMs = CALL_TIMEOUT_MS, decode = asJson } = call;
+    const startedAt = Date.now();
+    const deadline = startDeadline(timeoutMs);
 
     try {
       const response = await device.network.fetch(device.apiUrl + path, {
@@ -64,33 +90,37 @@ export function createApi(
         headers: { ...authorization, ...headers },
         signal: session ? AbortSignal.any([deadline.signal, session.ended]) : deadline.signal,
       });
+      const serverTime = response.headers.get(SERVER_TIME_HEADER);
 
-      // Timers stand still in a pocket. A reply that waited there would teach the clock a stale time.
-      if (Date.now() <= dueAt) onContact(response.headers.get(SERVER_TIME_HEADER));
+      // Timers pause in the background. A reply that waited there would set the clock to a past time.
+      if (Date.now() - startedAt <= CALL_TIMEOUT_MS) onContact(serverTime);
+      if (call.downloadTimeoutMs) deadline.restart(call.downloadTimeoutMs(response));
 
-      const reading = decode && response.ok ? decode(response) : response.json();
-      const content: unknown = await reading.catch(() => undefined);
-
-      return { status: response.status, etag: response.headers.get("etag"), body: content };
+      return {
+        status: response.status,
+        isOurs: serverTime !== null,
+        etag: response.headers.get("etag"),
+        body: await (response.ok ? decode(response) : asJson(response)),
+      };
     } catch {
       if (!session?.ended.aborted) onContact(null);
       throw deadline.signal.aborted ? timedOut() : noReply();
     } finally {
-      clearTimeout(timer);
-      // The call is over. This only takes its listener off the session's signal.
-      deadline.abort();
+      deadline.end();
     }
   }
 
-  function read<T>({ status, body }: Reply, schema: ZodType<T>): T {
-    if (status >= 300) {
-      const failure = failureFromReply(status, body);
+  function read<T>(reply: Reply, schema: ZodType<T>): T {
+    if (reply.status >= 300) {
+      const failure = failureFromReply(reply);
       if (failure.kind === "signed_out") session?.onRejected();
       throw failure;
     }
 
-    const parsed = schema.safeParse(body);
-    if (!parsed.success) throw unexpectedReply(status);
+    const parsed = schema.safeParse(reply.body);
+    if (!parsed.success) throw unreadableReply(reply);
+
+    session?.onGoodReply?.();
     return parsed.data;
   }
 
@@ -101,19 +131,44 @@ export function createApi(
 
     async getIfChanged(path, schema, held) {
       const headers = held?.etag ? { "if-none-match": held.etag } : undefined;
-      const reply = await exchange({ method: "GET", path, headers });
+      const reply = await exchange({
+        method: "GET",
+        path,
+        headers,
+        downloadTimeoutMs: timeToDownload,
+      });
+      if (!held || reply.status !== 304) return { etag: reply.etag, value: read(reply, schema) };
 
-      return held && reply.status === 304 ? held : { etag: reply.etag, value: read(reply, schema) };
+      session?.onGoodReply?.();
+      return held;
     },
 
-    async send(method, path, body, schema) {
-      const headers = { "content-type": "application/json" };
-      return read(await exchange({ method, path, headers, body: JSON.stringify(body) }), schema);
+    async send(method, path, payload, schema) {
+      const body = JSON.stringify(payload);
+      return read(await exchange({ method, path, headers: JSON_HEADERS, body }), schema);
     },
 
-    async upload(path, body, schema) {
-      const reply = await exchange({ method: "POST", path, body, timeoutMs: UPLOAD_TIMEOUT_MS });
+    async sendQueued(path, payload, schema) {
+      const body = JSON.stringify(payload);
+      const timeoutMs = timeoutForSize(body.length);
+      const reply = await exchange({
+        method: "POST",
+        path,
+        headers: JSON_HEADERS,
+        body,
+        timeoutMs,
+      });
+
       return read(reply, schema);
+    },
+
+    async upload(path, { clientId, file }, schema) {
+      const body = new FormData();
+      body.append("clientId", clientId);
+      body.append("file", file);
+
+      const timeoutMs = timeoutForSize(file.size);
+      return read(await exchange({ method: "POST", path, body, timeoutMs }), schema);
     },
 
     async getJpeg(path) {

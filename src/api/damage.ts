@@ -39,10 +39,6 @@ export function decideReport(
 }
 
 export async function uploadPhoto(api: Api, id: string, file: Blob): Promise<string> {
-  const form = new FormData();
-  form.append("clientId", id);
-  form.append("file", file);
-
-  const { url } = await api.upload("/media", form, mediaReplySchema);
+  const { url } = await api.upload("/media", { clientId: id, file }, mediaReplySchema);
   return url;
 }

@@ -11,7 +11,7 @@ export type Progress = {
   state: "queued" | "refused" | "set_aside" | "sent";
   attempts: number;
   lastError: string | null;
-  /** How many of the attempts ended in a 500. */
+  /** How many of the attempts ended in a 500 or a timeout. */
   serverFaults: number;
   refusal: Problem | null;
   /** A photo has its url once it is uploaded. */

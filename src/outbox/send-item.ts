@@ -40,5 +40,5 @@ export async function sendItem(context: SendContext, item: OutboxItem): Promise<
   const photoUrls = await uploadPhotos(context, item);
   const body = photoUrls.length > 0 ? { ...work.payload, photoUrls } : work.payload;
 
-  await context.api.send("POST", kindOf(work).path(work), body, savedSchema);
+  await context.api.sendQueued(kindOf(work).path(work), body, savedSchema);
 }

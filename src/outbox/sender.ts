@@ -14,6 +14,11 @@ function pauseAfter(attempts: number): number {
 
 type Attempt = { outcome: "sent" | "refused" | "retry"; progress: Partial<Progress> };
 
+/** A 500 or a timeout may come from this one item. Any other failure would stop the rest too. */
+function isServerFault(error: unknown): boolean {
+  return error instanceof CallFailure && (error.status === 500 || error.problem.code === "timeout");
+}
+
 function failedAttempt(item: OutboxItem, error: unknown): Attempt {
   const tried = { attempts: item.attempts + 1, lastError: messageOf(error) };
 
@@ -21,8 +26,7 @@ function failedAttempt(item: OutboxItem, error: unknown): Attempt {
     return { outcome: "refused", progress: { ...tried, state: "refused", refusal: error.problem } };
   }
 
-  const isServerFault = error instanceof CallFailure && error.status === 500;
-  const serverFaults = item.serverFaults + (isServerFault ? 1 : 0);
+  const serverFaults = item.serverFaults + (isServerFault(error) ? 1 : 0);
   return { outcome: "retry", progress: { ...tried, serverFaults } };
 }
 
@@ -42,18 +46,31 @@ type Context = SendContext & {
   onAnswered: () => void;
 };
 
-/** Gives the function that sends what can be sent: one item at a time, in order. */
-export function createSender(context: Context): () => Promise<void> {
+type Sender = {
+  /** Sends what can be sent: one item at a time, in order. */
+  flush: () => Promise<void>;
+  /** The server has just answered another call, so a long pause before the next try is cut short. */
+  wake: () => void;
+};
+
+export function createSender(context: Context): Sender {
   const { outbox, device, ended, onAnswered } = context;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let pausedAt: number | null = null;
   let hadToWait = false;
 
   function nextItem(): OutboxItem | undefined {
     return ended.aborted ? undefined : nextToSend(outbox.items());
   }
 
-  function retryLater({ attempts }: OutboxItem): void {
-    if (!ended.aborted) retryTimer = setTimeout(() => void flush(), pauseAfter(attempts));
+  function retryIn(ms: number): void {
+    clearTimeout(retryTimer);
+    if (!ended.aborted) retryTimer = setTimeout(() => void flush(), ms);
+  }
+
+  function wake(): void {
+    // The first pause is kept, or each reply of one refresh would send a failing item again.
+    if (pausedAt !== null) retryIn(Math.max(0, pausedAt + FIRST_PAUSE_MS - Date.now()));
   }
 
   async function notifyIfAllSent(): Promise<void> {
@@ -65,6 +82,7 @@ export function createSender(context: Context): () => Promise<void> {
 
   async function sendAll(): Promise<void> {
     clearTimeout(retryTimer);
+    pausedAt = null;
     let wasAnswered = false;
 
     for (let item = nextItem(); item; item = nextItem()) {
@@ -74,7 +92,8 @@ export function createSender(context: Context): () => Promise<void> {
 
       if (outcome === "retry") {
         // The run stops here, so that nothing overtakes this item.
-        retryLater(item);
+        pausedAt = Date.now();
+        retryIn(pauseAfter(item.attempts));
         break;
       }
 
@@ -90,5 +109,5 @@ export function createSender(context: Context): () => Promise<void> {
   const flush = oneAtATime(sendAll);
   ended.addEventListener("abort", () => clearTimeout(retryTimer));
 
-  return flush;
+  return { flush, wake };
 }

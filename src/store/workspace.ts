@@ -47,7 +47,7 @@ export async function openWorkspace(phone: PhoneServices, signIn: SignIn): Promi
   const { device, connection, photos } = phone;
   const { user, ended, onAccount } = signIn;
 
-  const api = createApi(device, connection.noteContact, signIn);
+  const api = createApi(device, connection.noteContact, { ...signIn, onGoodReply: () => wake() });
   const [drafts, outbox, { queryClient, storeNow }] = await Promise.all([
     openDrafts(user.id),
     openOutbox(user.id),
@@ -71,7 +71,7 @@ export async function openWorkspace(phone: PhoneServices, signIn: SignIn): Promi
 
   const refresh = oneAtATime(() => catchUp().catch(ignore));
 
-  const flush = createSender({
+  const { flush, wake } = createSender({
     api,
     outbox,
     device,

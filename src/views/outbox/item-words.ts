@@ -26,7 +26,7 @@ export function whyUnsent(item: OutboxItem, blocker?: OutboxItem): StatusLabel {
   if (item.refusal) return { label: item.refusal.message, tone: "danger" };
 
   if (item.state === "set_aside") {
-    return { label: "The server kept failing on it. Retry it later.", tone: "danger" };
+    return { label: "Sending it kept failing. Retry it later.", tone: "danger" };
   }
 
   const label = blocker
