@@ -9,6 +9,7 @@ export * from "./schemas/custody";
 export * from "./schemas/damage";
 export * from "./schemas/differences";
 export * from "./schemas/directory";
+export * from "./schemas/fleet";
 export * from "./schemas/handoffs";
 export * from "./schemas/headsets";
 export * from "./schemas/notices";

@@ -110,8 +110,8 @@ export class Person extends Caller {
     return this.read(`/headsets/${serial}`, domain.headsetDetailSchema);
   }
 
-  fleet(): Promise<domain.Fleet> {
-    return this.read("/fleet", domain.fleetSchema);
+  fleet(since?: string): Promise<domain.Fleet> {
+    return this.read(since === undefined ? "/fleet" : `/fleet?since=${since}`, domain.fleetSchema);
   }
 
   review({ id }: Identified): Promise<domain.ReportDetail> {

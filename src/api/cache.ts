@@ -12,7 +12,7 @@ import { ignore } from "../lib/errors";
 const CACHE_KEY = "cache";
 
 /** Raise this when a cached reply changes shape. The old cache is then fetched again. */
-export const CACHE_FORMAT = 1;
+export const CACHE_FORMAT = 2;
 
 /** Marks a query whose last answer should still be there after a restart. */
 export const KEEP_OFFLINE = { keepOffline: true };

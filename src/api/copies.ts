@@ -6,79 +6,97 @@ import {
   type PackingLists,
   type Parcels,
 } from "@baton/domain";
-import type { QueryClient } from "@tanstack/react-query";
+import { queryOptions, type QueryClient, type UseQueryOptions } from "@tanstack/react-query";
 import type { ZodType } from "zod";
-import type { Device } from "../device/device";
 import { ignore } from "../lib/errors";
-import { CACHE_FORMAT } from "./cache";
 import type { Api, WithEtag } from "./client";
-import type { QueryOf } from "./query";
+import { copyFile, type CopyFile, type FileContext } from "./copy-files";
+import { applyFleetReply, copyOfWhole, type FleetCopy } from "./fleet-copy";
 
 /** The large answers. They are kept in files, so that they never crowd out unsent work. */
 export type Copies = {
-  fleet: QueryOf<WithEtag<Fleet>>;
-  packingLists: QueryOf<WithEtag<PackingLists>>;
-  parcels: QueryOf<WithEtag<Parcels>>;
+  fleet: UseQueryOptions<FleetCopy>;
+  packingLists: UseQueryOptions<WithEtag<PackingLists>>;
+  parcels: UseQueryOptions<WithEtag<Parcels>>;
 };
 
-type Context = {
-  api: Api;
-  queryClient: QueryClient;
-  files: Device["files"];
-  userId: string;
-  ended: AbortSignal;
-};
+type Context = FileContext & { api: Api; queryClient: QueryClient };
 
-function copyOf<T>(context: Context, resource: string, schema: ZodType<T>): QueryOf<WithEtag<T>> {
-  const { api, queryClient, files, userId, ended } = context;
-  const queryKey = [resource];
-  const copyFile = `${resource}-${CACHE_FORMAT}-${userId}.json`;
-  // The time has a file of its own, so that an unchanged copy is not written again.
-  const timeFile = `checked-${copyFile}`;
+type Source<Copy> = CopyFile<Copy> & { name: string; fetch: (held?: Copy) => Promise<Copy> };
 
-  async function restore(): Promise<void> {
-    const [text, time] = await Promise.all([files.read(copyFile), files.read(timeFile)]);
-    if (text === null || time === null) return;
+function wholeAnswer<T>(context: Context, name: string, schema: ZodType<T>): Source<WithEtag<T>> {
+  return {
+    ...copyFile(context, name),
+    name,
+    fetch: held => context.api.getIfChanged(`/${name}`, schema, held),
+  };
+}
 
-    queryClient.setQueryData(queryKey, JSON.parse(text), { updatedAt: Number(time) });
-  }
-
-  async function store(name: string, text: string): Promise<void> {
-    if (!ended.aborted) await files.write(name, text);
-  }
-
-  let onDisk: WithEtag<T> | undefined;
-
-  async function keep(copy: WithEtag<T>): Promise<void> {
-    if (copy !== onDisk) await store(copyFile, JSON.stringify(copy));
-    onDisk = copy;
-    await store(timeFile, String(Date.now()));
-  }
-
-  const restored = restore().then(() => {
-    onDisk = queryClient.getQueryData(queryKey);
-  }, ignore);
+function fleetByChanges(context: Context): Source<FleetCopy> {
+  const baseFile = copyFile<Fleet>(context, "fleet");
+  const changesFile = copyFile<FleetCopy["changes"]>(context, "fleet-changes");
 
   return {
+    name: "fleet",
+
+    async fetch(held) {
+      const path = held ? `/fleet?since=${encodeURIComponent(held.changes.cursor)}` : "/fleet";
+      const { value } = await context.api.getIfChanged(path, fleetSchema);
+
+      return applyFleetReply(held, value);
+    },
+
+    async read() {
+      const [base, changes] = await Promise.all([baseFile.read(), changesFile.read()]);
+      if (!base) return undefined;
+
+      // The app may have been killed after writing a new base, and before writing its changes.
+      return changes?.baseCursor === base.cursor ? { base, changes } : copyOfWhole(base);
+    },
+
+    async write({ base, changes }) {
+      await baseFile.write(base);
+      await changesFile.write(changes);
+    },
+  };
+}
+
+function copyQuery<Copy>(context: Context, source: Source<Copy>): UseQueryOptions<Copy> {
+  const { queryClient } = context;
+  const queryKey = [source.name];
+  // The time has a file of its own, so that an unchanged copy is not written again.
+  const timeFile = copyFile<number>(context, `checked-${source.name}`);
+
+  async function restore(): Promise<void> {
+    const [copy, updatedAt] = await Promise.all([source.read(), timeFile.read()]);
+    if (copy && updatedAt) queryClient.setQueryData<Copy>(queryKey, copy, { updatedAt });
+  }
+
+  async function store(copy: Copy): Promise<void> {
+    await source.write(copy);
+    await timeFile.write(Date.now());
+  }
+
+  const restored = restore().catch(ignore);
+
+  return queryOptions<Copy>({
     queryKey,
     staleTime: 60_000,
     structuralSharing: false,
     async queryFn() {
       await restored;
 
-      const held = queryClient.getQueryData<WithEtag<T>>(queryKey);
-      const copy = await api.getIfChanged(`/${resource}`, schema, held);
-
-      await keep(copy).catch(ignore);
+      const copy = await source.fetch(queryClient.getQueryData<Copy>(queryKey));
+      await store(copy).catch(ignore);
       return copy;
     },
-  };
+  });
 }
 
 export function openCopies(context: Context): Copies {
   return {
-    fleet: copyOf(context, "fleet", fleetSchema),
-    packingLists: copyOf(context, "packing-lists", packingListsSchema),
-    parcels: copyOf(context, "parcels", parcelsSchema),
+    fleet: copyQuery(context, fleetByChanges(context)),
+    packingLists: copyQuery(context, wholeAnswer(context, "packing-lists", packingListsSchema)),
+    parcels: copyQuery(context, wholeAnswer(context, "parcels", parcelsSchema)),
   };
 }

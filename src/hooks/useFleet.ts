@@ -1,13 +1,16 @@
 import { useQuery } from "@tanstack/react-query";
 import { viewFleet, type FleetView } from "../views/headsets/fleet-view";
+import { useDirectory } from "./useDirectory";
 import { usePendingWork } from "./useOutbox";
-import { useWorkspace } from "./useWorkspace";
+import { useUser, useWorkspace } from "./useWorkspace";
 
 export function useFleet(): FleetView {
-  const { data } = useQuery(useWorkspace().copies.fleet);
-  const work = usePendingWork();
+  const { data: copy } = useQuery(useWorkspace().copies.fleet);
+  const { data: directory } = useDirectory();
+  const userId = useUser().id;
+  const unsentWork = usePendingWork();
 
-  return viewFleet(data?.value, work);
+  return viewFleet({ copy, directory, userId, unsentWork });
 }
 
 /** When the server last vouched for the phone's copy of the fleet, or null if there is none. */

@@ -22,7 +22,7 @@ const steps = [
 
 /** Every call joins the one transaction, so a start that is cut short leaves no half of a demo. */
 function storeWithin(tx: Transaction): Store {
-  return { read: tx, transaction: work => work(tx), close: () => Promise.resolve() };
+  return { read: tx, transaction: work => work(tx), snapshot: work => work(tx), close: () => Promise.resolve() };
 }
 
 async function createDemoData(tx: Transaction): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Reader, Store, Transaction } from "../../../server/src/db/store";
 import { openTables, readOnly, type Tables } from "../../../server/src/db/tables";
+import { logFleetChanges } from "./fleet-log";
 import { readQueries, writeQueries } from "./queries";
 import { type Contents, memoryTable } from "./table";
 
@@ -29,6 +30,7 @@ export function createMemoryStore(): Store {
       const done = lastInLine.then(async () => {
         const copy = new Map(committed);
         const result = await work(transactionOver(copy));
+        await logFleetChanges(tablesIn(committed), tablesIn(copy));
 
         for (const [table, rows] of copy) committed.set(table, rows);
         return result;
@@ -38,6 +40,7 @@ export function createMemoryStore(): Store {
       return done;
     },
 
+    snapshot: work => work(readerOver(new Map(committed))),
     close: () => Promise.resolve(),
   };
 }

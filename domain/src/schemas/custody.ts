@@ -31,6 +31,8 @@ export const headsetStatusSchema = z.enum([
 ]);
 export type HeadsetStatus = z.infer<typeof headsetStatusSchema>;
 
+export const retiredReasonSchema = z.enum(["written_off", "scanned_in_error", "lost"]);
+
 export const holderTypeSchema = z.enum(["site", "staff", "parcel"]);
 
 const holderSchema = z.object({ type: holderTypeSchema, id: idSchema });

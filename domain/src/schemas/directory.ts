@@ -29,6 +29,8 @@ export const meReplySchema = z.object({ user: userSchema });
 export const directorySchema = z.object({
   sites: z.array(siteSchema),
   staff: z.array(userSchema),
+  /** Deactivated accounts. They may still hold headsets, but can't be given any. */
+  formerStaff: z.array(userSchema.pick({ id: true, displayName: true })),
   cargoCompanies: z.array(z.string()),
 });
 export type Directory = z.infer<typeof directorySchema>;

@@ -6,7 +6,6 @@ import {
   headsetStatusSchema,
   holderTypeSchema,
   moveKindSchema,
-  namedHolderSchema,
   placeSchema,
   storedSerialsSchema,
 } from "./custody";
@@ -66,21 +65,6 @@ export const headsetDetailSchema = headsetSchema.extend({
   ),
 });
 export type HeadsetDetail = z.infer<typeof headsetDetailSchema>;
-
-/** GET /fleet, with an ETag: every headset, grouped by holder and status. */
-export const fleetSchema = z.object({
-  groups: z.array(
-    z.object({
-      holder: namedHolderSchema,
-      status: headsetStatusSchema,
-      serials: storedSerialsSchema,
-    }),
-  ),
-  withOpenReport: storedSerialsSchema,
-  /** Retired records that a receipt would bring back. */
-  scannedInError: storedSerialsSchema,
-});
-export type Fleet = z.infer<typeof fleetSchema>;
 
 const flaggedRecordSchema = moveSchema.extend({
   headsetCount: z.number(),

@@ -63,7 +63,7 @@ export const deliverRequestSchema = writeSchema.extend({
 });
 export type DeliverRequest = z.infer<typeof deliverRequestSchema>;
 
-const parcelSchema = z.object({
+export const parcelSchema = z.object({
   id: idSchema,
   status: parcelStatusSchema,
   destinationSiteId: idSchema,

@@ -1,4 +1,5 @@
 import { drizzle } from "drizzle-orm/node-postgres";
+import type { PgTransactionConfig } from "drizzle-orm/pg-core";
 import pg from "pg";
 import { NoConnectionError } from "./outage";
 import { type Database, postgresTable } from "./postgres-table";
@@ -14,6 +15,8 @@ export type Store = {
   /** For reading only, without the two extra round trips of a transaction. */
   read: Reader;
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** For several reads that must all see the database at one moment. */
+  snapshot<Result>(work: (db: Reader) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 };
 
@@ -60,25 +63,30 @@ export function createPostgresStore(databaseUrl: string): Store {
   // Kept, so that the prepared statements are built once for a connection and not for each use.
   const connections = new WeakMap<pg.PoolClient, Connection>();
 
+  async function transaction<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+    config?: PgTransactionConfig,
+  ): Promise<Result> {
+    // Given the pool itself, Drizzle never returns a connection whose BEGIN failed.
+    const client = await pool.connect().catch((cause: unknown) => {
+      throw new NoConnectionError(cause);
+    });
+
+    try {
+      const connection = connections.get(client) ?? connectionOver(client);
+      connections.set(client, connection);
+
+      return await connection.db.transaction(() => work(connection.tx), config);
+    } finally {
+      client.release();
+    }
+  }
+
   return {
     read: readerOver(pool),
-
-    async transaction(work) {
-      // Given the pool itself, Drizzle never returns a connection whose BEGIN failed.
-      const client = await pool.connect().catch((cause: unknown) => {
-        throw new NoConnectionError(cause);
-      });
-
-      try {
-        const connection = connections.get(client) ?? connectionOver(client);
-        connections.set(client, connection);
-
-        return await connection.db.transaction(() => work(connection.tx));
-      } finally {
-        client.release();
-      }
-    },
-
+    transaction,
+    snapshot: work =>
+      transaction(work, { isolationLevel: "repeatable read", accessMode: "read only" }),
     close: () => pool.end(),
   };
 }

@@ -3,7 +3,7 @@ import { expect, it } from "vitest";
 import { onBothStores } from "../../testing/stores";
 
 onBothStores(() => {
-  it("lists sites, active staff and cargo companies by name", async ({
+  it("lists sites, staff, former staff and cargo companies by name", async ({
     store,
     operations,
     carrier,
@@ -21,6 +21,7 @@ onBothStores(() => {
         { displayName: "Fay", siteName: "Hill Depot" },
         { displayName: "Kim", siteName: "Harbour Depot" },
       ],
+      formerStaff: [{ id: manager.id, displayName: "Mia" }],
       cargoCompanies: ["Alba Freight", "Swift Cargo"],
     });
   });

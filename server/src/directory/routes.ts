@@ -9,6 +9,7 @@ async function readDirectory(db: Reader): Promise<Directory> {
   return {
     sites: await db.sites.find({}, { by: ["name"] }),
     staff: await findUsers(db, { active: true }),
+    formerStaff: await db.staffUsers.find({ active: false }, { by: ["displayName"] }),
     cargoCompanies: companies.map(company => company.name),
   };
 }

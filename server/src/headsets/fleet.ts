@@ -1,26 +1,57 @@
-import type { Fleet } from "@baton/domain";
-import { holderOf } from "../custody/move";
+import {
+  type Fleet,
+  type FleetReport,
+  occasionId,
+  parcelIdsOf,
+  type Serial,
+  STANDING_REPORT_STATUSES,
+} from "@baton/domain";
+import type { ReportRow } from "../db/schema";
 import type { Reader } from "../db/store";
-import { lookUpNames } from "../directory/names";
-import { distinct, serialsOf } from "../lib/lists";
-import { hashOf } from "../lib/secrets";
+import { distinct } from "../lib/lists";
 
-export async function fleetEtag(db: Reader): Promise<string> {
-  return `W/"${hashOf(await db.fleetVersion())}"`;
+const CURSOR_PATTERN = /^(\d{1,15})\.(.+)$/;
+
+async function latestCursor(db: Reader): Promise<string> {
+  const [entry] = await db.fleetLog.pick(
+    ["number", "token"],
+    {},
+    { by: ["number"], descending: true, limit: 1 },
+  );
+
+  return entry ? `${entry.number}.${entry.token}` : "none";
 }
 
-export async function readFleet(db: Reader): Promise<Fleet> {
-  const [groups, reported, scannedInError] = await Promise.all([
-    db.groupFleet(),
-    db.damageReports.pick(["serial"], { status: "open" }),
-    db.headsets.pick(["serial"], { retiredReason: "scanned_in_error" }),
-  ]);
-  const holderIds = groups.map(group => group.holderId);
-  const names = await lookUpNames(db, holderIds);
+/** Undefined for a cursor that isn't in the log: it was pruned, or is from before a restore. */
+async function serialsChangedSince(db: Reader, cursor: string): Promise<Serial[] | undefined> {
+  const [, digits, token] = CURSOR_PATTERN.exec(cursor) ?? [];
+  if (!digits) return undefined;
 
-  return {
-    groups: groups.map(group => ({ ...group, holder: names.holder(holderOf(group)) })),
-    withOpenReport: distinct(serialsOf(reported)),
-    scannedInError: serialsOf(scannedInError),
-  };
+  const number = Number(digits);
+  const [entry] = await db.fleetLog.pick(["token"], { number });
+
+  return entry?.token === token ? db.findChangedSerials(number) : undefined;
+}
+
+function toFleetReport(report: ReportRow): FleetReport {
+  return { ...report, madeDuring: occasionId(report) };
+}
+
+/** `db` is one snapshot, so the cursor stands for exactly the changes that the reply shows. */
+export async function readFleet(db: Reader, since = ""): Promise<Fleet> {
+  const cursor = await latestCursor(db);
+  if (since === cursor) return { cursor, isWhole: false, groups: [], reports: [], parcels: [] };
+
+  const changed = await serialsChangedSince(db, since);
+  const groups = await db.groupFleet(changed);
+  const reports = await db.damageReports.find(
+    changed ? { serial: changed } : { status: STANDING_REPORT_STATUSES },
+    { by: ["createdAt", "id"] },
+  );
+  const parcels = await db.parcels.pick(
+    ["id", "status", "destinationSiteId", "cargoCompany", "trackingNumber", "sentAt"],
+    { id: distinct(parcelIdsOf(groups)) },
+  );
+
+  return { cursor, isWhole: !changed, groups, reports: reports.map(toFleetReport), parcels };
 }

@@ -1,4 +1,5 @@
 import {
+  fleetQuerySchema,
   fleetSchema,
   headsetDetailSchema,
   headsetsQuerySchema,
@@ -7,7 +8,7 @@ import {
 } from "@baton/domain";
 import { z } from "zod";
 import type { Api } from "../http/api";
-import { fleetEtag, readFleet } from "./fleet";
+import { readFleet } from "./fleet";
 import { readHeadset } from "./headset-detail";
 import { searchHeadsets } from "./search";
 
@@ -30,16 +31,7 @@ export function headsetRoutes(api: Api): void {
 
   api.get(
     "/fleet",
-    { schema: { response: { 200: fleetSchema, 304: z.undefined() } } },
-    async (request, reply) => {
-      // The tag is read before the snapshot. A change in between then costs one needless download,
-      // where the other order would leave the phone with an old copy under a current tag.
-      const etag = await fleetEtag(db);
-      if (request.headers["if-none-match"] === etag)
-        return reply.header("etag", etag).code(304).send();
-
-      const fleet = await readFleet(db);
-      return reply.header("etag", etag).send(fleet);
-    },
+    { schema: { querystring: fleetQuerySchema, response: { 200: fleetSchema } } },
+    ({ query }) => api.store.snapshot(snapshot => readFleet(snapshot, query.since)),
   );
 }

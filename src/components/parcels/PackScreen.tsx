@@ -12,7 +12,7 @@ import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { packParcelWork } from "../../outbox/kinds/pack-parcel";
 import { confirmationOf } from "../../outbox/kinds/table";
 import { rowToItem, type ParcelDraft } from "../../storage/draft";
-import { serialsInParcels, type ParcelView } from "../../views/parcels/parcel-view";
+import type { ParcelView } from "../../views/parcels/parcel-view";
 import { moveRules } from "../../views/scanning/move-rules";
 import { ScanStep } from "../scanning/ScanStep";
 import { NotLoadedScreen } from "../ui/Loaded";
@@ -46,7 +46,6 @@ function PackFlow({ parcelId, parcels, sites }: FlowProps): ReactNode {
     <Packing
       draft={draft}
       destination={destination}
-      otherParcels={parcels.filter(parcel => parcel !== known)}
       onBack={known ? undefined : () => setIsChoosing(true)}
     />
   );
@@ -55,11 +54,10 @@ function PackFlow({ parcelId, parcels, sites }: FlowProps): ReactNode {
 type PackingProps = {
   draft: ParcelDraft;
   destination: Site;
-  otherParcels: ParcelView[];
   onBack?: () => void;
 };
 
-function Packing({ draft, destination, otherParcels, onBack }: PackingProps): ReactNode {
+function Packing({ draft, destination, onBack }: PackingProps): ReactNode {
   const { connection } = useServices();
   const { drafts, submit } = useWorkspace();
   const user = useUser();
@@ -71,7 +69,7 @@ function Packing({ draft, destination, otherParcels, onBack }: PackingProps): Re
     from: staffAsHolder(user),
     destination: destination.kind,
     fleet,
-    inOtherParcels: serialsInParcels(otherParcels, fleet),
+    parcelId: draft.subjectId,
   });
   const askBatchQuestions = useBatchQuestions(draft, rules);
 

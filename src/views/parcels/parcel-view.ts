@@ -1,8 +1,7 @@
-import type { Parcel, Serial } from "@baton/domain";
+import type { Parcel } from "@baton/domain";
 import { isUnsent, type OutboxItem } from "../../outbox/item";
 import { effectOf } from "../../outbox/kinds/table";
 import type { Work } from "../../outbox/work";
-import type { FleetView } from "../headsets/fleet-view";
 
 export type ParcelView = Parcel & {
   /** Its first step that the server doesn't have yet. */
@@ -44,16 +43,4 @@ export function viewParcels(stored: Parcel[], items: OutboxItem[]): ParcelView[]
   }
 
   return [...parcels.values()].reverse();
-}
-
-/** The headsets that these parcels still hold. Any later move frees a headset from its parcel. */
-export function serialsInParcels(parcels: Parcel[], fleet: FleetView): Set<Serial> {
-  function isInside(serial: Serial, { id, status }: Parcel): boolean {
-    if (status === "packed") return !fleet.wasMovedHere(serial);
-    return status === "sent" && fleet.find(serial)?.holder.id === id;
-  }
-
-  return new Set(
-    parcels.flatMap(parcel => parcel.serials.filter(serial => isInside(serial, parcel))),
-  );
 }

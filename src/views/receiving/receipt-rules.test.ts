@@ -1,6 +1,6 @@
+import { fleetOf, held } from "../../../testing/fleet";
 import { A, B, X } from "../../../testing/inputs";
 import { CLINIC, DEPOT } from "../../../testing/work";
-import { viewFleet } from "../headsets/fleet-view";
 import { receiptRules } from "./receipt-rules";
 import { viewShipment } from "./shipment-view";
 
@@ -13,12 +13,12 @@ const list = {
   receipts: [],
 };
 
-function assess(serial, { shipment = {}, otherLists = [], groups = [], scannedInError = [] } = {}) {
-  const fleet = viewFleet({ groups, scannedInError, withOpenReport: [] }, []);
+function assess(serial, { shipment = {}, otherLists = [], groups = [] } = {}) {
+  const fleet = fleetOf(groups);
   return receiptRules(viewShipment({ ...list, ...shipment }, []), otherLists, fleet).assess(serial);
 }
 
-const retired = [{ holder: CLINIC, status: "retired", serials: [A] }];
+const retired = [held(CLINIC, [A], { status: "retired" })];
 
 it("names the shipment that lists an unexpected serial", () => {
   const otherLists = [{ id: "s2", reference: "CN-2", expectedSerials: [X] }];
@@ -49,11 +49,13 @@ it("warns of a retired serial without refusing it", () => {
 });
 
 it("takes a serial that was once scanned in error as new", () => {
-  expect(assess(A, { groups: retired, scannedInError: [A] }).warning).toBe("");
+  const groups = [held(CLINIC, [A], { status: "retired", retiredReason: "scanned_in_error" })];
+
+  expect(assess(A, { groups }).warning).toBe("");
 });
 
 it("needs no override for what arrives in the shipment's own parcel", () => {
-  const groups = [{ holder: { type: "parcel", id: "p1" }, status: "in_transit", serials: [A] }];
+  const groups = [held({ type: "parcel", id: "p1", kind: "parcel" }, [A])];
 
   expect(assess(A, { groups, shipment: { parcelId: "p1" } }).needsOverride).toBe(false);
 });

@@ -1,20 +1,12 @@
+import { fleetOf, held } from "../../../testing/fleet";
 import { A, B, C, X } from "../../../testing/inputs";
 import { CLINIC, DEPOT, handoff } from "../../../testing/work";
-import { viewFleet } from "../headsets/fleet-view";
 import { moveRules } from "./move-rules";
 
-const copy = {
-  groups: [
-    { holder: DEPOT, status: "in_warehouse", serials: [A] },
-    { holder: DEPOT, status: "under_repair", serials: [B] },
-    { holder: CLINIC, status: "at_borrower", serials: [C] },
-  ],
-  withOpenReport: [],
-  scannedInError: [],
-};
+const groups = [held(DEPOT, [A]), held(DEPOT, [B], { status: "under_repair" }), held(CLINIC, [C])];
 
 function assess(serial, { unsent = [], ...more } = {}) {
-  const fleet = viewFleet(copy, unsent);
+  const fleet = fleetOf(groups, { unsent });
   return moveRules({ record: "handoff", from: DEPOT, destination: "staff", fleet, ...more }).assess(
     serial,
   );
@@ -40,6 +32,11 @@ it("counts a handoff that is still in the outbox", () => {
   expect(assess(C, { unsent: [handoff([C], { movesTo: DEPOT })] }).needsOverride).toBe(false);
 });
 
-it("refuses a headset that is in another parcel", () => {
-  expect(assess(A, { inOtherParcels: new Set([A]) }).refusal).toMatch("Already in another parcel");
+it("refuses for a second parcel a headset that was taken back and packed offline", () => {
+  const packed = { kind: "pack_parcel", subjectId: "p1", serials: [C], payload: { serials: [C] } };
+  const unsent = [handoff([C], { movesTo: DEPOT }), packed];
+
+  expect(assess(C, { unsent, record: "parcel", parcelId: "p2" }).refusal).toMatch(
+    "Already in another parcel",
+  );
 });

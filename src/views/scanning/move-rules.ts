@@ -7,7 +7,7 @@ import {
   type NamedHolder,
   type Serial,
 } from "@baton/domain";
-import type { FleetView } from "../headsets/fleet-view";
+import type { FleetView, KnownHeadset } from "../headsets/fleet-view";
 import { statusWords } from "../wording";
 import type { Assessment, ScanRules } from "./scan-rules";
 
@@ -16,17 +16,25 @@ type Move = {
   from: NamedHolder;
   destination: HolderKind;
   fleet: FleetView;
-  inOtherParcels?: Set<Serial>;
+  /** The parcel that is being packed. */
+  parcelId?: string;
 };
 
 /** The rules for scanning into a handoff or a parcel: the server's own, on the phone's copy. */
-export function moveRules({ record, from, destination, fleet, inOtherParcels }: Move): ScanRules {
+export function moveRules({ record, from, destination, fleet, parcelId }: Move): ScanRules {
+  function isInAnotherParcel({ packedIn, holder }: KnownHeadset): boolean {
+    if (packedIn !== null) return packedIn !== parcelId;
+
+    // A delivered parcel still holds what went missing from it, and that may turn up again.
+    return fleet.parcel(holder.id)?.status === "sent";
+  }
+
   function assess(serial: Serial): Assessment {
     const known = fleet.find(serial);
     // The copy may be old, so a serial that it lacks is left for the server to judge.
     if (!known) return { note: "", warning: "Not known to this phone", needsOverride: false };
 
-    const isPacked = inOtherParcels?.has(serial);
+    const isPacked = record === "parcel" && isInAnotherParcel(known);
     const obstacle = obstacleToMove(known.status, destination) ?? (isPacked && "in_another_parcel");
     const needsOverride = !isSameHolder(known.holder, from);
 

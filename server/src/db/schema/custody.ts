@@ -5,6 +5,7 @@ import {
   holderTypeSchema,
   moveKindSchema,
   namedHolderSchema,
+  retiredReasonSchema,
 } from "@baton/domain";
 import { sql } from "drizzle-orm";
 import {
@@ -25,7 +26,7 @@ import { staffUsers } from "./directory";
 import { inboundShipments } from "./shipments";
 
 export const headsetStatus = pgEnum("headset_status", headsetStatusSchema.enum);
-export const retiredReason = pgEnum("retired_reason", ["written_off", "scanned_in_error", "lost"]);
+export const retiredReason = pgEnum("retired_reason", retiredReasonSchema.enum);
 export const holderType = pgEnum("holder_type", holderTypeSchema.enum);
 export const holderKind = pgEnum("holder_kind", namedHolderSchema.shape.kind.enum);
 export const headsetCondition = pgEnum("headset_condition", conditionSchema.enum);
@@ -138,6 +139,3 @@ export const custodyEvents = pgTable(
   ],
 );
 export type EventRow = typeof custodyEvents.$inferSelect;
-
-/** Written by a trigger whenever the fleet's snapshot changes. Its ids make up the ETag. */
-export const fleetChanges = pgTable("fleet_changes", { id: uuid().primaryKey().defaultRandom() });

@@ -2,6 +2,7 @@ export * from "./access";
 export * from "./custody";
 export * from "./damage";
 export * from "./directory";
+export * from "./fleet-log";
 export * from "./handoffs";
 export * from "./notices";
 export * from "./parcels";
