@@ -2,6 +2,7 @@ import type {
   DeliverRequest,
   HandoffRequest,
   NamedHolder,
+  NoticeRead,
   PackRequest,
   ReceiptRequest,
   ReportRequest,
@@ -22,7 +23,7 @@ type Contents = {
   send_parcel: { payload: SendRequest };
   deliver_parcel: { payload: DeliverRequest };
   delete_parcel: { payload: Write };
-  read_notice: { payload: Write };
+  read_notice: { payload: NoticeRead };
 };
 
 type Common = {

@@ -47,6 +47,8 @@ const taskSchema = z.object({
   status: z.enum(["open", "done"]),
   siteName: z.string().nullable(),
   subject: subjectSchema,
+  /** Why its assignee can't do it now, as a sentence. Null when they can. */
+  obstacle: z.string().nullable(),
 });
 export type Task = z.infer<typeof taskSchema>;
 

@@ -1,4 +1,12 @@
-import type { Notice, NoticeContent, NoticeRequest, Saved, User } from "@baton/domain";
+import {
+  isReadOfLatestText,
+  type Notice,
+  type NoticeContent,
+  type NoticeRead,
+  type NoticeRequest,
+  type Saved,
+  type User,
+} from "@baton/domain";
 import type { NoticeRow } from "../db/schema";
 import type { Reader, Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
@@ -41,10 +49,16 @@ export async function listNotices(db: Reader, user: User): Promise<Notice[]> {
   }));
 }
 
-/** It comes from an outbox, so a notice that was deleted or re-addressed since is no error. */
-export async function markRead(tx: Transaction, user: User, id: string): Promise<Saved> {
+/** It comes from an outbox, so a notice that was changed or deleted since is no error. */
+export async function markRead(
+  tx: Transaction,
+  user: User,
+  id: string,
+  request: NoticeRead,
+): Promise<Saved> {
   const [notice] = await tx.notices.lock({ id });
   if (!notice?.audienceRoles.includes(user.role)) return { id };
+  if (!isReadOfLatestText(request, notice)) return { id };
 
   const read = { noticeId: id, userId: user.id };
   if (!(await tx.noticeReads.first(read))) await tx.noticeReads.insert(read);
@@ -70,12 +84,14 @@ export async function publishNotice(
   return { id };
 }
 
-async function requireAuthor(tx: Transaction, user: User, id: string): Promise<void> {
+async function lockOwnNotice(tx: Transaction, user: User, id: string): Promise<NoticeRow> {
   requireManager(user);
 
   const [notice] = await tx.notices.lock({ id });
   if (!notice) throw notFound("That notice has been deleted.");
   if (notice.authorId !== user.id) throw forbidden("Only its author can change a notice.");
+
+  return notice;
 }
 
 export async function editNotice(
@@ -84,14 +100,19 @@ export async function editNotice(
   id: string,
   request: NoticeRequest,
 ): Promise<Saved> {
-  await requireAuthor(tx, user, id);
+  const before = await lockOwnNotice(tx, user, id);
   await tx.notices.update({ id }, contentOf(request));
+
+  if (request.title !== before.title || request.body !== before.body) {
+    await tx.notices.update({ id }, { editedAt: now() });
+    await tx.noticeReads.delete({ noticeId: id });
+  }
 
   return { id };
 }
 
 export async function deleteNotice(tx: Transaction, user: User, id: string): Promise<Saved> {
-  await requireAuthor(tx, user, id);
+  await lockOwnNotice(tx, user, id);
   await tx.notices.delete({ id });
 
   return { id };

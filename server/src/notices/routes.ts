@@ -1,4 +1,9 @@
-import { noticeRequestSchema, noticesReplySchema, writeSchema } from "@baton/domain";
+import {
+  noticeReadSchema,
+  noticeRequestSchema,
+  noticesReplySchema,
+  writeSchema,
+} from "@baton/domain";
 import { type Api, idParams, savedResponse } from "../http/api";
 import { saveOnce } from "../http/save-once";
 import { deleteNotice, editNotice, listNotices, markRead, publishNotice } from "./notices";
@@ -29,7 +34,7 @@ export function noticeRoutes(api: Api): void {
 
   api.post(
     "/notices/:id/read",
-    { schema: { params: idParams, body: writeSchema, response: savedResponse } },
-    request => saveOnce(request, tx => markRead(tx, request.user, request.params.id)),
+    { schema: { params: idParams, body: noticeReadSchema, response: savedResponse } },
+    request => saveOnce(request, tx => markRead(tx, request.user, request.params.id, request.body)),
   );
 }

@@ -1,9 +1,9 @@
 import type { Task, User } from "@baton/domain";
 import type { Reader } from "../db/store";
 import { groupBy } from "../lib/lists";
+import { handoffsToRecord } from "./handoff-subjects";
 import {
   discrepanciesToReview,
-  handoffsToRecord,
   parcelsToPack,
   reportsToReview,
   shipmentsToReceive,
@@ -16,9 +16,9 @@ const findWork: Record<Task["type"], DetailsFinder> = {
   receive_shipment: shipmentsToReceive,
   handoff: handoffsToRecord,
   pack_parcel: parcelsToPack,
-  review_damage: async (db, refIds) => [
-    ...(await discrepanciesToReview(db, refIds)),
-    ...(await reportsToReview(db, refIds)),
+  review_damage: async (db, refIds, user) => [
+    ...(await discrepanciesToReview(db, refIds, user)),
+    ...(await reportsToReview(db, refIds, user)),
   ],
 };
 

@@ -1,85 +1,48 @@
-import {
-  type Counterpart,
-  type Direction,
-  staffAsHolder,
-  type Task,
-  type User,
-} from "@baton/domain";
-import type { HandoffRow } from "../db/schema";
+import type { Task, User } from "@baton/domain";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, idsOf, keyBy, serialsOf } from "../lib/lists";
 import { countOpenDifferences, findShipments } from "../shipments/list-shipments";
+import { obstacleToReview, obstacleToWarehouseWork } from "./obstacles";
 
 const NOTE_PREVIEW_LENGTH = 80;
 
 /** What a task says about the record that it points at. */
-export type TaskDetails = Pick<Task, "refId" | "siteName" | "subject">;
+export type TaskDetails = Pick<Task, "refId" | "siteName" | "subject" | "obstacle">;
 
-export async function shipmentsToReceive(db: Reader, ids: string[]): Promise<TaskDetails[]> {
-  const shipments = await findShipments(db, { id: ids });
-
-  return shipments.map(({ id, siteName, reference, expectedCount, receivedCount }) => ({
-    refId: id,
-    siteName,
-    subject: { kind: "shipment", reference, expectedCount, receivedCount },
-  }));
-}
-
-function asSeenBy(
-  user: User,
-  draft: HandoffRow,
-): { direction: Direction; counterpart: Counterpart } {
-  const receives = [user.id, staffAsHolder(user).id].includes(draft.toId);
-
-  return receives
-    ? { direction: "receive", counterpart: { type: draft.fromType, id: draft.fromId } }
-    : { direction: "give", counterpart: { type: draft.toType, id: draft.toId } };
-}
-
-export async function handoffsToRecord(
+export async function shipmentsToReceive(
   db: Reader,
   ids: string[],
   user: User,
 ): Promise<TaskDetails[]> {
-  const drafts = await db.handoffs.find({ id: ids });
-  const partyIds = distinct(drafts.flatMap(draft => [draft.fromId, draft.toId]));
-  const keepers = await db.staffUsers.find({ id: partyIds, role: "keeper" });
-  const warehouseOf = new Map(keepers.map(keeper => [keeper.id, keeper.siteId]));
-  const names = await lookUpNames(db, [...partyIds, ...warehouseOf.values()]);
+  const shipments = await findShipments(db, { id: ids });
 
-  const ownWarehouse = user.role === "keeper" ? user.siteName : null;
-
-  return drafts.map(draft => {
-    const { direction, counterpart } = asSeenBy(user, draft);
-    const siteId = counterpart.type === "site" ? counterpart.id : warehouseOf.get(counterpart.id);
-
-    return {
-      refId: draft.id,
-      siteName: siteId ? names.site(siteId) : ownWarehouse,
-      subject: {
-        kind: "handoff",
-        direction,
-        counterpart,
-        counterpartName: names.holder(counterpart).name,
-      },
-    };
-  });
-}
-
-export async function parcelsToPack(db: Reader, ids: string[]): Promise<TaskDetails[]> {
-  const parcels = await db.parcels.pick(["id", "destinationSiteId"], { id: ids });
-  const siteIds = parcels.map(parcel => parcel.destinationSiteId);
-  const names = await lookUpNames(db, siteIds);
-
-  return parcels.map(({ id, destinationSiteId }) => ({
+  return shipments.map(({ id, siteId, siteName, reference, expectedCount, receivedCount }) => ({
     refId: id,
-    siteName: names.site(destinationSiteId),
-    subject: { kind: "parcel", destinationName: names.site(destinationSiteId) },
+    siteName,
+    subject: { kind: "shipment", reference, expectedCount, receivedCount },
+    obstacle: obstacleToWarehouseWork(user, { id: siteId, name: siteName }),
   }));
 }
 
-export async function discrepanciesToReview(db: Reader, ids: string[]): Promise<TaskDetails[]> {
+export async function parcelsToPack(db: Reader, ids: string[], user: User): Promise<TaskDetails[]> {
+  const parcels = await db.parcels.pick(["id", "originSiteId", "destinationSiteId"], { id: ids });
+  const siteIds = parcels.flatMap(parcel => [parcel.originSiteId, parcel.destinationSiteId]);
+  const names = await lookUpNames(db, siteIds);
+
+  return parcels.map(({ id, originSiteId, destinationSiteId }) => ({
+    refId: id,
+    siteName: names.site(destinationSiteId),
+    subject: { kind: "parcel", destinationName: names.site(destinationSiteId) },
+    obstacle: obstacleToWarehouseWork(user, { id: originSiteId, name: names.site(originSiteId) }),
+  }));
+}
+
+export async function discrepanciesToReview(
+  db: Reader,
+  ids: string[],
+  user: User,
+): Promise<TaskDetails[]> {
   const shipments = await findShipments(db, { id: ids });
   const open = await countOpenDifferences(db, idsOf(shipments));
 
@@ -87,11 +50,16 @@ export async function discrepanciesToReview(db: Reader, ids: string[]): Promise<
     refId: id,
     siteName,
     subject: { kind: "discrepancy", reference, openDifferences: open.get(id) ?? 0 },
+    obstacle: obstacleToReview(user),
   }));
 }
 
 /** A report's site is its shipment's, or else the site that holds the headset. */
-export async function reportsToReview(db: Reader, ids: string[]): Promise<TaskDetails[]> {
+export async function reportsToReview(
+  db: Reader,
+  ids: string[],
+  user: User,
+): Promise<TaskDetails[]> {
   const reports = await db.damageReports.find({ id: ids });
 
   const shipmentIds = distinct(reports.map(report => report.shipmentId));
@@ -118,6 +86,7 @@ export async function reportsToReview(db: Reader, ids: string[]): Promise<TaskDe
         photoUrl: photoUrls[0] ?? "",
         shipment: shipment ? { id: shipment.id, reference: shipment.reference } : null,
       },
+      obstacle: obstacleToReview(user),
     };
   });
 }

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useHome } from "../../hooks/useHome";
 import { useLocalDay } from "../../hooks/useLocalDay";
-import { useNotices } from "../../hooks/useNotices";
+import { useUnreadCount } from "../../hooks/useNotices";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { daysUntil, formatRecentTime } from "../../views/dates";
 import { SECTIONS, type HomeRow } from "../../views/home/home-row";
@@ -40,7 +40,7 @@ export function HomeScreen(): ReactNode {
   const user = useUser();
   const { refresh } = useWorkspace();
   const { query, rows } = useHome();
-  const unread = useNotices().data?.filter(notice => !notice.read).length ?? 0;
+  const unread = useUnreadCount();
   const today = useLocalDay();
   const [filter, setFilter] = useState<DueFilter | null>(null);
 
@@ -82,8 +82,8 @@ export function HomeScreen(): ReactNode {
       <TabHeader title="Today">
         <IconButton
           icon="bell"
-          label={`Notices, ${unread} unread`}
-          badge={unread}
+          label={unread === null ? "Notices" : `Notices, ${unread} unread`}
+          badge={unread ?? 0}
           onPress={openNotices}
         />
       </TabHeader>

@@ -34,7 +34,7 @@ export function TaskRow({ row, today }: { row: HomeRow; today: Date }): ReactNod
           />
         )
       }
-      onPress={() => router.navigate(row.link)}
+      onPress={row.state === "blocked" ? undefined : () => router.navigate(row.link)}
     >
       {row.progress && <Progress {...row.progress} />}
     </Row>

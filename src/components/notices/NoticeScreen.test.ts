@@ -1,12 +1,14 @@
-import { openAs } from "../../../testing/app";
+import { launch, openAs, phoneOf } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
-import { see, seeNo, tap, type } from "../../../testing/user";
+import { problem } from "../../../testing/faults";
+import { button, eventually, returnToApp, see, seeNo, tap, type } from "../../../testing/user";
 
 let company;
+let notice;
 
 beforeEach(async () => {
   company = await startCompany();
-  await company.manager.post("/notices", {
+  notice = await company.manager.post("/notices", {
     title: "Bridge closed",
     body: "Take the ring road.",
     audienceRoles: ["carrier", "manager"],
@@ -77,4 +79,48 @@ it("asks before throwing away what was typed", async () => {
   await tap("Close");
 
   await see("Discard what you wrote?");
+});
+
+it("saves a text again that an edit with a lost reply has replaced", async () => {
+  const phone = await openAs(company, company.manager);
+  await openNotice();
+  await tap("Edit");
+  const edits = () => phone.callsTo(`/notices/${notice.id}`);
+  phone.intercept = async (call, pass) => {
+    const response = await pass();
+    if (edits().slice(0, 2).includes(call)) throw new Error("fetch failed");
+    return response;
+  };
+
+  for (const text of ["Use dock A.", "Use dock B.", "Use dock A."]) {
+    await type("Message", text);
+    await tap("Save");
+  }
+  await see("Notice saved.");
+
+  expect(await company.sql("select body from notices")).toEqual([{ body: "Use dock A." }]);
+});
+
+it("marks a notice that is edited while it is open, and records that it was read again", async () => {
+  const reads = () => company.sql("select * from notice_reads");
+  await openAs(company, company.carrier);
+  await openNotice();
+  await eventually(async () => expect(await reads()).toHaveLength(1));
+
+  await company.sql(
+    "with unread as (delete from notice_reads) update notices set edited_at = now()",
+  );
+  await returnToApp();
+
+  await see(/^Edited /);
+  await eventually(async () => expect(await reads()).toHaveLength(1));
+});
+
+it("gives Home no count of unread notices when they failed to load", async () => {
+  const phone = await phoneOf(company, company.carrier);
+  phone.intercept = (call, pass) => (call.path === "/notices" ? problem(503) : pass());
+
+  launch(phone);
+
+  await eventually(() => expect(button("Unread: not known")).toBeOnTheScreen());
 });

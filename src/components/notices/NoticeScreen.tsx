@@ -1,7 +1,6 @@
 import type { Notice } from "@baton/domain";
-import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { deleteNotice } from "../../api/notices";
 import { closeScreen } from "../../hooks/close-screen";
@@ -32,14 +31,14 @@ export function NoticeScreen({ id }: { id: string }): ReactNode {
 
 function OpenNotice({ notice }: { notice: Notice }): ReactNode {
   const today = useLocalDay();
-  const { id, title, body, authorId, authorName, audienceRoles, publishedAt, read } = notice;
+  const { id, title, body, authorId, authorName, audienceRoles, publishedAt, editedAt, read } =
+    notice;
   const { api, submit, refresh } = useWorkspace();
   const user = useUser();
-  const [clientId] = useState(() => randomUUID());
 
   useEffect(() => {
-    if (!read) submit(readNoticeWork({ id, title }, clientId)).catch(showFailure);
-  }, [read, clientId, id, title, submit]);
+    if (!read) submit(readNoticeWork({ id, title, editedAt })).catch(showFailure);
+  }, [read, id, title, editedAt, submit]);
 
   async function remove(): Promise<void> {
     const question = { title: "Delete this notice?", message: "It goes for everyone." };
@@ -63,6 +62,11 @@ function OpenNotice({ notice }: { notice: Notice }): ReactNode {
             <Text variant="title" role="heading">
               {title}
             </Text>
+            {editedAt && (
+              <Text variant="strongLabel" ink="info">
+                Edited {formatDayAndTime(editedAt, today)}
+              </Text>
+            )}
             <Text variant="input" selectable>
               {body}
             </Text>

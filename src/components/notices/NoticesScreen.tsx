@@ -17,14 +17,14 @@ import { Tile } from "../ui/Tile";
 
 function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const today = useLocalDay();
-  const { id, title, authorName, publishedAt, read } = notice;
+  const { id, title, authorName, publishedAt, editedAt, read } = notice;
 
   return (
     <Row
       lead={<Tile icon="bell" tone={read ? "neutral" : "accent"} />}
       title={title}
       titleVariant={read ? "quietRowTitle" : "boldRowTitle"}
-      subtitle={joinDetails(authorName, formatDayAndTime(publishedAt, today))}
+      subtitle={joinDetails(authorName, formatDayAndTime(publishedAt, today), editedAt && "Edited")}
       pill={read ? undefined : { label: "Unread", tone: "accent" }}
       onPress={() => router.navigate(`/notices/${id}`)}
     />

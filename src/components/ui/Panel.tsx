@@ -6,7 +6,13 @@ import { fixed, radius, space, themedStyles } from "../../theme/theme";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
 
-type Box = { label: string; count: number; onPress?: () => void; selected?: boolean };
+type Box = {
+  label: string;
+  /** Null when it isn't known. */
+  count: number | null;
+  onPress?: () => void;
+  selected?: boolean;
+};
 
 type Props = { caption: string; count: number; unit: string; onPress?: () => void; boxes: Box[] };
 
@@ -35,7 +41,7 @@ export function Panel({ caption, count, unit, onPress, boxes }: Props): ReactNod
           <Part
             key={box.label}
             look="box"
-            spoken={`${box.label}: ${formatCount(box.count)}`}
+            spoken={`${box.label}: ${box.count === null ? "not known" : formatCount(box.count)}`}
             onPress={box.onPress}
             selected={box.selected}
           >
@@ -43,7 +49,7 @@ export function Panel({ caption, count, unit, onPress, boxes }: Props): ReactNod
               {box.label}
             </Text>
             <Text variant="mediumNumber" ink="onDark">
-              {formatCount(box.count)}
+              {box.count === null ? "?" : formatCount(box.count)}
             </Text>
           </Part>
         ))}

@@ -1,4 +1,11 @@
-import type { Confirmation, Item, Parcel, ReportRequest, ShipmentStatus } from "@baton/domain";
+import type {
+  Confirmation,
+  Item,
+  NoticeRead,
+  Parcel,
+  ReportRequest,
+  ShipmentStatus,
+} from "@baton/domain";
 import type { IconLabel } from "../../theme/labels";
 import type { Work, WorkKind } from "../work";
 
@@ -12,7 +19,7 @@ export type Effect = {
   deletedParcelId?: string;
   filedReport?: Omit<ReportRequest, "photoUrls">;
   withdrawnReportId?: string;
-  readNoticeId?: string;
+  noticeRead?: NoticeRead & { noticeId: string };
 };
 
 /** All that depends on the kind of work. Nothing is optional, so a new kind has to answer it all. */

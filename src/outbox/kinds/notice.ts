@@ -1,14 +1,15 @@
 import type { Notice } from "@baton/domain";
+import { randomUUID } from "expo-crypto";
 import type { Work } from "../work";
 import type { KindDefinition } from "./definition";
 
-export function readNoticeWork(notice: Pick<Notice, "id" | "title">, clientId: string): Work {
+export function readNoticeWork(notice: Pick<Notice, "id" | "title" | "editedAt">): Work {
   return {
     kind: "read_notice",
     subjectId: notice.id,
     title: notice.title,
     serials: [],
-    payload: { clientId },
+    payload: { clientId: randomUUID(), editedAt: notice.editedAt },
   };
 }
 
@@ -23,5 +24,5 @@ export const readNotice: KindDefinition<"read_notice"> = {
   closesTask: () => false,
   holdsBackSerials: false,
   discardsLaterSteps: false,
-  effect: work => ({ readNoticeId: work.subjectId }),
+  effect: work => ({ noticeRead: { ...work.payload, noticeId: work.subjectId } }),
 };

@@ -16,7 +16,7 @@ export const SECTIONS = [
 export type HomeRow = {
   key: string;
   section: (typeof SECTIONS)[number];
-  state: "stuck" | "begun" | "to_do" | "queued";
+  state: "stuck" | "begun" | "to_do" | "queued" | "blocked";
   /** How many of the user's tasks it stands for. */
   taskCount: number;
   title: string;

@@ -110,3 +110,29 @@ it.each([
 ])("proposes %s", (_name, sources, action) => {
   expect(mostUrgent(rowsOf(sources)).action).toBe(action);
 });
+
+describe("a task that its assignee can't do", () => {
+  const obstacle = "Only a keeper at East Depot can do this.";
+  const blocked = task => ({ ...task, obstacle });
+
+  it("says why", () => {
+    expect(rowsOf({ tasks: [blocked(tasks[0])] })[0].remark.label).toMatch(obstacle);
+  });
+
+  it("isn't proposed although it is due first", () => {
+    const rows = rowsOf({ tasks: [blocked(tasks[0]), tasks[1]] });
+
+    expect(mostUrgent(rows).action).toBe("Receive CN-2");
+  });
+
+  it("isn't proposed although it was begun", () => {
+    expect(mostUrgent(rowsOf({ ...begun, tasks: [blocked(tasks[1])] }))).toBeUndefined();
+  });
+
+  it("isn't proposed among a shipment's reports", () => {
+    const shipment = { id: "s1", reference: "CN-1" };
+    const reports = [reportTask("R1", shipment), reportTask("R2", shipment)];
+
+    expect(mostUrgent(rowsOf({ tasks: reports.map(blocked) }))).toBeUndefined();
+  });
+});

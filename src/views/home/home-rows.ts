@@ -5,7 +5,7 @@ import type { DraftsState } from "../../store/drafts";
 import type { ParcelView } from "../parcels/parcel-view";
 import type { HomeRow } from "./home-row";
 import { draftRow, itemRow } from "./own-work-rows";
-import { shipmentReportsRow, taskRow } from "./task-rows";
+import { blockedRow, shipmentReportsRow, taskRow } from "./task-rows";
 
 type Sources = DraftsState & {
   tasks: Task[];
@@ -72,7 +72,7 @@ export function homeRows({
     });
 
     if (draft) shownOnTasks.add(draft.id);
-    if (!item) return [row];
+    if (!item) return [task.obstacle ? blockedRow(row, task.obstacle, draft?.id) : row];
 
     shownOnTasks.add(item.clientId);
     const { state, pill, remark, link, action } = rowOfItem(item);
@@ -85,7 +85,10 @@ export function homeRows({
 
   const taskRows = groupTasks(overdueFirst(tasks)).flatMap(({ first, count }) => {
     const shipment = shipmentOfReport(first);
-    return shipment && count > 1 ? [shipmentReportsRow(first, shipment, count)] : rowsOfTask(first);
+    if (!shipment || count === 1) return rowsOfTask(first);
+
+    const row = shipmentReportsRow(first, shipment, count);
+    return [first.obstacle ? blockedRow(row, first.obstacle) : row];
   });
 
   const looseItems = items.filter(item => isUnsent(item) && !shownOnTasks.has(item.clientId));

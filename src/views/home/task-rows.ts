@@ -141,3 +141,14 @@ export function shipmentReportsRow(
     action: `Review ${countOf(count, "report")}`,
   };
 }
+
+/** A task that its assignee can't do. It says why, and opens nothing. */
+export function blockedRow(row: HomeRow, obstacle: string, draftId?: string): HomeRow {
+  return {
+    ...row,
+    state: "blocked",
+    tile: { icon: "slash", tone: "neutral" },
+    remark: { label: `${obstacle} Ask operations to change the task.`, tone: "warning" },
+    looseDraftId: draftId,
+  };
+}

@@ -15,6 +15,7 @@ export const notices = pgTable(
     body: text().notNull(),
     audienceRoles: staffRole().array().notNull(),
     publishedAt: instant().notNull().default(NOW),
+    editedAt: instant(),
   },
   notice => [
     index("notices_by_age").on(notice.publishedAt),
