@@ -137,7 +137,7 @@ it("goes on sending when the disk is full", async () => {
 it("sends from the background task, with no screen and no earlier start", async () => {
   await app.outbox.enqueue(handoff([A]));
 
-  await startServices(phone).flushInBackground(new AbortController().signal);
+  await startServices(phone).flushInBackground();
 
   expect(phone.writes()).toMatchObject([{ path: "/handoffs" }]);
 });

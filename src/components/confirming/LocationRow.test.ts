@@ -1,3 +1,4 @@
+import { screen, within } from "@testing-library/react-native";
 import { openAs } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
 import { scanShipment } from "../../../testing/flows";
@@ -25,6 +26,15 @@ it("says what is recorded before the first location prompt", async () => {
   await tap("Continue");
 
   await see("±12 m");
+});
+
+it("offers only Continue there, as Apple requires", async () => {
+  await reviewWith({ locationPermission: "undetermined" });
+  await see("What Baton records");
+
+  const sheet = within(screen.UNSAFE_getByProps({ role: "dialog" }));
+
+  expect(sheet.getByRole("button")).toHaveTextContent("Continue");
 });
 
 it("waits for the fix when Confirm is pressed during the search", async () => {

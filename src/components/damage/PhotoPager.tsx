@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { fixed, GUTTER, radius, space } from "../../theme/theme";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { fixed, radius, space } from "../../theme/theme";
 import { Photo, type PhotoSource } from "../ui/Photo";
 import { Tap } from "../ui/Tap";
 import { Text } from "../ui/Text";
@@ -9,11 +9,11 @@ type Props = { sources: PhotoSource[]; onOpen?: (index: number) => void };
 
 /** A report's photos, one at a time, to swipe through. */
 export function PhotoPager({ sources, onOpen }: Props): ReactNode {
-  const width = useWindowDimensions().width - 2 * GUTTER;
+  const [width, setWidth] = useState(0);
   const [shown, setShown] = useState(0);
 
   return (
-    <View style={styles.pager}>
+    <View style={styles.pager} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       <ScrollView
         horizontal
         pagingEnabled
@@ -45,7 +45,7 @@ export function PhotoPager({ sources, onOpen }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pager: { overflow: "hidden", borderRadius: radius.button },
+  pager: { aspectRatio: 3 / 2, overflow: "hidden", borderRadius: radius.button },
   photo: { aspectRatio: 3 / 2 },
   counter: {
     position: "absolute",

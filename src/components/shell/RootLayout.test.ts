@@ -43,6 +43,15 @@ it("signs a deactivated user out on their next call", async () => {
   await see("You were signed out. Sign in again, or ask operations.");
 });
 
+it("clears at a signed-out launch what a sign-out in the background left behind", async () => {
+  const phone = createPhone(company.url);
+  phone.files.set("viewed photo", "a cracked lens");
+
+  launch(phone);
+
+  await eventually(() => expect(phone.files.size).toBe(0));
+});
+
 it("keeps one user's unsent work from the next, and sends it when they return", async () => {
   const bo = await company.hire("Bo Jansen", "keeper", company.east);
   await company.expectShipment([A]);

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useBottomInset } from "../../hooks/useBottomInset";
 import { useEmailCode } from "../../hooks/useEmailCode";
+import { useScrollToFocusedField } from "../../hooks/useScrollToFocusedField";
 import { useServices } from "../../hooks/useServices";
 import { space } from "../../theme/theme";
 import { Button } from "../ui/Button";
@@ -14,11 +15,15 @@ export function SignInScreen(): ReactNode {
   const { publicApi, session } = useServices();
   const emailCode = useEmailCode(publicApi, session.signIn);
   const paddingBottom = useBottomInset() + space.xl;
+  const scrollView = useRef<ScrollView>(null);
+  const fieldScrolling = useScrollToFocusedField(y => scrollView.current?.scrollTo({ y }));
   const { sentTo } = emailCode;
 
   return (
     <Screen>
       <ScrollView
+        {...fieldScrolling}
+        ref={scrollView}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.page}

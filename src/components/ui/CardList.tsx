@@ -1,9 +1,10 @@
 import { formatCount } from "@baton/domain";
-import { FlashList } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAction, type Action } from "../../hooks/useAction";
+import { useScrollToFocusedField } from "../../hooks/useScrollToFocusedField";
 import { ignore } from "../../lib/errors";
 import { GUTTER, space } from "../../theme/theme";
 import { CardSlice } from "./Card";
@@ -53,9 +54,15 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
   const { sections, keyOf, renderRow, above, below, empty, onRefresh, onEndReached } = props;
   const refresh = useAction(onRefresh ?? ignore);
   const paddingBottom = useSafeAreaInsets().bottom + space.sm;
+  const list = useRef<FlashListRef<Entry<Item>>>(null);
+  const fieldScrolling = useScrollToFocusedField(offset =>
+    list.current?.scrollToOffset({ offset }),
+  );
 
   return (
     <FlashList
+      {...fieldScrolling}
+      ref={list}
       data={sections.flatMap(section => entriesOf(section, keyOf))}
       keyExtractor={entry => entry.key}
       getItemType={entry => entry.kind}

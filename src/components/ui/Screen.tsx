@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useScrollToFocusedField } from "../../hooks/useScrollToFocusedField";
 import { GUTTER, space, themedStyles } from "../../theme/theme";
 
 type Props = { children: ReactNode };
@@ -13,9 +14,13 @@ export function Screen({ children }: Props): ReactNode {
 export function Body({ children }: Props): ReactNode {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
+  const scrollView = useRef<ScrollView>(null);
+  const fieldScrolling = useScrollToFocusedField(y => scrollView.current?.scrollTo({ y }));
 
   return (
     <ScrollView
+      {...fieldScrolling}
+      ref={scrollView}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.body, styles.blocks, { paddingBottom }]}
     >
