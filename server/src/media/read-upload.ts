@@ -1,3 +1,4 @@
+import { writeFile } from "node:fs/promises";
 import { idSchema, limits } from "@baton/domain";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
@@ -7,21 +8,21 @@ const fieldsSchema = z.object({ clientId: z.object({ value: idSchema }) });
 
 const WHAT_TO_SEND = "Send a multipart form with a clientId and then a file.";
 
-export async function readUpload(
-  request: FastifyRequest,
-): Promise<{ clientId: string; file: Buffer }> {
-  function refuse(error: unknown): never {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw tooLarge(`A photo can be at most ${limits.photoBytes / 1024 / 1024} MB.`);
-    }
+function refuseAsMalformed(): never {
+  throw malformed(WHAT_TO_SEND);
+}
 
-    throw malformed(WHAT_TO_SEND);
+/** Writes the uploaded file to `path`, and gives the form's clientId. */
+export async function readUpload(request: FastifyRequest, path: string): Promise<string> {
+  const part = (await request.file().catch(refuseAsMalformed)) ?? refuseAsMalformed();
+
+  await writeFile(path, part.file, { mode: 0o600 }).catch((error: Error) => {
+    // An error from the disk is the server's own, so the phone should try again.
+    throw "syscall" in error ? error : malformed(WHAT_TO_SEND);
+  });
+  if (part.file.truncated) {
+    throw tooLarge(`A photo can be at most ${limits.photoBytes / 1024 / 1024} MB.`);
   }
 
-  const part = await request.file().catch(refuse);
-  const file = await part?.toBuffer().catch(refuse);
-  const fields = fieldsSchema.safeParse(part?.fields);
-  if (!file || !fields.success) throw malformed(WHAT_TO_SEND);
-
-  return { clientId: fields.data.clientId.value, file };
+  return fieldsSchema.safeParse(part.fields).data?.clientId.value ?? refuseAsMalformed();
 }

@@ -1,3 +1,5 @@
+import { createReadStream } from "node:fs";
+import { buffer } from "node:stream/consumers";
 import { limits } from "@baton/domain";
 import fastq from "fastq";
 import sharp from "sharp";
@@ -12,7 +14,7 @@ function refuseAsNotJpeg(): never {
 }
 
 /** Sharp drops all metadata, so the picture is first turned the way that its metadata says. */
-function redraw(photo: Buffer, longSide: number): Promise<Buffer> {
+function redraw(photo: string | Buffer, longSide: number): Promise<Buffer> {
   return sharp(photo)
     .autoOrient()
     .resize(longSide, longSide, { fit: "inside", withoutEnlargement: true })
@@ -20,8 +22,8 @@ function redraw(photo: Buffer, longSide: number): Promise<Buffer> {
     .toBuffer();
 }
 
-function shrink(upload: Buffer): Promise<Buffer> {
-  return redraw(upload, limits.photoLongSide);
+function shrink(path: string): Promise<Buffer> {
+  return redraw(path, limits.photoLongSide);
 }
 
 // A progressive JPEG is decoded whole, which takes 300 MB at 50 megapixels, so each queue does one
@@ -32,17 +34,18 @@ const largePhotos = fastq.promise(shrink, 1);
 // No photo is read twice, so Sharp's cache would only hold on to that memory.
 sharp.cache(false);
 
-export async function redrawPhoto(upload: Buffer): Promise<{ image: Buffer; thumbnail: Buffer }> {
+export async function redrawPhoto(path: string): Promise<{ image: Buffer; thumbnail: Buffer }> {
   // Sharp would just as readily open an SVG or a TIFF.
-  if (!JPEG_SIGNATURE.equals(upload.subarray(0, JPEG_SIGNATURE.length))) refuseAsNotJpeg();
+  const firstBytes = await buffer(createReadStream(path, { end: JPEG_SIGNATURE.length - 1 }));
+  if (!JPEG_SIGNATURE.equals(firstBytes)) refuseAsNotJpeg();
 
-  const header = await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseAsNotJpeg);
+  const header = await sharp(path, { limitInputPixels: false }).metadata().catch(refuseAsNotJpeg);
   const pixels = header.width * header.height;
   if (pixels > limits.photoPixels) {
     throw tooLarge(`A photo can have at most ${limits.photoPixels / 1_000_000} megapixels.`);
   }
 
   const queue = pixels <= limits.photoLongSide ** 2 ? smallPhotos : largePhotos;
-  const image = await queue.push(upload).catch(refuseAsNotJpeg);
+  const image = await queue.push(path).catch(refuseAsNotJpeg);
   return { image, thumbnail: await redraw(image, THUMBNAIL_LONG_SIDE) };
 }
