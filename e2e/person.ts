@@ -1,14 +1,21 @@
 import { expect, test, type Page } from "@playwright/test";
 
+const TAP_GAP_MS = 400;
+
 /** Signs one of the demo's staff in, and gives what they can do on the page. */
 export async function signInAs(page: Page, email: string) {
   const api = process.env.WALK_API;
+  let lastTapAt = 0;
 
   async function tap(name: string | RegExp) {
     const [button, tab, radio] = (["button", "tab", "radio"] as const).map(role =>
       page.getByRole(role, { name, exact: true }),
     );
+
+    // Any sooner, the app could take it for the second half of a double tap.
+    await page.waitForTimeout(Math.max(0, lastTapAt + TAP_GAP_MS - Date.now()));
     await button.or(tab).or(radio).last().click();
+    lastTapAt = Date.now();
   }
 
   const field = (name: string) => page.getByRole("textbox", { name }).last();

@@ -40,13 +40,21 @@ export function button(name: string | RegExp) {
   return found(screen.queryAllByRole(/^(button|tab|radio)$/, { name }), name);
 }
 
-export async function tap(name: string | RegExp) {
+let lastTapAt = 0;
+
+/** Every tap lands on one spot, so a short `afterMs` makes it the second half of a double tap. */
+export function press(control, afterMs = 1_000) {
+  lastTapAt += afterMs;
+  fireEvent.press(control, { timeStamp: lastTapAt, nativeEvent: { pageX: 0, pageY: 0 } });
+}
+
+export async function tap(name: string | RegExp, { afterMs = 1_000 } = {}) {
   await eventually(() => {
     const candidate = button(name);
     const { disabled, busy } = candidate.props.accessibilityState;
 
     if (disabled || busy) throw new Error(`${name} is off.`);
-    fireEvent.press(candidate);
+    press(candidate, afterMs);
   });
 
   await moment();

@@ -9,28 +9,36 @@ import { inputError } from "../lib/input-error";
 export type EmailCode = {
   /** Where the code went, once one has been sent. */
   sentTo: string | null;
+  /** The digits in the field. */
+  code: string;
+  setCode: (code: string) => void;
   isBusy: boolean;
   error: string | undefined;
   /** The last call failed through no fault of the user's. */
   isServerAway: boolean;
+  /** Gives true once the code is sent. */
   send: (email: string) => Promise<boolean>;
-  verify: (code: string) => Promise<boolean>;
+  verify: (code: string) => Promise<void>;
   startOver: () => void;
 };
+
+type ForHandoff = { acceptance: Acceptance; alreadySentTo: string | null };
 
 /** The two calls behind both signing in and a counterpart's acceptance. */
 export function useEmailCode(
   api: Api,
   onVerified: (reply: VerifyReply) => Promise<void>,
-  acceptance?: Acceptance,
+  handoff?: ForHandoff,
 ): EmailCode {
-  const [sentTo, setSentTo] = useState<string | null>(null);
+  const acceptance = handoff?.acceptance;
+  const [sentTo, setSentTo] = useState(handoff?.alreadySentTo ?? null);
+  const [code, setCode] = useState("");
   const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState<unknown>(null);
   // The sixth digit and a tap on the button can come together, and a code works only once.
   const isCalling = useRef(false);
 
-  async function call(mistake: string | undefined, work: () => Promise<void>): Promise<boolean> {
+  async function call(mistake: string | undefined, request: () => Promise<void>): Promise<boolean> {
     if (isCalling.current) return false;
 
     setFailure(mistake ? new Error(mistake) : null);
@@ -39,7 +47,7 @@ export function useEmailCode(
     isCalling.current = true;
     setIsBusy(true);
 
-    const error = await work().then(
+    const error = await request().then(
       () => null,
       (reason: unknown) => reason,
     );
@@ -47,11 +55,16 @@ export function useEmailCode(
     isCalling.current = false;
     setIsBusy(false);
     setFailure(error);
+    // A code that didn't reach the server stays, so that it can be tried again.
+    if (isFailure(error, "refused")) setCode("");
+
     return error === null;
   }
 
   return {
     sentTo,
+    code,
+    setCode,
     isBusy,
     error: failure ? messageOf(failure) : undefined,
     isServerAway:
@@ -62,12 +75,14 @@ export function useEmailCode(
       call(inputError(emailSchema, email), async () => {
         await requestCode(api, { email, acceptance });
         setSentTo(emailSchema.parse(email));
+        setCode("");
       }),
 
-    verify: code =>
-      call(inputError(codeSchema, code), async () => {
-        await onVerified(await verifyCode(api, { email: sentTo ?? "", code, acceptance }));
-      }),
+    async verify(typed) {
+      await call(inputError(codeSchema, typed), async () => {
+        await onVerified(await verifyCode(api, { email: sentTo ?? "", code: typed, acceptance }));
+      });
+    },
 
     startOver() {
       setSentTo(null);

@@ -1,13 +1,13 @@
 import { useEffect, useState } from "react";
 
-const DOUBLE_TAP_MS = 350;
+const REACTION_TIME_MS = 350;
 
-/** True for as long as a tap could be the second half of the double tap that led here. */
+/** A question can open unasked. For this long, a tap was meant for what it has covered. */
 export function useHasJustAppeared(): boolean {
   const [isNew, setIsNew] = useState(true);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setIsNew(false), REACTION_TIME_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -1,4 +1,12 @@
-import type { Counterpart, Direction, Doubt, Item, Occasion, Serial } from "@baton/domain";
+import type {
+  AcceptanceTerms,
+  Counterpart,
+  Direction,
+  Doubt,
+  Item,
+  Occasion,
+  Serial,
+} from "@baton/domain";
 
 type Common = {
   /** The clientId that it will be sent with. */
@@ -6,6 +14,8 @@ type Common = {
   /** The shipment, handoff, parcel or report that it is about. A task's `refId` matches this. */
   subjectId: string;
   title: string;
+  /** It was reopened from refused work, and the user has said that it happened now, not then. */
+  happenedNow?: boolean;
 };
 
 type FillsServerDraft = {

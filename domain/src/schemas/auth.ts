@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { limits } from "../limits";
 import { idSchema, timeSchema, typedText } from "./basics";
-import { serialSchema, tooManyHeadsets } from "./custody";
+import { conditionSchema, serialSchema, tooManyHeadsets } from "./custody";
 import { userSchema } from "./directory";
 import { counterpartSchema, directionSchema } from "./handoffs";
 
@@ -23,8 +23,11 @@ const acceptanceSchema = z.object({
     .array(serialSchema)
     .min(1)
     .max(limits.serialsPerMove, tooManyHeadsets("handoff", limits.serialsPerMove)),
+  /** A serial that isn't in here is Good. When this is left out, the code covers any condition. */
+  conditions: z.record(serialSchema, conditionSchema).nullish(),
 });
 export type Acceptance = z.infer<typeof acceptanceSchema>;
+export type AcceptanceTerms = Pick<Acceptance, "serials" | "conditions">;
 
 /** POST /auth/code */
 export const codeRequestSchema = z.object({

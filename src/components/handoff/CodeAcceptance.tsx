@@ -35,7 +35,15 @@ export function CodeAcceptance({
     api,
     ({ token, user }) =>
       drafts.save(draft, { acceptance: { token, name: user.displayName, serials } }),
-    { clientId: draft.id, direction: draft.direction, counterpart: party.counterpart, serials },
+    {
+      alreadySentTo: null,
+      acceptance: {
+        clientId: draft.id,
+        direction: draft.direction,
+        counterpart: party.counterpart,
+        serials,
+      },
+    },
   );
 
   if (acceptedBy) {

@@ -115,9 +115,21 @@ it("never says Saved when the disk is full, and keeps the draft", async () => {
 it("doesn't take a double tap on Review and confirm for Confirm", async () => {
   await scanShipment(phone, [A]);
 
-  fireEvent.press(button("Review and confirm"));
-  fireEvent.press(button("Confirm"));
+  await tap("Review and confirm");
+  await tap("Confirm", { afterMs: 150 });
+  await see("Location found");
   await tap("Keep scanning");
 
   await see("Scanned 1");
+  expect(await onServer()).toMatchObject({ status: "expected" });
+});
+
+it("doesn't take a double tap on Confirm for Done", async () => {
+  phone.setSignal(false);
+  await receiveShipment(phone, [A]);
+
+  await tap("Done", { afterMs: 150 });
+  phone.setSignal(true);
+
+  await see("The server has it.");
 });

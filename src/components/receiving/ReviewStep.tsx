@@ -5,7 +5,6 @@ import { useConfirmReceipt } from "../../hooks/useConfirmReceipt";
 import { useCorrectedWork } from "../../hooks/useCorrectedWork";
 import { usePages } from "../../hooks/useDraft";
 import { useDraftNote } from "../../hooks/useDraftNote";
-import { useHasJustAppeared } from "../../hooks/useHasJustAppeared";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import type { ReceiptDraft } from "../../storage/draft";
 import { confirmHint, summarizeReceipt } from "../../views/receiving/receipt-summary";
@@ -34,7 +33,6 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
   const [note, writeNote] = useDraftNote(draft);
   const confirming = useConfirmation(draft.id, useCorrectedWork(draft));
   const confirm = useConfirmReceipt(draft, shipment, rules, confirming);
-  const hasJustAppeared = useHasJustAppeared();
   const [opened, setOpened] = useState<SerialGroup | null>(null);
 
   const summary = summarizeReceipt(shipment, pages.flat());
@@ -116,7 +114,6 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
         <Button
           look="main"
           label="Confirm"
-          ignoresTaps={hasJustAppeared}
           disabled={summary.doubtful.length > 0}
           onPress={confirm}
         />

@@ -1,5 +1,5 @@
 import { limits } from "@baton/domain";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { EmailCode } from "../../hooks/useEmailCode";
 import { showSuccess } from "../../store/toast";
@@ -9,7 +9,7 @@ import { Field } from "../ui/Field";
 type Props = { emailCode: EmailCode; submitLabel: string; children?: ReactNode };
 
 export function CodeForm({ emailCode, submitLabel, children }: Props): ReactNode {
-  const [code, setCode] = useState("");
+  const { code, setCode } = emailCode;
 
   function type(text: string): void {
     const digits = text.replace(/\D/g, "").slice(0, limits.codeDigits);
@@ -19,7 +19,6 @@ export function CodeForm({ emailCode, submitLabel, children }: Props): ReactNode
   }
 
   async function resend(): Promise<void> {
-    setCode("");
     if (await emailCode.send(emailCode.sentTo ?? "")) showSuccess("A new code is on its way.");
   }
 

@@ -25,12 +25,22 @@ it("offers another try when the server can't be reached", async () => {
   await see("We sent it to kim@example.com.");
 });
 
-it("stays on the code step after a wrong code, and takes a fresh one", async () => {
+async function typeAWrongCode() {
   await tap("Send code");
   await see("Enter the code");
   const code = await company.codeFor(company.keeper);
   await type("Six-digit code", code === "000000" ? "000001" : "000000");
   await screen.findByRole("alert");
+}
+
+it("empties the field after a wrong code", async () => {
+  await typeAWrongCode();
+
+  expect(screen.getByLabelText("Six-digit code")).toHaveDisplayValue("");
+});
+
+it("takes a fresh code after a wrong one", async () => {
+  await typeAWrongCode();
 
   await tap("Send a new code");
   await see("A new code is on its way.");
