@@ -14,7 +14,7 @@ export type FlowDraft<Kind> = { draft: Kind; isStored: boolean; isSubmitted: boo
  */
 export function useDraft<Kind extends Draft>(
   matches: (draft: Draft) => draft is Kind,
-  makeBlank: () => Kind,
+  makeBlank: () => NoInfer<Kind>,
 ): FlowDraft<Kind> {
   const { drafts, outbox } = useWorkspace();
   const stored = useStore(drafts.state, state => state.drafts.find(matches));

@@ -30,8 +30,10 @@ export type HandoffDraft = Common &
     kind: "handoff";
     direction: Direction;
     counterpart: Counterpart | null;
-    /** A counterpart's code, once verified. It covers these serials or fewer. */
-    acceptance: { token: string; name: string; serials: Serial[] } | null;
+    /** The last code that was e-mailed, and what it asks the counterpart to accept. */
+    sentCode?: AcceptanceTerms & { email: string };
+    /** A counterpart's code, once verified. It covers these serials or fewer, in these conditions. */
+    acceptance: (AcceptanceTerms & { token: string; name: string }) | null;
   };
 
 export type ParcelDraft = Common &

@@ -1,10 +1,11 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { Keyboard, Platform } from "react-native";
 import { z } from "zod";
 import { A, B } from "../../../testing/inputs";
 import { hideKeyboard, showKeyboard } from "../../../testing/keyboard";
 import { createPhone } from "../../../testing/phone";
 import { nativeField } from "../../../testing/text-input";
+import { press as pressControl } from "../../../testing/user";
 import { ServicesContext } from "../../hooks/useServices";
 import { cancelQuestion, showQuestion } from "../../store/question";
 import { createServices } from "../../store/services";
@@ -29,7 +30,7 @@ const wait = () => act(() => jest.advanceTimersByTimeAsync(100));
 const ask = extras => act(() => void showQuestion({ title: "Add all?", choices: [], ...extras }));
 
 async function tap(label) {
-  fireEvent.press(screen.getByLabelText(label));
+  pressControl(screen.getByLabelText(label));
   await wait();
 }
 
