@@ -30,7 +30,11 @@ type ConditionCheck = {
   save: () => Promise<void>;
 };
 
-export function useConditionCheck(serial: Serial, scanDraftId: string | null): ConditionCheck {
+export function useConditionCheck(
+  serial: Serial,
+  scanDraftId: string | null,
+  shipmentId?: string,
+): ConditionCheck {
   const { now } = useServices().connection;
   const { drafts, submit, discard } = useWorkspace();
   const askAboutReports = useReportWithdrawal();
@@ -42,7 +46,7 @@ export function useConditionCheck(serial: Serial, scanDraftId: string | null): C
     each => isReportOn(each, serial, scanDraftId),
     () => {
       const id = randomUUID();
-      const occasion = occasionOf(drafts.find(scanDraftId ?? ""));
+      const occasion = shipmentId ? { shipmentId } : occasionOf(drafts.find(scanDraftId ?? ""));
 
       return {
         kind: "report",

@@ -1,5 +1,6 @@
 import type { PackingList } from "@baton/domain";
 import { useQuery } from "@tanstack/react-query";
+import { isFailure } from "../api/failure";
 import type { QueryResult } from "../api/query";
 import { packingListQuery } from "../api/shipments";
 import { useUser, useWorkspace } from "./useWorkspace";
@@ -20,5 +21,8 @@ export function usePackingList(shipmentId: string): QueryResult<PackingList> {
   const query = packingListQuery(useWorkspace().api, shipmentId);
   const { data, error, dataUpdatedAt, refetch } = useQuery({ ...query, enabled: !kept });
 
-  return { data: kept ?? data, error, dataUpdatedAt, refetch };
+  // An earlier answer must not hide that the shipment has since been called off.
+  const fetched = isFailure(error, "refused") ? undefined : data;
+
+  return { data: kept ?? fetched, error, dataUpdatedAt, refetch };
 }

@@ -5,6 +5,11 @@ export function conditionLink(serial: Serial, scanDraftId: string | null): strin
   return `/condition?serial=${serial}${scanDraftId ? `&scanDraftId=${scanDraftId}` : ""}`;
 }
 
+/** A report outside any scanning. With a shipment, it goes on that shipment's claim. */
+export function newReportLink(serial: Serial, shipmentId?: string): string {
+  return `/condition?serial=${serial}${shipmentId ? `&shipmentId=${shipmentId}` : ""}`;
+}
+
 /** Where work on a draft goes on. */
 export function draftLink(draft: Draft): string {
   switch (draft.kind) {

@@ -3,6 +3,6 @@ import type { ReactNode } from "react";
 import { HeadsetScreen } from "../../../src/components/headsets/HeadsetScreen";
 
 export default function HeadsetRoute(): ReactNode {
-  const { serial } = useLocalSearchParams<{ serial: string }>();
-  return <HeadsetScreen serial={serial} />;
+  const { serial, shipmentId } = useLocalSearchParams<{ serial: string; shipmentId?: string }>();
+  return <HeadsetScreen serial={serial} shipmentId={shipmentId} />;
 }

@@ -30,6 +30,12 @@ it("counts as short what the list doesn't name", () => {
   });
 });
 
+it("matches a plain serial to a list that carries the prefix S", () => {
+  const prefixed = { expectedSerials: ["SUNIT-1"], expectedCount: 1 };
+
+  expect(compareWithExpected(prefixed, ["UNIT-1"])).toEqual(none);
+});
+
 it("doesn't miss a listed serial that came with another shipment", () => {
   const expectation = { ...listOfTwo, cameWithOthers: [{ serial: "UNIT-2" }] };
 

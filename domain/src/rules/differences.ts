@@ -1,4 +1,5 @@
-import type { Serial } from "../schemas/custody";
+import { listEntryFor } from "../labels/listed-serials";
+import { type Condition, conditionSchema, type Serial } from "../schemas/custody";
 import type { Difference, DifferenceKind, Settlement } from "../schemas/differences";
 
 export type Expectation = {
@@ -30,11 +31,12 @@ export function compareWithExpected(
   }
 
   const listed = new Set(expectedSerials);
-  const arrived = new Set([...received, ...cameWithOthers.map(each => each.serial)]);
+  const entries = received.map(serial => listEntryFor(serial, listed));
+  const arrived = new Set([...entries, ...cameWithOthers.map(each => each.serial)]);
 
   return {
     missing: expectedSerials.filter(serial => !arrived.has(serial)),
-    unexpected: received.filter(serial => !listed.has(serial)),
+    unexpected: received.filter(serial => !listEntryFor(serial, listed)),
     // Operations can give a count that differs from the length of the list.
     ...compareCounts(expectedCount, expectedSerials.length),
   };
@@ -46,6 +48,12 @@ export function hasWholeList(expectation: Expectation, received: Serial[]): bool
 
   const { missing, short } = compareWithExpected(expectation, received);
   return missing.length === 0 && short === 0;
+}
+
+/** When two receipts disagree on a headset's condition, the worse one stands. */
+export function isWorse(condition: Condition, than: Condition | null): boolean {
+  const fromGoodToDamaged = conditionSchema.options;
+  return fromGoodToDamaged.indexOf(condition) > fromGoodToDamaged.indexOf(than ?? "good");
 }
 
 /** How each kind of difference ends when a manager settles the rest at once. */

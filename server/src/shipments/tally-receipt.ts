@@ -1,10 +1,4 @@
-import {
-  type Condition,
-  conditionSchema,
-  type Item,
-  type ReceiptRequest,
-  type Serial,
-} from "@baton/domain";
+import { isWorse, type Item, type ReceiptRequest, type Serial } from "@baton/domain";
 import type { HeadsetRow, ShipmentRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { groupBy, keyBy, serialsOf, without } from "../lib/lists";
@@ -19,11 +13,6 @@ type Tally = {
   broughtBack: Serial[];
   alreadyInStock: Serial[];
 };
-
-function isWorse(condition: Condition, than: Condition | null): boolean {
-  const fromGoodToDamaged = conditionSchema.options;
-  return fromGoodToDamaged.indexOf(condition) > fromGoodToDamaged.indexOf(than ?? "good");
-}
 
 /** One serial never sinks a receipt: listed twice, it counts once, in its worse condition. */
 function oncePerSerial(items: Item[]): Item[] {

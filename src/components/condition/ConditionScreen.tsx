@@ -30,13 +30,14 @@ function whatIsMissing(photoCount: number, lostCount: number, note: string): str
   return needsNote ? `Add ${aNote}.` : undefined;
 }
 
-type Props = { serial: Serial; scanDraftId: string | null };
+type Props = { serial: Serial; scanDraftId: string | null; shipmentId?: string };
 
-export function ConditionScreen({ serial, scanDraftId }: Props): ReactNode {
+export function ConditionScreen({ serial, scanDraftId, shipmentId }: Props): ReactNode {
   const { uriOf } = useServices().device.photos;
   const { row, draft, savedReportId, condition, choose, save } = useConditionCheck(
     serial,
     scanDraftId,
+    shipmentId,
   );
   const photos = useReportPhotos(draft);
   const [note, writeNote] = useDraftNote(draft);

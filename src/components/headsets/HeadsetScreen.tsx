@@ -7,7 +7,7 @@ import { useFleet } from "../../hooks/useFleet";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { formatDayAndTime } from "../../views/dates";
-import { conditionLink } from "../../views/links";
+import { newReportLink } from "../../views/links";
 import { formatPlace, statusWords } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
@@ -23,7 +23,13 @@ import { Skeleton } from "../ui/Skeleton";
 import { CopyAge } from "./CopyAge";
 import { timelineOf } from "./timeline";
 
-export function HeadsetScreen({ serial }: { serial: Serial }): ReactNode {
+type Props = {
+  serial: Serial;
+  /** The shipment whose page this was opened from. */
+  shipmentId?: string;
+};
+
+export function HeadsetScreen({ serial, shipmentId }: Props): ReactNode {
   const today = useLocalDay();
   const query = useQuery(headsetQuery(useWorkspace().api, serial));
   const fleet = useFleet();
@@ -91,11 +97,11 @@ export function HeadsetScreen({ serial }: { serial: Serial }): ReactNode {
       />
 
       {now.status !== "retired" && (
-        <ActionBar>
+        <ActionBar hint={shipmentId && "A report made here goes on the shipment's claim."}>
           <Button
             icon="camera"
             label="Report damage"
-            onPress={() => router.navigate(conditionLink(serial, null))}
+            onPress={() => router.navigate(newReportLink(serial, shipmentId))}
           />
         </ActionBar>
       )}

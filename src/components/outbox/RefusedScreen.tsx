@@ -7,7 +7,9 @@ import { withoutSerials } from "../../outbox/corrections";
 import type { OutboxItem } from "../../outbox/item";
 import { itemsOf } from "../../outbox/kinds/table";
 import { describeItem } from "../../views/outbox/item-words";
+import { strandedReceipt } from "../../views/receiving/move-targets";
 import { conditionWords } from "../../views/wording";
+import { MoveScansStep } from "../receiving/MoveScansStep";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
@@ -21,10 +23,16 @@ import { OutboxScreen } from "./OutboxScreen";
 export function RefusedScreen({ clientId }: { clientId: string }): ReactNode {
   const { outbox } = useWorkspace();
   const [item] = useState(() => outbox.find(clientId));
+  const [isMoving, setIsMoving] = useState(false);
   if (!item?.refusal) return <OutboxScreen />;
 
   const named = new Set(item.refusal.serials);
   const rows = itemsOf(item.work);
+  const stranded = strandedReceipt(item);
+
+  if (stranded && isMoving) {
+    return <MoveScansStep draft={stranded} rows={rows} onBack={() => setIsMoving(false)} />;
+  }
 
   return (
     <Screen>
@@ -52,12 +60,14 @@ export function RefusedScreen({ clientId }: { clientId: string }): ReactNode {
         )}
       />
 
-      <Remedies item={item} named={[...named]} />
+      <Remedies item={item} named={[...named]} onMove={stranded && (() => setIsMoving(true))} />
     </Screen>
   );
 }
 
-function Remedies({ item, named }: { item: OutboxItem; named: string[] }): ReactNode {
+type RemediesProps = { item: OutboxItem; named: string[]; onMove?: () => void };
+
+function Remedies({ item, named, onMove }: RemediesProps): ReactNode {
   const { submit } = useWorkspace();
   const actions = useOutboxActions();
   const { work } = item;
@@ -82,6 +92,7 @@ function Remedies({ item, named }: { item: OutboxItem; named: string[] }): React
         </>
       }
     >
+      {onMove && <Button look="main" label="Move to another shipment" onPress={onMove} />}
       {corrected && (
         <Button
           look="main"

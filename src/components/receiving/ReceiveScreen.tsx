@@ -10,14 +10,14 @@ import { receiptRules } from "../../views/receiving/receipt-rules";
 import { viewShipment } from "../../views/receiving/shipment-view";
 import { ClosingStep } from "../confirming/ClosingStep";
 import { ScanStep } from "../scanning/ScanStep";
-import { NotLoadedScreen } from "../ui/Loaded";
+import { NoListScreen } from "./NoListScreen";
 import { ReviewStep } from "./ReviewStep";
 
 type Props = { shipmentId: string; draftId?: string };
 
 export function ReceiveScreen({ shipmentId, draftId }: Props): ReactNode {
   const list = usePackingList(shipmentId);
-  if (!list.data) return <NotLoadedScreen title="Receive shipment" query={list} />;
+  if (!list.data) return <NoListScreen shipmentId={shipmentId} draftId={draftId} query={list} />;
 
   return <ReceiveFlow list={list.data} draftId={draftId} />;
 }

@@ -5,7 +5,7 @@ import { formatDayAndTime } from "../../views/dates";
 import {
   explainDifference,
   differenceTitle,
-  outcomeWords,
+  describeOutcome,
 } from "../../views/shipments/difference-words";
 import { joinDetails } from "../../views/wording";
 import { Row } from "../ui/Row";
@@ -14,16 +14,20 @@ type Props = { difference: Difference; onDecide?: (difference: Difference) => Pr
 
 export function DifferenceRow({ difference, onDecide }: Props): ReactNode {
   const today = useLocalDay();
-  const { serial, outcome, settledByName, settledAt, note } = difference;
+  const { serial, outcome, cameWith, settledByName, settledAt, note } = difference;
   const name = { title: differenceTitle(difference), mono: serial !== null };
+  const ending = describeOutcome(difference);
 
-  if (outcome) {
+  if (ending) {
     const subtitle = joinDetails(
       outcome === "arrived_later" ? "Scanned in" : settledByName,
       settledAt && formatDayAndTime(settledAt, today),
       note,
     );
-    return <Row {...name} subtitle={subtitle} pill={outcomeWords[outcome]} />;
+
+    // A shipment's reference can be too long for a pill.
+    if (cameWith) return <Row {...name} subtitle={subtitle} remark={ending} />;
+    return <Row {...name} subtitle={subtitle} pill={ending} />;
   }
 
   return (

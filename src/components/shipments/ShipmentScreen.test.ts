@@ -1,6 +1,6 @@
 import { openAs } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
-import { confirmReceipt, scanShipment } from "../../../testing/flows";
+import { confirmReceipt, scanShipment, takePhoto } from "../../../testing/flows";
 import { A, B, C, X } from "../../../testing/inputs";
 import { button, eventually, scan, see, tap, type } from "../../../testing/user";
 
@@ -74,6 +74,26 @@ it("keeps HTML in a note as plain text in that report", async () => {
       "<p>&lt;script&gt;alert(1)&lt;/script&gt; &amp; &lt;b&gt;</p>",
     ),
   );
+});
+
+it("puts damage that is reported from the shipment's page on its claim", async () => {
+  await company.keeper.receive(shipment, [A, B, C]);
+  await openAs(company, company.keeper);
+  await tap("Shipments");
+  await tap("Received");
+  await tap("CN-1");
+
+  await tap("3 headsets by Kim Bakker");
+  await tap(B);
+  await tap("Report damage");
+  await takePhoto();
+  await type("Describe the damage", "Strap torn off");
+  await tap("Save");
+
+  await eventually(async () => {
+    const { reports } = await company.manager.get(`/shipments/${shipment.id}`);
+    expect(reports).toMatchObject([{ serial: B, note: "Strap torn off" }]);
+  });
 });
 
 it("closes the manager's task by itself when a keeper adds the late carton", async () => {

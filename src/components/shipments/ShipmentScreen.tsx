@@ -1,11 +1,4 @@
-import {
-  countOf,
-  differenceKindSchema,
-  formatCount,
-  type Difference,
-  type Receipt,
-  type Report,
-} from "@baton/domain";
+import { formatCount, type Difference, type Report } from "@baton/domain";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
@@ -15,8 +8,10 @@ import { useSettling } from "../../hooks/useSettling";
 import { useShareClaim } from "../../hooks/useShareClaim";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { formatDayAndTime } from "../../views/dates";
-import { differenceHeadings, settlementHint } from "../../views/shipments/difference-words";
-import { joinDetails, formatPlace, shipmentWords } from "../../views/wording";
+import { settlementHint } from "../../views/shipments/difference-words";
+import { receiptGroups, uncountedGroups, type GroupRow } from "../../views/shipments/serial-groups";
+import { differenceSections } from "../../views/shipments/shipment-record";
+import { joinDetails, shipmentWords } from "../../views/wording";
 import { ReportRow } from "../damage/ReportRow";
 import { SerialsStep } from "../headsets/SerialsStep";
 import { ActionBar } from "../ui/ActionBar";
@@ -32,7 +27,7 @@ import { Tile } from "../ui/Tile";
 import { DifferenceRow } from "./DifferenceRow";
 import { ShipmentSummaryPanel } from "./ShipmentSummaryPanel";
 
-type Line = Difference | Report | Receipt;
+type Line = Difference | Report | GroupRow;
 
 /** A shipment's record. For a manager it is also where its differences are settled. */
 export function ShipmentScreen({ id }: { id: string }): ReactNode {
@@ -41,20 +36,22 @@ export function ShipmentScreen({ id }: { id: string }): ReactNode {
   const query = useQuery(shipmentQuery(useWorkspace().api, id));
   const { settleOne, settleRest } = useSettling(id);
   const share = useShareClaim();
-  const [opened, setOpened] = useState<Receipt | null>(null);
+  const [opened, setOpened] = useState<GroupRow | null>(null);
 
   const shipment = query.data;
   if (!shipment) return <NotLoadedScreen title="Shipment" query={query} />;
 
-  const { reference, siteName, status, receivedAt, differences, reports, receipts } = shipment;
+  const { reference, siteName, status, receivedAt, differences, reports } = shipment;
   const open = differences.filter(difference => difference.outcome === null);
 
   if (opened) {
     return (
       <SerialsStep
-        group={{ title: `Received by ${opened.receivedByName}`, serials: opened.serials }}
+        group={opened.group}
         subtitle={reference}
-        onOpen={serial => router.navigate(`/headset/${serial}`)}
+        onOpen={serial =>
+          router.navigate(`/headset/${serial}${opened.isCounted ? `?shipmentId=${id}` : ""}`)
+        }
         onBack={() => setOpened(null)}
       />
     );
@@ -68,9 +65,9 @@ export function ShipmentScreen({ id }: { id: string }): ReactNode {
     return (
       <Row
         chevron
-        lead={<Tile icon="download" tone="accent" />}
-        title={`${countOf(line.serials.length, "headset")} by ${line.receivedByName}`}
-        subtitle={joinDetails(formatDayAndTime(line.confirmedAt, today), formatPlace(line))}
+        lead={<Tile icon={line.icon} tone={line.isCounted ? "accent" : "neutral"} />}
+        title={line.title}
+        subtitle={line.subtitle}
         onPress={() => setOpened(line)}
       />
     );
@@ -87,7 +84,7 @@ export function ShipmentScreen({ id }: { id: string }): ReactNode {
           siteName,
         )}
       >
-        {receipts.length > 0 && (
+        {status !== "expected" && (
           <IconButton icon="share" label="Share report" onPress={() => share(shipment)} />
         )}
       </Header>
@@ -96,14 +93,10 @@ export function ShipmentScreen({ id }: { id: string }): ReactNode {
       <CardList<Line>
         above={<ShipmentSummaryPanel shipment={shipment} />}
         sections={[
-          ...differenceKindSchema.options.map(kind =>
-            countedSection(
-              differenceHeadings[kind],
-              differences.filter(each => each.kind === kind),
-            ),
-          ),
+          ...differenceSections(shipment),
           countedSection("Damaged", reports),
-          countedSection("Receipts", receipts),
+          countedSection("Receipts", receiptGroups(shipment, today)),
+          { title: "Not counted as received", items: uncountedGroups(shipment) },
         ]}
         keyOf={line => line.id}
         renderRow={renderLine}

@@ -1,25 +1,14 @@
 import { formatCount, type ShipmentDetail } from "@baton/domain";
 import type { ReactNode } from "react";
-import { countDamaged } from "../../views/shipments/claim-html";
-import { shipmentWords } from "../../views/wording";
+import { shipmentHeadline, shipmentTotals } from "../../views/shipments/shipment-record";
 import { Card } from "../ui/Card";
 import { Panel } from "../ui/Panel";
 import { Quote } from "../ui/Quote";
 
 /** A shipment's figures, and what its keepers noted. */
 export function ShipmentSummaryPanel({ shipment }: { shipment: ShipmentDetail }): ReactNode {
-  const { status, expectedCount, receivedCount, differences, openDifferences, receipts, reports } =
-    shipment;
-  const noted = receipts.filter(receipt => receipt.note);
-
-  const headline =
-    differences.length > 0
-      ? {
-          caption: "Differences settled",
-          count: differences.length - openDifferences,
-          total: differences.length,
-        }
-      : { caption: shipmentWords[status].label, count: receivedCount, total: expectedCount };
+  const headline = shipmentHeadline(shipment);
+  const noted = shipment.receipts.filter(receipt => receipt.note);
 
   return (
     <>
@@ -27,11 +16,7 @@ export function ShipmentSummaryPanel({ shipment }: { shipment: ShipmentDetail })
         caption={headline.caption}
         count={headline.count}
         unit={`of ${formatCount(headline.total)}`}
-        boxes={[
-          { label: "Expected", count: expectedCount },
-          { label: "Received", count: receivedCount },
-          { label: "Damaged", count: countDamaged(reports) },
-        ]}
+        boxes={shipmentTotals(shipment)}
       />
 
       {noted.length > 0 && (

@@ -1,4 +1,4 @@
-import type { PackingList, Serial } from "@baton/domain";
+import { hasWholeList, type PackingList, type Serial } from "@baton/domain";
 import { effectOf } from "../../outbox/kinds/table";
 import type { Work } from "../../outbox/work";
 
@@ -10,13 +10,15 @@ export type ShipmentView = Omit<PackingList, "receipts"> & {
 
 export function viewShipment({ receipts, ...list }: PackingList, unsentWork: Work[]): ShipmentView {
   const receivedBy = new Map<Serial, string>();
+  const damaged = new Set(list.damagedSerials);
   let { status } = list;
 
   for (const work of unsentWork) {
-    const { shipmentStatus } = effectOf(work);
+    const { shipmentStatus, scanned = [] } = effectOf(work);
     if (!shipmentStatus || work.subjectId !== list.id) continue;
 
     work.serials.forEach(serial => receivedBy.set(serial, "you"));
+    scanned.filter(row => row.condition === "damaged").forEach(row => damaged.add(row.serial));
     if (status !== "received") status = shipmentStatus;
   }
 
@@ -24,5 +26,9 @@ export function viewShipment({ receipts, ...list }: PackingList, unsentWork: Wor
     serials.forEach(serial => receivedBy.set(serial, receivedByName));
   }
 
-  return { ...list, status, receivedBy };
+  // An unsent receipt that completes the list will close the shipment, even with More to come on.
+  const hasUnsent = unsentWork.some(work => work.subjectId === list.id);
+  if (hasUnsent && hasWholeList(list, [...receivedBy.keys()])) status = "received";
+
+  return { ...list, status, receivedBy, damagedSerials: [...damaged] };
 }

@@ -13,8 +13,9 @@ import {
   differenceHeadings,
   explainDifference,
   differenceTitle,
-  outcomeWords,
+  describeOutcome,
 } from "./difference-words";
+import { shipmentTotals, standingDifferences } from "./shipment-record";
 
 const STYLE = `
   @page { margin: 18mm; }
@@ -46,18 +47,11 @@ function table(title: string, columns: string[], rows: string[][]): string {
   return `${element("h2", title)}<table><thead>${line("th", columns)}</thead>${body}</table>`;
 }
 
-function counts({ expectedCount, receivedCount, differences, reports }: ShipmentDetail): string[] {
-  const standing = differences.filter(each => each.outcome !== "arrived_later");
-  const total = (...kinds: Difference["kind"][]): number =>
-    standing.filter(each => kinds.includes(each.kind)).reduce((sum, each) => sum + each.count, 0);
+function countsTable(shipment: ShipmentDetail): string {
+  const totals = shipmentTotals(shipment);
+  const labels = totals.map(total => total.label);
 
-  return [
-    expectedCount,
-    receivedCount,
-    total("missing", "short"),
-    total("unexpected", "over"),
-    countDamaged(reports),
-  ].map(formatCount);
+  return table("Counts", labels, [totals.map(total => formatCount(total.count))]);
 }
 
 function receiptCells(receipt: Receipt): string[] {
@@ -72,12 +66,12 @@ function receiptCells(receipt: Receipt): string[] {
 }
 
 function differenceCells(difference: Difference): string[] {
-  const { kind, outcome, settledByName, settledAt, note } = difference;
+  const { kind, settledByName, settledAt, note } = difference;
 
   return [
     differenceTitle(difference),
     joinDetails(differenceHeadings[kind], explainDifference(difference)),
-    outcome ? outcomeWords[outcome].label : "Not settled yet",
+    describeOutcome(difference)?.label ?? "Not settled yet",
     joinDetails(settledByName, settledAt && formatFullTime(settledAt)),
     note ?? "",
   ];
@@ -97,15 +91,9 @@ function damageSection(report: Report, photos: Map<string, string>): string {
   return `<section>${parts.join("")}</section>`;
 }
 
-/** How many headsets these reports are about. */
-export function countDamaged(reports: Report[]): number {
-  return new Set(reports.map(report => report.serial)).size;
-}
-
 /** The receiving report for a claim to the supplier. `photos` maps each photo's url to its data. */
 export function claimHtml(shipment: ShipmentDetail, photos: Map<string, string>): string {
-  const { reference, origin, siteName, status, receivedAt, receipts, differences, reports } =
-    shipment;
+  const { reference, origin, siteName, status, receivedAt, receipts, reports } = shipment;
 
   return [
     `<!doctype html><meta charset="utf-8"><style>${STYLE}</style>`,
@@ -119,11 +107,7 @@ export function claimHtml(shipment: ShipmentDetail, photos: Map<string, string>)
         receivedAt && formatFullTime(receivedAt),
       ),
     ),
-    table(
-      "Counts",
-      ["Expected", "Received", "Missing", "Unexpected", "Damaged"],
-      [counts(shipment)],
-    ),
+    countsTable(shipment),
     table(
       "Receipts",
       ["Received by", "When", "Where", "Headsets", "Note"],
@@ -132,7 +116,7 @@ export function claimHtml(shipment: ShipmentDetail, photos: Map<string, string>)
     table(
       "Differences",
       ["Headset", "Difference", "Settled as", "By", "Note"],
-      differences.map(differenceCells),
+      standingDifferences(shipment).map(differenceCells),
     ),
     reports.length > 0 ? element("h2", "Damaged units") : "",
     ...reports.map(report => damageSection(report, photos)),

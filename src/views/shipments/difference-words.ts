@@ -25,8 +25,22 @@ export const outcomeWords: Record<Outcome, StatusLabel> = {
   no_longer_expected: { label: "No longer expected", tone: "neutral" },
 };
 
-export function differenceTitle({ serial, count }: Difference): string {
-  return serial ?? countOf(count, "headset");
+/** How a line ended. Null while it is open. */
+export function describeOutcome({ outcome, cameWith }: Difference): StatusLabel | null {
+  if (cameWith) return { label: `Came with ${cameWith}`, tone: "good" };
+  return outcome && outcomeWords[outcome];
+}
+
+function countWithOutcome(count: number, outcome: Outcome): string {
+  return `${formatCount(count)} ${outcomeWords[outcome].label.toLowerCase()}`;
+}
+
+/** A serial, "5 headsets", or after those were settled, "2 arrived later". */
+export function differenceTitle({ serial, count, outcome, followsSettlement }: Difference): string {
+  if (serial) return serial;
+  return followsSettlement && outcome
+    ? countWithOutcome(count, outcome)
+    : countOf(count, "headset");
 }
 
 const causes: Record<DifferenceKind, string> = {
@@ -49,8 +63,6 @@ export function settlementHint(open: Difference[]): string {
     counts.set(usualSettlement[kind], (counts.get(usualSettlement[kind]) ?? 0) + count);
   }
 
-  const parts = [...counts].map(
-    ([outcome, count]) => `${formatCount(count)} ${outcomeWords[outcome].label.toLowerCase()}`,
-  );
+  const parts = [...counts].map(([outcome, count]) => countWithOutcome(count, outcome));
   return `To be recorded: ${parts.join(", ")}.`;
 }
