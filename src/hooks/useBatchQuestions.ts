@@ -3,8 +3,11 @@ import { router } from "expo-router";
 import { isReportOn, type ScanDraft, type ScanRow } from "../storage/draft";
 import { askToConfirm, showQuestion } from "../store/question";
 import { conditionLink } from "../views/links";
+import { describeOverride } from "../views/scanning/override-words";
 import type { ScanRules } from "../views/scanning/scan-rules";
 import { useDraftEditing } from "./useDraftEditing";
+import { useFleet } from "./useFleet";
+import { useLocalDay } from "./useLocalDay";
 import { useWorkspace } from "./useWorkspace";
 
 /**
@@ -13,6 +16,8 @@ import { useWorkspace } from "./useWorkspace";
  */
 export function useBatchQuestions(draft: ScanDraft, rules: ScanRules): () => Promise<boolean> {
   const { drafts } = useWorkspace();
+  const fleet = useFleet();
+  const today = useLocalDay();
   const { keepRows, removeRows } = useDraftEditing(draft);
 
   async function serialsWhere(matches: (row: ScanRow) => boolean): Promise<Serial[]> {
@@ -85,7 +90,7 @@ export function useBatchQuestions(draft: ScanDraft, rules: ScanRules): () => Pro
 
     const isSure = await askToConfirm({
       title: `${countOf(serials.length, "headset")} recorded elsewhere`,
-      message: `The records show someone else holding ${nameSerials(serials)}. Go on only if you have ${serials.length === 1 ? "it" : "them"} in front of you. A manager will see the override.`,
+      message: describeOverride(serials, fleet, today),
       label: "Override",
     });
 

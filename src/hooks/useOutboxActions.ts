@@ -5,7 +5,7 @@ import { draftOf } from "../outbox/work";
 import type { Draft } from "../storage/draft";
 import { askToConfirm } from "../store/question";
 import { draftLink } from "../views/links";
-import { describeItem } from "../views/outbox/item-words";
+import { describeDiscard } from "../views/outbox/discard-words";
 import { useReportWithdrawal } from "./useReportWithdrawal";
 import { useWorkspace } from "./useWorkspace";
 
@@ -52,11 +52,11 @@ export function useOutboxActions(): OutboxActions {
       const { work } = item;
       const draft = draftOf(work);
       const hasRow = draft?.kind === "report" && drafts.find(draft.scanDraftId ?? "");
-      const rowWarning = hasRow ? " Its row will no longer say Damaged." : "";
+      const rowWarning = hasRow ? "\n\nIts row will no longer say Damaged." : "";
 
       const isSure = await askToConfirm({
         title: `Discard "${work.title}"?`,
-        message: `${describeItem(item)}. The server has no record of it, and it will be deleted from this phone.${rowWarning}`,
+        message: describeDiscard(item, outbox.items()) + rowWarning,
         label: "Discard",
         isDestructive: true,
       });

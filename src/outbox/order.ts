@@ -41,3 +41,11 @@ export function laterStepsOf(item: OutboxItem, items: OutboxItem[]): OutboxItem[
       later => later.position > item.position && later.work.subjectId === item.work.subjectId,
     );
 }
+
+/** The queued work that this stuck item holds back, directly or through other work. */
+export function waitingBehind(stuck: OutboxItem, items: OutboxItem[]): OutboxItem[] {
+  const later = items.filter(item => item.state === "queued" && item.position > stuck.position);
+  const blockers = findBlockers([stuck, ...later]);
+
+  return later.filter(item => blockers.has(item.clientId));
+}

@@ -54,7 +54,7 @@ function ScanAndAccept({ draft, party, onBack }: Props): ReactNode {
   const sides = handoffSides(draft.direction, staffAsHolder(user), party.holder);
   const rules = moveRules({
     record: "handoff",
-    from: sides.from,
+    ...sides,
     destination: sides.to.kind,
     fleet,
   });

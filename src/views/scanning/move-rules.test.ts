@@ -40,3 +40,19 @@ it("refuses for a second parcel a headset that was taken back and packed offline
     "Already in another parcel",
   );
 });
+
+it("wants no override for a headset that the receiver already holds", () => {
+  expect(assess(C, { to: CLINIC })).toMatchObject({
+    warning: "Already with Canal Clinic",
+    needsOverride: false,
+  });
+});
+
+it("warns that a handoff takes a packed headset out of its parcel", () => {
+  const fleet = fleetOf([held(DEPOT, [A], { packedIn: "p1" })]);
+
+  expect(assess(A, { fleet })).toMatchObject({
+    refusal: undefined,
+    warning: "Packed in a parcel. This takes it out.",
+  });
+});

@@ -8,12 +8,14 @@ import {
   type Serial,
 } from "@baton/domain";
 import type { FleetView, KnownHeadset } from "../headsets/fleet-view";
-import { statusWords } from "../wording";
+import { joinDetails, statusWords } from "../wording";
 import type { Assessment, ScanRules } from "./scan-rules";
 
 type Move = {
   record: "handoff" | "parcel";
   from: NamedHolder;
+  /** The receiver of a handoff. */
+  to?: NamedHolder;
   destination: HolderKind;
   fleet: FleetView;
   /** The parcel that is being packed. */
@@ -21,7 +23,7 @@ type Move = {
 };
 
 /** The rules for scanning into a handoff or a parcel: the server's own, on the phone's copy. */
-export function moveRules({ record, from, destination, fleet, parcelId }: Move): ScanRules {
+export function moveRules({ record, from, to, destination, fleet, parcelId }: Move): ScanRules {
   function isInAnotherParcel({ packedIn, holder }: KnownHeadset): boolean {
     if (packedIn !== null) return packedIn !== parcelId;
 
@@ -36,12 +38,19 @@ export function moveRules({ record, from, destination, fleet, parcelId }: Move):
 
     const isPacked = record === "parcel" && isInAnotherParcel(known);
     const obstacle = obstacleToMove(known.status, destination) ?? (isPacked && "in_another_parcel");
-    const needsOverride = !isSameHolder(known.holder, from);
+
+    // The other party may have recorded this handoff first, and then there is nothing to override.
+    const isWithReceiver = to !== undefined && isSameHolder(known.holder, to);
+    const needsOverride = !isSameHolder(known.holder, from) && !isWithReceiver;
 
     return {
       refusal: obstacle ? refusalOf([{ serial, obstacle }]).message : undefined,
       note: statusWords[known.status].label,
-      warning: needsOverride ? `Held by ${known.holder.name}` : "",
+      warning: joinDetails(
+        needsOverride && `Held by ${known.holder.name}`,
+        isWithReceiver && `Already with ${known.holder.name}`,
+        record === "handoff" && known.packedIn !== null && "Packed in a parcel. This takes it out.",
+      ),
       needsOverride,
     };
   }
