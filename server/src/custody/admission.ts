@@ -22,37 +22,38 @@ export async function lockHeadsets(
   return keyBy(headsets, headset => headset.serial);
 }
 
-export function wasScannedInError(headset: HeadsetRow): boolean {
-  return headset.retiredReason === "scanned_in_error";
+/** A manager's word that it is lost or not a headset, which a later scan may prove wrong. */
+export function isRetiredUnseen({ retiredReason }: HeadsetRow): boolean {
+  return retiredReason === "lost" || retiredReason === "scanned_in_error";
 }
 
-/** Whether the move goes ahead without this known headset. */
-export function staysPut(move: RecordedMove, headset: HeadsetRow): boolean {
-  switch (move.kind) {
-    case "import":
-      return true;
-    case "receipt":
-      return headset.status === "retired" && !wasScannedInError(headset);
-    case "handoff":
-    case "parcel_sent":
-      return false;
-    case "parcel_delivered":
-      return headset.holderId !== move.fromId;
-    default:
-      return false;
-  }
+function wasInServiceAt(time: string, { outOfServiceSince }: HeadsetRow): boolean {
+  return outOfServiceSince !== null && outOfServiceSince > time;
 }
 
-/** Whoever confirmed a move couldn't know of a repair that was decided afterwards. */
+type Admission = "included" | "brought_back" | "left_out";
+
+/** How a move treats a headset that is already on record. */
+export function admissionOf({ kind, confirmedAt }: RecordedMove, headset: HeadsetRow): Admission {
+  const wasNotAHeadset = headset.retiredReason === "scanned_in_error";
+
+  if (kind === "import") return wasNotAHeadset ? "brought_back" : "left_out";
+  if (kind === "holder_set") return isRetiredUnseen(headset) ? "brought_back" : "included";
+  if (kind !== "receipt" || obstacleAt(confirmedAt, headset, "warehouse") === null) return "included";
+
+  return wasNotAHeadset ? "brought_back" : "left_out";
+}
+
+/** Whoever confirmed a move couldn't know of a repair or a correction that came afterwards. */
 export function obstacleAt(
   time: string,
   headset: HeadsetRow | undefined,
   destination: HolderKind,
 ): Obstacle | null {
   const obstacle = obstacleToMove(headset?.status, destination);
-  const decidedLater = headset?.outOfServiceSince && headset.outOfServiceSince > time;
+  if (!headset || !wasInServiceAt(time, headset)) return obstacle;
 
-  return obstacle === "under_repair" && decidedLater ? null : obstacle;
+  return obstacle === "under_repair" || isRetiredUnseen(headset) ? null : obstacle;
 }
 
 export function refuseBlocked(

@@ -1,36 +1,37 @@
-import type { FlaggedRecord } from "@baton/domain";
+import type { MoveSummary } from "@baton/domain";
+import type { MoveColumns } from "../db/queries/headset-history";
 import type { Names } from "../directory/names";
-import { type RecordedMove, sidesOf } from "./move";
+import { sidesOf } from "./move";
 
-/** As much of a move as is shown to people. */
-export type ShownMove = Omit<
-  RecordedMove,
-  "loanId" | "reason" | "toKind" | "arrivedAt" | "headsetLat" | "headsetLng"
->;
-
-type MoveInWords = Omit<FlaggedRecord, "headsetCount" | "serials">;
-
-export function idsNamedBy(move: ShownMove): (string | null)[] {
-  return [move.fromId, move.toId, move.shipmentId, move.performedBy];
+export function idsNamedBy(move: MoveColumns): (string | null)[] {
+  return [move.fromId, move.toId, move.shipmentId, move.performedBy, move.struckBy];
 }
 
-export function describeMove(move: ShownMove, names: Names): MoveInWords {
+function describeStrike(move: MoveColumns, names: Names): MoveSummary["strike"] {
+  const { struckAt, struckBy, strikeReason } = move;
+  if (!struckAt || !struckBy || !strikeReason) return null;
+
+  return { at: struckAt, byName: names.person(struckBy), reason: strikeReason };
+}
+
+export function describeMove(move: MoveColumns, names: Names): MoveSummary {
   const { from, to } = sidesOf(move);
   const giver = from && names.holder(from);
-  const taker = names.holder(to);
 
   return {
     id: move.id,
     kind: move.kind,
     fromName: move.shipmentId ? names.shipment(move.shipmentId) : (giver?.name ?? null),
-    toName: taker.name,
+    toName: names.holder(to).name,
     performedByName: move.performedBy && names.person(move.performedBy),
     acceptedBy: move.acceptedBy,
-    siteName: [taker, giver].find(side => side?.type === "site")?.name ?? null,
+    siteName: names.siteAt({ lat: move.headsetLat, lng: move.headsetLng }, [to.id, from?.id]),
     confirmedAt: move.confirmedAt,
     lat: move.lat,
     lng: move.lng,
     accuracyM: move.accuracyM,
     flags: move.flags,
+    reason: move.reason,
+    strike: describeStrike(move, names),
   };
 }

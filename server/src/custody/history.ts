@@ -1,35 +1,52 @@
-import type { ReplayEvent, Serial } from "@baton/domain";
+import { replayCustody, type ReplayEvent, type Serial, type Step } from "@baton/domain";
+import type { HistoryRow, MoveColumns } from "../db/queries/headset-history";
+import type { EventRow, MoveRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { distinct, groupBy, keyBy } from "../lib/lists";
-import type { ShownMove } from "./describe-move";
-import { type RecordedMove, sidesOf } from "./move";
+import { sidesOf } from "./move";
 
-export type MoveEvent<Details = RecordedMove> = ReplayEvent & { move: Details };
+/** An event as the replay takes it, with the rows that it came from. */
+export type MoveEvent<Move = MoveRow> = ReplayEvent & { move: Move; row: EventRow };
 
-type PastEvent = MoveEvent & { serial: Serial };
+export function toMoveEvent<Move extends MoveColumns>(move: Move, row: EventRow): MoveEvent<Move> {
+  const { from, to } = sidesOf(move);
 
-export function toMoveEvent<Details extends ShownMove>(
-  move: Details,
-  arrival: number,
-  creates: boolean,
-): MoveEvent<Details> {
-  const { confirmedAt, performedBy } = move;
-  return { move, arrival, creates, confirmedAt, performedBy, ...sidesOf(move) };
+  return {
+    move,
+    row,
+    from,
+    to: { ...to, kind: move.toKind },
+    kind: move.kind,
+    arrival: row.moveNumber,
+    confirmedAt: move.confirmedAt,
+    performedBy: move.performedBy,
+    condition: row.condition,
+    shipmentId: move.shipmentId,
+    loanId: move.loanId,
+    struckAt: move.struckAt,
+  };
+}
+
+export type ReplayedHistory = Step<MoveEvent<HistoryRow>>[];
+
+export function replayHistory(history: HistoryRow[]): ReplayedHistory {
+  return replayCustody(history.map(row => toMoveEvent(row, row)));
 }
 
 /** Headsets mostly travel together, so their moves are read once rather than joined to each. */
-export async function loadHistories(
+export async function replayHeadsets(
   db: Reader,
   serials: Serial[],
-): Promise<Map<Serial, PastEvent[]>> {
-  const events = await db.custodyEvents.find({ serial: serials });
-  const numbers = distinct(events.map(event => event.moveNumber));
+): Promise<Map<Serial, Step<MoveEvent>[]>> {
+  const rows = await db.custodyEvents.find({ serial: serials });
+  const numbers = distinct(rows.map(row => row.moveNumber));
   const moves = keyBy(await db.moves.find({ number: numbers }), move => move.number);
 
-  const pastEvents = events.flatMap(({ serial, moveNumber, creates }) => {
-    const move = moves.get(moveNumber);
-    return move ? [{ serial, ...toMoveEvent(move, moveNumber, creates) }] : [];
+  const events = rows.flatMap(row => {
+    const move = moves.get(row.moveNumber);
+    return move ? [toMoveEvent(move, row)] : [];
   });
+  const histories = groupBy(events, event => event.row.serial);
 
-  return groupBy(pastEvents, event => event.serial);
+  return new Map([...histories].map(([serial, history]) => [serial, replayCustody(history)]));
 }

@@ -1,17 +1,15 @@
-import type { Serial } from "@baton/domain";
+import { isScan, type Saved, type Serial } from "@baton/domain";
+import type { EventRow, HeadsetRow, MoveRow } from "../db/schema";
 import type { Transaction } from "../db/store";
-import { groupBy, serialsOf } from "../lib/lists";
-import { lockHeadsets, obstacleAt, refuseBlocked, staysPut, wasScannedInError } from "./admission";
-import { appendEvents } from "./append-events";
-import { effectsOf } from "./effects";
-import { leaveParcels } from "./leave-parcels";
-import {
-  toRecordedMove,
-  type Move,
-  type RecordedMove,
-  type MoveItem,
-  custodyStateAfter,
-} from "./move";
+import { lookUpNames } from "../directory/names";
+import { serialsOf } from "../lib/lists";
+import { admissionOf, isRetiredUnseen, lockHeadsets, obstacleAt, refuseBlocked } from "./admission";
+import { summarizeFlags } from "./flags";
+import { toMoveEvent } from "./history";
+import { holderOf, type Move, type MoveItem, type RecordedMove, toRecordedMove } from "./move";
+import { bringBack, createUnknown } from "./new-headsets";
+import { needsNoReplay, type Outcome, outcomeOfNewest, outcomesOfReplay } from "./outcome";
+import { saveOutcomes } from "./save-outcomes";
 
 type MoveResult = {
   /** The time and place as recorded, which may differ from what the phone said. */
@@ -19,85 +17,108 @@ type MoveResult = {
   moved: Serial[];
   /** Known headsets that the move went ahead without. */
   stayed: Serial[];
+  leftElsewhere: Saved["leftElsewhere"];
 };
 
-async function createUnknown(
-  tx: Transaction,
-  recorded: RecordedMove,
-  items: MoveItem[],
-): Promise<Set<Serial>> {
-  if (recorded.kind !== "receipt" && recorded.kind !== "import") return new Set();
+type NewEvent = Omit<EventRow, "moveNumber">;
 
-  const wanted = items.map(({ serial, model }) => ({ serial, model: model ?? null }));
-  return new Set(await tx.createHeadsets(wanted, custodyStateAfter(recorded)));
-}
+/** Each of a move's items is in exactly one of these. */
+type Sorted = {
+  created: MoveItem[];
+  broughtBack: MoveItem[];
+  included: { headset: HeadsetRow; event: NewEvent }[];
+  leftOut: MoveItem[];
+};
 
-/** The real unit has arrived, so a record that was scanned in error starts afresh. */
-async function bringBack(
-  tx: Transaction,
-  recorded: RecordedMove,
-  items: MoveItem[],
-): Promise<void> {
-  const inService = {
-    ...custodyStateAfter(recorded),
-    retiredReason: null,
-    outOfServiceSince: null,
-  };
-
-  for (const [model, ofModel] of groupBy(items, item => item.model ?? null)) {
-    await tx.headsets.update({ serial: serialsOf(ofModel) }, { ...inService, model });
-  }
-}
-
-/** Every move of a headset goes through here. `move.items` names each serial once. */
-export async function moveHeadsets(tx: Transaction, move: Move): Promise<MoveResult> {
-  const recorded = toRecordedMove(move);
-
-  const created = await createUnknown(tx, recorded, move.items);
-  const others = serialsOf(move.items).filter(serial => !created.has(serial));
-  const known = await lockHeadsets(tx, others);
-
-  if (move.kind === "handoff" || move.kind === "parcel_sent") {
-    const destination = move.boundFor ?? move.to.kind;
-    refuseBlocked(others, serial =>
-      obstacleAt(recorded.confirmedAt, known.get(serial), destination),
-    );
-  }
-
-  const headsets = [...known.values()];
-  const stayed = new Set(serialsOf(headsets.filter(headset => staysPut(recorded, headset))));
-  const moving = headsets.filter(headset => !stayed.has(headset.serial));
-  const items = move.items.filter(item => !stayed.has(item.serial));
-
-  const result = { recorded, moved: serialsOf(items), stayed: [...stayed] };
-  if (move.kind === "import" && items.length === 0) return result;
-
-  const struckOff = moving.filter(wasScannedInError);
-  const revived = new Set(serialsOf(struckOff));
-  const revivedItems = items.filter(item => revived.has(item.serial));
-  await bringBack(tx, recorded, revivedItems);
-
-  const inUse = moving.filter(headset => !revived.has(headset.serial));
-  const effects = await effectsOf(tx, recorded, inUse);
-  await tx.changeHeadsets(effects.map(effect => effect.change));
-
-  const relocated = effects.filter(effect => effect.decisive).map(effect => effect.headset);
-  await leaveParcels(tx, recorded, [...struckOff, ...relocated]);
-
-  const mismatched = new Set(
-    effects.filter(each => each.holderMismatch).map(each => each.headset.serial),
-  );
-  const events = items.map(item => ({
+function eventOf(item: MoveItem, { creates = false, wasRetired = false }): NewEvent {
+  return {
     serial: item.serial,
     condition: item.condition ?? null,
-    creates: created.has(item.serial) || revived.has(item.serial),
     override: item.override ?? false,
-    holderMismatch: mismatched.has(item.serial),
-    wasRetired: false,
     fromCarton: item.fromCarton ?? false,
     damageReportId: item.damageReportId ?? null,
-  }));
-  await appendEvents(tx, recorded, events);
+    holderMismatch: false,
+    creates,
+    wasRetired,
+  };
+}
 
-  return result;
+async function sortItems(tx: Transaction, move: RecordedMove, items: MoveItem[]): Promise<Sorted> {
+  const created = await createUnknown(tx, move, items);
+  const others = serialsOf(items).filter(serial => !created.has(serial));
+  const known = await lockHeadsets(tx, others);
+
+  if (move.kind === "handoff") {
+    refuseBlocked(others, serial => obstacleAt(move.confirmedAt, known.get(serial), move.toKind));
+  }
+
+  const sorted: Sorted = { created: [], broughtBack: [], included: [], leftOut: [] };
+
+  for (const item of items) {
+    const headset = known.get(item.serial);
+    const admission = headset && admissionOf(move, headset);
+
+    if (created.has(item.serial)) sorted.created.push(item);
+    else if (!headset || admission === "left_out") sorted.leftOut.push(item);
+    else if (admission === "brought_back") sorted.broughtBack.push(item);
+    else {
+      const wasRetired = isScan(move.kind) && isRetiredUnseen(headset);
+      sorted.included.push({ headset, event: eventOf(item, { wasRetired }) });
+    }
+  }
+
+  return sorted;
+}
+
+async function outcomesOf(tx: Transaction, move: MoveRow, sorted: Sorted): Promise<Outcome[]> {
+  const usual: Outcome[] = [];
+  const toReplay = await bringBack(tx, move, sorted.broughtBack);
+
+  for (const { headset, event } of sorted.included) {
+    const newest = toMoveEvent(move, { ...event, moveNumber: move.number });
+
+    if (needsNoReplay(newest, headset)) usual.push(outcomeOfNewest(newest, headset));
+    else toReplay.push(headset);
+  }
+
+  return [...usual, ...(await outcomesOfReplay(tx, toReplay))];
+}
+
+async function findLeftElsewhere(
+  tx: Transaction,
+  move: MoveRow,
+  outcomes: Outcome[],
+): Promise<Saved["leftElsewhere"]> {
+  const elsewhere = outcomes.map(({ after }) => after).filter(row => row.holderId !== move.toId);
+  if (elsewhere.length === 0 || move.kind === "parcel_packed") return undefined;
+
+  const holderIds = elsewhere.map(row => row.holderId);
+  const names = await lookUpNames(tx, holderIds);
+
+  return elsewhere.map(row => ({ serial: row.serial, holderName: names.holder(holderOf(row)).name }));
+}
+
+/** Every event in a headset's history goes through here. `move.items` names each serial once. */
+export async function moveHeadsets(tx: Transaction, move: Move): Promise<MoveResult> {
+  const recorded = toRecordedMove(move);
+  const sorted = await sortItems(tx, recorded, move.items);
+
+  const events = [
+    ...[...sorted.created, ...sorted.broughtBack].map(item => eventOf(item, { creates: true })),
+    ...sorted.included.map(({ event }) => event),
+  ];
+  const result = { recorded, moved: serialsOf(events), stayed: serialsOf(sorted.leftOut) };
+  if (move.kind === "import" && events.length === 0) return { ...result, leftElsewhere: undefined };
+
+  const row = await tx.moves.create({
+    ...recorded,
+    ...summarizeFlags(recorded, events),
+    headsetCount: events.length,
+  });
+  await tx.custodyEvents.insertMany(events, { moveNumber: row.number });
+
+  const outcomes = await outcomesOf(tx, row, sorted);
+  await saveOutcomes(tx, outcomes);
+
+  return { ...result, leftElsewhere: await findLeftElsewhere(tx, row, outcomes) };
 }

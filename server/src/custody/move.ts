@@ -1,7 +1,6 @@
 import {
   type Condition,
   type Flag,
-  type HeadsetStatus,
   type Holder,
   type HolderKind,
   type Item,
@@ -9,11 +8,9 @@ import {
   type MoveKind,
   NO_PLACE,
   type Place,
-  statusAfterMove,
 } from "@baton/domain";
 import type { HeadsetRow, MoveRow } from "../db/schema";
 import { MINUTE, notInFuture, now } from "../lib/time";
-import type { CustodyState } from "../db/queries/headset-writes";
 
 const CLOCK_TOLERANCE = 2 * MINUTE;
 
@@ -29,8 +26,6 @@ export type Move = {
   items: MoveItem[];
   from?: Holder;
   to: Holder & { kind: HolderKind };
-  /** Where a parcel is going, which decides what may be in it. */
-  boundFor?: HolderKind;
   confirmedAt: string;
   /** When a parcel was sent: it can't arrive earlier, whatever a phone's clock says. */
   notBefore?: string | null;
@@ -99,17 +94,6 @@ export function toRecordedMove(move: Move): RecordedMove {
     headsetLat: point.lat,
     headsetLng: point.lng,
     flags,
-  };
-}
-
-export function custodyStateAfter(move: RecordedMove, statusBefore?: HeadsetStatus): CustodyState {
-  return {
-    status: statusAfterMove(statusBefore, move.toKind),
-    holderType: move.toType,
-    holderId: move.toId,
-    lastLat: move.headsetLat,
-    lastLng: move.headsetLng,
-    lastEventAt: move.confirmedAt,
   };
 }
 

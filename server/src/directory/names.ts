@@ -1,12 +1,18 @@
 import { type Holder, type NamedHolder, parcelAsHolder } from "@baton/domain";
 import type { Reader } from "../db/store";
+import { metresBetween, type Point } from "../lib/distance";
 import { distinct, keyBy } from "../lib/lists";
+
+// A site's own point may be its gate, and a campus is large.
+const AT_A_SITE_WITHIN_M = 500;
 
 export type Names = {
   holder(holder: Holder): NamedHolder;
   person(id: string): string;
   site(id: string): string;
   shipment(id: string): string;
+  /** The first of these sites that the point is at. */
+  siteAt(point: Point, siteIds: (string | undefined)[]): string | null;
 };
 
 /** Today's names for any mix of sites, staff, parcels and shipments, in one query. */
@@ -18,6 +24,14 @@ export async function lookUpNames(db: Reader, ids: (string | null | undefined)[]
     person: id => nameOf("staff", id),
     site: id => nameOf("site", id),
     shipment: id => nameOf("shipment", id),
+
+    siteAt(point, siteIds) {
+      const sites = siteIds.flatMap(id => rows.get(`site ${id}`) ?? []);
+      const here = sites.find(
+        ({ lat = null, lng = null }) => metresBetween(point, { lat, lng }) <= AT_A_SITE_WITHIN_M,
+      );
+      return here?.name ?? null;
+    },
 
     holder({ type, id }) {
       const name = nameOf(type, id);

@@ -6,6 +6,7 @@ import { lookUpNames } from "../directory/names";
 import { cutPage, pageFrom } from "../http/paging";
 import { notFound } from "../lib/refusal";
 import { now } from "../lib/time";
+import { findDisputes } from "./disputes";
 
 export async function summariseFlags(db: Reader, user: User): Promise<TasksReply["flagged"]> {
   if (user.role !== "manager") return { count: 0, flags: [] };
@@ -28,11 +29,13 @@ export async function listFlagged(db: Reader, user: User, cursor?: string): Prom
   );
   const { rows, nextCursor } = cutPage(found, move => move.confirmedAt);
   const names = await lookUpNames(db, rows.flatMap(idsNamedBy));
+  const disputes = await findDisputes(db, rows);
 
   const records = rows.map(move => ({
     ...describeMove(move, names),
     headsetCount: move.headsetCount,
     serials: move.flaggedSerials,
+    disputes: disputes.get(move.id) ?? [],
   }));
 
   return { records, nextCursor };
@@ -46,6 +49,19 @@ export async function markSeen(tx: Transaction, user: User, id: string): Promise
     { id, awaitsManager: true },
     { awaitsManager: false, seenBy: user.id, seenAt: now() },
   );
+
+  return { id };
+}
+
+/** Undoes Mark seen, unless a late record has explained the flag meanwhile. */
+export async function markUnseen(tx: Transaction, user: User, id: string): Promise<Saved> {
+  requireManager(user);
+
+  const [move] = await tx.moves.lock({ id });
+  if (!move) throw notFound("That record doesn't exist.");
+
+  const awaitsManager = move.flags.length > 0 && move.struckAt === null;
+  await tx.moves.update({ id }, { awaitsManager, seenBy: null, seenAt: null });
 
   return { id };
 }

@@ -1,7 +1,7 @@
 import { flagsPageSchema, pageQuerySchema, writeSchema } from "@baton/domain";
 import { type Api, idParams, savedResponse } from "../http/api";
 import { saveOnce } from "../http/save-once";
-import { listFlagged, markSeen } from "./flagged-records";
+import { listFlagged, markSeen, markUnseen } from "./flagged-records";
 
 export function flagRoutes(api: Api): void {
   api.get(
@@ -14,5 +14,11 @@ export function flagRoutes(api: Api): void {
     "/flags/:id/seen",
     { schema: { params: idParams, body: writeSchema, response: savedResponse } },
     request => saveOnce(request, tx => markSeen(tx, request.user, request.params.id)),
+  );
+
+  api.post(
+    "/flags/:id/unseen",
+    { schema: { params: idParams, body: writeSchema, response: savedResponse } },
+    request => saveOnce(request, tx => markUnseen(tx, request.user, request.params.id)),
   );
 }

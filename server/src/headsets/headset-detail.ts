@@ -1,65 +1,61 @@
-import type { CustodyEvent, HeadsetDetail, Report, Serial } from "@baton/domain";
-import { holderFlagOf } from "../custody/append-events";
+import { type CustodyEvent, type HeadsetDetail, type MoveKind, type Serial } from "@baton/domain";
 import { describeMove, idsNamedBy } from "../custody/describe-move";
+import { ownFlagsOf, sharedFlagsOf } from "../custody/flags";
+import { type ReplayedHistory, replayHistory } from "../custody/history";
 import { holderOf } from "../custody/move";
 import { reportsOn } from "../damage/list-reports";
-import type { DifferenceRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { lookUpNames, type Names } from "../directory/names";
-import { distinct } from "../lib/lists";
 import { notFound } from "../lib/refusal";
-import type { HistoryRow } from "../db/queries/headset-history";
-import { replayHistory } from "../custody/replay-history";
 
-function describeEvent(event: HistoryRow, passedOver: boolean, names: Names): CustodyEvent {
-  // The move carries these two when any of its headsets does, which says nothing of this one.
-  const shared = event.flags.filter(flag => flag !== "override" && flag !== "holder_mismatch");
+type Step = ReplayedHistory[number];
 
-  return {
-    ...describeMove(event, names),
-    flags: distinct([...shared, holderFlagOf(event)]),
-    condition: event.condition,
-    fromCarton: event.fromCarton,
-    passedOver,
-  };
+const SHOWN_WHEN_THEY_MATTER: MoveKind[] = ["parcel_packed", "count"];
+const SHOWN_WHEN_OVERTAKEN: MoveKind[] = ["import", "parcel_sent"];
+
+function endsMissingMark({ before, after }: Step): boolean {
+  return before.missingSince !== null && after.missingSince === null;
 }
 
-function findReportsAndCorrections(
-  db: Reader,
-  serial: Serial,
-): Promise<[Report[], DifferenceRow[]]> {
-  return Promise.all([
-    reportsOn(db, serial),
-    db.shipmentDifferences.find(
-      { serial, outcome: "scanned_in_error" },
-      { by: ["settledAt"], descending: true },
-    ),
-  ]);
+function hasLineInHistory(step: Step): boolean {
+  const { kind } = step.event;
+
+  if (step.effect === "overtaken") return SHOWN_WHEN_OVERTAKEN.includes(kind);
+  if (SHOWN_WHEN_THEY_MATTER.includes(kind)) return step.effect === "moved" || endsMissingMark(step);
+  return true;
+}
+
+function describeStep(step: Step, names: Names): CustodyEvent {
+  const { event, effect, holderMismatch } = step;
+
+  return {
+    ...describeMove(event.move, names),
+    flags: [...sharedFlagsOf(event.move), ...ownFlagsOf({ ...event.row, holderMismatch })],
+    condition: event.condition,
+    fromCarton: event.row.fromCarton,
+    passedOver: effect === "repeated" || effect === "overtaken",
+    struck: effect === "struck",
+    endsMissingMark: endsMissingMark(step),
+  };
 }
 
 export async function readHeadset(db: Reader, serial: Serial): Promise<HeadsetDetail> {
   const found = await db.findHeadsetWithHistory(serial);
   if (!found) throw notFound(`No headset has the serial ${serial}.`);
 
-  const { headset, history, hasReportsOrCorrections } = found;
-  const { steps, decisive } = replayHistory(history);
-  const [reports, corrections] = hasReportsOrCorrections
-    ? await findReportsAndCorrections(db, serial)
-    : [[], []];
-  const names = await lookUpNames(db, [
-    headset.holderId,
-    ...steps.flatMap(step => idsNamedBy(step.event.move)),
-    ...corrections.map(correction => correction.settledBy),
-  ]);
+  const { headset, history, hasReports } = found;
+  const steps = replayHistory(history);
+  const lastMove = steps.findLast(step => step.effect === "moved")?.event.move;
+  const names = await lookUpNames(db, [headset.holderId, ...history.flatMap(idsNamedBy)]);
 
   return {
     ...headset,
     holderName: names.holder(holderOf(headset)).name,
-    lastSiteName: decisive ? describeMove(decisive.move, names).siteName : null,
-    events: steps.map(step => describeEvent(step.event.move, step.passedOver, names)).reverse(),
-    reports,
-    corrections: corrections.flatMap(({ settledAt, settledBy, note }) =>
-      settledAt && settledBy ? [{ at: settledAt, byName: names.person(settledBy), note }] : [],
-    ),
+    lastSiteName: lastMove ? describeMove(lastMove, names).siteName : null,
+    events: steps
+      .filter(hasLineInHistory)
+      .map(step => describeStep(step, names))
+      .reverse(),
+    reports: hasReports ? await reportsOn(db, serial) : [],
   };
 }

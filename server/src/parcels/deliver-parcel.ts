@@ -12,8 +12,8 @@ export async function deliverParcel(
   request: DeliverRequest,
 ): Promise<Saved> {
   const parcel = await lockKnownParcel(tx, user, id);
-  if (parcel.status === "delivered") return { id, status: "delivered" };
-  if (parcel.status !== "sent") throw refused("wrong_parcel_step", "This parcel hasn't been sent.");
+  if (parcel.deliveredAt !== null) return { id, status: "delivered" };
+  if (parcel.sentAt === null) throw refused("wrong_parcel_step", "This parcel hasn't been sent.");
 
   const destination = await requireSite(tx, parcel.destinationSiteId);
   if (destination.kind === "warehouse") {
@@ -23,10 +23,10 @@ export async function deliverParcel(
     );
   }
 
-  const { recorded } = await moveHeadsets(tx, {
+  const { recorded, leftElsewhere } = await moveHeadsets(tx, {
     id: request.clientId,
     kind: "parcel_delivered",
-    items: parcel.serials.map(serial => ({ serial })),
+    items: parcel.packedSerials.map(serial => ({ serial })),
     from: { type: "parcel", id },
     to: siteAsHolder(destination),
     at: destination,
@@ -37,5 +37,5 @@ export async function deliverParcel(
   });
   await tx.parcels.update({ id }, { status: "delivered", deliveredAt: recorded.confirmedAt });
 
-  return { id, status: "delivered" };
+  return { id, status: "delivered", leftElsewhere };
 }

@@ -1,7 +1,7 @@
 import type { Parcel, User } from "@baton/domain";
 import { requireKeeper } from "../directory/permissions";
 import type { Reader } from "../db/store";
-import { idsOf } from "../lib/lists";
+import { idsOf, without } from "../lib/lists";
 
 const DELIVERED_SHOWN = 50;
 
@@ -15,11 +15,22 @@ export async function listParcels(db: Reader, user: User): Promise<Parcel[]> {
   const delivered = await db.parcels.pick(
     ["id"],
     { originSiteId, status: "delivered" },
-    { by: ["deliveredAt", "id"], descending: true, limit: DELIVERED_SHOWN },
+    { by: ["sentAt", "id"], descending: true, limit: DELIVERED_SHOWN },
   );
 
-  return db.parcels.find(
+  const parcels = await db.parcels.find(
     { id: idsOf([...underWay, ...delivered]) },
     { by: ["createdAt", "id"], descending: true },
   );
+
+  return parcels.map(parcel => {
+    const held = new Set(parcel.serials);
+
+    return {
+      ...parcel,
+      items: parcel.items.filter(item => held.has(item.serial)),
+      takenOut: without(parcel.packedSerials, parcel.serials),
+      notArrived: parcel.status === "delivered" ? without(parcel.serials, parcel.arrivedSerials) : [],
+    };
+  });
 }

@@ -1,7 +1,7 @@
-import type { Item, PackRequest, Saved, User } from "@baton/domain";
+import type { PackRequest, Saved, User } from "@baton/domain";
 import { requireKeeper } from "../directory/permissions";
 import { lockHeadsets, refuseRepeats } from "../custody/admission";
-import { parcelHolding } from "../custody/leave-parcels";
+import { moveHeadsets } from "../custody/move-headsets";
 import type { Transaction } from "../db/store";
 import { requireSite } from "../directory/sites";
 import { serialsOf } from "../lib/lists";
@@ -9,18 +9,15 @@ import { refused } from "../lib/refusal";
 import { notInFuture, now } from "../lib/time";
 import { closeTasks } from "../directory/assignments";
 import { lockKnownParcel, lockParcel, wrongStep } from "./lock-parcel";
-import { admitToParcel } from "./packable";
-
-function hasSomethingNoted({ condition, override = false, fromCarton = false }: Item): boolean {
-  return condition !== "good" || override || fromCarton;
-}
+import { refuseUnpackable } from "./packable";
+import { hasSomethingNoted, itemsFor } from "./parcel-items";
 
 export async function packParcel(
   tx: Transaction,
   user: User,
   request: PackRequest,
 ): Promise<Saved> {
-  const { destinationSiteId, items = [] } = request;
+  const { destinationSiteId, serials, items = [] } = request;
   const originSiteId = requireKeeper(user);
 
   // A draft that was deleted meanwhile comes back under its id, which the queued steps name.
@@ -31,19 +28,36 @@ export async function packParcel(
   if (destinationSiteId === originSiteId) {
     throw refused("same_holder", "A parcel can't go to the warehouse that sends it.");
   }
-  refuseRepeats(request.serials);
+  refuseRepeats(serials);
   refuseRepeats(serialsOf(items));
 
   const packedAt = notInFuture(request.packedAt ?? now());
   const destination = await requireSite(tx, destinationSiteId);
-  const serials = await admitToParcel(tx, request.serials, packedAt, destination.kind);
+  await refuseUnpackable(tx, serials, packedAt, destination.kind);
 
-  const contents = parcelHolding(serials, items.filter(hasSomethingNoted));
-  const packed = { ...contents, destinationSiteId, packedAt };
+  const scanned = itemsFor(serials, items);
+  const packed = {
+    status: "packed" as const,
+    serials,
+    packedSerials: serials,
+    items: scanned.filter(hasSomethingNoted),
+    destinationSiteId,
+    packedAt,
+  };
 
   if (draft) await tx.parcels.update({ id }, packed);
   else await tx.parcels.insert({ id, originSiteId, ...packed });
-  await tx.headsets.update({ serial: serials }, { packedIn: id });
+
+  await moveHeadsets(tx, {
+    id: request.clientId,
+    kind: "parcel_packed",
+    // An override is flagged when the headset moves, at Mark sent.
+    items: scanned.map(item => ({ ...item, override: false })),
+    from: { type: "site", id: originSiteId },
+    to: { type: "parcel", id, kind: "parcel" },
+    confirmedAt: packedAt,
+    performedBy: user.id,
+  });
 
   return { id, status: packed.status };
 }
@@ -55,7 +69,7 @@ export async function unpackParcel(tx: Transaction, user: User, id: string): Pro
 
   await lockHeadsets(tx, serials);
   await tx.headsets.update({ serial: serials, packedIn: id }, { packedIn: null });
-  await tx.parcels.update({ id }, { status: "draft" });
+  await tx.parcels.update({ id }, { status: "draft", packedSerials: [] });
 
   return { id, status: "draft" };
 }

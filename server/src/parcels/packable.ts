@@ -1,49 +1,47 @@
-import { type HolderKind, replayCustody, type Serial } from "@baton/domain";
+import type { HolderKind, Obstacle, Serial } from "@baton/domain";
 import { lockHeadsets, obstacleAt, refuseBlocked } from "../custody/admission";
-import { loadHistories } from "../custody/history";
+import { replayHeadsets } from "../custody/history";
 import type { HeadsetRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { distinct, idsOf, serialsOf } from "../lib/lists";
 
-/** The event that created a headset comes first whatever its time, so it is never a later move. */
+/** A headset's first event comes first whatever its time, so it is never a later move. */
 async function movedSince(
   tx: Transaction,
   time: string,
   headsets: HeadsetRow[],
 ): Promise<Set<Serial>> {
-  const recent = headsets.filter(headset => headset.lastEventAt > time);
-  const histories = await loadHistories(tx, serialsOf(recent));
-  const lastMoves = [...histories.values()].flatMap(events => replayCustody(events).decisive ?? []);
+  const recent = serialsOf(headsets.filter(headset => headset.lastEventAt > time));
+  const histories = await replayHeadsets(tx, recent);
 
-  return new Set(serialsOf(lastMoves.filter(event => !event.creates)));
+  return new Set(
+    recent.filter(serial => histories.get(serial)?.slice(1).some(step => step.effect === "moved")),
+  );
 }
 
-/**
- * Refuses what can't be packed, and gives the serials that the parcel still holds. A move that
- * came after the packing frees its headsets, even if it reached the server first.
- */
-export async function admitToParcel(
+/** Refuses what couldn't be packed at that time. What has moved on since is no obstacle. */
+export async function refuseUnpackable(
   tx: Transaction,
-  scanned: Serial[],
+  serials: Serial[],
   packedAt: string,
   destination: HolderKind,
-): Promise<Serial[]> {
-  const known = await lockHeadsets(tx, scanned);
+): Promise<void> {
+  const known = await lockHeadsets(tx, serials);
   const headsets = [...known.values()];
+  const movedOn = await movedSince(tx, packedAt, headsets);
 
-  const takenOut = await movedSince(tx, packedAt, headsets);
-  const serials = scanned.filter(serial => !takenOut.has(serial));
-
-  // A delivered parcel still holds what went missing from it, and that may turn up again.
+  // What went missing from a parcel is still held by it, and may turn up again.
   const holderIds = distinct(headsets.map(headset => headset.holderId));
-  const onTheirWay = idsOf(await tx.parcels.pick(["id"], { id: holderIds, status: "sent" }));
+  const underWay = idsOf(await tx.parcels.pick(["id"], { id: holderIds, status: "sent" }));
 
-  refuseBlocked(serials, serial => {
+  function obstacleTo(serial: Serial): Obstacle | null {
     const headset = known.get(serial);
-    const inAParcel = headset && (headset.packedIn || onTheirWay.includes(headset.holderId));
+    const isOnItsWay = headset && underWay.includes(headset.holderId) && !headset.missingSince;
 
-    return inAParcel ? "in_another_parcel" : obstacleAt(packedAt, headset, destination);
-  });
+    if (movedOn.has(serial)) return null;
+    if (headset?.packedIn || isOnItsWay) return "in_another_parcel";
+    return obstacleAt(packedAt, headset, destination);
+  }
 
-  return serials;
+  refuseBlocked(serials, obstacleTo);
 }

@@ -1,56 +1,36 @@
-import { type Item, type Saved, type SendRequest, type Serial, type User } from "@baton/domain";
-import { lockHeadsets } from "../custody/admission";
+import { nameSerials, type Saved, type SendRequest, type Serial, type User } from "@baton/domain";
+import { lockHeadsets, obstacleAt, refuseBlocked } from "../custody/admission";
 import { moveHeadsets } from "../custody/move-headsets";
-import type { ParcelRow } from "../db/schema";
+import type { HeadsetRow, ParcelRow } from "../db/schema";
 import type { Transaction } from "../db/store";
+import { closeTasks } from "../directory/assignments";
 import { requireSite } from "../directory/sites";
-import { keyBy } from "../lib/lists";
-import { askKeepersToReceive, closeTasks } from "../directory/assignments";
+import { distinct, keyBy, without } from "../lib/lists";
+import { refused } from "../lib/refusal";
+import { notInFuture } from "../lib/time";
+import { expectAtWarehouse } from "./expect-parcel";
 import { lockKnownParcel, wrongStep } from "./lock-parcel";
+import { itemsFor } from "./parcel-items";
 
 /** Read under the headsets' locks, since a handoff may be taking some out at this moment. */
-async function contentsOf(tx: Transaction, parcel: ParcelRow): Promise<Item[]> {
-  const headsets = await lockHeadsets(tx, parcel.serials);
-  const noted = keyBy(parcel.items, item => item.serial);
+async function lockContents(tx: Transaction, parcel: ParcelRow): Promise<Map<Serial, HeadsetRow>> {
+  const packed = await lockHeadsets(tx, parcel.packedSerials);
+  const inside = [...packed.values()].filter(headset => headset.packedIn === parcel.id);
 
-  return parcel.serials
-    .filter(serial => headsets.get(serial)?.packedIn === parcel.id)
-    .map(serial => noted.get(serial) ?? { serial, condition: "good" });
+  return keyBy(inside, headset => headset.serial);
 }
 
-/** One consignment's parcels may share a tracking number, but a warehouse's references can't. */
-async function unusedReference(
-  tx: Transaction,
-  parcel: ParcelRow,
-  trackingNumber: string,
-): Promise<string> {
-  const reference = `Parcel ${trackingNumber}`;
-  await tx.advisoryLock(`reference ${reference}`);
+function refuseRepacked(parcel: ParcelRow, inside: Serial[], seen: Serial[], sent: Serial[]): void {
+  const added = without(inside, seen);
+  const removed = without(sent, parcel.packedSerials);
+  if (added.length === 0 && removed.length === 0) return;
 
-  const taken = await tx.inboundShipments.pick(["id"], {
-    siteId: parcel.destinationSiteId,
-    reference,
-  });
-  return taken.length > 0 ? `${reference} (${parcel.id.slice(0, 8)})` : reference;
-}
-
-async function expectAtWarehouse(
-  tx: Transaction,
-  parcel: ParcelRow,
-  serials: Serial[],
-  trackingNumber: string,
-): Promise<void> {
-  const origin = await requireSite(tx, parcel.originSiteId);
-
-  const shipment = await tx.inboundShipments.create({
-    reference: await unusedReference(tx, parcel, trackingNumber),
-    origin: origin.name,
-    siteId: parcel.destinationSiteId,
-    expectedSerials: serials,
-    expectedCount: serials.length,
-    parcelId: parcel.id,
-  });
-  await askKeepersToReceive(tx, shipment, null);
+  const sentences = [
+    "This parcel has changed since you saw it.",
+    added.length > 0 && `It now also holds ${nameSerials(added)}.`,
+    removed.length > 0 && `It doesn't hold ${nameSerials(removed)}.`,
+  ];
+  throw refused("parcel_changed", sentences.filter(Boolean).join(" "), [...added, ...removed]);
 }
 
 export async function sendParcel(
@@ -59,45 +39,49 @@ export async function sendParcel(
   id: string,
   request: SendRequest,
 ): Promise<Saved> {
-  const { cargoCompany, trackingNumber } = request;
+  const { cargoCompany, trackingNumber, leaveOut = [] } = request;
 
   const parcel = await lockKnownParcel(tx, user, id);
-  if (parcel.status !== "packed") throw wrongStep(parcel.status);
+  if (parcel.sentAt !== null || parcel.packedSerials.length === 0) throw wrongStep(parcel.status);
 
-  const contents = await contentsOf(tx, parcel);
-  const leftOut = new Set(request.leaveOut);
-  const items = contents.filter(item => !leftOut.has(item.serial));
-  if (items.length === 0) throw wrongStep("draft");
+  const serials = without(distinct(request.serials ?? parcel.packedSerials), leaveOut);
+  const inside = await lockContents(tx, parcel);
+  refuseRepacked(parcel, [...inside.keys()], [...serials, ...leaveOut], serials);
+  if (serials.length === 0) throw wrongStep("draft");
 
+  const sentAt = notInFuture(request.confirmedAt);
   const destination = await requireSite(tx, parcel.destinationSiteId);
-  const { recorded, moved } = await moveHeadsets(tx, {
+  refuseBlocked(serials, serial =>
+    inside.has(serial) ? obstacleAt(sentAt, inside.get(serial), destination.kind) : null,
+  );
+
+  await tx.headsets.update({ serial: leaveOut, packedIn: id }, { packedIn: null });
+  await tx.parcels.update(
+    { id },
+    { status: "sent", serials, packedSerials: serials, cargoCompany, trackingNumber, sentAt },
+  );
+  if (destination.kind === "warehouse") await expectAtWarehouse(tx, parcel, serials, trackingNumber);
+
+  // This takes off the parcel's list whatever had left it before that time.
+  const { recorded, leftElsewhere } = await moveHeadsets(tx, {
     id: request.clientId,
     kind: "parcel_sent",
-    items,
+    items: itemsFor(serials, parcel.items),
     from: { type: "site", id: parcel.originSiteId },
     to: { type: "parcel", id, kind: "parcel" },
-    boundFor: destination.kind,
     confirmedAt: request.confirmedAt,
     fix: request,
     performedBy: user.id,
   });
 
+  const sent = await tx.parcels.first({ id });
+  if (!sent?.serials.length) throw wrongStep("draft");
+
   await tx.parcels.update(
     { id },
-    {
-      status: "sent",
-      serials: moved,
-      cargoCompany,
-      trackingNumber,
-      sentAt: recorded.confirmedAt,
-      sentLat: recorded.lat,
-      sentLng: recorded.lng,
-    },
+    { sentAt: recorded.confirmedAt, sentLat: recorded.lat, sentLng: recorded.lng },
   );
-  await tx.headsets.update({ serial: contents.map(item => item.serial) }, { packedIn: null });
   await closeTasks(tx, "pack_parcel", id);
 
-  if (destination.kind === "warehouse") await expectAtWarehouse(tx, parcel, moved, trackingNumber);
-
-  return { id, status: "sent" };
+  return { id, status: "sent", leftElsewhere };
 }

@@ -9,11 +9,9 @@ export function historyQueries(db: ReadOnlyTables): HistoryQueries {
       const history = (await db.custodyEvents.find({ serial })).flatMap(event =>
         moves.filter(move => move.number === event.moveNumber).map(move => ({ ...move, ...event })),
       );
-      const paper =
-        (await db.damageReports.first({ serial })) ??
-        (await db.shipmentDifferences.first({ serial, outcome: "scanned_in_error" }));
+      const report = await db.damageReports.first({ serial });
 
-      return headset && { headset, history, hasReportsOrCorrections: paper !== undefined };
+      return headset && { headset, history, hasReports: report !== undefined };
     },
   };
 }

@@ -4,18 +4,20 @@ import { bulkInsert, unnested } from "../clauses";
 import type { Database } from "../postgres-table";
 import { type HeadsetRow, headsets } from "../schema";
 
-export type CustodyState = Pick<
+type FirstCustody = Pick<
   HeadsetRow,
-  "status" | "holderType" | "holderId" | "lastLat" | "lastLng" | "lastEventAt"
+  "status" | "holderType" | "holderId" | "lastLat" | "lastLng" | "lastEventAt" | "lastRecordAt" | "lastScannedAt"
 >;
 
-export type HeadsetChange = CustodyState & Pick<HeadsetRow, "serial" | "lastPassedOverAt">;
+/** The columns that follow from a headset's history. */
+export type HeadsetChange = FirstCustody &
+  Pick<HeadsetRow, "serial" | "lastCondition" | "lastCountedAt" | "missingSince" | "packedIn" | "loanId">;
 
 export type HeadsetWrites = {
   /** Creates those that don't exist yet, and gives their serials. */
   createHeadsets(
-    wanted: Pick<HeadsetRow, "serial" | "model">[],
-    state: CustodyState,
+    wanted: Pick<HeadsetRow, "serial" | "model" | "lastCondition">[],
+    state: FirstCustody,
   ): Promise<Serial[]>;
   changeHeadsets(changes: HeadsetChange[]): Promise<void>;
 };
@@ -42,7 +44,10 @@ export function headsetWrites(db: Database): HeadsetWrites {
         update headsets
         set status = given.status, holder_type = given.holder_type, holder_id = given.holder_id,
           last_lat = given.last_lat, last_lng = given.last_lng,
-          last_event_at = given.last_event_at, last_passed_over_at = given.last_passed_over_at
+          last_event_at = given.last_event_at, last_record_at = given.last_record_at,
+          last_condition = given.last_condition, last_scanned_at = given.last_scanned_at,
+          last_counted_at = given.last_counted_at, missing_since = given.missing_since,
+          packed_in = given.packed_in, loan_id = given.loan_id
         from ${unnested(headsets, changes)}
         where headsets.serial = given.serial`);
     },

@@ -8,18 +8,22 @@ export type NameRow = {
   id: string;
   name: string;
   kind: HolderKind | null;
+  /** Only a site has these. */
+  lat?: number | null;
+  lng?: number | null;
 };
 
 export type NameQueries = { findNames(ids: string[]): Promise<NameRow[]> };
 
 const everyName = sql`(
-  select 'site' as type, id, name, kind::text from sites
+  select 'site' as type, id, name, kind::text, lat, lng from sites
   union all
-  select 'staff', id, display_name, 'staff' from staff_users
+  select 'staff', id, display_name, 'staff', null, null from staff_users
   union all
-  select 'parcel', id, (select name from sites where id = destination_site_id), 'parcel' from parcels
+  select 'parcel', id, (select name from sites where id = destination_site_id), 'parcel', null, null
+  from parcels
   union all
-  select 'shipment', id, reference, null from inbound_shipments
+  select 'shipment', id, reference, null, null, null from inbound_shipments
 ) as names`;
 
 export function nameQueries(db: Database): NameQueries {
@@ -32,6 +36,8 @@ export function nameQueries(db: Database): NameQueries {
       id: sql<string>`id`,
       name: sql<string>`name`,
       kind: sql<NameRow["kind"]>`kind`,
+      lat: sql<number | null>`lat`,
+      lng: sql<number | null>`lng`,
     })
     .from(everyName)
     .where(sql`id in (select unnest(${wanted}))`)
