@@ -3,6 +3,9 @@ const MEGABYTE = 1024 * 1024;
 export const limits = {
   serialsPerShipment: 20_000,
   serialsPerMove: 2_000,
+  serialsPerCorrection: 20_000,
+  shortestReason: 5,
+  reasonLength: 500,
   photosPerReport: 4,
   photoBytes: 10 * MEGABYTE,
   photoPixels: 50_000_000,

@@ -2,6 +2,7 @@ import rateLimit from "@fastify/rate-limit";
 import { formatCount } from "@baton/domain";
 import { authRoutes } from "./auth/routes";
 import { authenticate } from "./auth/sessions";
+import { correctionRoutes } from "./corrections/routes";
 import { damageRoutes } from "./damage/routes";
 import { directoryRoutes } from "./directory/routes";
 import { flagRoutes } from "./flags/routes";
@@ -56,5 +57,6 @@ export async function apiRoutes(api: Api, options: { requestsPerMinute: number }
   parcelRoutes(api);
   noticeRoutes(api);
   flagRoutes(api);
+  correctionRoutes(api);
   await api.register(mediaRoutes);
 }

@@ -89,6 +89,18 @@ export class Person extends Caller {
     });
   }
 
+  correct(
+    kind: domain.CorrectionRequest["kind"],
+    serials: domain.Serial[],
+    extra = {},
+  ): Promise<Reply> {
+    return this.write("/corrections", { kind, serials, reason: "Checked by phone", ...extra });
+  }
+
+  strike(move: Identified): Promise<Reply> {
+    return this.write(`/moves/${move.id}/strike`, { reason: "It never happened" });
+  }
+
   publish(audienceRoles: domain.Role[], extra = {}): Promise<Reply> {
     return this.write("/notices", {
       title: "Gate code",

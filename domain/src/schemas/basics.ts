@@ -37,7 +37,12 @@ export const writeSchema = z.object({ clientId: idSchema });
 export type Write = z.infer<typeof writeSchema>;
 
 /** What every write answers: the record that it made or changed. */
-export const savedSchema = z.object({ id: idSchema, status: z.string().optional() });
+export const savedSchema = z.object({
+  id: idSchema,
+  status: z.string().optional(),
+  /** The headsets of a move that other records leave with someone other than its receiver. */
+  leftElsewhere: z.array(z.object({ serial: z.string(), holderName: z.string() })).optional(),
+});
 export type Saved = z.infer<typeof savedSchema>;
 
 export const problemSchema = z.object({

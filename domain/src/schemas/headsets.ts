@@ -21,6 +21,7 @@ const headsetSchema = z.object({
   lastLat: z.number().nullable(),
   lastLng: z.number().nullable(),
   lastEventAt: timeSchema,
+  missingSince: timeSchema.nullable(),
 });
 export type Headset = z.infer<typeof headsetSchema>;
 
@@ -31,7 +32,7 @@ export const headsetsQuerySchema = z.object({
 
 export const headsetsReplySchema = z.object({ headsets: z.array(headsetSchema) });
 
-/** One confirmed record that moved headsets. */
+/** One confirmed record in headsets' histories: a move, a count or a correction. */
 const moveSchema = placeSchema.extend({
   id: idSchema,
   kind: moveKindSchema,
@@ -40,17 +41,27 @@ const moveSchema = placeSchema.extend({
   toName: z.string(),
   performedByName: z.string().nullable(),
   acceptedBy: z.string().nullable(),
-  /** The site where it happened, when a site was a party to it. */
+  /** The party at whose site it happened, going by its position. */
   siteName: z.string().nullable(),
   confirmedAt: timeSchema,
   flags: z.array(flagSchema),
+  /** Why a correction or a mark was made. */
+  reason: z.string().nullable(),
+  strike: z.object({ at: timeSchema, byName: z.string(), reason: z.string() }).nullable(),
 });
+export type MoveSummary = z.infer<typeof moveSchema>;
 
 const custodyEventSchema = moveSchema.extend({
   condition: conditionSchema.nullable(),
   fromCarton: z.boolean(),
-  /** The other party recorded this handoff too, so this record moved nothing. */
+  /**
+   * It moved nothing: a handoff or a receipt was on record already, a parcel no longer held the
+   * headset, or an import came after its receipt.
+   */
   passedOver: z.boolean(),
+  /** A manager struck this record, or the other party's record of the same handoff. */
+  struck: z.boolean(),
+  endsMissingMark: z.boolean(),
 });
 export type CustodyEvent = z.infer<typeof custodyEventSchema>;
 
@@ -59,10 +70,8 @@ export const headsetDetailSchema = headsetSchema.extend({
   lastSiteName: z.string().nullable(),
   events: z.array(custodyEventSchema),
   reports: z.array(reportSchema),
-  /** Each time that a manager retired this record as scanned in error. */
-  corrections: z.array(
-    z.object({ at: timeSchema, byName: z.string(), note: z.string().nullable() }),
-  ),
+  /** When it went to repair or was retired. */
+  outOfServiceSince: timeSchema.nullable(),
 });
 export type HeadsetDetail = z.infer<typeof headsetDetailSchema>;
 
@@ -70,6 +79,10 @@ const flaggedRecordSchema = moveSchema.extend({
   headsetCount: z.number(),
   /** At most 20, those with an override or a mismatch first. */
   serials: storedSerialsSchema,
+  /** Those with flags of their own. `heldByName` is null when the giver did hold it on record. */
+  disputes: z.array(
+    z.object({ serial: z.string(), flags: z.array(flagSchema), heldByName: z.string().nullable() }),
+  ),
 });
 export type FlaggedRecord = z.infer<typeof flaggedRecordSchema>;
 

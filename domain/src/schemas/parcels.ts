@@ -51,6 +51,8 @@ export const trackingNumberSchema = typedText(
 export const sendRequestSchema = confirmationSchema.safeExtend({
   cargoCompany: cargoCompanySchema,
   trackingNumber: trackingNumberSchema,
+  /** What the keeper saw in the parcel. No other headset is sent. */
+  serials: z.array(serialSchema).max(limits.serialsPerMove, TOO_MANY).optional(),
   /** Packed headsets to take out first, after a refusal named them. */
   leaveOut: z.array(serialSchema).max(limits.serialsPerMove, TOO_MANY).optional(),
 });
@@ -68,6 +70,10 @@ export const parcelSchema = z.object({
   status: parcelStatusSchema,
   destinationSiteId: idSchema,
   serials: storedSerialsSchema,
+  /** Packed into it, and handed to someone before it was sent. */
+  takenOut: storedSerialsSchema,
+  /** Once it is `delivered`: those of its serials that didn't reach its destination in it. */
+  notArrived: storedSerialsSchema,
   /** Only those with something noted: wear, damage, an override or a carton label. */
   items: z.array(itemSchema),
   cargoCompany: z.string().nullable(),
@@ -75,6 +81,7 @@ export const parcelSchema = z.object({
   sentAt: timeSchema.nullable(),
   sentLat: z.number().nullable(),
   sentLng: z.number().nullable(),
+  /** Null for a `delivered` parcel that other moves emptied on its way. */
   deliveredAt: timeSchema.nullable(),
 });
 export type Parcel = z.infer<typeof parcelSchema>;

@@ -1,4 +1,10 @@
-import { type CorrectionRequest, nameSerials, type Saved, type Serial, type User } from "@baton/domain";
+import {
+  type CorrectionRequest,
+  nameSerials,
+  type Saved,
+  type Serial,
+  type User,
+} from "@baton/domain";
 import { lockHeadsets, refuseBlocked } from "../custody/admission";
 import {
   type Correction,
@@ -13,6 +19,9 @@ import { requireManager } from "../directory/permissions";
 import { holderBehind } from "../handoffs/parties";
 import { distinct } from "../lib/lists";
 import { refused } from "../lib/refusal";
+import { now } from "../lib/time";
+import { lockReceiving } from "../shipments/find-shipment";
+import { strikeOffShipments } from "../shipments/strike-off";
 
 function refuseAny(serials: Serial[], problem: string): void {
   if (serials.length === 0) return;
@@ -25,6 +34,11 @@ async function retireIfNeverMoved(tx: Transaction, correction: Correction): Prom
   refuseAny(moved, "Has moved since it was recorded, so it is a headset");
 
   await retireAsNotAHeadset(tx, correction);
+  await strikeOffShipments(tx, correction.serials, {
+    settledBy: correction.performedBy,
+    settledAt: now(),
+    note: correction.reason,
+  });
 }
 
 export async function correctHeadsets(
@@ -33,6 +47,7 @@ export async function correctHeadsets(
   { clientId: id, kind, reason, holder, ...request }: CorrectionRequest,
 ): Promise<Saved> {
   requireManager(user);
+  if (kind === "not_a_headset") await lockReceiving(tx);
 
   const serials = distinct(request.serials);
   const headsets = await lockHeadsets(tx, serials);

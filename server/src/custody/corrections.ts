@@ -7,7 +7,7 @@ import { groupBy, serialsOf } from "../lib/lists";
 import { now } from "../lib/time";
 import { lockHeadsets } from "./admission";
 import { replayHeadsets } from "./history";
-import { holderOf } from "./move";
+import { holderOf, type Move } from "./move";
 import { moveHeadsets } from "./move-headsets";
 
 export type Correction = {
@@ -22,7 +22,7 @@ async function record(
   tx: Transaction,
   kind: MoveKind,
   { id = randomUUID(), serials, performedBy, reason }: Correction,
-  where: { to: NamedHolder; confirmedAt: string; at?: { lat: number; lng: number } },
+  where: Pick<Move, "to" | "at" | "confirmedAt">,
 ): Promise<void> {
   const items = serials.map(serial => ({ serial }));
   if (items.length > 0) await moveHeadsets(tx, { id, kind, items, performedBy, reason, ...where });
@@ -55,7 +55,7 @@ export function markMissing(tx: Transaction, correction: Correction): Promise<vo
 /** For work that may sync late. The mark stands only if that holder had the headset at that time. */
 export function markMissingFrom(
   tx: Transaction,
-  holder: NamedHolder,
+  holder: Move["to"],
   confirmedAt: string,
   correction: Correction,
 ): Promise<void> {

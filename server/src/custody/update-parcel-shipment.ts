@@ -2,6 +2,19 @@ import { isDeepStrictEqual } from "node:util";
 import type { ParcelRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { askKeepersToReceive, closeTasks } from "../directory/assignments";
+import { without } from "../lib/lists";
+import { now } from "../lib/time";
+
+/** A late record has shown that these never were in the parcel. */
+async function stopMissing(tx: Transaction, shipmentId: string, serials: string[]): Promise<void> {
+  await tx.shipmentDifferences.update(
+    { shipmentId, kind: "missing", serial: serials, outcome: null },
+    { outcome: "no_longer_expected", settledAt: now() },
+  );
+
+  const stillOpen = await tx.shipmentDifferences.first({ shipmentId, outcome: null });
+  if (!stillOpen) await closeTasks(tx, "review_damage", shipmentId);
+}
 
 /** A warehouse expects what its parcel really carries, and only while that is under way. */
 export async function updateParcelShipment(
@@ -20,6 +33,7 @@ export async function updateParcelShipment(
       { id: shipment.id },
       { expectedSerials: after.serials, expectedCount: after.serials.length },
     );
+    await stopMissing(tx, shipment.id, without(before.serials, after.serials));
   }
 
   if (shipment.status !== "expected" || before.status === after.status) return;

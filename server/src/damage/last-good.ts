@@ -1,5 +1,5 @@
-import { isSameHolder, type Report, type ReportDetail } from "@baton/domain";
-import type { ReplayedHistory } from "../custody/replay-history";
+import { isSameHolder, isScan, type Report, type ReportDetail } from "@baton/domain";
+import type { ReplayedHistory } from "../custody/history";
 import type { Names } from "../directory/names";
 
 /** A report that was dismissed or withdrawn never showed any damage. */
@@ -16,18 +16,17 @@ function showsDamageAt(time: string, { createdAt, decisions }: Report): boolean 
  */
 export function lastGoodBefore(
   time: string,
-  { steps }: ReplayedHistory,
+  steps: ReplayedHistory,
   reports: Report[],
   names: Names,
 ): ReportDetail["lastGood"] {
   const check = steps
+    .filter(({ event, effect }) => isScan(event.kind) && event.performedBy && effect !== "struck")
     .filter(({ event }) => event.move.condition === "good" && event.confirmedAt <= time)
     .findLast(({ event }) => !reports.some(report => showsDamageAt(event.confirmedAt, report)));
   if (!check?.event.performedBy) return null;
 
-  const holders = steps
-    .slice(steps.indexOf(check))
-    .map(({ event, passedOver, heldBefore }) => (passedOver && heldBefore ? heldBefore : event.to));
+  const holders = steps.slice(steps.indexOf(check)).map(step => step.after.holder);
   const changesOfHands = holders.filter((holder, index) => {
     const previous = holders[index - 1];
     return !previous || !isSameHolder(previous, holder);

@@ -4,7 +4,7 @@ import { holderOf, sidesOf } from "../custody/move";
 import type { ReportRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
-import { replayHistory } from "../custody/replay-history";
+import { replayHistory } from "../custody/history";
 import { noSuchReport } from "./decide-report";
 import { lastGoodBefore } from "./last-good";
 import { describeReports, reportsOn } from "./list-reports";
@@ -46,7 +46,7 @@ export async function readReport(db: Reader, id: string): Promise<ReportDetail> 
   const replay = replayHistory(found?.history ?? []);
   const names = await lookUpNames(db, [
     headset?.holderId,
-    ...replay.steps.flatMap(step => idsNamedBy(step.event.move)),
+    ...replay.flatMap(step => idsNamedBy(step.event.move)),
   ]);
 
   const position = reports.findIndex(each => each.id === id);
@@ -62,7 +62,7 @@ export async function readReport(db: Reader, id: string): Promise<ReportDetail> 
         }
       : null,
     lastGood: lastGoodBefore(report.createdAt, replay, reports, names),
-    eventCount: replay.steps.length,
+    eventCount: replay.filter(step => step.effect === "moved").length,
     earlierReports: reports.slice(position + 1),
     laterReports: reports.slice(0, position),
   };

@@ -66,7 +66,7 @@ export async function confirmHandoff(
   const draftId = await claimDraft(tx, user, request.draftId);
   if (draftId === null && (await tx.handoffs.first({ id: clientId }))) throw clientIdReused();
 
-  const { recorded } = await moveHeadsets(tx, {
+  const { recorded, leftElsewhere } = await moveHeadsets(tx, {
     id: clientId,
     kind: "handoff",
     items,
@@ -112,5 +112,5 @@ export async function confirmHandoff(
     { handoffId: handoff.id },
   );
 
-  return { id: handoff.id, status: handoff.status };
+  return { id: handoff.id, status: handoff.status, leftElsewhere };
 }

@@ -17,7 +17,7 @@ export function ownSide(user: User): NamedHolder {
 }
 
 /** Deactivated staff count too: they may have left since, or still hold headsets. */
-async function holderBehind(db: Reader, { type, id }: Counterpart): Promise<NamedHolder> {
+export async function holderBehind(db: Reader, { type, id }: Counterpart): Promise<NamedHolder> {
   if (type === "site") return siteAsHolder(await requireSite(db, id));
 
   const [person] = await findUsers(db, { id });

@@ -19,6 +19,8 @@ const wellFormed = {
   settlements: [{ differenceId: randomUUID(), outcome: "kept" }],
   note: "Cracked lens",
   photoUrls: [`/media/${randomUUID()}`],
+  kind: "missing",
+  reason: "Not on its shelf",
   decision: "dismiss",
   seenStatus: "open",
   direction: "give",

@@ -72,7 +72,7 @@ export async function confirmReceipt(
   }
 
   const move = await moveInto(tx, shipment, user, { ...receipt, items });
-  const { recorded, stayed } = await moveHeadsets(tx, move);
+  const { recorded, stayed, leftElsewhere } = await moveHeadsets(tx, move);
   await tx.receipts.insert({
     id: receipt.clientId,
     shipmentId: id,
@@ -97,5 +97,5 @@ export async function confirmReceipt(
   const unlisted = without(arrived, shipment.expectedSerials ?? []);
   await updateShipmentsThatList(tx, unlisted, recorded.confirmedAt);
 
-  return { id, status };
+  return { id, status, leftElsewhere };
 }

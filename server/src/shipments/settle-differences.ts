@@ -8,6 +8,7 @@ import {
 } from "@baton/domain";
 import { requireManager } from "../directory/permissions";
 import { lockHeadsets } from "../custody/admission";
+import { markMissingFrom, retireAsNotAHeadset } from "../custody/corrections";
 import type { DifferenceRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
@@ -72,7 +73,8 @@ export async function settleDifferences(
   await refuseSettled(tx, choices);
 
   const inError = serialsOf(choices.filter(choice => choice.settlement === "scanned_in_error"));
-  await lockHeadsets(tx, inError);
+  const notDelivered = serialsOf(choices.filter(choice => choice.settlement === "not_delivered"));
+  await lockHeadsets(tx, [...inError, ...notDelivered]);
   refuseUnfitting(choices, new Set(await findUnmoved(tx, shipmentId, inError)));
 
   const settled = { settledBy: user.id, settledAt: now(), note: request.note || null };
@@ -80,11 +82,19 @@ export async function settleDifferences(
     await tx.shipmentDifferences.update({ id: idsOf(alike) }, { outcome, ...settled });
   }
 
-  await tx.headsets.update(
-    { serial: inError },
-    { status: "retired", retiredReason: "scanned_in_error", outOfServiceSince: settled.settledAt },
-  );
+  await retireAsNotAHeadset(tx, { serials: inError, performedBy: user.id, reason: settled.note });
   await strikeOffShipments(tx, inError, settled);
+
+  // What a supplier didn't deliver never was ours. What a parcel didn't deliver is missing.
+  if (shipment.parcelId) {
+    const parcel = { type: "parcel", id: shipment.parcelId, kind: "parcel" } as const;
+
+    await markMissingFrom(tx, parcel, settled.settledAt, {
+      serials: notDelivered,
+      performedBy: user.id,
+      reason: settled.note ?? `Not delivered with ${shipment.reference}`,
+    });
+  }
 
   const stillOpen = await tx.shipmentDifferences.first({ shipmentId, outcome: null });
   if (!stillOpen) await closeTasks(tx, "review_damage", shipmentId);

@@ -1,5 +1,5 @@
 import type { Serial, User } from "@baton/domain";
-import { loadHistories } from "../custody/history";
+import { findNeverMoved } from "../custody/corrections";
 import type { DifferenceRow } from "../db/schema";
 import type { Reader, Transaction } from "../db/store";
 import { requireManager } from "../directory/permissions";
@@ -23,15 +23,9 @@ export async function findUnmoved(
     { by: ["serial"] },
   );
   const inUse = serialsOf(headsets.filter(headset => headset.status !== "retired"));
-  const histories = await loadHistories(db, inUse);
+  const createdBy = await findNeverMoved(db, inUse);
 
-  return inUse.filter(serial => {
-    const newest = histories
-      .get(serial)
-      ?.sort((one, other) => one.arrival - other.arrival)
-      .at(-1);
-    return newest?.creates && newest.move.shipmentId === shipmentId;
-  });
+  return inUse.filter(serial => createdBy.get(serial) === shipmentId);
 }
 
 export async function listUnmoved(db: Reader, user: User, id: string): Promise<Serial[]> {

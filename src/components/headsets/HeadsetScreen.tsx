@@ -79,7 +79,7 @@ export function HeadsetScreen({ serial, shipmentId }: Props): ReactNode {
             </Card>
           </>
         }
-        sections={[{ title: "History", items: headset ? timelineOf(headset, today) : [] }]}
+        sections={[{ title: "History", items: headset ? timelineOf(headset) : [] }]}
         keyOf={moment => moment.key}
         renderRow={moment => moment.row}
         empty={

@@ -1,11 +1,8 @@
 import type { CustodyEvent, HeadsetDetail, Report } from "@baton/domain";
 import type { ReactNode } from "react";
-import { formatDayAndTime } from "../../views/dates";
 import { conditionWords, joinDetails } from "../../views/wording";
 import { DecisionRow } from "../damage/DecisionRow";
 import { ReportRow } from "../damage/ReportRow";
-import { Row } from "../ui/Row";
-import { Tile } from "../ui/Tile";
 import { MoveRow } from "./MoveRow";
 
 type Moment = { key: string; at: string; row: ReactNode };
@@ -39,27 +36,8 @@ function reportMoments(report: Report): Moment[] {
   ];
 }
 
-function correctionMoment(
-  { at, byName, note }: HeadsetDetail["corrections"][number],
-  today: Date,
-): Moment {
-  const row = (
-    <Row
-      lead={<Tile icon="slash" tone="neutral" />}
-      title="Retired as scanned in error"
-      subtitle={joinDetails(byName, formatDayAndTime(at, today), note)}
-    />
-  );
-
-  return { key: at, at, row };
-}
-
 /** All that has happened to a headset, newest first. */
-export function timelineOf({ events, reports, corrections }: HeadsetDetail, today: Date): Moment[] {
-  const moments = [
-    ...events.map(eventMoment),
-    ...reports.flatMap(reportMoments),
-    ...corrections.map(correction => correctionMoment(correction, today)),
-  ];
+export function timelineOf({ events, reports }: HeadsetDetail): Moment[] {
+  const moments = [...events.map(eventMoment), ...reports.flatMap(reportMoments)];
   return moments.sort((one, other) => Date.parse(other.at) - Date.parse(one.at));
 }

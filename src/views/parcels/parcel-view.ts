@@ -14,6 +14,8 @@ export const NOT_SENT = {
   sentAt: null,
   sentLat: null,
   sentLng: null,
+  takenOut: [],
+  notArrived: [],
   deliveredAt: null,
 };
 

@@ -45,8 +45,6 @@ export const headsets = pgTable(
     lastLat: doublePrecision(),
     lastLng: doublePrecision(),
     lastEventAt: instant().notNull(),
-    /** The time of the latest event that the replay passed over. */
-    lastPassedOverAt: instant(),
     /** The time of its latest event, even one that moved nothing. */
     lastRecordAt: instant(),
     /** As it was last scanned. Its reports say whether it is damaged now. */

@@ -50,6 +50,7 @@ export const inboundShipments = pgTable(
   },
   shipment => [
     unique("one_reference_per_site").on(shipment.siteId, shipment.reference),
+    index("shipments_by_parcel").on(shipment.parcelId),
     index("shipments_by_age").on(shipment.createdAt, shipment.id),
     check("shipment_has_a_reference", hasLength(shipment.reference, 1, limits.nameLength)),
     check(

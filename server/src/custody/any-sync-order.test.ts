@@ -1,0 +1,68 @@
+import { expect, it } from "vitest";
+import { letTimePass } from "../../testing/inputs";
+import { onBothStores } from "../../testing/stores";
+import { correctionActions } from "../../testing/story/corrections";
+import { handoffActions } from "../../testing/story/handoffs";
+import { parcelActions } from "../../testing/story/parcels";
+import { beginStory, type Story } from "../../testing/story/story";
+import { MINUTE } from "../lib/time";
+
+const ACTIONS_IN_A_STORY = 70;
+
+// For a longer search: STORY_SEEDS=1000 npx vitest run any-sync-order
+const seeds = Array.from({ length: Number(process.env.STORY_SEEDS ?? 5) }, (_, seed) => seed);
+
+/** Plays random work with phones syncing at random, then syncs them all. Gives what stays refused. */
+async function play(story: Story, moreActions = []) {
+  const parcels = parcelActions(story);
+  const actions = [...handoffActions(story), ...parcels.actions, ...moreActions];
+
+  for (let turn = 0; turn < ACTIONS_IN_A_STORY; turn++) {
+    letTimePass((1 + story.roll(90)) * MINUTE);
+    await story.oneOf(actions)();
+    if (story.roll(3) === 0) await story.syncSomePhone();
+  }
+
+  letTimePass(MINUTE);
+  parcels.sendWhatIsPacked();
+  return story.syncEverything();
+}
+
+function headsetsOf({ holders, company }: Story) {
+  return Promise.all([...holders.keys()].map(serial => company.manager.headset(serial)));
+}
+
+async function expectTrueRecord(story: Story) {
+  const headsets = await headsetsOf(story);
+  const moves = await story.company.store.read.moves.find({ awaitsManager: true });
+
+  expect(new Map(headsets.map(each => [each.serial, each.holderId]))).toEqual(story.holders);
+  expect(moves.flatMap(move => move.flags)).not.toContain("holder_mismatch");
+}
+
+onBothStores(() => {
+  it.for(seeds)(
+    "ends with the true holders and no mismatch, in story %i",
+    async (seed, company) => {
+      const story = await beginStory(seed, company);
+
+      expect(await play(story)).toEqual([]);
+
+      await expectTrueRecord(story);
+    },
+  );
+
+  it.for(seeds)(
+    "stays true under marks, corrections and strikes, in story %i",
+    async (seed, company) => {
+      const story = await beginStory(seed, company);
+
+      expect(await play(story, await correctionActions(story))).toEqual([]);
+
+      await expectTrueRecord(story);
+      for (const { serial, missingSince } of await headsetsOf(story)) {
+        if (missingSince) expect(story.lastScannedAt.get(serial) < missingSince, serial).toBe(true);
+      }
+    },
+  );
+});
