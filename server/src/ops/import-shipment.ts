@@ -4,10 +4,11 @@ import type { ShipmentRow, SiteRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { serialsOf } from "../lib/lists";
 import { askKeepersToReceive } from "../directory/assignments";
+import { allSites, findSite } from "./find-site";
 import { listedElsewhere } from "./listed-elsewhere";
-import type { ListedHeadset } from "./lists/read-list";
+import { readList, type ListedHeadset } from "./lists/read-list";
 
-export type ShipmentOptions = { reference: string; due?: Date };
+export type ShipmentOptions = { site: string; column?: string; reference: string; due?: Date };
 
 function modelsOf(headsets: ListedHeadset[]): Record<Serial, string> | null {
   const models = headsets.flatMap(({ serial, model }) => (model ? [[serial, model] as const] : []));
@@ -50,8 +51,7 @@ function describeTasks(keepers: string[], due: Date | undefined): string {
   return `Task for ${keepers.join(", ")}, ${when}.`;
 }
 
-/** Gives the lines to print. */
-export async function importShipment(
+async function expectShipment(
   tx: Transaction,
   site: SiteRow,
   headsets: ListedHeadset[],
@@ -91,4 +91,16 @@ export async function importShipment(
     describeTasks(keepers, due),
     ...warnings,
   ];
+}
+
+/** Gives the lines to print. */
+export async function importShipment(
+  tx: Transaction,
+  file: string,
+  options: ShipmentOptions,
+): Promise<string[]> {
+  const site = findSite(await allSites(tx), options.site);
+  const { headsets, description } = await readList(file, { column: options.column });
+
+  return [...description, "", ...(await expectShipment(tx, site, headsets, options))];
 }

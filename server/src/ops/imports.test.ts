@@ -3,24 +3,21 @@ import { A, B, C, manySerials, times } from "../../testing/inputs";
 import { onPostgres } from "../../testing/stores";
 import { importHeadsets } from "./import-headsets";
 import { importShipment } from "./import-shipment";
-import { runImport } from "./run-import";
+import { runCommand } from "./run-command";
 import { csv } from "./testing/list-files";
 
 function expectShipment(databaseUrl, lines, changes = {}) {
   const options = { site: "Harbour Depot", reference: "CN-77", ...changes };
 
-  return runImport(databaseUrl, csv(...lines), options, (tx, site, headsets) =>
-    importShipment(tx, site, headsets, options),
-  );
+  return runCommand(databaseUrl, options, tx => importShipment(tx, csv(...lines), options));
+}
+
+function loadFleet(databaseUrl, lines, options = {}) {
+  return runCommand(databaseUrl, options, tx => importHeadsets(tx, csv(...lines), options));
 }
 
 function loadHeadsets(databaseUrl, lines, changes = {}) {
-  return runImport(
-    databaseUrl,
-    csv(...lines),
-    { site: "Harbour Depot", ...changes },
-    importHeadsets,
-  );
+  return loadFleet(databaseUrl, lines, { site: "Harbour Depot", ...changes });
 }
 
 onPostgres(() => {
@@ -126,6 +123,87 @@ onPostgres(() => {
       await loadHeadsets(databaseUrl, [A], { site: twin.id });
 
       expect(await manager.headset(A)).toMatchObject({ holderId: twin.id });
+    });
+  });
+
+  describe("importing headsets with a column of sites", () => {
+    const holders = sql =>
+      sql("select serial, name from headsets join sites on id = holder_id order by serial");
+
+    it.for(["Site", "location", "Current location", "asset.location"])(
+      "puts each at the site under %j",
+      async (heading, { databaseUrl, sql }) => {
+        await loadFleet(databaseUrl, [
+          `SN,${heading}`,
+          `${A},Hill Depot`,
+          `${B}, orbit  arcade`,
+          `${C},HILL DEPOT`,
+        ]);
+
+        expect(await holders(sql)).toEqual([
+          { serial: A, name: "Hill Depot" },
+          { serial: B, name: "Orbit Arcade" },
+          { serial: C, name: "Hill Depot" },
+        ]);
+      },
+    );
+
+    it("says what each site gets", async ({ databaseUrl }) => {
+      const lines = await loadFleet(databaseUrl, [
+        "SN,Site",
+        `${A},Hill Depot`,
+        `${B},Orbit Arcade`,
+        `${C},Hill Depot`,
+      ]);
+
+      expect(lines.slice(-2)).toEqual([
+        "Hill Depot gets 2 new headsets.",
+        "Orbit Arcade gets 1 new headset.",
+      ]);
+    });
+
+    it("goes by Site when Location is there too", async ({ databaseUrl, sql }) => {
+      await loadFleet(databaseUrl, ["SN,Location,Site", `${A},Shelf 4,Hill Depot`]);
+
+      expect(await holders(sql)).toEqual([{ serial: A, name: "Hill Depot" }]);
+    });
+
+    it("names a bad serial, an unknown site and a blank one in one run", async ({
+      databaseUrl,
+    }) => {
+      const attempt = loadFleet(databaseUrl, ["SN,Site", "n/a,Hill Depot", `${B},Hill`, `${C},`]);
+
+      await expect(attempt).rejects.toThrow(
+        /row 2, "n\/a".*row 3, no site is named "Hill".*row 4, the site is blank.*Hill Depot/s,
+      );
+    });
+
+    it("asks for an id when two sites share a row's name", async ({ databaseUrl, operations }) => {
+      const twin = await operations.addSite("Hill Depot", "warehouse", 1, 2);
+
+      await expect(loadFleet(databaseUrl, ["SN,Site", `${A},Hill Depot`])).rejects.toThrow(twin.id);
+    });
+
+    it("asks for --site when there is no such column", async ({ databaseUrl }) => {
+      await expect(loadFleet(databaseUrl, ["SN", A])).rejects.toThrow("Give --site");
+    });
+
+    it("refuses a row that names another site than --site", async ({ databaseUrl }) => {
+      const attempt = loadHeadsets(databaseUrl, [
+        "SN,Site",
+        `${A},Harbour Depot`,
+        `${B},Hill Depot`,
+      ]);
+
+      await expect(attempt).rejects.toThrow(
+        /^In row 3, the site is "Hill Depot", not Harbour Depot/,
+      );
+    });
+
+    it("lets --site stand over a shelf or a blank", async ({ databaseUrl }) => {
+      const lines = await loadHeadsets(databaseUrl, ["SN,Location", `${A},Shelf 4`, `${B},`]);
+
+      expect(lines).toContain("Harbour Depot gets 2 new headsets.");
     });
   });
 });

@@ -4,9 +4,9 @@ import { DrizzleQueryError } from "drizzle-orm";
 import { migrateDatabase } from "../db/migrate";
 import { readDatabaseUrl } from "../settings";
 import { parseDueDate, parseReference } from "./arguments";
-import { importHeadsets } from "./import-headsets";
+import { importHeadsets, type HeadsetsOptions } from "./import-headsets";
 import { importShipment, type ShipmentOptions } from "./import-shipment";
-import { runImport, type Importer, type ImportOptions } from "./run-import";
+import { runCommand, type CommandOptions, type Job } from "./run-command";
 
 function fail(error: unknown): void {
   // A failed query's own message lists every value sent, and the database's reason is its cause.
@@ -16,9 +16,9 @@ function fail(error: unknown): void {
   process.exitCode = 1;
 }
 
-async function importFile(file: string, options: ImportOptions, importer: Importer): Promise<void> {
+async function runImport(options: CommandOptions, job: Job): Promise<void> {
   try {
-    const lines = await runImport(readDatabaseUrl(process.env), file, options, importer);
+    const lines = await runCommand(readDatabaseUrl(process.env), options, job);
     console.log(lines.join("\n"));
   } catch (error) {
     fail(error);
@@ -49,14 +49,16 @@ importCommand("import-shipment")
   .requiredOption("--reference <ref>", "what keepers will know the shipment by", parseReference)
   .requiredOption("--site <name>", "the warehouse that will receive it")
   .option("--due <date>", "the day that it is due, such as 2027-03-15", parseDueDate)
-  .action((file: string, options: ImportOptions & ShipmentOptions) =>
-    importFile(file, options, (tx, site, headsets) => importShipment(tx, site, headsets, options)),
+  .action((file: string, options: CommandOptions & ShipmentOptions) =>
+    runImport(options, tx => importShipment(tx, file, options)),
   );
 
 importCommand("import-headsets")
   .description("record headsets that the company already owns")
-  .requiredOption("--site <name>", "the warehouse or borrower that holds them")
-  .action((file: string, options: ImportOptions) => importFile(file, options, importHeadsets));
+  .option("--site <name>", "the site that holds them all, if no column is headed Site or Location")
+  .action((file: string, options: CommandOptions & HeadsetsOptions) =>
+    runImport(options, tx => importHeadsets(tx, file, options)),
+  );
 
 config({ quiet: true });
 await program.parseAsync().catch(fail);

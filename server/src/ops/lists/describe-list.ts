@@ -1,7 +1,7 @@
 import { countOf, formatCount } from "@baton/domain";
 import { firstFew } from "./first-few";
-import type { Entry } from "./entries";
-import { filledCells, nameRow, quote, type Row } from "./sheet";
+import { rowsInUse, type Entry } from "./entries";
+import { filledCells, nameRow, quote, type Contents, type Row } from "./sheet";
 import { nameColumn, type Table } from "./table";
 import { tally } from "./tally";
 
@@ -34,15 +34,19 @@ function describeLengths(entries: Entry[]): string[] {
 }
 
 function describeNumbers(entries: Entry[]): string[] {
-  if (!entries.some(entry => entry.cell.isNumber)) return [];
+  if (!entries.some(entry => entry.cell.mayLackZeros)) return [];
 
   return [
     "The workbook holds serials as numbers. Check on a label that they have no leading zeros.",
   ];
 }
 
+export function describeHidden(hidden: string[]): string[] {
+  return hidden.map(part => `Passed over ${part}.`);
+}
+
 function describePassedOver(entries: Entry[], tables: Table[], rows: Row[]): string[] {
-  const used = new Set([...entries.map(each => each.row), ...tables.map(each => each.heading)]);
+  const used = rowsInUse(entries, tables);
 
   const lines = rows
     .filter(row => !used.has(row))
@@ -54,12 +58,17 @@ function describePassedOver(entries: Entry[], tables: Table[], rows: Row[]): str
   return firstFew(lines, "row");
 }
 
-export function describeList(entries: Entry[], tables: Table[], rows: Row[]): string[] {
+export function describeList(
+  entries: Entry[],
+  tables: Table[],
+  { sheets, hidden }: Contents,
+): string[] {
   return [
     describeSerials(entries, tables),
     ...describeModels(entries),
     ...describeLengths(entries),
     ...describeNumbers(entries),
-    ...describePassedOver(entries, tables, rows),
+    ...describeHidden(hidden),
+    ...describePassedOver(entries, tables, sheets.flat()),
   ];
 }

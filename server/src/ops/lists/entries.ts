@@ -1,12 +1,14 @@
-import { cellAt, type Cell, type Row } from "./sheet";
+import { isLocationHeading, isModelHeading, isSiteHeading } from "./headings";
+import { cellAt, columnsWhere, type Cell, type Row } from "./sheet";
 import type { Table } from "./table";
-import { isModelHeading, looksLikeSerial, mentionsTotal, seriesPrefix } from "./vocabulary";
+import { looksLikeSerial, mentionsTotal, valuesIn, seriesPrefix, splitCell } from "./values";
 
-/** A cell that stands where a serial should. */
+/** What stands where a serial should: a cell, or one of the serials in a cell of several. */
 export type Entry = {
   row: Row;
   cell: Cell;
   model: string | null;
+  site: string | null;
   /** Nothing ties it to the list: it is not right below a heading or another row of serials. */
   standsApart: boolean;
 };
@@ -16,7 +18,7 @@ function isRightBelow(row: Row, above: Row | undefined): boolean {
 }
 
 function serialValues(row: Row, { serialColumns }: Table): string[] {
-  return serialColumns.map(column => cellAt(row, column).value).filter(Boolean);
+  return serialColumns.flatMap(column => valuesIn([row], column));
 }
 
 /** Text after the last serial is a footer only past a gap. Right below, it may be a mistyped one. */
@@ -42,36 +44,52 @@ function bodyOf(table: Table): Row[] {
   return withoutFooter(withoutTotals, holdsSerial);
 }
 
-/** Blocks side by side each have their own model column. Otherwise one serves the whole row. */
-function modelColumnsOf({ heading, serialColumns }: Table): (number | undefined)[] {
-  const cells = heading?.cells ?? [];
-  const columns = cells.flatMap((cell, column) =>
-    isModelHeading(cell.value) && !serialColumns.includes(column) ? column : [],
-  );
+/** Blocks side by side each have their own such column. Otherwise one serves the whole row. */
+function columnsHeaded(
+  { heading, serialColumns }: Table,
+  matches: (value: string) => boolean,
+): (number | undefined)[] {
+  const headed = heading ? columnsWhere(heading, matches) : [];
+  const columns = headed.filter(column => !serialColumns.includes(column));
 
   return columns.length === serialColumns.length ? columns : serialColumns.map(() => columns[0]);
 }
 
-function modelAt(row: Row, column: number | undefined): string | null {
+function nameAt(row: Row, column: number | undefined): string | null {
   const text = column === undefined ? "" : cellAt(row, column).text;
   return text === "" ? null : text.replace(/\s+/g, " ");
 }
 
+/** The rows of a merged cell share that very cell. */
+function isMergedWithAbove(row: Row, above: Row | undefined, column: number): boolean {
+  return above !== undefined && cellAt(above, column) === cellAt(row, column);
+}
+
 export function entriesOf(table: Table): Entry[] {
   const rows = bodyOf(table);
-  const modelColumns = modelColumnsOf(table);
+  const modelColumns = columnsHeaded(table, isModelHeading);
+  const siteColumns = columnsHeaded(table, isSiteHeading);
+  const locationColumns = columnsHeaded(table, isLocationHeading);
 
   const entries = rows.flatMap((row, index) =>
-    table.serialColumns.map((column, block) => ({
-      row,
-      cell: cellAt(row, column),
-      model: modelAt(row, modelColumns[block]),
-      standsApart: !isRightBelow(row, rows[index - 1] ?? table.heading),
-    })),
+    table.serialColumns.flatMap((column, block) => {
+      if (isMergedWithAbove(row, rows[index - 1], column)) return [];
+
+      return splitCell(cellAt(row, column)).map(cell => ({
+        row,
+        cell,
+        model: nameAt(row, modelColumns[block]),
+        site: nameAt(row, siteColumns[block] ?? locationColumns[block]),
+        standsApart: !isRightBelow(row, rows[index - 1] ?? table.heading),
+      }));
+    }),
   );
 
-  const filled = entries.filter(entry => entry.cell.value !== "");
-  const endsWithItsCount = filled.at(-1)?.cell.value === String(filled.length - 1);
+  const endsWithItsCount = entries.at(-1)?.cell.value === String(entries.length - 1);
+  return endsWithItsCount ? entries.slice(0, -1) : entries;
+}
 
-  return endsWithItsCount ? filled.slice(0, -1) : filled;
+/** The rows that the list was read from, with their headings. */
+export function rowsInUse(entries: Entry[], tables: Table[]): Set<Row | undefined> {
+  return new Set([...entries.map(entry => entry.row), ...tables.map(table => table.heading)]);
 }

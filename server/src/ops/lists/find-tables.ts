@@ -1,8 +1,9 @@
 import { tidySerial } from "@baton/domain";
+import { colToLetter } from "hucre";
 import { tablesUnder, tablesUnderSerialHeadings } from "./headed-tables";
-import { columnLetter, quote, type Sheet } from "./sheet";
+import { columnsOf, quote, type Sheet } from "./sheet";
 import type { Table } from "./table";
-import { columnsOf, likeliestTable, tableInColumn } from "./unheaded-tables";
+import { likeliestTable, tableInColumn } from "./unheaded-tables";
 
 /** Goes by headings such as "SN" when the file has any, and otherwise by what the columns hold. */
 export function findTables(sheets: Sheet[]): Table[] {
@@ -19,7 +20,7 @@ export function findTablesByColumn(sheets: Sheet[], name: string): Table[] {
 
   const lettered = sheets.flatMap(sheet =>
     columnsOf(sheet)
-      .filter(column => columnLetter(column) === wanted)
+      .filter(column => colToLetter(column) === wanted)
       .flatMap(column => tableInColumn(sheet, column)),
   );
   if (lettered.length > 0) return lettered;

@@ -1,6 +1,10 @@
-import { cellAt, valuesIn, type Row, type Sheet } from "./sheet";
-import { askForColumn, type Table } from "./table";
-import { headingStem, isSerialHeading, mentionsTotal } from "./vocabulary";
+import { headingStem, isPlainSerialHeading, isWordySerialHeading } from "./headings";
+import { cellAt, columnsWhere, filledCells, type Row, type Sheet } from "./sheet";
+import { serialHeadingsOf, severalColumnsError, type Table } from "./table";
+import { looksLikeSerial, mentionsTotal, splitCell, valuesIn } from "./values";
+
+/** How far down a sheet its first heading may be. */
+const ROWS_ABOVE_A_LIST = 100;
 
 type HeadedTable = Table & { heading: Row };
 
@@ -9,9 +13,7 @@ export function tablesUnder(sheet: Sheet, isHeading: (value: string) => boolean)
   const tables: HeadedTable[] = [];
 
   for (const row of sheet) {
-    const serialColumns = row.cells.flatMap((cell, column) =>
-      isHeading(cell.value) ? column : [],
-    );
+    const serialColumns = columnsWhere(row, isHeading);
 
     if (serialColumns.length > 0) tables.push({ heading: row, rows: [], serialColumns });
     else tables.at(-1)?.rows.push(row);
@@ -29,14 +31,56 @@ function countsLines(rows: Row[], column: number): boolean {
   return lineNumbers[0] === "1" && lineNumbers.length > values.length / 2;
 }
 
-export function tablesUnderSerialHeadings(sheet: Sheet): Table[] {
-  return tablesUnder(sheet, isSerialHeading).flatMap(found => {
+function serialTablesUnder(sheet: Sheet, isHeading: (value: string) => boolean): Table[] {
+  return tablesUnder(sheet, isHeading).flatMap(found => {
     const serialColumns = found.serialColumns.filter(column => !countsLines(found.rows, column));
     const table = { ...found, serialColumns };
 
-    const stems = serialColumns.map(column => headingStem(cellAt(table.heading, column).value));
-    if (new Set(stems).size > 1) throw askForColumn([table]);
+    const stems = serialHeadingsOf(table).map(headingStem);
+    if (new Set(stems).size > 1) throw severalColumnsError([table]);
 
     return serialColumns.length > 0 ? table : [];
   });
+}
+
+function holdsCode(row: Row): boolean {
+  return row.cells.flatMap(splitCell).some(cell => looksLikeSerial(cell.value));
+}
+
+/** Titles, remarks and footers speak of serials too, so a wordy heading must also stand like one. */
+function standsLikeHeading(row: Row, next: Row | undefined): boolean {
+  if (!next || holdsCode(row)) return false;
+
+  const isTitle = filledCells(row).length === 1 && filledCells(next).length > 1;
+  return !isTitle;
+}
+
+/** The wordy headings of the row that stands above the most serials, and nearest to them. */
+function wordyHeadingsOf(sheet: Sheet): string[] {
+  let best = { headings: [] as string[], serialCount: 0 };
+
+  for (const [index, row] of sheet.slice(0, ROWS_ABOVE_A_LIST).entries()) {
+    const columns = columnsWhere(row, isWordySerialHeading);
+    if (columns.length === 0 || !standsLikeHeading(row, sheet[index + 1])) continue;
+
+    const below = sheet.slice(index + 1);
+    const serialCount = columns
+      .flatMap(column => valuesIn(below, column))
+      .filter(looksLikeSerial).length;
+
+    if (below.some(holdsCode) && serialCount >= best.serialCount) {
+      best = { headings: columns.map(column => cellAt(row, column).value), serialCount };
+    }
+  }
+
+  return best.headings;
+}
+
+/** "Serial" wins over "Replaced serial", which counts when the sheet has no plainer heading. */
+export function tablesUnderSerialHeadings(sheet: Sheet): Table[] {
+  const plain = serialTablesUnder(sheet, isPlainSerialHeading);
+  if (plain.length > 0) return plain;
+
+  const headings = wordyHeadingsOf(sheet);
+  return serialTablesUnder(sheet, value => headings.includes(value));
 }

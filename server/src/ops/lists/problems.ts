@@ -1,89 +1,117 @@
 import { isSerial, limits, typedText } from "@baton/domain";
+import { distinct, groupBy } from "../../lib/lists";
 import type { Entry } from "./entries";
-import { nameRow, quote, type Row } from "./sheet";
-import { isGarbled } from "./table";
+import { RANGE_ADVICE, rangesAmong } from "./ranges";
+import { inRow, nameRow, quote, type Row } from "./sheet";
 import { tally } from "./tally";
-import { isRoundedNumber, looksLikeSerial, seriesOf } from "./vocabulary";
+import { isPlaceholder, isRoundedNumber, looksLikeSerial, seriesOf } from "./values";
+
+/** Says what is wrong with an entry, if anything. */
+type Check = (entry: Entry) => string | undefined;
 
 const ASK_FOR_TEXT = "Ask for the list again with that column formatted as text.";
+const FILL_IT_IN = "Fill in the serial, or remove the row.";
 
 const modelSchema = typedText("the model", 1, limits.nameLength);
 
-function inRow(row: Row, problem: string): string {
-  return `In ${nameRow(row)}, ${problem}`;
+function checkForRanges(values: string[]): Check {
+  const ranges = rangesAmong(values);
+
+  return ({ cell }) =>
+    ranges.has(cell.value) ? `${quote(cell.text)} is a range. ${RANGE_ADVICE}` : undefined;
 }
 
-function serialProblem({ cell }: Entry): string | undefined {
+const checkSerial: Check = ({ cell }) => {
   if (isRoundedNumber(cell.value)) {
     return `a spreadsheet rounded the serial to ${cell.value}, and its digits are lost. ${ASK_FOR_TEXT}`;
   }
-  if (isSerial(cell.value)) return undefined;
+  if (!isSerial(cell.value)) {
+    return `${quote(cell.text)} is not a headset serial, which is 6 to 32 letters, digits or hyphens.`;
+  }
+  if (isPlaceholder(cell.value)) {
+    return `${quote(cell.text)} is a placeholder. ${FILL_IT_IN}`;
+  }
 
-  return `${quote(cell.text)} is not a headset serial, which is 6 to 32 letters, digits or hyphens.`;
+  return undefined;
+};
+
+function checkForLostZeros(values: string[]): Check {
+  const numbers = values.filter(value => /^\d+$/.test(value));
+  const longest = numbers.reduce((most, value) => Math.max(most, value.length), 0);
+
+  return ({ cell }) =>
+    cell.mayLackZeros && cell.value.length < longest
+      ? `the number ${cell.value} seems to have lost its leading zeros. ${ASK_FOR_TEXT}`
+      : undefined;
 }
 
-function modelProblem({ model }: Entry): string | undefined {
-  if (model === null) return undefined;
-  if (isGarbled(model)) return "the model can't be read. Save the list as .xlsx or as CSV UTF-8.";
-
-  return modelSchema.safeParse(model).error?.issues[0]?.message;
+/** Whether some place holds a digit in every one of these serials, which have one length. */
+function alwaysHaveDigit(serials: [string, ...string[]]): boolean {
+  return [...serials[0]].some((_, place) =>
+    serials.every(serial => /\d/.test(serial.charAt(place))),
+  );
 }
 
-export function unreadableEntries(entries: Entry[]): string[] {
-  return entries.flatMap(entry => {
-    const problem = serialProblem(entry) ?? modelProblem(entry);
-    return problem ? inRow(entry.row, problem) : [];
-  });
+/** Any long word passes the serial pattern. A real serial without a digit has others like it. */
+function checkForWords(values: string[]): Check {
+  const series = tally(distinct(values).map(seriesOf));
+  const byLength = [...groupBy(values.filter(looksLikeSerial), value => value.length)];
+  const lengthsWithoutFixedDigit = byLength
+    .filter(([, serials]) => !alwaysHaveDigit(serials))
+    .map(([length]) => length);
+
+  return ({ cell: { text, value } }) => {
+    const hasOthersLikeIt =
+      series.get(seriesOf(value)) !== 1 || lengthsWithoutFixedDigit.includes(value.length);
+    if (/\d/.test(value) || hasOthersLikeIt) return undefined;
+
+    return `${quote(text)} is a word, unlike the serials. ${FILL_IT_IN}`;
+  };
 }
 
-export function repeatedSerials(entries: Entry[]): string[] {
+/** An order number or a date beside the list passes the serial pattern too. */
+function checkForStrays(values: string[]): Check {
+  const lengths = tally(values.map(value => value.length));
+  const hasUsualLength = lengths.size < values.length;
+
+  return ({ cell: { text, value }, standsApart }) => {
+    const hasOddLength = hasUsualLength && lengths.get(value.length) === 1;
+    const isStray = hasOddLength && (standsApart || !looksLikeSerial(value));
+
+    return isStray
+      ? `${quote(text)} is unlike the serials. Remove it, or move it in among them.`
+      : undefined;
+  };
+}
+
+const checkModel: Check = ({ model }) =>
+  model === null ? undefined : modelSchema.safeParse(model).error?.issues[0]?.message;
+
+/** One line for each entry at fault, in the order of the file. */
+export function entryProblems(entries: Entry[]): string[] {
+  const values = entries.map(entry => entry.cell.value);
+  const checks = [
+    checkForRanges(values),
+    checkSerial,
+    checkForLostZeros(values),
+    checkForWords(values),
+    checkForStrays(values),
+    checkModel,
+  ];
+
   const firstRows = new Map<string, Row>();
   const problems: string[] = [];
 
-  for (const { cell, row } of entries) {
+  for (const entry of entries) {
+    const { cell, row } = entry;
+    const problem = checks.map(check => check(entry)).find(Boolean);
     const first = firstRows.get(cell.value);
 
-    if (!first) firstRows.set(cell.value, row);
-    else problems.push(`${cell.value} is listed twice, in ${nameRow(first)} and ${nameRow(row)}.`);
+    if (problem) problems.push(inRow(row, problem));
+    else if (first)
+      problems.push(`${cell.value} is listed twice, in ${nameRow(first)} and ${nameRow(row)}.`);
+    else firstRows.set(cell.value, row);
   }
 
   return problems;
-}
-
-export function lostLeadingZeros(entries: Entry[]): string[] {
-  const numeric = entries.filter(({ cell }) => /^\d+$/.test(cell.value));
-  const longest = numeric.reduce((most, { cell }) => Math.max(most, cell.value.length), 0);
-
-  return numeric
-    .filter(({ cell }) => cell.isNumber && cell.value.length < longest)
-    .map(({ cell, row }) =>
-      inRow(row, `the number ${cell.value} seems to have lost its leading zeros. ${ASK_FOR_TEXT}`),
-    );
-}
-
-/** An order number above the list, or a word below it, passes the serial pattern too. */
-export function strayEntries(entries: Entry[]): string[] {
-  const lengths = tally(entries.map(({ cell }) => cell.value.length));
-  const hasUsualLength = lengths.size < entries.length;
-  if (!hasUsualLength) return [];
-
-  return entries
-    .filter(({ cell }) => lengths.get(cell.value.length) === 1)
-    .filter(({ cell, standsApart }) => standsApart || !looksLikeSerial(cell.value))
-    .map(({ cell, row }) =>
-      inRow(row, `${quote(cell.text)} is unlike the serials. Remove it, or move it in among them.`),
-    );
-}
-
-/** Catches a row that slipped sideways, and a second sheet that carries on without a heading. */
-export function serialsLeftOut(entries: Entry[], rows: Row[]): string[] {
-  const serials = new Set(entries.map(entry => entry.cell.value));
-  const series = new Set([...serials].map(seriesOf));
-  const advice = "Move it there, or name the column with --column to leave it out.";
-
-  return rows.flatMap(row =>
-    row.cells
-      .filter(({ value }) => !serials.has(value) && series.has(seriesOf(value)))
-      .map(({ text }) => inRow(row, `${quote(text)} is outside the column of serials. ${advice}`)),
-  );
 }

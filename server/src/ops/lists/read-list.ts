@@ -1,18 +1,14 @@
-import { formatCount, limits, tooManyHeadsets, type Serial } from "@baton/domain";
-import { describeList } from "./describe-list";
+import type { Serial } from "@baton/domain";
+import { distinct } from "../../lib/lists";
+import { describeHidden, describeList } from "./describe-list";
 import { entriesOf, type Entry } from "./entries";
 import { findTables, findTablesByColumn } from "./find-tables";
-import { firstFew } from "./first-few";
-import {
-  lostLeadingZeros,
-  repeatedSerials,
-  serialsLeftOut,
-  strayEntries,
-  unreadableEntries,
-} from "./problems";
-import { readSheets } from "./read-sheets";
+import { rowsInsideCells, serialsOutsideColumn } from "./lost-serials";
+import { entryProblems } from "./problems";
+import { readContents } from "./read-contents";
+import { checkSerialCount } from "./size-limits";
 
-export type ListedHeadset = { serial: Serial; model: string | null };
+export type ListedHeadset = { serial: Serial; model: string | null; site: string | null };
 
 export type List = {
   headsets: ListedHeadset[];
@@ -20,39 +16,44 @@ export type List = {
   description: string[];
 };
 
-function checkCount(entries: Entry[]): void {
-  if (entries.length === 0) {
-    throw new Error('Found no serials. Head their column "Serial", or name it with --column.');
-  }
+type ListOptions = {
+  /** The heading or letter of the column of serials. */
+  column?: string;
+  /** The importer's own check, so that one run shows every row at fault. */
+  moreProblems?: (entries: Entry[]) => string[];
+};
 
-  if (entries.length > limits.serialsPerShipment) {
-    const limit = tooManyHeadsets("list", limits.serialsPerShipment);
-    throw new Error(`${limit} This one has ${formatCount(entries.length)}.`);
-  }
+function noSerialsError(hidden: string[]): Error {
+  const lines = [
+    'Found no serials. Head their column "Serial", or name it with --column.',
+    ...describeHidden(hidden),
+  ];
+  return new Error(lines.join("\n"));
 }
 
-function stopOnProblems(problems: string[]): void {
-  if (problems.length > 0) throw new Error(firstFew(problems, "problem").join("\n"));
-}
-
-/** Reads the whole list, or throws with the rows at fault. */
-export async function readList(path: string, column?: string): Promise<List> {
-  const sheets = await readSheets(path);
-  const rows = sheets.flat();
-  const tables = column ? findTablesByColumn(sheets, column) : findTables(sheets);
+/** Reads the whole list, or throws with every row at fault. */
+export async function readList(
+  path: string,
+  { column, moreProblems }: ListOptions = {},
+): Promise<List> {
+  const contents = await readContents(path);
+  const rows = contents.sheets.flat();
+  const tables = column ? findTablesByColumn(contents.sheets, column) : findTables(contents.sheets);
   const entries = tables.flatMap(entriesOf);
 
-  checkCount(entries);
-  stopOnProblems(unreadableEntries(entries));
-  stopOnProblems([
-    ...repeatedSerials(entries),
-    ...lostLeadingZeros(entries),
-    ...strayEntries(entries),
-    ...(column ? [] : serialsLeftOut(entries, rows)),
-  ]);
+  if (entries.length === 0) throw noSerialsError(contents.hidden);
+  checkSerialCount(entries.length);
+
+  const problems = [
+    ...entryProblems(entries),
+    ...rowsInsideCells(entries, tables, rows),
+    ...(column ? [] : serialsOutsideColumn(entries, rows)),
+    ...(moreProblems?.(entries) ?? []),
+  ];
+  if (problems.length > 0) throw new Error(distinct(problems).join("\n"));
 
   return {
-    headsets: entries.map(({ cell, model }) => ({ serial: cell.value, model })),
-    description: describeList(entries, tables, rows),
+    headsets: entries.map(({ cell, model, site }) => ({ serial: cell.value, model, site })),
+    description: describeList(entries, tables, contents),
   };
 }

@@ -4,14 +4,14 @@ export type Cell = {
   text: string;
   /** The text as a serial would be stored. */
   value: string;
-  /** A workbook holds it as a number, which has no leading zeros. */
-  isNumber: boolean;
+  /** A workbook holds it as a number, and no format gives it leading zeros. */
+  mayLackZeros: boolean;
 };
 
 export type Row = {
   /** Null when the file has only one sheet. */
   sheetName: string | null;
-  /** As a spreadsheet counts: from 1, blank rows included. */
+  /** As a spreadsheet counts: from 1, blank and hidden rows included. */
   number: number;
   cells: Cell[];
 };
@@ -19,16 +19,17 @@ export type Row = {
 /** A sheet's rows, less the blank ones. */
 export type Sheet = Row[];
 
+/** What a file shows on screen, and in words what it hides: "3 hidden rows". */
+export type Contents = { sheets: Sheet[]; hidden: string[] };
+
+export const EMPTY_CELL: Cell = { text: "", value: "", mayLackZeros: false };
+
 export function textCell(text: string): Cell {
-  return { text: text.trim(), value: tidySerial(text), isNumber: false };
+  return { text: text.trim(), value: tidySerial(text), mayLackZeros: false };
 }
 
-const EMPTY_CELL = textCell("");
-
-export function sheetOf(sheetName: string | null, rows: Cell[][]): Sheet {
-  return rows
-    .map((cells, index) => ({ sheetName, number: index + 1, cells }))
-    .filter(row => filledCells(row).length > 0);
+export function hasContent(row: Row): boolean {
+  return row.cells.some(cell => cell.value !== "");
 }
 
 export function filledCells(row: Row): Cell[] {
@@ -39,19 +40,26 @@ export function cellAt(row: Row, column: number): Cell {
   return row.cells[column] ?? EMPTY_CELL;
 }
 
-export function valuesIn(rows: Row[], column: number): string[] {
-  return rows.map(row => cellAt(row, column).value).filter(Boolean);
+export function columnsOf(rows: Row[]): number[] {
+  const width = rows.reduce((widest, row) => Math.max(widest, row.cells.length), 0);
+  return Array.from({ length: width }, (_, column) => column);
+}
+
+export function columnsWhere(row: Row, matches: (value: string) => boolean): number[] {
+  return [...row.cells.keys()].filter(column => matches(cellAt(row, column).value));
 }
 
 /** "row 3", or `row 3 of "Carton 2"`. */
-export function nameRow({ number, sheetName }: Row): string {
-  return sheetName === null ? `row ${number}` : `row ${number} of "${sheetName}"`;
+export function inSheet(part: string, sheetName: string | null): string {
+  return sheetName === null ? part : `${part} of ${quote(sheetName)}`;
 }
 
-/** 0 is A, and 26 is AA. */
-export function columnLetter(column: number): string {
-  const last = String.fromCharCode("A".charCodeAt(0) + (column % 26));
-  return column < 26 ? last : columnLetter(Math.floor(column / 26) - 1) + last;
+export function nameRow({ number, sheetName }: Row): string {
+  return inSheet(`row ${number}`, sheetName);
+}
+
+export function inRow(row: Row, problem: string): string {
+  return `In ${nameRow(row)}, ${problem}`;
 }
 
 const LONGEST_QUOTE = 60;

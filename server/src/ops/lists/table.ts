@@ -1,23 +1,30 @@
+import { colToLetter } from "hucre";
 import { firstFew } from "./first-few";
-import { cellAt, columnLetter, quote, valuesIn, type Row } from "./sheet";
+import { headRanges } from "./headings";
+import { RANGE_ADVICE } from "./ranges";
+import { cellAt, quote, type Row } from "./sheet";
+import { valuesIn } from "./values";
 
 /** A run of rows with serials in the same columns. A sheet may hold several. */
 export type Table = { heading: Row | undefined; rows: Row[]; serialColumns: number[] };
 
-/** `B ("SN")`, or just the letter when there is no heading that can be read. */
+/** `B ("SN")`, or just the letter when there is no heading. */
 export function nameColumn({ heading }: Table, column: number): string {
   const text = heading ? cellAt(heading, column).text : "";
-  const letter = columnLetter(column);
+  const letter = colToLetter(column);
 
-  return text === "" || isGarbled(text) ? letter : `${letter} (${quote(text)})`;
+  return text === "" ? letter : `${letter} (${quote(text)})`;
 }
 
-/** What is left of text that was not saved as UTF-8. */
-export function isGarbled(text: string): boolean {
-  return text.includes("\uFFFD");
+export function serialHeadingsOf({ heading, serialColumns }: Table): string[] {
+  return heading ? serialColumns.map(column => cellAt(heading, column).value) : [];
 }
 
-export function askForColumn(candidates: Table[]): Error {
+export function severalColumnsError(candidates: Table[]): Error {
+  if (headRanges(candidates.flatMap(serialHeadingsOf))) {
+    return new Error(`Its columns give the first and last serials of ranges. ${RANGE_ADVICE}`);
+  }
+
   const choices = candidates.flatMap(table =>
     table.serialColumns.map(column => {
       const [first = ""] = valuesIn(table.rows, column);

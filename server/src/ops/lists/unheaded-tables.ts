@@ -1,11 +1,7 @@
-import { cellAt, filledCells, valuesIn, type Row, type Sheet } from "./sheet";
-import { askForColumn, type Table } from "./table";
-import { headsOtherCodes, looksLikeSerial, seriesOf, seriesPrefix } from "./vocabulary";
-
-export function columnsOf(sheet: Sheet): number[] {
-  const width = sheet.reduce((widest, row) => Math.max(widest, row.cells.length), 0);
-  return Array.from({ length: width }, (_, column) => column);
-}
+import { headsSomethingElse } from "./headings";
+import { cellAt, columnsOf, filledCells, type Row, type Sheet } from "./sheet";
+import { severalColumnsError, type Table } from "./table";
+import { isPlaceholder, looksLikeSerial, seriesOf, seriesPrefix, valuesIn } from "./values";
 
 /** Rows of one list have a model, a quantity or some other code in common. A heading has none. */
 function areAlike(row: Row, other: Row): boolean {
@@ -17,13 +13,14 @@ function areAlike(row: Row, other: Row): boolean {
 
 /** One column from its first serial down. A mistyped first serial is not taken for a heading. */
 export function tableInColumn(sheet: Sheet, column: number): Table[] {
-  const first = sheet.find(row => looksLikeSerial(cellAt(row, column).value));
+  const first = sheet.find(row => valuesIn([row], column).some(looksLikeSerial));
   if (!first) return [];
 
   const prefix = seriesPrefix(cellAt(first, column).value);
-  const start = sheet.findIndex(
-    row => cellAt(row, column).value.includes(prefix) || areAlike(row, first),
-  );
+  const start = sheet.findIndex(row => {
+    const { value } = cellAt(row, column);
+    return value.includes(prefix) || isPlaceholder(value) || areAlike(row, first);
+  });
 
   return [{ heading: sheet[start - 1], rows: sheet.slice(start), serialColumns: [column] }];
 }
@@ -40,7 +37,8 @@ function valuesOf({ rows, serialColumns }: Table): string[] {
 
 function mayHoldSerials(table: Table, column: number): boolean {
   const { heading } = table;
-  if (heading && !isTitle(heading) && headsOtherCodes(cellAt(heading, column).value)) return false;
+  if (heading && !isTitle(heading) && headsSomethingElse(cellAt(heading, column).value))
+    return false;
 
   const values = valuesOf(table);
   return values.filter(looksLikeSerial).length >= values.length / 2;
@@ -65,7 +63,7 @@ export function likeliestTable(sheet: Sheet): Table[] {
   const candidates = columns.length > 1 ? possible.filter(isMostlyDistinct) : possible;
 
   if (candidates.length <= 1) return candidates;
-  if (!isOneSeriesThroughout(sheet)) throw askForColumn(candidates);
+  if (!isOneSeriesThroughout(sheet)) throw severalColumnsError(candidates);
 
   return [{ heading: undefined, rows: sheet, serialColumns: columns }];
 }

@@ -1,8 +1,9 @@
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { writeXlsx, type CellValue, type WriteSheet } from "hucre";
 import { onTestFinished } from "vitest";
-import writeExcelFile from "write-excel-file/node";
+import { readList } from "../lists/read-list";
 
 function scratchPath(name: string): string {
   const folder = mkdtempSync(join(tmpdir(), "baton-list-"));
@@ -22,13 +23,17 @@ export function csv(...lines: string[]): string {
   return fileWith(lines.join("\n"));
 }
 
-export async function workbook(
-  sheets: Record<string, (string | number | null)[][]>,
-): Promise<string> {
-  const path = scratchPath("list.xlsx");
-  await writeExcelFile(Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }))).toFile(
-    path,
-  );
+export async function workbookOf(...sheets: WriteSheet[]): Promise<string> {
+  return fileWith(Buffer.from(await writeXlsx({ sheets })), "list.xlsx");
+}
 
-  return path;
+export function workbook(sheets: Record<string, CellValue[][]>): Promise<string> {
+  return workbookOf(...Object.entries(sheets).map(([name, rows]) => ({ name, rows })));
+}
+
+export async function serialsIn(
+  file: string | Promise<string>,
+  column?: string,
+): Promise<string[]> {
+  return (await readList(await file, { column })).headsets.map(headset => headset.serial);
 }
