@@ -1,5 +1,6 @@
 export * from "./counting";
 export * from "./limits";
+export * from "./rules/acceptance";
 export * from "./rules/differences";
 export * from "./rules/holders";
 export * from "./rules/refusals";

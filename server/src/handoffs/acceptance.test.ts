@@ -21,8 +21,13 @@ function giving(to: PersonOrSite, serials: string[]) {
 }
 
 /** Someone accepts on the keeper's phone. Gives what the keeper's handoff must then carry. */
-async function accept({ keeper, carrier, mailbox }: Company, serials: string[], who = carrier) {
-  const acceptance = giving(who, serials);
+async function accept(
+  { keeper, carrier, mailbox }: Company,
+  serials: string[],
+  who = carrier,
+  more = {},
+) {
+  const acceptance = { ...giving(who, serials), ...more };
   await keeper.askForCode(who.email, acceptance);
   const { body } = await keeper.enterCode(who.email, mailbox.lastCode(), acceptance);
 
@@ -38,6 +43,63 @@ onBothStores(() => {
     expect(mailbox.received[0]?.to).toBe(carrier.email);
     expect(mailbox.received[0]?.text).toContain("2 headsets from Harbour Depot to Cal");
     expect(mailbox.received[0]?.text).toContain(`${A}\n${B}`);
+  });
+
+  it("names wear and damage in the e-mail", async ({ keeper, carrier, mailbox }) => {
+    const conditions = { [B]: "minor", [C]: "damaged" } as const;
+
+    await keeper.askForCode(carrier.email, { ...giving(carrier, [A, B, C]), conditions });
+
+    expect(mailbox.received[0]?.text).toContain(`${A}\n${B} (minor wear)\n${C} (damaged)`);
+  });
+
+  it.for([
+    { shown: {}, recorded: "damaged" },
+    { shown: { [B]: "damaged" }, recorded: "good" },
+  ] as const)(
+    "refuses a headset that became $recorded after the acceptance",
+    async ({ shown, recorded }, company) => {
+      const { keeper, carrier } = company;
+      const proof = await accept(company, [A, B], carrier, { conditions: shown });
+
+      const reply = await keeper.give(carrier, [A, { serial: B, condition: recorded }], proof);
+
+      expect(reply).toMatchObject({
+        status: 422,
+        body: { code: "acceptance_mismatch", serials: [B] },
+      });
+    },
+  );
+
+  it("takes the conditions that were shown", async company => {
+    const { keeper, carrier } = company;
+    const proof = await accept(company, [A, B], carrier, { conditions: { [B]: "minor" } });
+
+    const reply = await keeper.give(carrier, [A, { serial: B, condition: "minor" }], proof);
+
+    expect(reply.status).toBe(200);
+  });
+
+  it("takes any condition when the code was asked for without them, as 1.0 does", async company => {
+    const { keeper, carrier } = company;
+    const proof = await accept(company, [A]);
+
+    const reply = await keeper.give(carrier, [{ serial: A, condition: "minor" }], proof);
+
+    expect(reply.status).toBe(200);
+  });
+
+  it("doesn't take a code for other conditions than its e-mail showed", async ({
+    keeper,
+    carrier,
+    mailbox,
+  }) => {
+    const shown = { ...giving(carrier, [A]), conditions: {} };
+    await keeper.askForCode(carrier.email, shown);
+
+    const changed = { ...shown, conditions: { [A]: "damaged" } } as const;
+
+    expect((await keeper.enterCode(carrier.email, mailbox.lastCode(), changed)).status).toBe(422);
   });
 
   it.for(["farKeeper", "carrier", "manager"] as const)(

@@ -1,12 +1,15 @@
 import {
   type Acceptance,
+  type AcceptanceTerms,
+  type Condition,
   countOf,
+  findNotAccepted,
   type HandoffRequest,
   handoffSides,
   isSameHolder,
   limits,
   type NamedHolder,
-  type Serial,
+  type Item,
   type Sides,
   staffAsHolder,
   type User,
@@ -15,18 +18,31 @@ import type { Challenge } from "../auth/codes";
 import { requireAccount } from "../auth/sign-in";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
-import { distinct, serialsOf } from "../lib/lists";
+import { distinct } from "../lib/lists";
 import { refused } from "../lib/refusal";
 import { hashOf, newToken } from "../lib/secrets";
 import { otherSide, ownSide, partyTypeOf } from "./parties";
 
-function mailText(code: string, requester: User, { from, to }: Sides, serials: Serial[]): string {
+const conditionSuffixes: Record<Condition, string> = {
+  good: "",
+  minor: " (minor wear)",
+  damaged: " (damaged)",
+};
+
+function mailText(
+  code: string,
+  requester: User,
+  { from, to }: Sides,
+  terms: AcceptanceTerms,
+): string {
+  const { serials, conditions } = terms;
+
   return [
     `${code} is your code to accept this handoff:`,
     `${countOf(serials.length, "headset")} from ${from.name} to ${to.name}`,
     `If that is right, enter the code on ${requester.displayName}'s phone within ` +
       `${limits.codeMinutes} minutes. It can't be used to sign in.`,
-    serials.join("\n"),
+    serials.map(serial => serial + conditionSuffixes[conditions?.[serial] ?? "good"]).join("\n"),
   ].join("\n\n");
 }
 
@@ -37,7 +53,7 @@ export async function acceptanceChallenge(
   email: string,
   acceptance: Acceptance,
 ): Promise<Challenge> {
-  const { clientId, direction, counterpart } = acceptance;
+  const { clientId, direction, counterpart, conditions } = acceptance;
   const serials = distinct(acceptance.serials).sort();
 
   const own = ownSide(requester);
@@ -55,6 +71,7 @@ export async function acceptanceChallenge(
     clientId,
     direction,
     serials,
+    conditions,
     requestedBy: requester.id,
     requestedForId: own.id,
     acceptedBy: user.id,
@@ -69,7 +86,7 @@ export async function acceptanceChallenge(
     mail: code => ({
       to: user.email,
       subject: `Accept a handoff of ${countOf(serials.length, "headset")}`,
-      text: mailText(code, requester, handoffSides(direction, own, other), serials),
+      text: mailText(code, requester, handoffSides(direction, own, other), terms),
     }),
 
     async grant(tx) {
@@ -78,6 +95,20 @@ export async function acceptanceChallenge(
       return token;
     },
   };
+}
+
+function refuseWhatWasNotAccepted(terms: AcceptanceTerms, items: Item[]): void {
+  const { added, inOtherCondition } = findNotAccepted(terms, items);
+
+  if (added.length > 0) {
+    const message = "Headsets were added after the acceptance. Ask for a new code.";
+    throw refused("acceptance_mismatch", message, added);
+  }
+
+  if (inOtherCondition.length > 0) {
+    const message = "A condition was changed after the acceptance. Ask for a new code.";
+    throw refused("acceptance_mismatch", message, inOtherCondition);
+  }
 }
 
 /** Who accepted, and the holder that they stood for then. Refuses another handoff's token. */
@@ -102,15 +133,7 @@ export async function verifyAcceptance(
     );
   }
 
-  const accepted = new Set(proof.serials);
-  const added = serialsOf(handoff.items).filter(serial => !accepted.has(serial));
-  if (added.length > 0) {
-    throw refused(
-      "acceptance_mismatch",
-      "Headsets were added after the acceptance. Ask for a new code.",
-      added,
-    );
-  }
+  refuseWhatWasNotAccepted(proof, handoff.items);
 
   const names = await lookUpNames(db, [proof.acceptedBy, proof.acceptedForId]);
   return {

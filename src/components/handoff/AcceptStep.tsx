@@ -7,6 +7,7 @@ import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { inputError } from "../../lib/input-error";
 import { handoffWork } from "../../outbox/kinds/handoff";
 import { rowToItem, type HandoffDraft } from "../../storage/draft";
+import { acceptanceByCode, earlierAcceptor } from "../../views/handoff/acceptance";
 import type { Party } from "../../views/handoff/parties";
 import { conditionWords } from "../../views/wording";
 import { LocationRow } from "../confirming/LocationRow";
@@ -28,22 +29,22 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
   const { submit } = useWorkspace();
   const user = useUser();
   const corrected = useCorrectedWork(draft);
-  const earlierName = corrected?.kind === "handoff" ? corrected.payload.acceptedBy : "";
   const confirming = useConfirmation(draft.id, corrected);
   const items = usePages(draft.id).flat().map(rowToItem);
+  const earlierName = earlierAcceptor(corrected, items);
+  const canGiveCode = party.acceptors.length > 0;
   const isBorrower = party.holder.kind === "borrower";
-  const [goesByName, setGoesByName] = useState(party.acceptors.length === 0 || earlierName !== "");
+  const [acceptsByName, setAcceptsByName] = useState(!canGiveCode || earlierName !== "");
   const [typedName, setTypedName] = useState(earlierName);
 
-  const serials = items.map(item => item.serial);
-  const covered = new Set(draft.acceptance?.serials);
-  const acceptance = serials.every(serial => covered.has(serial)) ? draft.acceptance : null;
-  const acceptedBy = acceptance?.name ?? typedName.trim();
+  const acceptance = acceptanceByCode(draft, items);
+  const acceptedBy = acceptance?.name ?? (acceptsByName ? typedName.trim() : "");
+  const showsNameField = acceptsByName && !acceptance;
   const isAccepted = inputError(personNameSchema, acceptedBy) === undefined;
 
   function hint(): string {
     if (isAccepted) return `${sides.to.name} becomes the holder.`;
-    return goesByName
+    return acceptsByName
       ? "Type the name of the person who accepts."
       : `${party.name} has to accept first.`;
   }
@@ -81,7 +82,7 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
               }))}
             />
 
-            {goesByName && !acceptance ? (
+            {showsNameField ? (
               <Field
                 label={
                   isBorrower
@@ -99,9 +100,18 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
               <CodeAcceptance
                 draft={draft}
                 party={party}
-                serials={serials}
+                items={items}
+                isCorrection={corrected !== undefined}
                 acceptedBy={acceptance?.name}
-                onGoByName={() => setGoesByName(true)}
+                onAcceptByName={() => setAcceptsByName(true)}
+              />
+            )}
+
+            {showsNameField && canGiveCode && (
+              <Button
+                look="link"
+                label="Accept with a code instead"
+                onPress={() => setAcceptsByName(false)}
               />
             )}
 

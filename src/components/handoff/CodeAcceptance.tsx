@@ -1,8 +1,7 @@
-import type { Serial } from "@baton/domain";
+import type { Item } from "@baton/domain";
 import type { ReactNode } from "react";
-import { useEmailCode } from "../../hooks/useEmailCode";
+import { useAcceptanceCode } from "../../hooks/useAcceptanceCode";
 import { useIsOffline } from "../../hooks/useIsOffline";
-import { useWorkspace } from "../../hooks/useWorkspace";
 import type { HandoffDraft } from "../../storage/draft";
 import type { Party } from "../../views/handoff/parties";
 import { CodeForm } from "../sign-in/CodeForm";
@@ -15,36 +14,18 @@ import { Tile } from "../ui/Tile";
 type Props = {
   draft: HandoffDraft;
   party: Party;
-  serials: Serial[];
+  items: Item[];
   acceptedBy: string | undefined;
-  onGoByName: () => void;
+  /** The handoff is over and only its record is being corrected, so the counterpart may have left. */
+  isCorrection: boolean;
+  onAcceptByName: () => void;
 };
 
 /** A member of staff accepts with a code from their own e-mail, typed into this phone. */
-export function CodeAcceptance({
-  draft,
-  party,
-  serials,
-  acceptedBy,
-  onGoByName,
-}: Props): ReactNode {
-  const { api, drafts } = useWorkspace();
+export function CodeAcceptance(props: Props): ReactNode {
+  const { draft, party, items, acceptedBy, isCorrection, onAcceptByName } = props;
   const isOffline = useIsOffline();
-
-  const emailCode = useEmailCode(
-    api,
-    ({ token, user }) =>
-      drafts.save(draft, { acceptance: { token, name: user.displayName, serials } }),
-    {
-      alreadySentTo: null,
-      acceptance: {
-        clientId: draft.id,
-        direction: draft.direction,
-        counterpart: party.counterpart,
-        serials,
-      },
-    },
-  );
+  const emailCode = useAcceptanceCode(draft, party.counterpart, items);
 
   if (acceptedBy) {
     return (
@@ -63,7 +44,11 @@ export function CodeAcceptance({
       {emailCode.sentTo ? (
         <>
           <Callout tone="info" message={`We sent a code to ${emailCode.sentTo}.`} />
-          <CodeForm emailCode={emailCode} submitLabel="Accept" />
+          <CodeForm emailCode={emailCode} submitLabel="Accept">
+            {party.acceptors.length > 1 && (
+              <Button look="link" label="Ask someone else" onPress={emailCode.startOver} />
+            )}
+          </CodeForm>
         </>
       ) : (
         <Buttons>
@@ -80,9 +65,9 @@ export function CodeAcceptance({
 
       {!emailCode.sentTo && emailCode.error && <Callout tone="danger" message={emailCode.error} />}
 
-      {(isOffline || emailCode.isServerAway) && (
+      {(isCorrection || isOffline || emailCode.isServerAway) && (
         <Buttons>
-          <Button icon="edit-3" label="Accept by name instead" onPress={onGoByName} />
+          <Button icon="edit-3" label="Accept by name instead" onPress={onAcceptByName} />
         </Buttons>
       )}
     </>

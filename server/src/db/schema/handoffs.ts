@@ -1,6 +1,15 @@
-import { counterpartSchema, directionSchema } from "@baton/domain";
+import { type Condition, counterpartSchema, directionSchema, type Serial } from "@baton/domain";
 import { sql } from "drizzle-orm";
-import { check, doublePrecision, index, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  check,
+  doublePrecision,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { holdsSerial, instant, NOW } from "./columns";
 import { headsetCondition } from "./custody";
 import { staffUsers } from "./directory";
@@ -73,5 +82,7 @@ export const acceptances = pgTable("acceptances", {
   acceptedForType: partyType().notNull(),
   acceptedForId: uuid().notNull(),
   serials: text().array().notNull(),
+  /** Of the headsets that weren't shown as Good. Null when the code covers any condition. */
+  conditions: jsonb().$type<Record<Serial, Condition>>(),
   acceptedAt: instant().notNull().default(NOW),
 });
