@@ -27,6 +27,7 @@ export type WithEtag<Value> = { etag: string | null; value: Value };
 type Upload = { clientId: string; file: Blob };
 
 export type Api = {
+  /** Sends the ETag of its last answer to the same path, so an unchanged answer has no body. */
   get: <T>(path: string, schema: ZodType<T>) => Promise<T>;
   /** Gives `held` back when the server's copy is the same. A large reply gets time for its size. */
   getIfChanged: <T>(path: string, schema: ZodType<T>, held?: WithEtag<T>) => Promise<WithEtag<T>>;
@@ -124,24 +125,35 @@ export function createApi(
     return parsed.data;
   }
 
+  async function getUnlessHeld<T>(
+    call: Omit<Call, "method">,
+    schema: ZodType<T>,
+    held?: WithEtag<T>,
+  ): Promise<WithEtag<T>> {
+    const headers = held?.etag ? { "if-none-match": held.etag } : undefined;
+    const reply = await exchange({ ...call, method: "GET", headers });
+    if (!held || reply.status !== 304) return { etag: reply.etag, value: read(reply, schema) };
+
+    session?.onGoodReply?.();
+    return held;
+  }
+
+  const lastAnswers = new Map<string, WithEtag<unknown>>();
+
   return {
-    async get(path, schema) {
-      return read(await exchange({ method: "GET", path }), schema);
+    async get<T>(path: string, schema: ZodType<T>) {
+      const answer = await getUnlessHeld(
+        { path },
+        schema,
+        lastAnswers.get(path) as WithEtag<T> | undefined,
+      );
+
+      lastAnswers.set(path, answer);
+      return answer.value;
     },
 
-    async getIfChanged(path, schema, held) {
-      const headers = held?.etag ? { "if-none-match": held.etag } : undefined;
-      const reply = await exchange({
-        method: "GET",
-        path,
-        headers,
-        downloadTimeoutMs: timeToDownload,
-      });
-      if (!held || reply.status !== 304) return { etag: reply.etag, value: read(reply, schema) };
-
-      session?.onGoodReply?.();
-      return held;
-    },
+    getIfChanged: (path, schema, held) =>
+      getUnlessHeld({ path, downloadTimeoutMs: timeToDownload }, schema, held),
 
     async send(method, path, payload, schema) {
       const body = JSON.stringify(payload);

@@ -2,23 +2,40 @@ import {
   fleetSchema,
   packingListsSchema,
   parcelsSchema,
+  type Directory,
   type Fleet,
+  type Notice,
   type PackingLists,
   type Parcels,
+  type Role,
+  type TasksReply,
 } from "@baton/domain";
 import { queryOptions, type QueryClient, type UseQueryOptions } from "@tanstack/react-query";
 import type { ZodType } from "zod";
 import { ignore } from "../lib/errors";
 import type { Api, WithEtag } from "./client";
 import { copyFile, type CopyFile, type FileContext } from "./copy-files";
+import { directoryQuery } from "./directory";
 import { applyFleetReply, copyOfWhole, type FleetCopy } from "./fleet-copy";
+import { noticesQuery } from "./notices";
+import { tasksQuery } from "./tasks";
 
-/** The large answers. They are kept in files, so that they never crowd out unsent work. */
+/** The answers that the phone keeps for use without signal. The large ones have their own files. */
 export type Copies = {
+  tasks: UseQueryOptions<TasksReply>;
+  notices: UseQueryOptions<{ notices: Notice[] }>;
+  directory: UseQueryOptions<Directory>;
   fleet: UseQueryOptions<FleetCopy>;
   packingLists: UseQueryOptions<WithEtag<PackingLists>>;
   parcels: UseQueryOptions<WithEtag<Parcels>>;
 };
+
+export type CopyName = keyof Copies;
+
+export function copiesOf(role: Role): CopyName[] {
+  const everyones: CopyName[] = ["tasks", "notices", "directory", "fleet"];
+  return role === "keeper" ? [...everyones, "packingLists", "parcels"] : everyones;
+}
 
 type Context = FileContext & { api: Api; queryClient: QueryClient };
 
@@ -95,6 +112,9 @@ function copyQuery<Copy>(context: Context, source: Source<Copy>): UseQueryOption
 
 export function openCopies(context: Context): Copies {
   return {
+    tasks: tasksQuery(context.api),
+    notices: noticesQuery(context.api),
+    directory: directoryQuery(context.api),
     fleet: copyQuery(context, fleetByChanges(context)),
     packingLists: copyQuery(context, wholeAnswer(context, "packing-lists", packingListsSchema)),
     parcels: copyQuery(context, wholeAnswer(context, "parcels", parcelsSchema)),

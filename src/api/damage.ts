@@ -9,24 +9,25 @@ import {
   type ReportsPage,
   type ReportStage,
 } from "@baton/domain";
+import { queryOptions, type UseQueryOptions } from "@tanstack/react-query";
 import type { Api } from "./client";
-import { pagedQuery, type PagedQueryOf, type QueryOf } from "./query";
+import { pagedQuery, type PagedQueryOptions } from "./query";
 import { writeOnlineWithReply } from "./write";
 
 export function reportsQuery(
   api: Api,
   stage: ReportStage,
   shipmentId?: string,
-): PagedQueryOf<ReportsPage> {
+): PagedQueryOptions<ReportsPage> {
   const filters: Record<string, string> = shipmentId ? { stage, shipmentId } : { stage };
   return pagedQuery(api, "/damage-reports", filters, reportsPageSchema);
 }
 
-export function reportQuery(api: Api, id: string): QueryOf<ReportDetail> {
-  return {
+export function reportQuery(api: Api, id: string): UseQueryOptions<ReportDetail> {
+  return queryOptions<ReportDetail>({
     queryKey: ["report", id],
     queryFn: () => api.get(`/damage-reports/${id}`, reportDetailSchema),
-  };
+  });
 }
 
 export function decideReport(

@@ -1,13 +1,13 @@
 import { directorySchema, type Directory } from "@baton/domain";
+import { queryOptions, type UseQueryOptions } from "@tanstack/react-query";
 import { KEEP_OFFLINE } from "./cache";
 import type { Api } from "./client";
-import type { QueryOf } from "./query";
 
-export function directoryQuery(api: Api): QueryOf<Directory> {
-  return {
+export function directoryQuery(api: Api): UseQueryOptions<Directory> {
+  return queryOptions<Directory>({
     queryKey: ["directory"],
     queryFn: () => api.get("/directory", directorySchema),
     staleTime: 60_000,
     meta: KEEP_OFFLINE,
-  };
+  });
 }

@@ -1,9 +1,9 @@
 import { flagsPageSchema, type FlagsPage, type Saved } from "@baton/domain";
 import type { Api } from "./client";
-import { pagedQuery, type PagedQueryOf } from "./query";
+import { pagedQuery, type PagedQueryOptions } from "./query";
 import { writeOnline } from "./write";
 
-export function flagsQuery(api: Api): PagedQueryOf<FlagsPage> {
+export function flagsQuery(api: Api): PagedQueryOptions<FlagsPage> {
   return pagedQuery(api, "/flags", {}, flagsPageSchema);
 }
 

@@ -1,23 +1,10 @@
-import {
-  headsetDetailSchema,
-  headsetsReplySchema,
-  type Headset,
-  type HeadsetDetail,
-  type Serial,
-} from "@baton/domain";
+import { headsetDetailSchema, type HeadsetDetail, type Serial } from "@baton/domain";
+import { queryOptions, type UseQueryOptions } from "@tanstack/react-query";
 import type { Api } from "./client";
-import type { QueryOf } from "./query";
 
-export function headsetSearchQuery(api: Api, part: string): QueryOf<{ headsets: Headset[] }> {
-  return {
-    queryKey: ["headsets", part],
-    queryFn: () => api.get(`/headsets?serial=${encodeURIComponent(part)}`, headsetsReplySchema),
-  };
-}
-
-export function headsetQuery(api: Api, serial: Serial): QueryOf<HeadsetDetail> {
-  return {
+export function headsetQuery(api: Api, serial: Serial): UseQueryOptions<HeadsetDetail> {
+  return queryOptions<HeadsetDetail>({
     queryKey: ["headset", serial],
     queryFn: () => api.get(`/headsets/${encodeURIComponent(serial)}`, headsetDetailSchema),
-  };
+  });
 }

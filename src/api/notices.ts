@@ -5,17 +5,17 @@ import {
   type NoticeRequest,
   type Saved,
 } from "@baton/domain";
+import { queryOptions, type UseQueryOptions } from "@tanstack/react-query";
 import { KEEP_OFFLINE } from "./cache";
 import type { Api } from "./client";
-import type { QueryOf } from "./query";
 import { writeOnline } from "./write";
 
-export function noticesQuery(api: Api): QueryOf<{ notices: Notice[] }> {
-  return {
+export function noticesQuery(api: Api): UseQueryOptions<{ notices: Notice[] }> {
+  return queryOptions<{ notices: Notice[] }>({
     queryKey: ["notices"],
     queryFn: () => api.get("/notices", noticesReplySchema),
     meta: KEEP_OFFLINE,
-  };
+  });
 }
 
 export function postNotice(api: Api, request: NoticeRequest): Promise<Saved> {

@@ -1,38 +1,39 @@
+import {
+  infiniteQueryOptions,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+} from "@tanstack/react-query";
 import type { ZodType } from "zod";
 import type { Api } from "./client";
 
-export type QueryOf<Data> = {
-  queryKey: readonly unknown[];
-  queryFn: () => Promise<Data>;
-  meta?: Record<string, unknown>;
-  staleTime?: number;
-  structuralSharing?: boolean;
-};
-
 export type Paged = { nextCursor: string | null };
 
-export type PagedQueryOf<Page extends Paged> = {
-  queryKey: readonly unknown[];
-  queryFn: (context: { pageParam: string | null }) => Promise<Page>;
-  initialPageParam: string | null;
-  getNextPageParam: (page: Page) => string | null;
-};
+export type PagedQueryOptions<Page> = UseInfiniteQueryOptions<
+  Page,
+  Error,
+  InfiniteData<Page>,
+  QueryKey,
+  string | null
+>;
 
 export function pagedQuery<Page extends Paged>(
   api: Api,
   path: string,
   filters: Record<string, string>,
   schema: ZodType<Page>,
-): PagedQueryOf<Page> {
-  return {
-    queryKey: [path, filters],
+): PagedQueryOptions<Page> {
+  const queryKey: QueryKey = [path, filters];
+
+  return infiniteQueryOptions({
+    queryKey,
     queryFn({ pageParam: cursor }) {
       const search = new URLSearchParams(cursor ? { ...filters, cursor } : filters);
       return api.get(`${path}?${search.toString()}`, schema);
     },
-    initialPageParam: null,
+    initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
-  };
+  });
 }
 
 /** As much of a query's state as a screen needs. */

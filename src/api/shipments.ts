@@ -9,26 +9,27 @@ import {
   type ShipmentsPage,
   type ShipmentStatus,
 } from "@baton/domain";
+import { queryOptions, type UseQueryOptions } from "@tanstack/react-query";
 import type { Api } from "./client";
-import { pagedQuery, type PagedQueryOf, type QueryOf } from "./query";
+import { pagedQuery, type PagedQueryOptions } from "./query";
 import { writeOnline } from "./write";
 
-export function shipmentsQuery(api: Api, status: ShipmentStatus): PagedQueryOf<ShipmentsPage> {
+export function shipmentsQuery(api: Api, status: ShipmentStatus): PagedQueryOptions<ShipmentsPage> {
   return pagedQuery(api, "/shipments", { status }, shipmentsPageSchema);
 }
 
-export function shipmentQuery(api: Api, id: string): QueryOf<ShipmentDetail> {
-  return {
+export function shipmentQuery(api: Api, id: string): UseQueryOptions<ShipmentDetail> {
+  return queryOptions<ShipmentDetail>({
     queryKey: ["shipment", id],
     queryFn: () => api.get(`/shipments/${id}`, shipmentDetailSchema),
-  };
+  });
 }
 
-export function packingListQuery(api: Api, id: string): QueryOf<PackingList> {
-  return {
+export function packingListQuery(api: Api, id: string): UseQueryOptions<PackingList> {
+  return queryOptions<PackingList>({
     queryKey: ["packing-list", id],
     queryFn: () => api.get(`/shipments/${id}/packing-list`, packingListSchema),
-  };
+  });
 }
 
 export function settleDifferences(

@@ -1,12 +1,12 @@
 import { tasksReplySchema, type TasksReply } from "@baton/domain";
+import { queryOptions, type UseQueryOptions } from "@tanstack/react-query";
 import { KEEP_OFFLINE } from "./cache";
 import type { Api } from "./client";
-import type { QueryOf } from "./query";
 
-export function tasksQuery(api: Api): QueryOf<TasksReply> {
-  return {
+export function tasksQuery(api: Api): UseQueryOptions<TasksReply> {
+  return queryOptions<TasksReply>({
     queryKey: ["tasks"],
     queryFn: () => api.get("/tasks", tasksReplySchema),
     meta: KEEP_OFFLINE,
-  };
+  });
 }

@@ -8,7 +8,7 @@ export function useFleet(): FleetView {
   const { data: copy } = useQuery(useWorkspace().copies.fleet);
   const { data: directory } = useDirectory();
   const userId = useUser().id;
-  const unsentWork = usePendingWork();
+  const unsentWork = usePendingWork("fleet");
 
   return viewFleet({ copy, directory, userId, unsentWork });
 }

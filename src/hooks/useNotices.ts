@@ -3,13 +3,13 @@ import { useQuery } from "@tanstack/react-query";
 import { noticesQuery } from "../api/notices";
 import type { QueryResult } from "../api/query";
 import { effectOf } from "../outbox/kinds/table";
-import { useOutbox } from "./useOutbox";
+import { useItemsNotIn } from "./useOutbox";
 import { useWorkspace } from "./useWorkspace";
 
 /** The user's notices, counting as read those that were opened without signal. */
 export function useNotices(): QueryResult<Notice[]> {
   const { data, error, dataUpdatedAt, refetch } = useQuery(noticesQuery(useWorkspace().api));
-  const reads = useOutbox().flatMap(item => effectOf(item.work).noticeRead ?? []);
+  const reads = useItemsNotIn("notices").flatMap(item => effectOf(item.work).noticeRead ?? []);
 
   const notices = data?.notices.map(notice => ({
     ...notice,

@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { pendingWork, type OutboxItem } from "../outbox/item";
+import type { CopyName } from "../api/copies";
+import { isIncludedIn, pendingWork, type OutboxItem } from "../outbox/item";
 import type { Work } from "../outbox/work";
 import { useWorkspace } from "./useWorkspace";
 
@@ -9,11 +10,20 @@ export function useOutbox(): OutboxItem[] {
   return useStore(useWorkspace().outbox.state, state => state.items);
 }
 
-/** The user's work that the phone's copies don't include yet. A failed attempt doesn't change it. */
-export function usePendingWork(): Work[] {
+function notIn(copyName: CopyName, items: OutboxItem[]): OutboxItem[] {
+  return items.filter(item => !isIncludedIn(item, copyName));
+}
+
+/** The items to lay over one of the phone's copies: all but the sent ones that it includes. */
+export function useItemsNotIn(copyName: CopyName): OutboxItem[] {
+  return notIn(copyName, useOutbox());
+}
+
+/** The user's work that this copy doesn't include yet. A failed attempt doesn't change it. */
+export function usePendingWork(copyName: CopyName = "packingLists"): Work[] {
   return useStore(
     useWorkspace().outbox.state,
-    useShallow(state => pendingWork(state.items)),
+    useShallow(state => pendingWork(notIn(copyName, state.items))),
   );
 }
 

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useOnForeground } from "./useOnForeground";
+import { usePolling } from "./usePolling";
 import { useServices } from "./useServices";
 import { useWorkspace } from "./useWorkspace";
 
@@ -9,6 +10,7 @@ export function useSync(): void {
   const { device, connection } = useServices();
   const { outbox, flush, refresh } = useWorkspace();
 
+  usePolling();
   useOnForeground(() => {
     void flush();
     void refresh();

@@ -28,6 +28,10 @@ export function isUnsent({ state }: Progress): boolean {
   return state !== "sent";
 }
 
+export function isIncludedIn({ includedIn = [] }: Progress, copyName: string): boolean {
+  return includedIn.includes(copyName);
+}
+
 /** It will not be sent until the user does something about it. */
 export function isStuck({ state }: Progress): boolean {
   return state === "refused" || state === "set_aside";

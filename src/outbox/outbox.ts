@@ -14,6 +14,8 @@ export type Outbox = {
   /** Resolves once the work is on disk. Corrected work takes the place of the item that was refused. */
   enqueue: (work: Work) => Promise<void>;
   update: (clientId: string, changes: Partial<Progress>) => Promise<void>;
+  /** Records that one of the phone's copies now includes this sent item. */
+  noteIncluded: (clientId: string, copyName: string) => Promise<void>;
   remove: (clientId: string) => Promise<void>;
 };
 
@@ -80,6 +82,10 @@ export async function openOutbox(userId: string): Promise<Outbox> {
     publish({ ...item, ...changes });
   }
 
+  function noteIncluded(clientId: string, copyName: string): Promise<void> {
+    return update(clientId, { includedIn: [...(find(clientId)?.includedIn ?? []), copyName] });
+  }
+
   async function remove(clientId: string): Promise<void> {
     await disk.remove(clientId);
     state.setState({ items: allBut(clientId) });
@@ -92,6 +98,8 @@ export async function openOutbox(userId: string): Promise<Outbox> {
     find,
     enqueue: work => mutex.runExclusive(() => enqueue(work)),
     update: (clientId, changes) => mutex.runExclusive(() => update(clientId, changes)),
+    noteIncluded: (clientId, copyName) =>
+      mutex.runExclusive(() => noteIncluded(clientId, copyName)),
     remove: clientId => mutex.runExclusive(() => remove(clientId)),
   };
 }

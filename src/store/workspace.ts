@@ -3,10 +3,8 @@ import type { QueryClient } from "@tanstack/react-query";
 import { openCache } from "../api/cache";
 import { createApi, type Api } from "../api/client";
 import { openCopies, type Copies } from "../api/copies";
-import { refetchAll } from "../api/refetch-all";
 import type { Device } from "../device/device";
 import { ignore } from "../lib/errors";
-import { oneAtATime } from "../lib/one-at-a-time";
 import { openOutbox, type Outbox } from "../outbox/outbox";
 import { createSender } from "../outbox/sender";
 import type { Work } from "../outbox/work";
@@ -15,9 +13,10 @@ import type { Connection } from "./connection";
 import { discardWork } from "./discard-work";
 import { openDrafts, type Drafts } from "./drafts";
 import type { Photos } from "./photos";
+import { createRefresher, type Refresher } from "./refresher";
 
 /** All that belongs to one sign-in. The next user of the phone gets their own, and shares nothing. */
-export type Workspace = {
+export type Workspace = Refresher & {
   api: Api;
   queryClient: QueryClient;
   copies: Copies;
@@ -29,8 +28,6 @@ export type Workspace = {
   discard: (clientId: string) => Promise<void>;
   /** Sends what can be sent. Never rejects. */
   flush: () => Promise<void>;
-  /** Fetches what is on screen and what will be needed offline. Never rejects. */
-  refresh: () => Promise<void>;
 };
 
 export type PhoneServices = { device: Device; connection: Connection; photos: Photos };
@@ -54,22 +51,16 @@ export async function openWorkspace(phone: PhoneServices, signIn: SignIn): Promi
     openCache(user.id, ended),
   ]);
   const copies = openCopies({ api, queryClient, files: device.files, userId: user.id, ended });
-
-  async function catchUp(): Promise<void> {
-    const sent = outbox.items().filter(item => item.state === "sent");
-    // An answer that is already on its way may be from before those were sent.
-    if (sent.length > 0) await queryClient.cancelQueries();
-
-    await refetchAll({ api, queryClient, copies, onAccount });
-    if (sent.length > 0) await storeNow();
-
-    for (const { clientId } of sent) {
-      await closeDraft(drafts, clientId);
-      await outbox.remove(clientId);
-    }
-  }
-
-  const refresh = oneAtATime(() => catchUp().catch(ignore));
+  const refresher = createRefresher({
+    api,
+    queryClient,
+    copies,
+    drafts,
+    outbox,
+    user,
+    onAccount,
+    storeCache: storeNow,
+  });
 
   const { flush, wake } = createSender({
     api,
@@ -78,7 +69,7 @@ export async function openWorkspace(phone: PhoneServices, signIn: SignIn): Promi
     ended,
     onAnswered() {
       void photos.sweep();
-      void refresh();
+      void refresher.refresh();
     },
   });
 
@@ -101,5 +92,5 @@ export async function openWorkspace(phone: PhoneServices, signIn: SignIn): Promi
   }
   void photos.sweep();
 
-  return { api, queryClient, copies, drafts, outbox, submit, discard, flush, refresh };
+  return { api, queryClient, copies, drafts, outbox, submit, discard, flush, ...refresher };
 }

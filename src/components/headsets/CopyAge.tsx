@@ -1,14 +1,22 @@
 import type { ReactNode } from "react";
-import { useFleetCheckedAt } from "../../hooks/useFleet";
+import type { CopyName } from "../../api/copies";
+import { useCopyAge } from "../../hooks/useCopyAge";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { formatDayAndTime } from "../../views/dates";
 import { Callout } from "../ui/Callout";
 
-/** Says that what follows is the phone's own knowledge, and how old that is. */
-export function CopyAge(): ReactNode {
-  const today = useLocalDay();
-  const checkedAt = useFleetCheckedAt();
-  const age = checkedAt === null ? "" : `, last updated ${formatDayAndTime(checkedAt, today)}`;
+const USED_BY_FLOWS: CopyName[] = ["fleet", "packingLists", "parcels"];
 
-  return <Callout tone="warning" message={`This is what this phone knows${age}.`} />;
+/** Says how old the screen's figures are when they couldn't be refreshed, and otherwise nothing. */
+export function CopyAge({ of }: { of?: CopyName }): ReactNode {
+  const today = useLocalDay();
+  const updatedAt = useCopyAge(of ? [of] : USED_BY_FLOWS);
+  if (updatedAt === null) return null;
+
+  const message =
+    updatedAt === 0
+      ? "The records haven't reached this phone yet."
+      : `Last updated ${formatDayAndTime(updatedAt, today)}.`;
+
+  return <Callout tone="warning" message={message} />;
 }

@@ -39,7 +39,7 @@ it("shows what the phone knows, and how old that is, without signal", async () =
 
   await see("No history to show");
   await see("Canal Clinic");
-  await see(/^This is what this phone knows, last updated/);
+  await see(/^Last updated/);
 });
 
 it("finds a headset by scanning it", async () => {

@@ -1,10 +1,8 @@
 import { limits, tidySerial } from "@baton/domain";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useDeferredValue, useState, type ReactNode } from "react";
-import { headsetSearchQuery } from "../../api/headsets";
-import { useFleet, useFleetCheckedAt } from "../../hooks/useFleet";
-import { useIsOffline } from "../../hooks/useIsOffline";
+import { useFleet } from "../../hooks/useFleet";
 import { useOnReturn } from "../../hooks/useOnReturn";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { CardList } from "../ui/CardList";
@@ -19,31 +17,20 @@ import { CopyAge } from "./CopyAge";
 import { HeadsetRow, type HeadsetLine } from "./HeadsetRow";
 
 export function HeadsetsScreen(): ReactNode {
-  const { api, refresh } = useWorkspace();
+  const { copies, refresh } = useWorkspace();
   const fleet = useFleet();
-  const hasCopy = useFleetCheckedAt() !== null;
-  const isOffline = useIsOffline();
+  const query = useQuery(copies.fleet);
   const [typed, setTyped] = useState("");
 
   const part = useDeferredValue(tidySerial(typed));
-  const query = useQuery({
-    ...headsetSearchQuery(api, part),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
-  const usesCopy = hasCopy && (isOffline || query.isError);
-  useOnReturn(() => void query.refetch());
+  useOnReturn(() => void query.refetch({ cancelRefetch: false }));
 
   function asKnownHere(serial: string): HeadsetLine[] {
     const known = fleet.find(serial);
     return known ? [{ serial, status: known.status, holderName: known.holder.name }] : [];
   }
 
-  const lines = usesCopy
-    ? fleet.search(part, limits.searchResults).flatMap(asKnownHere)
-    : query.data?.headsets.flatMap(found =>
-        fleet.wasMovedHere(found.serial) ? asKnownHere(found.serial) : [found],
-      );
+  const lines = fleet.search(part, limits.searchResults).flatMap(asKnownHere);
 
   return (
     <Screen>
@@ -64,10 +51,10 @@ export function HeadsetsScreen(): ReactNode {
           maxLength={32}
           onChangeText={setTyped}
         />
-        {usesCopy && <CopyAge />}
+        {query.data && <CopyAge of="fleet" />}
       </Pinned>
 
-      {lines ? (
+      {query.data ? (
         <CardList
           sections={[{ items: lines }]}
           keyOf={line => line.serial}

@@ -1,7 +1,6 @@
 import { countOf, staffAsHolder } from "@baton/domain";
 import type { ReactNode } from "react";
 import { useFleet } from "../../hooks/useFleet";
-import { useIsOffline } from "../../hooks/useIsOffline";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { CardList } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
@@ -14,7 +13,6 @@ export function HeldScreen(): ReactNode {
   const { refresh } = useWorkspace();
   const user = useUser();
   const fleet = useFleet();
-  const isOffline = useIsOffline();
   const serials = fleet.heldBy(staffAsHolder(user));
 
   return (
@@ -22,7 +20,7 @@ export function HeldScreen(): ReactNode {
       <Header title="With you" subtitle={countOf(serials.length, "headset")} />
 
       <CardList
-        above={isOffline && <CopyAge />}
+        above={<CopyAge of="fleet" />}
         sections={[{ items: serials }]}
         keyOf={serial => serial}
         renderRow={serial => (

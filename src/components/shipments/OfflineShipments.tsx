@@ -16,7 +16,7 @@ import { Tile } from "../ui/Tile";
 export function OfflineShipments({ status }: { status: ShipmentStatus }): ReactNode {
   const { copies, refresh } = useWorkspace();
   const query = useQuery(copies.packingLists);
-  const unsentWork = usePendingWork();
+  const unsentWork = usePendingWork("packingLists");
 
   return (
     <Loaded query={query}>

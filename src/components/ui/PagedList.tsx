@@ -1,12 +1,12 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import type { Paged, PagedQueryOf } from "../../api/query";
-import { useOnReturn } from "../../hooks/useOnReturn";
+import type { Paged, PagedQueryOptions } from "../../api/query";
 import { CardList } from "./CardList";
 import { Loaded } from "./Loaded";
 
 type Props<Page extends Paged, Item> = {
-  query: PagedQueryOf<Page>;
+  query: PagedQueryOptions<Page>;
   itemsOf: (page: Page) => Item[];
   renderRow: (item: Item) => ReactNode;
   empty: ReactNode;
@@ -19,8 +19,8 @@ export function PagedList<Page extends Paged, Item extends { id: string }>({
   renderRow,
   empty,
 }: Props<Page, Item>): ReactNode {
-  const result = useInfiniteQuery(query);
-  useOnReturn(() => void result.refetch({ cancelRefetch: false }));
+  // A list that is out of sight isn't polled. It is fetched again when the user comes back.
+  const result = useInfiniteQuery({ ...query, subscribed: useIsFocused() });
 
   function fetchMore(): void {
     if (result.hasNextPage && !result.isFetchingNextPage) void result.fetchNextPage();
