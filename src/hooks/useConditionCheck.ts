@@ -1,119 +1,110 @@
-import type { Condition, Occasion, Serial } from "@baton/domain";
-import { randomUUID } from "expo-crypto";
+import type { Condition } from "@baton/domain";
 import { useState } from "react";
-import { damageReportWork } from "../outbox/kinds/damage";
-import { confirmationOf } from "../outbox/kinds/table";
-import { isEmpty, isReportOn, type Draft, type ReportDraft, type ScanRow } from "../storage/draft";
+import { isEmpty, type ReportDraft, type ScanRow } from "../storage/draft";
 import { askToConfirm, showQuestion } from "../store/question";
-import { useCorrectedWork } from "./useCorrectedWork";
-import { useDraft, usePages } from "./useDraft";
+import { startingRow } from "../views/damage/known-condition";
+import { usePages } from "./useDraft";
 import { useExitQuestion } from "./useExitQuestion";
-import { useReportWithdrawal } from "./useReportWithdrawal";
-import { useServices } from "./useServices";
+import { useFleet } from "./useFleet";
+import { useNewReport, type ReportSubject } from "./useNewReport";
+import { useOwnOpenReports } from "./useOwnOpenReports";
+import { useWithdrawalQuestion } from "./useWithdrawalQuestion";
 import { useWorkspace } from "./useWorkspace";
 
-function occasionOf(scanDraft: Draft | undefined): Occasion {
-  if (scanDraft?.kind === "receipt") return { shipmentId: scanDraft.subjectId };
-  if (scanDraft?.kind === "handoff") return { handoffId: scanDraft.subjectId };
-  if (scanDraft?.kind === "parcel") return { parcelId: scanDraft.subjectId };
-  return {};
+const LEAVE_UNSAVED = {
+  title: "Leave without saving?",
+  message: "No manager will see this report until you save it.",
+  choices: [
+    { value: "discard", label: "Discard", isDestructive: true },
+    { value: "later", label: "Finish later" },
+  ],
+};
+
+const DISCARD_REPORT = {
+  title: "Discard the photos and note?",
+  label: "Discard",
+  isDestructive: true,
+};
+
+/** What Save records besides the condition. */
+type Damage = { kind: "none" } | { kind: "new" } | { kind: "known"; reportId: string };
+
+function damageFor(condition: Condition, knownReportId: string | undefined): Damage {
+  if (condition !== "damaged") return { kind: "none" };
+  return knownReportId ? { kind: "known", reportId: knownReportId } : { kind: "new" };
 }
 
 type ConditionCheck = {
   /** Missing when the check was opened from a headset's page. */
   row: ScanRow | undefined;
   draft: ReportDraft;
-  /** The row's report, if it has been saved already. */
-  savedReportId: string | undefined;
   condition: Condition;
+  damage: Damage;
   choose: (condition: Condition) => void;
+  reportNewDamage: () => void;
   save: () => Promise<void>;
 };
 
-export function useConditionCheck(
-  serial: Serial,
-  scanDraftId: string | null,
-  shipmentId?: string,
-): ConditionCheck {
-  const { now } = useServices().connection;
-  const { drafts, submit, discard } = useWorkspace();
-  const askAboutReports = useReportWithdrawal();
+export function useConditionCheck(subject: ReportSubject): ConditionCheck {
+  const { serial, scanDraftId } = subject;
+  const { drafts, discard } = useWorkspace();
+  const fleet = useFleet();
+  const findOwnOpenReports = useOwnOpenReports();
+  const askToWithdraw = useWithdrawalQuestion();
+  const { draft, isStored, queue } = useNewReport(subject);
   const row = usePages(scanDraftId)
     .flat()
     .find(each => each.serial === serial);
 
-  const { draft, isStored, isSubmitted } = useDraft<ReportDraft>(
-    each => isReportOn(each, serial, scanDraftId),
-    () => {
-      const id = randomUUID();
-      const occasion = shipmentId ? { shipmentId } : occasionOf(drafts.find(scanDraftId ?? ""));
+  const startsWithNewReport = !row || isStored;
+  const [condition, choose] = useState(startsWithNewReport ? "damaged" : row.condition);
+  const [knownReportId, setKnownReportId] = useState(() => {
+    if (startsWithNewReport) return undefined;
+    return row.damageReportId ?? startingRow(fleet, serial).damageReportId;
+  });
 
-      return {
-        kind: "report",
-        id,
-        subjectId: id,
-        title: serial,
-        serial,
-        note: "",
-        photoIds: [],
-        occasion,
-        scanDraftId,
-      };
-    },
-  );
-
-  const corrected = useCorrectedWork(draft);
-  const [condition, choose] = useState(isStored || !row ? "damaged" : row.condition);
-  const isBegun = isStored && !isEmpty(draft);
-  const savedReportId = isStored || isSubmitted ? undefined : row?.damageReportId;
-
-  const finish = useExitQuestion(isBegun, async () => {
-    const answer = await showQuestion({
-      title: "Leave without saving?",
-      message: "No manager will see this report until you save it.",
-      choices: [
-        { value: "discard", label: "Discard", isDestructive: true },
-        { value: "later", label: "Finish later" },
-      ],
-    });
+  const finish = useExitQuestion(isStored && !isEmpty(draft), async () => {
+    const answer = await showQuestion(LEAVE_UNSAVED);
 
     if (answer?.choice.value === "discard") await discard(draft.id);
     return answer !== null;
   });
 
-  async function queueReport(): Promise<void> {
-    const original = corrected && confirmationOf(corrected);
-    await submit(damageReportWork(await drafts.latest(draft), original?.confirmedAt ?? now()));
+  async function changeRow(changes: Partial<ScanRow>): Promise<void> {
+    if (scanDraftId) await drafts.changeRows(scanDraftId, [serial], changes);
   }
 
-  async function markUndamaged(): Promise<boolean> {
-    const dropPhotos = {
-      title: "Discard the photos and note?",
-      label: "Discard",
-      isDestructive: true,
-    };
-    if (isBegun && !(await askToConfirm(dropPhotos))) return false;
-    if (isStored) await discard(draft.id);
+  async function saveUndamaged(): Promise<void> {
+    if (!isEmpty(draft) && !(await askToConfirm(DISCARD_REPORT))) return;
 
-    const fate =
-      savedReportId && row?.condition === "damaged" ? await askAboutReports([row]) : "kept";
-    if (!fate) return false;
+    const outcome = await askToWithdraw(
+      row?.condition === "damaged" ? findOwnOpenReports([row]) : [],
+    );
+    if (outcome === "cancelled") return;
 
-    const report = fate === "withdrawn" ? { damageReportId: undefined, report: undefined } : {};
-    await drafts.changeRows(scanDraftId ?? "", [serial], { condition, ...report });
-    return true;
-  }
-
-  async function save(): Promise<void> {
-    if (condition !== "damaged") {
-      if (await markUndamaged()) finish();
-      return;
-    }
-
-    if (savedReportId) await drafts.changeRows(scanDraftId ?? "", [serial], { condition });
-    else await queueReport();
+    await changeRow({ condition });
+    if (outcome === "withdrawn") await changeRow({ damageReportId: undefined, report: undefined });
+    await discard(draft.id);
     finish();
   }
 
-  return { row, draft, savedReportId, condition, choose, save };
+  const damage = damageFor(condition, knownReportId);
+
+  async function save(): Promise<void> {
+    if (damage.kind === "none") return saveUndamaged();
+
+    if (damage.kind === "known") await changeRow({ condition, damageReportId: damage.reportId });
+    else await queue();
+    finish();
+  }
+
+  return {
+    row,
+    draft,
+    condition,
+    damage,
+    choose,
+    reportNewDamage: () => setKnownReportId(undefined),
+    save,
+  };
 }

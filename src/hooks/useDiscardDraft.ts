@@ -1,12 +1,12 @@
 import { countOf } from "@baton/domain";
 import { askToConfirm } from "../store/question";
-import { useReportWithdrawal } from "./useReportWithdrawal";
+import { useRemovedRowsReports } from "./useRemovedRowsReports";
 import { useWorkspace } from "./useWorkspace";
 
 /** Gives the function that discards a scanning draft after asking, and says whether it did. */
 export function useDiscardDraft(): (draftId: string) => Promise<boolean> {
   const { drafts, discard } = useWorkspace();
-  const askAboutReports = useReportWithdrawal();
+  const askAboutReports = useRemovedRowsReports();
 
   return async draftId => {
     const rows = await drafts.rowsOf(draftId);
@@ -16,7 +16,10 @@ export function useDiscardDraft(): (draftId: string) => Promise<boolean> {
       label: "Discard",
       isDestructive: true,
     });
-    if (!isSure || !(await askAboutReports(rows))) return false;
+    if (!isSure) return false;
+
+    const draft = drafts.find(draftId);
+    if (draft && !(await askAboutReports(draft.subjectId, rows))) return false;
 
     await discard(draftId);
     return true;

@@ -6,7 +6,7 @@ import type { Draft } from "../storage/draft";
 import { askToConfirm } from "../store/question";
 import { draftLink } from "../views/links";
 import { describeDiscard } from "../views/outbox/discard-words";
-import { useReportWithdrawal } from "./useReportWithdrawal";
+import { useRemovedRowsReports } from "./useRemovedRowsReports";
 import { useWorkspace } from "./useWorkspace";
 
 type OutboxActions = {
@@ -20,7 +20,7 @@ type OutboxActions = {
 
 export function useOutboxActions(): OutboxActions {
   const { drafts, outbox, flush, discard } = useWorkspace();
-  const askAboutReports = useReportWithdrawal();
+  const askAboutReports = useRemovedRowsReports();
 
   return {
     fix({ clientId }) {
@@ -61,7 +61,7 @@ export function useOutboxActions(): OutboxActions {
         isDestructive: true,
       });
 
-      if (!isSure || !(await askAboutReports(itemsOf(work)))) return false;
+      if (!isSure || !(await askAboutReports(work.subjectId, itemsOf(work)))) return false;
 
       await discard(item.clientId);
       return true;

@@ -4,7 +4,9 @@ import { useEffect, useEffectEvent } from "react";
 import { parcelItems } from "../outbox/kinds/pack-parcel";
 import type { ParcelDraft } from "../storage/draft";
 import { showFailure } from "../store/toast";
+import { withCurrentDamage } from "../views/damage/known-condition";
 import { useDraft, type FlowDraft } from "./useDraft";
+import { useFleet } from "./useFleet";
 import { useWorkspace } from "./useWorkspace";
 
 /** The draft for packing a parcel. `known` is the parcel, unless it starts here. */
@@ -14,6 +16,7 @@ export function useParcelDraft(
   sites: Site[],
 ): FlowDraft<ParcelDraft> {
   const { drafts } = useWorkspace();
+  const fleet = useFleet();
   const destination = sites.find(site => site.id === known?.destinationSiteId);
 
   const flow = useDraft(
@@ -31,7 +34,9 @@ export function useParcelDraft(
   // A parcel that was unpacked starts again from what was in it.
   const bringBackContents = useEffectEvent(() => {
     if (!known || known.serials.length === 0) return;
-    drafts.restore(flow.draft, parcelItems(known.serials, known.items)).catch(showFailure);
+
+    const rows = parcelItems(known.serials, known.items).map(row => withCurrentDamage(fleet, row));
+    drafts.restore(flow.draft, rows).catch(showFailure);
   });
   useEffect(() => bringBackContents(), []);
 

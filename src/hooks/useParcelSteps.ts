@@ -14,6 +14,7 @@ import {
 } from "../outbox/kinds/parcel-steps";
 import { askToConfirm, showQuestion } from "../store/question";
 import { useFleet } from "./useFleet";
+import { useRemovedRowsReports } from "./useRemovedRowsReports";
 import { useServices } from "./useServices";
 import { useWorkspace } from "./useWorkspace";
 
@@ -28,6 +29,7 @@ export function useParcelSteps(parcel: Parcel, destination: Site): ParcelSteps {
   const { connection } = useServices();
   const { drafts, submit, discard } = useWorkspace();
   const fleet = useFleet();
+  const askAboutReports = useRemovedRowsReports();
 
   const shown = { id: parcel.id, serials: parcel.serials, destination };
 
@@ -68,9 +70,11 @@ export function useParcelSteps(parcel: Parcel, destination: Site): ParcelSteps {
       if (!(await askToConfirm({ ...question, label: "Delete", isDestructive: true })))
         return false;
 
-      await submit(deleteParcelWork(shown));
-
       const scans = drafts.state.getState().drafts.find(draft => draft.subjectId === parcel.id);
+      const rows = scans ? await drafts.rowsOf(scans.id) : parcel.items;
+      if (!(await askAboutReports(parcel.id, rows))) return false;
+
+      await submit(deleteParcelWork(shown));
       if (scans) await discard(scans.id);
       return true;
     },

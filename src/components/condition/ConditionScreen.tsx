@@ -1,8 +1,9 @@
-import { limits, type Serial } from "@baton/domain";
+import { limits } from "@baton/domain";
 import { useState, type ReactNode } from "react";
 import { useConditionCheck } from "../../hooks/useConditionCheck";
 import { useDraftNote } from "../../hooks/useDraftNote";
 import { useKeyboardShown } from "../../hooks/useKeyboardShown";
+import type { ReportSubject } from "../../hooks/useNewReport";
 import { useReportPhotos } from "../../hooks/useReportPhotos";
 import { useServices } from "../../hooks/useServices";
 import { PhotoViewer } from "../damage/PhotoViewer";
@@ -30,22 +31,18 @@ function whatIsMissing(photoCount: number, lostCount: number, note: string): str
   return needsNote ? `Add ${aNote}.` : undefined;
 }
 
-type Props = { serial: Serial; scanDraftId: string | null; shipmentId?: string };
-
-export function ConditionScreen({ serial, scanDraftId, shipmentId }: Props): ReactNode {
+export function ConditionScreen(subject: ReportSubject): ReactNode {
+  const { serial } = subject;
   const { uriOf } = useServices().device.photos;
-  const { row, draft, savedReportId, condition, choose, save } = useConditionCheck(
-    serial,
-    scanDraftId,
-    shipmentId,
-  );
+  const { row, draft, condition, damage, choose, reportNewDamage, save } =
+    useConditionCheck(subject);
   const photos = useReportPhotos(draft);
   const [note, writeNote] = useDraftNote(draft);
   const [step, setStep] = useState(FORM);
   const isTyping = useKeyboardShown();
 
   const showForm = (): void => setStep(FORM);
-  const isReporting = condition === "damaged" && !savedReportId;
+  const isReporting = damage.kind === "new";
   const missing = isReporting
     ? whatIsMissing(draft.photoIds.length, photos.missingIds.length, note)
     : undefined;
@@ -98,12 +95,13 @@ export function ConditionScreen({ serial, scanDraftId, shipmentId }: Props): Rea
           />
         )}
         {isReporting && <DamageNote note={note} onChange={writeNote} />}
-        {condition === "damaged" && savedReportId && (
-          <SavedReport id={savedReportId} known={row?.report} />
-        )}
+        {row && damage.kind === "known" && <SavedReport id={damage.reportId} row={row} />}
       </Body>
 
       <ActionBar hint={missing}>
+        {damage.kind === "known" && (
+          <Button icon="camera" label="Report new damage" onPress={reportNewDamage} />
+        )}
         <Button look="main" label="Save" disabled={missing !== undefined} onPress={save} />
       </ActionBar>
     </Screen>

@@ -11,6 +11,7 @@ import { Row } from "../ui/Row";
 import { Tile } from "../ui/Tile";
 import { DecisionRow } from "./DecisionRow";
 import { ReportRow } from "./ReportRow";
+import { WithdrawalCard } from "./WithdrawalCard";
 
 function nameOccasion({ during }: ReportDetail): string | null {
   if (!during) return null;
@@ -56,6 +57,8 @@ export function Evidence({ report }: { report: ReportDetail }): ReactNode {
           <DecisionRow key={decision.kind} decision={decision} />
         ))}
       </Card>
+
+      <WithdrawalCard report={report} />
 
       {headset ? (
         <Card>

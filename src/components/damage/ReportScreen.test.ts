@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import { openAs } from "../../../testing/app";
+import { launch, openAs, phoneOf } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
+import { problem } from "../../../testing/faults";
 import { startHandoff } from "../../../testing/flows";
 import { A, B } from "../../../testing/inputs";
-import { scan, see, tap } from "../../../testing/user";
+import { scan, see, seeNo, tap, type } from "../../../testing/user";
 
 let company;
 let report;
@@ -16,9 +17,11 @@ beforeEach(async () => {
 });
 
 async function openReport() {
-  await openAs(company, company.manager);
+  const phone = await openAs(company, company.manager);
   await tap(A);
   await see("Full history");
+
+  return phone;
 }
 
 async function decide(label) {
@@ -95,4 +98,50 @@ it("tells the next person who scans the headset that it has a report", async () 
   await scan(phone, A);
 
   await see("Damage already reported");
+});
+
+it("skips the reports that a write-off has closed on its way to the next", async () => {
+  await company.keeper.report(A);
+  await company.carrier.report(B, { note: "No power at all" });
+  await openAs(company, company.manager);
+  await tap(`Review ${A}`);
+  await see("Damage report · 1 of 3");
+
+  await decide("Write off");
+
+  await see("No power at all");
+});
+
+it("keeps the typed comment when a decision fails, and sends it on the next try", async () => {
+  const phone = await openReport();
+  phone.intercept = (call, pass) => (call.method === "POST" ? problem(503) : pass());
+  await tap("Dismiss");
+  await type("Comment (optional)", "Only a smudge");
+  await tap("Dismiss");
+  await see("The server said 503.");
+
+  phone.intercept = (_call, pass) => pass();
+  await tap("Dismiss");
+  await see("Nothing waiting for you.");
+
+  expect(await company.sql("select comment from damage_decisions")).toEqual([
+    { comment: "Only a smudge" },
+  ]);
+});
+
+it("lets its reporter withdraw it", async () => {
+  launch(await phoneOf(company, company.carrier), `/report/${report.id}`);
+
+  await tap("Withdraw");
+  await see("Withdraw this report?");
+  await tap("Withdraw");
+
+  await see("Withdrawn");
+  expect(await company.manager.tasks()).toEqual([]);
+});
+
+it("offers Withdraw to nobody else", async () => {
+  await openReport();
+
+  await seeNo("Withdraw");
 });

@@ -1,8 +1,14 @@
 import type { Counterpart, Directory } from "@baton/domain";
 import { useState, type ReactNode } from "react";
+import { useFleet } from "../../hooks/useFleet";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import type { HandoffDraft } from "../../storage/draft";
-import { handoffTitle, partiesFor, type Party } from "../../views/handoff/parties";
+import {
+  deactivatedHolders,
+  handoffTitle,
+  partiesFor,
+  type Party,
+} from "../../views/handoff/parties";
 import { Chip, ChipLine } from "../ui/Chip";
 import { ChooserList, type Option } from "../ui/ChooserList";
 import { Header } from "../ui/Header";
@@ -12,8 +18,14 @@ type Props = { draft: HandoffDraft; directory: Directory; onChosen: () => void }
 
 export function CounterpartStep({ draft, directory, onChosen }: Props): ReactNode {
   const { drafts } = useWorkspace();
-  const parties = partiesFor(useUser(), directory);
+  const user = useUser();
+  const fleet = useFleet();
   const [direction, setDirection] = useState(draft.direction);
+
+  const parties = [
+    ...partiesFor(user, directory),
+    ...(direction === "receive" ? deactivatedHolders(directory, fleet) : []),
+  ];
 
   async function choose({ counterpart, name }: Party): Promise<void> {
     const title = handoffTitle(direction, name);

@@ -1,7 +1,7 @@
 import { fleetOf, held } from "../../../testing/fleet";
 import { A } from "../../../testing/inputs";
 import { DEPOT, report } from "../../../testing/work";
-import { startingRow } from "./known-condition";
+import { startingRow, withCurrentDamage } from "./known-condition";
 
 it.each(["open", "under_repair"])("starts as Damaged against a report that is %s", status => {
   const fleet = fleetOf([held(DEPOT, [A])], { reports: [{ id: "r1", serial: A, status }] });
@@ -30,4 +30,24 @@ it("starts as Good once the report behind its last Damaged has closed", () => {
   const fleet = fleetOf([held(DEPOT, [A], { lastCondition: "damaged" })], { reports });
 
   expect(startingRow(fleet, A)).toEqual({ serial: A, condition: "good" });
+});
+
+it("gives an unpacked row the damage that was reported since it was packed", () => {
+  const fleet = fleetOf([held(DEPOT, [A])], { reports: [{ id: "r1", serial: A, status: "open" }] });
+
+  expect(withCurrentDamage(fleet, { serial: A, condition: "good", fromCarton: true })).toEqual({
+    serial: A,
+    condition: "damaged",
+    damageReportId: "r1",
+    fromCarton: true,
+  });
+});
+
+it("clears an unpacked row's damage when its report has closed", () => {
+  const row = { serial: A, condition: "damaged", damageReportId: "r1" };
+
+  expect(withCurrentDamage(fleetOf([held(DEPOT, [A])]), row)).toEqual({
+    serial: A,
+    condition: "good",
+  });
 });

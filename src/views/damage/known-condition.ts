@@ -9,3 +9,11 @@ export function startingRow(fleet: FleetView, serial: Serial): Item {
     damageReportId: fleet.reportsOn(serial).at(-1)?.id,
   };
 }
+
+/** A row from an earlier packing, with the damage that has been reported or cleared since. */
+export function withCurrentDamage(fleet: FleetView, row: Item): Item {
+  const current = startingRow(fleet, row.serial);
+  const involvesDamage = row.condition === "damaged" || current.condition === "damaged";
+
+  return involvesDamage ? { ...row, ...current } : row;
+}

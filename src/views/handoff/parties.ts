@@ -9,6 +9,7 @@ import {
   type Site,
   type User,
 } from "@baton/domain";
+import type { FleetView } from "../headsets/fleet-view";
 import { joinDetails, roleNames } from "../wording";
 
 /** Someone who can stand on the other side of a handoff. */
@@ -35,6 +36,17 @@ function staffParty(user: User): Party {
   };
 }
 
+/** A deactivated account gets no code, so it accepts by name. */
+function formerStaffParty({ id, displayName }: Directory["formerStaff"][number]): Party {
+  return {
+    counterpart: { type: "staff", id },
+    name: displayName,
+    about: "Account deactivated",
+    holder: { type: "staff", id, name: displayName, kind: "staff" },
+    acceptors: [],
+  };
+}
+
 function siteParty(site: Site, staff: User[]): Party {
   const holder = siteAsHolder(site);
 
@@ -48,13 +60,17 @@ function siteParty(site: Site, staff: User[]): Party {
 }
 
 export function findParty(
-  { sites, staff }: Directory,
+  { sites, staff, formerStaff }: Directory,
   counterpart: Counterpart | null,
 ): Party | undefined {
   const user = staff.find(each => each.id === counterpart?.id);
-  const site = sites.find(each => each.id === counterpart?.id);
+  if (user) return staffParty(user);
 
-  return user ? staffParty(user) : site && siteParty(site, staff);
+  const former = formerStaff.find(each => each.id === counterpart?.id);
+  if (former) return formerStaffParty(former);
+
+  const site = sites.find(each => each.id === counterpart?.id);
+  return site && siteParty(site, staff);
 }
 
 /** Staff and borrowers, less those who stand for the same holder as the user. */
@@ -63,4 +79,10 @@ export function partiesFor(user: User, { sites, staff }: Directory): Party[] {
   const parties = [...staff.map(staffParty), ...borrowers.map(site => siteParty(site, []))];
 
   return parties.filter(party => !isSameHolder(party.holder, staffAsHolder(user)));
+}
+
+/** Deactivated staff who still hold headsets. They can be received from, but not given to. */
+export function deactivatedHolders({ formerStaff }: Directory, fleet: FleetView): Party[] {
+  const holderIds = new Set(fleet.groups().map(group => group.holderId));
+  return formerStaff.filter(person => holderIds.has(person.id)).map(formerStaffParty);
 }
