@@ -1,4 +1,5 @@
 import compress from "@fastify/compress";
+import etag from "@fastify/etag";
 import helmet from "@fastify/helmet";
 import Fastify, { type FastifyInstance } from "fastify";
 import type { Store } from "./db/store";
@@ -27,8 +28,8 @@ export type AppOptions = {
   beforeApi?: (app: FastifyInstance) => Promise<void> | void;
 };
 
-// A smaller reply fits in a connection's first round trip, so compressing it only adds time.
-const COMPRESS_FROM_BYTES = 8 * 1024;
+// A smaller reply fits in one packet, so compressing it only adds time.
+const COMPRESS_FROM_BYTES = 1024;
 
 /** A connection that was busy at shutdown would otherwise be kept alive, and the process with it. */
 function hangUpWhenClosing(app: FastifyInstance): void {
@@ -82,6 +83,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
 
   await app.register(async api => {
     await api.register(helmet);
+    // Phones poll what is on screen. Weak, because the bytes differ with the compression.
+    await api.register(etag, { weak: true });
     await api.register(compress, {
       threshold: COMPRESS_FROM_BYTES,
       encodings: ["gzip"],

@@ -3,7 +3,7 @@ import { request } from "node:https";
 import { json } from "node:stream/consumers";
 import { afterAll, afterEach, beforeAll, beforeEach, expect, it, onTestFinished } from "vitest";
 import { accounts } from "../../dev/server/demo/cast";
-import { behindProxy, buildServer, startBuiltServer } from "../testing/built-server";
+import { behindProxy, startBuiltServer } from "../testing/built-server";
 import type { Reply } from "../testing/caller";
 import { type Certificate, makeCertificate } from "../testing/certificate";
 import { A, confirmation, itemsOf } from "../testing/inputs";
@@ -23,11 +23,7 @@ let database: ThrowawayDatabase;
 let inbox: SmtpInbox;
 
 beforeAll(async () => {
-  [certificate, database] = await Promise.all([
-    makeCertificate(),
-    createThrowawayDatabase(),
-    buildServer(),
-  ]);
+  [certificate, database] = await Promise.all([makeCertificate(), createThrowawayDatabase()]);
 
   await withConnection(database.url, client =>
     client.query(`

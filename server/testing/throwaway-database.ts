@@ -33,17 +33,29 @@ export function cutConnections(name: string): Promise<void> {
     where datname = '${name}' and usename = current_user`);
 }
 
-/** A database without even tables, on the server that DATABASE_URL names. */
-export async function createBlankDatabase(): Promise<ThrowawayDatabase> {
+async function createFromTemplate(template: string): Promise<ThrowawayDatabase> {
   const name = `baton_test_${randomBytes(8).toString("hex")}`;
   const url = new URL(serverUrl());
   url.pathname = name;
 
-  await administer(`create database ${name}`).catch((cause: unknown) => {
+  await administer(`create database ${name} template ${template}`).catch((cause: unknown) => {
     throw new Error(WHAT_TO_SET_UP, { cause });
   });
 
   return { url: url.href, drop: () => dropDatabase(name) };
+}
+
+/** A database without even tables, on the server that DATABASE_URL names. */
+export function createBlankDatabase(): Promise<ThrowawayDatabase> {
+  return createFromTemplate("template1");
+}
+
+/** A copy of a throwaway database. PostgreSQL copies one only while nobody is connected to it. */
+export async function copyDatabase(url: string): Promise<ThrowawayDatabase> {
+  const original = new URL(url).pathname.slice(1);
+
+  await cutConnections(original);
+  return createFromTemplate(original);
 }
 
 /** An empty, migrated database. */

@@ -6,7 +6,7 @@ import type { HomeRow } from "../views/home/home-row";
 import { homeRows } from "../views/home/home-rows";
 import { useDraftsWhileFocused } from "./useDraft";
 import { useOnReturn } from "./useOnReturn";
-import { useItemsNotIn } from "./useOutbox";
+import { useItemsNotIn, usePendingWork } from "./useOutbox";
 import { usePackingLists } from "./usePackingLists";
 import { useParcels } from "./useParcels";
 import { useWorkspace } from "./useWorkspace";
@@ -17,6 +17,7 @@ export function useHome(): { query: QueryResult<TasksReply>; rows: HomeRow[] } {
   const drafts = useDraftsWhileFocused();
   const items = useItemsNotIn("tasks");
   const packingLists = usePackingLists();
+  const unsentWork = usePendingWork("packingLists");
   const { parcels } = useParcels();
 
   useOnReturn(() => void refresh());
@@ -24,6 +25,6 @@ export function useHome(): { query: QueryResult<TasksReply>; rows: HomeRow[] } {
   const tasks = query.data?.tasks;
   return {
     query,
-    rows: homeRows({ ...drafts, tasks: tasks ?? [], items, packingLists, parcels }),
+    rows: homeRows({ ...drafts, tasks: tasks ?? [], items, packingLists, unsentWork, parcels }),
   };
 }

@@ -20,7 +20,7 @@ export function useItemsNotIn(copyName: CopyName): OutboxItem[] {
 }
 
 /** The user's work that this copy doesn't include yet. A failed attempt doesn't change it. */
-export function usePendingWork(copyName: CopyName = "packingLists"): Work[] {
+export function usePendingWork(copyName: CopyName): Work[] {
   return useStore(
     useWorkspace().outbox.state,
     useShallow(state => pendingWork(notIn(copyName, state.items))),

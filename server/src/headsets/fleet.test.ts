@@ -97,6 +97,22 @@ onBothStores(() => {
     expect((await carrier.fleet()).parcels).toMatchObject([{ id, trackingNumber: "SC-4471" }]);
   });
 
+  it("sends a tracking number that operations have corrected", async ({
+    store,
+    borrower,
+    keeper,
+    carrier,
+  }) => {
+    const { id } = await keeper.packAndSend(borrower, [A]);
+    const { cursor } = await carrier.fleet();
+
+    await store.transaction(tx => tx.parcels.update({ id }, { trackingNumber: "SC-9000" }));
+
+    expect((await carrier.fleet(cursor)).parcels).toMatchObject([
+      { id, trackingNumber: "SC-9000" },
+    ]);
+  });
+
   it.for(["", "nonsense", "1.another-token", "99999999999999999999.x"])(
     "sends the whole fleet for the cursor '%s'",
     async (cursor, { keeper }) => {

@@ -2,6 +2,15 @@ import { expect, it } from "vitest";
 import { onBothStores } from "../../testing/stores";
 
 onBothStores(() => {
+  it.for(["/me", "/tasks", "/notices", "/directory", "/fleet"])(
+    "doesn't send an unchanged %s again",
+    async (url, { keeper }) => {
+      const isCurrent = await keeper.keepCopyOf(url);
+
+      expect(await isCurrent()).toBe(true);
+    },
+  );
+
   it("sends the packing lists again only when they have changed", async ({
     operations,
     warehouse,

@@ -98,7 +98,7 @@ onPostgres(() => {
     for (const { url } of routes.filter(route => route.schema?.querystring)) {
       for (const cursor of cursors) {
         expectRefused(
-          await manager.inject({ url: `${url}?cursor=${cursor}&serial=%00` }),
+          await manager.inject({ url: `${url}?cursor=${cursor}&serial=%00&since=%00` }),
           400,
           url,
         );

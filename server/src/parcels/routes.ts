@@ -6,7 +6,6 @@ import {
   writeSchema,
 } from "@baton/domain";
 import { type Api, idParams, savedResponse } from "../http/api";
-import { withEtags } from "../http/etags";
 import { saveOnce } from "../http/save-once";
 import { deliverParcel } from "./deliver-parcel";
 import { listParcels } from "./list-parcels";
@@ -14,11 +13,9 @@ import { deleteDraft, packParcel, unpackParcel } from "./pack-parcel";
 import { sendParcel } from "./send-parcel";
 
 export function parcelRoutes(api: Api): void {
-  withEtags(api, tagged => {
-    tagged.get("/parcels", { schema: { response: { 200: parcelsSchema } } }, async ({ user }) => ({
-      parcels: await listParcels(api.store.read, user),
-    }));
-  });
+  api.get("/parcels", { schema: { response: { 200: parcelsSchema } } }, async ({ user }) => ({
+    parcels: await listParcels(api.store.read, user),
+  }));
 
   api.post("/parcels", { schema: { body: packRequestSchema, response: savedResponse } }, request =>
     saveOnce(request, tx => packParcel(tx, request.user, request.body)),

@@ -11,6 +11,7 @@ import { acceptanceByCode, earlierAcceptor } from "../../views/handoff/acceptanc
 import type { Party } from "../../views/handoff/parties";
 import { conditionWords } from "../../views/wording";
 import { LocationRow } from "../confirming/LocationRow";
+import { CopyAge } from "../headsets/CopyAge";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -72,6 +73,7 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
       <CardList
         above={
           <>
+            <CopyAge of="fleet" />
             <Panel
               caption={`From ${sides.from.name} to ${sides.to.name}`}
               count={items.length}

@@ -10,11 +10,20 @@ import { findParty, type Party } from "../../views/handoff/parties";
 import { moveRules } from "../../views/scanning/move-rules";
 import { ClosingStep } from "../confirming/ClosingStep";
 import { ScanStep } from "../scanning/ScanStep";
+import { FetchFirst } from "../ui/FetchFirst";
 import { NotLoadedScreen } from "../ui/Loaded";
 import { AcceptStep } from "./AcceptStep";
 import { CounterpartStep } from "./CounterpartStep";
 
 export function HandoffScreen({ handoffId }: { handoffId: string }): ReactNode {
+  return (
+    <FetchFirst title="Handoff">
+      <HandoffFlow handoffId={handoffId} />
+    </FetchFirst>
+  );
+}
+
+function HandoffFlow({ handoffId }: { handoffId: string }): ReactNode {
   const directory = useDirectory();
   const { draft, isSubmitted } = useHandoffDraft(handoffId);
   const [isChoosing, setIsChoosing] = useState(false);

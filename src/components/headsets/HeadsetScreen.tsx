@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { headsetQuery } from "../../api/headsets";
-import { useFleet } from "../../hooks/useFleet";
+import { useFleet, useFleetCheckedAt } from "../../hooks/useFleet";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { formatDayAndTime } from "../../views/dates";
@@ -33,12 +33,15 @@ export function HeadsetScreen({ serial, shipmentId }: Props): ReactNode {
   const today = useLocalDay();
   const query = useQuery(headsetQuery(useWorkspace().api, serial));
   const fleet = useFleet();
+  const isCopyNewer = (useFleetCheckedAt() ?? 0) > query.dataUpdatedAt;
 
   const headset = query.data;
   const known = fleet.find(serial);
   const onPhone = known && { status: known.status, holderName: known.holder.name };
-  const isAhead = fleet.wasMovedHere(serial) && known?.holder.id !== headset?.holderId;
-  const now = isAhead ? onPhone : (headset ?? onPhone);
+  const usesCopy = isCopyNewer || fleet.wasMovedHere(serial);
+  const now = usesCopy ? (onPhone ?? headset) : (headset ?? onPhone);
+  const isAhead = usesCopy && known !== undefined && known.holder.id !== headset?.holderId;
+  const lastMovedAt = isAhead ? known.lastMovedAt : headset?.lastEventAt;
 
   if (!now) return <NotLoadedScreen title={serial} query={query} />;
 
@@ -47,16 +50,16 @@ export function HeadsetScreen({ serial, shipmentId }: Props): ReactNode {
       <Header
         title={serial}
         mono="title"
-        subtitle={headset?.model ?? "Headset"}
+        subtitle={headset?.model ?? known?.model ?? "Headset"}
         pill={statusWords[now.status]}
       />
 
       <CardList
         above={
           <>
-            {query.isError && <CopyAge />}
-            {isAhead && (
-              <Callout tone="info" message="Your last move of it is not in its history yet." />
+            {query.isError && <CopyAge of="fleet" />}
+            {isAhead && headset && (
+              <Callout tone="info" message="Its last move is not in the history below yet." />
             )}
             {fleet.hasOpenReport(serial) && (
               <Callout tone="danger" message="It has an open damage report." />
@@ -64,7 +67,7 @@ export function HeadsetScreen({ serial, shipmentId }: Props): ReactNode {
 
             <Card>
               <Detail label="Holder" value={now.holderName} />
-              {headset && (
+              {headset && !isAhead && (
                 <Detail
                   label="Last place"
                   value={
@@ -73,8 +76,8 @@ export function HeadsetScreen({ serial, shipmentId }: Props): ReactNode {
                   }
                 />
               )}
-              {headset && (
-                <Detail label="Last moved" value={formatDayAndTime(headset.lastEventAt, today)} />
+              {lastMovedAt && (
+                <Detail label="Last moved" value={formatDayAndTime(lastMovedAt, today)} />
               )}
             </Card>
           </>

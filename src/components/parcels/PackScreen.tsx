@@ -15,6 +15,7 @@ import { rowToItem, type ParcelDraft } from "../../storage/draft";
 import type { ParcelView } from "../../views/parcels/parcel-view";
 import { moveRules } from "../../views/scanning/move-rules";
 import { ScanStep } from "../scanning/ScanStep";
+import { FetchFirst } from "../ui/FetchFirst";
 import { NotLoadedScreen } from "../ui/Loaded";
 import { DestinationStep } from "./DestinationStep";
 
@@ -25,7 +26,11 @@ export function PackScreen({ parcelId }: { parcelId: string }): ReactNode {
   if (!directory.data) return <NotLoadedScreen title="Pack parcel" query={directory} />;
   if (!query.data) return <NotLoadedScreen title="Pack parcel" query={query} />;
 
-  return <PackFlow parcelId={parcelId} parcels={parcels} sites={directory.data.sites} />;
+  return (
+    <FetchFirst title="Pack parcel">
+      <PackFlow parcelId={parcelId} parcels={parcels} sites={directory.data.sites} />
+    </FetchFirst>
+  );
 }
 
 type FlowProps = { parcelId: string; parcels: ParcelView[]; sites: Site[] };

@@ -3,12 +3,14 @@ import { Redirect, router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { closeScreen } from "../../hooks/close-screen";
 import { useDirectory } from "../../hooks/useDirectory";
+import { useFetchFirst } from "../../hooks/useFetchFirst";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useParcels } from "../../hooks/useParcels";
 import { useParcelSteps } from "../../hooks/useParcelSteps";
 import { parcelItems } from "../../outbox/kinds/pack-parcel";
 import type { ParcelView } from "../../views/parcels/parcel-view";
 import { conditionWords, parcelWords } from "../../views/wording";
+import { CopyAge } from "../headsets/CopyAge";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { CardList, countedSection } from "../ui/CardList";
@@ -45,6 +47,7 @@ function KnownParcel({
 }): ReactNode {
   const steps = useParcelSteps(parcel, destination);
   const [isSending, setIsSending] = useState(false);
+  const startSending = useFetchFirst(() => setIsSending(true));
   const { id, status } = parcel;
   const title = `To ${destination.name}`;
 
@@ -61,7 +64,12 @@ function KnownParcel({
       <Header title={title} subtitle={destination.city} pill={parcelWords[status]} />
 
       <CardList
-        above={<ParcelDetails parcel={parcel} destination={destination} />}
+        above={
+          <>
+            <CopyAge of="parcels" />
+            <ParcelDetails parcel={parcel} destination={destination} />
+          </>
+        }
         sections={[countedSection("Headsets", parcelItems(parcel.serials, parcel.items))]}
         keyOf={item => item.serial}
         renderRow={({ serial, condition }) => (
@@ -92,7 +100,7 @@ function KnownParcel({
       {status === "packed" && (
         <ActionBar>
           <Button label="Unpack" onPress={steps.unpack} />
-          <Button look="main" label="Mark sent" onPress={() => setIsSending(true)} />
+          <Button look="main" label="Mark sent" onPress={startSending} />
         </ActionBar>
       )}
 

@@ -10,6 +10,7 @@ import { receiptRules } from "../../views/receiving/receipt-rules";
 import { viewShipment } from "../../views/receiving/shipment-view";
 import { ClosingStep } from "../confirming/ClosingStep";
 import { ScanStep } from "../scanning/ScanStep";
+import { FetchFirst } from "../ui/FetchFirst";
 import { NoListScreen } from "./NoListScreen";
 import { ReviewStep } from "./ReviewStep";
 
@@ -19,7 +20,11 @@ export function ReceiveScreen({ shipmentId, draftId }: Props): ReactNode {
   const list = usePackingList(shipmentId);
   if (!list.data) return <NoListScreen shipmentId={shipmentId} draftId={draftId} query={list} />;
 
-  return <ReceiveFlow list={list.data} draftId={draftId} />;
+  return (
+    <FetchFirst title={list.data.reference}>
+      <ReceiveFlow list={list.data} draftId={draftId} />
+    </FetchFirst>
+  );
 }
 
 function ReceiveFlow({ list, draftId }: { list: PackingList; draftId?: string }): ReactNode {
@@ -37,7 +42,7 @@ function ReceiveFlow({ list, draftId }: { list: PackingList; draftId?: string })
     }),
   );
 
-  const unsentWork = usePendingWork();
+  const unsentWork = usePendingWork("packingLists");
   const allLists = usePackingLists();
   const fleet = useFleet();
   const shipment = viewShipment(list, unsentWork);

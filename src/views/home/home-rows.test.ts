@@ -1,5 +1,6 @@
 import { A, B } from "../../../testing/inputs";
 import { handoff, queued } from "../../../testing/work";
+import { pendingWork } from "../../outbox/item";
 import { homeRows, mostUrgent } from "./home-rows";
 
 function shipmentTask(reference, dueAt = null) {
@@ -36,6 +37,7 @@ function rowsOf(sources) {
     drafts: [],
     pages: {},
     packingLists: [],
+    unsentWork: pendingWork(sources.items ?? []),
     parcels: [],
     ...sources,
   });

@@ -1,6 +1,7 @@
 import type { PackingList, Task } from "@baton/domain";
-import { isStuck, isUnsent, pendingWork, type OutboxItem } from "../../outbox/item";
+import { isStuck, isUnsent, type OutboxItem } from "../../outbox/item";
 import { closesTask } from "../../outbox/kinds/table";
+import type { Work } from "../../outbox/work";
 import type { DraftsState } from "../../store/drafts";
 import type { ParcelView } from "../parcels/parcel-view";
 import type { HomeRow } from "./home-row";
@@ -11,6 +12,8 @@ type Sources = DraftsState & {
   tasks: Task[];
   items: OutboxItem[];
   packingLists: PackingList[];
+  /** The work that the packing lists don't include yet. */
+  unsentWork: Work[];
   parcels: ParcelView[];
 };
 
@@ -45,9 +48,9 @@ export function homeRows({
   drafts,
   pages,
   packingLists,
+  unsentWork,
   parcels,
 }: Sources): HomeRow[] {
-  const unsentWork = pendingWork(items);
   const listsById = new Map(packingLists.map(list => [list.id, list]));
   const parcelsById = new Map(parcels.map(parcel => [parcel.id, parcel]));
   const shownOnTasks = new Set<string>();
