@@ -21,7 +21,6 @@ const DUPLICATE_BUZZ_MS = 300;
 export type ScanFeedback = {
   outcome: ScanOutcome | null;
   signal: (outcome: ScanOutcome) => void;
-  clear: () => void;
 };
 
 /** Tells the user how a scan went, so that their eyes can stay on the boxes. */
@@ -40,5 +39,5 @@ export function useScanFeedback(): ScanFeedback {
     if (preferences.state.getState().scanSound) device.playSound(next.kind);
   }
 
-  return { outcome, signal, clear: () => setOutcome(null) };
+  return { outcome, signal };
 }

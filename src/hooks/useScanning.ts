@@ -8,24 +8,29 @@ import {
   type Doubt,
   type Serial,
 } from "@baton/domain";
+import { useStore } from "zustand";
 import { messageOf } from "../lib/errors";
 import type { ScanDraft, ScanRow } from "../storage/draft";
 import { askToConfirm } from "../store/question";
 import { showFailure } from "../store/toast";
 import {
   cartonOutcome,
+  duplicate,
   rejection,
   serialOutcome,
   type ScanOutcome,
 } from "../views/scanning/outcome";
-import { headsetsSoFar, tallyRows, type ScanRules } from "../views/scanning/scan-rules";
+import type { ScanRules } from "../views/scanning/scan-rules";
+import { tallyRows, type Tally } from "../views/scanning/tally";
 import { useDraftEditing } from "./useDraftEditing";
+import { useRowCheck } from "./useRowCheck";
 import { useScanFeedback } from "./useScanFeedback";
 import { useWorkspace } from "./useWorkspace";
 
 type Scanning = {
   outcome: ScanOutcome | null;
   scan: (text: string) => void;
+  check: (row: ScanRow) => Promise<void>;
   undo: () => Promise<void>;
 };
 
@@ -33,51 +38,58 @@ type Scanning = {
 export function useScanning(draft: ScanDraft, rules: ScanRules): Scanning {
   const { drafts } = useWorkspace();
   const { removeRows } = useDraftEditing(draft);
-  const { outcome, signal, clear } = useScanFeedback();
+  const checkRow = useRowCheck(draft, rules);
+  const { outcome, signal } = useScanFeedback();
 
-  function add(rows: ScanRow[]): Promise<ScanRow[]> {
-    const newRows = rows.filter(row => !drafts.hasRow(draft.id, row.serial));
+  const isScanned = (serial: Serial): boolean => drafts.hasRow(draft.id, serial);
+  const lastAdded = outcome?.added ?? [];
+  const isUndone = useStore(drafts.state, () => lastAdded.length > 0 && !lastAdded.some(isScanned));
+
+  async function add(rows: ScanRow[]): Promise<{ added: ScanRow[]; tally: Tally }> {
+    const newRows = rows.filter(row => !isScanned(row.serial));
     const tally = tallyRows([...drafts.pagesOf(draft.id), newRows], rules);
 
-    if (headsetsSoFar(tally, rules) > rules.limit) {
+    if (Math.max(tally.count, tally.rows) > rules.limit) {
       throw new Error(tooManyHeadsets(rules.record, rules.limit));
     }
-    return drafts.addRows(draft, newRows);
+    return { added: await drafts.addRows(draft, newRows), tally };
   }
 
   async function addOne(row: ScanRow): Promise<void> {
     const { refusal } = rules.assess(row.serial);
     if (refusal) return signal(rejection(refusal));
 
-    const added = await add([row]);
-    signal(serialOutcome(row, added.length > 0, rules));
+    const { added, tally } = await add([row]);
+    signal(added.length > 0 ? serialOutcome(row, rules, tally) : duplicate(row.serial));
   }
 
   async function addCarton(serials: Serial[], doubts?: Map<Serial, Doubt>): Promise<void> {
-    const isNew = serials.some(serial => !drafts.hasRow(draft.id, serial));
     const question = {
-      title: `Carton label with ${countOf(serials.length, "headset")}`,
+      title: `Carton label with ${countOf(serials.length, doubts ? "code" : "headset")}`,
       message: `${nameSerials(serials)}. They will be recorded as read from the carton, not one by one.`,
       label: `Add all ${formatCount(serials.length)}`,
     };
-    if (isNew && !(await askToConfirm(question))) return;
+    if (!serials.every(isScanned) && !(await askToConfirm(question))) return;
 
     const refusals = serials.flatMap(serial => rules.assess(serial).refusal ?? []);
     const allowed = serials.filter(serial => !rules.assess(serial).refusal);
 
-    const rows = allowed.map((serial): ScanRow => {
-      return { serial, condition: "good", fromCarton: true, doubt: doubts?.get(serial) };
-    });
-
-    signal(cartonOutcome(await add(rows), refusals, rules));
+    const { added, tally } = await add(
+      allowed.map(serial => ({
+        ...rules.startingRow(serial),
+        doubt: doubts?.get(serial),
+        fromCarton: true,
+      })),
+    );
+    signal(cartonOutcome(added, refusals, rules, tally));
   }
 
   async function read(text: string): Promise<void> {
-    const reading = readLabel(text, rules.labels);
+    const reading = readLabel(text, { ...rules.labels, isScanned });
 
     if (reading.kind === "invalid") return signal(rejection(NOT_A_SERIAL));
     if (reading.kind === "carton") return addCarton(reading.serials, reading.doubts);
-    return addOne({ serial: reading.serial, condition: "good", doubt: reading.doubt });
+    return addOne({ ...rules.startingRow(reading.serial), doubt: reading.doubt });
   }
 
   function scan(text: string): void {
@@ -88,9 +100,14 @@ export function useScanning(draft: ScanDraft, rules: ScanRules): Scanning {
     });
   }
 
-  async function undo(): Promise<void> {
-    if (await removeRows(outcome?.added ?? [])) clear();
+  async function check(row: ScanRow): Promise<void> {
+    const result = await checkRow(row);
+    if (result) signal(result);
   }
 
-  return { outcome, scan, undo };
+  async function undo(): Promise<void> {
+    await removeRows(lastAdded);
+  }
+
+  return { outcome: isUndone ? null : outcome, scan, check, undo };
 }

@@ -56,6 +56,8 @@ export type Draft = ScanDraft | ReportDraft;
 
 export type ScanRow = Item & {
   doubt?: Doubt;
+  /** It was marked Check, and the user kept it. */
+  isKept?: boolean;
   report?: { note: string; photoCount: number };
 };
 

@@ -8,7 +8,7 @@ export type Choice = { label: string; isDestructive?: boolean };
 type Question<Option extends Choice> = {
   title: string;
   message?: string;
-  field?: { label: string; schema: ZodString };
+  field?: { label: string; schema: ZodString; initialText?: string; isSerial?: boolean };
   choices: Option[];
   cancelLabel?: string;
   hidesCancel?: boolean;

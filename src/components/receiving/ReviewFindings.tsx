@@ -1,18 +1,15 @@
-import { formatCount, type Serial } from "@baton/domain";
+import type { Serial } from "@baton/domain";
 import type { ReactNode } from "react";
 import { useDraftEditing } from "../../hooks/useDraftEditing";
 import type { ReceiptDraft } from "../../storage/draft";
 import type { ReceiptSummary } from "../../views/receiving/receipt-summary";
-import { warningFor } from "../../views/scanning/row-words";
 import type { ScanRules } from "../../views/scanning/scan-rules";
 import type { SerialGroup } from "../headsets/SerialsStep";
-import { Button, Buttons } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { Heading } from "../ui/Heading";
+import { FirstSerials } from "../scanning/FirstSerials";
+import { RowsToCheck } from "../scanning/RowsToCheck";
+import { Button } from "../ui/Button";
 import { Row } from "../ui/Row";
 import { Tile } from "../ui/Tile";
-
-const ROWS_SHOWN = 3;
 
 type Props = {
   draft: ReceiptDraft;
@@ -21,32 +18,23 @@ type Props = {
   onOpen: (group: SerialGroup) => void;
 };
 
-/** The first few doubtful, missing and unexpected serials of a receipt. */
+/** The serials of a receipt that deserve a look before Confirm. */
 export function ReviewFindings({ draft, summary, rules, onOpen }: Props): ReactNode {
-  const editing = useDraftEditing(draft);
-  const doubtfulSerials = summary.doubtful.map(row => row.serial);
+  const { askToRemove } = useDraftEditing(draft);
 
-  function group(
+  function section(
     title: string,
     serials: Serial[],
     renderRow: (serial: Serial) => ReactNode,
   ): ReactNode {
-    if (serials.length === 0) return null;
-
+    const items = serials.map(serial => ({ serial }));
     return (
-      <>
-        <Heading title={title} aside={formatCount(serials.length)} />
-        <Card>
-          {serials.slice(0, ROWS_SHOWN).map(renderRow)}
-          {serials.length > ROWS_SHOWN && (
-            <Button
-              look="link"
-              label={`Show all ${formatCount(serials.length)}`}
-              onPress={() => onOpen({ title, serials })}
-            />
-          )}
-        </Card>
-      </>
+      <FirstSerials
+        title={title}
+        items={items}
+        renderRow={item => renderRow(item.serial)}
+        onOpen={onOpen}
+      />
     );
   }
 
@@ -56,23 +44,23 @@ export function ReviewFindings({ draft, summary, rules, onOpen }: Props): ReactN
     );
   }
 
-  function unexpectedRow(serial: Serial): ReactNode {
-    const { warning, isCounted } = rules.assess(serial);
+  function warnedRow(serial: Serial): ReactNode {
+    const isOnEarlierReceipt = rules.goal?.scannedEarlier.includes(serial);
 
     return (
       <Row
         key={serial}
         mono
         title={serial}
-        subtitle={warning}
+        subtitle={rules.assess(serial).warning}
         lead={<Tile icon="alert-triangle" tone="warning" />}
         end={
-          !isCounted && (
+          !isOnEarlierReceipt && (
             <Button
               look="link"
               label="Remove"
               spokenLabel={`Remove ${serial}`}
-              onPress={() => editing.askToRemove(serial)}
+              onPress={() => askToRemove(serial)}
             />
           )
         }
@@ -82,35 +70,10 @@ export function ReviewFindings({ draft, summary, rules, onOpen }: Props): ReactN
 
   return (
     <>
-      {doubtfulSerials.length > 0 && (
-        <>
-          <Heading title="To check" aside={formatCount(doubtfulSerials.length)} />
-          <Card>
-            {summary.doubtful.slice(0, ROWS_SHOWN).map(row => (
-              <Row
-                key={row.serial}
-                mono
-                chevron
-                title={row.serial}
-                remark={{ label: warningFor(row, rules), tone: "warning" }}
-                onPress={() => editing.settleDoubt(row)}
-              />
-            ))}
-          </Card>
-          <Buttons>
-            <Button small label="Keep all" onPress={() => editing.keepRows(doubtfulSerials)} />
-            <Button
-              small
-              look="danger"
-              label="Remove all"
-              onPress={() => editing.removeRows(doubtfulSerials)}
-            />
-          </Buttons>
-        </>
-      )}
-
-      {group("Missing", summary.missing, missingRow)}
-      {group("Unexpected", summary.unexpected, unexpectedRow)}
+      <RowsToCheck draft={draft} rules={rules} onOpen={onOpen} />
+      {section("Missing", summary.missing, missingRow)}
+      {section("Unexpected", summary.unexpected, warnedRow)}
+      {section("Already in stock", summary.alreadyInStock, warnedRow)}
     </>
   );
 }

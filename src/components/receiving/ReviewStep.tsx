@@ -35,7 +35,7 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
   const confirm = useConfirmReceipt(draft, shipment, rules, confirming);
   const [opened, setOpened] = useState<SerialGroup | null>(null);
 
-  const summary = summarizeReceipt(shipment, pages.flat());
+  const summary = summarizeReceipt(shipment, pages, rules);
   const { received, missing, unexpected, damaged, short, over } = summary;
   const { reference, siteName, expectedSerials, expectedCount, receivedBy } = shipment;
 
@@ -111,12 +111,7 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
 
       <ActionBar hint={confirmHint(summary, draft.moreToCome)}>
         <Button label="Keep scanning" onPress={onBack} />
-        <Button
-          look="main"
-          label="Confirm"
-          disabled={summary.doubtful.length > 0}
-          onPress={confirm}
-        />
+        <Button look="main" label="Confirm" disabled={summary.rowsToCheck > 0} onPress={confirm} />
       </ActionBar>
     </Screen>
   );

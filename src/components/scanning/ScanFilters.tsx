@@ -1,7 +1,8 @@
 import { formatCount } from "@baton/domain";
 import type { ReactNode } from "react";
 import type { Filter } from "../../views/scanning/listing";
-import type { ScanRules, Tally } from "../../views/scanning/scan-rules";
+import type { ScanRules } from "../../views/scanning/scan-rules";
+import type { Tally } from "../../views/scanning/tally";
 import { Chip, ChipLine } from "../ui/Chip";
 
 type Props = { tally: Tally; rules: ScanRules; chosen: Filter; onChoose: (filter: Filter) => void };
@@ -23,8 +24,7 @@ export function ScanFilters({ tally, rules, chosen, onChoose }: Props): ReactNod
     <ChipLine>
       {chip("scanned", "Scanned", tally.rows)}
       {(tally.doubtful > 0 || chosen === "doubtful") && chip("doubtful", "Check", tally.doubtful)}
-      {outstanding &&
-        chip("not_scanned", "Not scanned", outstanding.length - tally.added + tally.unexpected)}
+      {outstanding && chip("not_scanned", "Not scanned", tally.notScanned)}
       {outstanding && chip("unexpected", "Unexpected", tally.unexpected)}
       {chip("damaged", "Damaged", tally.damaged)}
     </ChipLine>

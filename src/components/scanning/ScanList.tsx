@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { useDraftEditing } from "../../hooks/useDraftEditing";
-import type { Pages, ScanDraft } from "../../storage/draft";
+import type { Pages, ScanDraft, ScanRow } from "../../storage/draft";
 import { listRows, type Filter, type ListEntry } from "../../views/scanning/listing";
+import { detailsOf, warningFor } from "../../views/scanning/row-words";
 import type { ScanRules } from "../../views/scanning/scan-rules";
+import { needsCheck, type Tally } from "../../views/scanning/tally";
 import { CardList } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { Row } from "../ui/Row";
@@ -20,16 +22,42 @@ const emptyWords: Record<Filter | "search", { title: string; message: string }> 
   search: { title: "No match", message: "No serial in this list contains that." },
 };
 
-type Props = { draft: ScanDraft; pages: Pages; rules: ScanRules; filter: Filter; search: string };
+type Props = {
+  draft: ScanDraft;
+  pages: Pages;
+  rules: ScanRules;
+  tally: Tally;
+  filter: Filter;
+  search: string;
+  onCheck: (row: ScanRow) => Promise<void>;
+};
 
-export function ScanList({ draft, pages, rules, filter, search }: Props): ReactNode {
-  const editing = useDraftEditing(draft);
+export function ScanList({
+  draft,
+  pages,
+  rules,
+  tally,
+  filter,
+  search,
+  onCheck,
+}: Props): ReactNode {
+  const { askToRemove } = useDraftEditing(draft);
   const [limit, setLimit] = useState(STRETCH);
-  const lines = listRows(pages, rules, { filter, search, limit });
+  const lines = listRows(pages, rules, tally, { filter, search, limit });
 
   function renderLine(line: ListEntry): ReactNode {
     if (typeof line === "string") return <Row mono title={line} subtitle="Not scanned" />;
-    return <ScannedRow row={line} draftId={draft.id} rules={rules} editing={editing} />;
+
+    return (
+      <ScannedRow
+        row={line}
+        draftId={draft.id}
+        details={detailsOf(line, rules)}
+        warning={warningFor(line, rules, tally)}
+        onCheck={needsCheck(line, rules, tally) ? onCheck : undefined}
+        onRemove={askToRemove}
+      />
+    );
   }
 
   return (

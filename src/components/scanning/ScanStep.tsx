@@ -10,7 +10,8 @@ import { useScanning } from "../../hooks/useScanning";
 import type { ScanDraft } from "../../storage/draft";
 import { space } from "../../theme/theme";
 import type { Filter } from "../../views/scanning/listing";
-import { headsetsSoFar, tallyRows, type ScanRules } from "../../views/scanning/scan-rules";
+import type { ScanRules } from "../../views/scanning/scan-rules";
+import { tallyRows } from "../../views/scanning/tally";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Header } from "../ui/Header";
@@ -34,7 +35,7 @@ type Props = {
 /** The scanning step of a receipt, a handoff or a parcel. */
 export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: Props): ReactNode {
   const pages = usePages(draft.id);
-  const { outcome, scan, undo } = useScanning(draft, rules);
+  const { outcome, scan, check, undo } = useScanning(draft, rules);
   const discardDraft = useDiscardDraft();
   const [filter, setFilter] = useState<Filter>("scanned");
   const [search, setSearch] = useState("");
@@ -42,7 +43,6 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
 
   const { goal } = rules;
   const tally = tallyRows(pages, rules);
-  const count = headsetsSoFar(tally, rules);
   const needsAScan = !goal && tally.rows === 0;
 
   async function discard(): Promise<void> {
@@ -54,14 +54,14 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
       <Header title={draft.title} subtitle={subtitle} lines={1} onBack={onBack}>
         <Text variant="rowTitle" ink="neutral" maxFontSizeMultiplier={1.3} style={styles.count}>
           <Text variant="tabTitle" maxFontSizeMultiplier={1.3}>
-            {formatCount(count)}
+            {formatCount(tally.count)}
           </Text>
-          {goal ? ` of ${formatCount(goal.expected)}` : " scanned"}
+          {goal ? ` of ${formatCount(goal.expectedCount)}` : " scanned"}
         </Text>
       </Header>
 
       <Pinned>
-        {goal && <Progress done={count} total={goal.expected} />}
+        {goal && <Progress done={tally.count} total={goal.expectedCount} />}
         <Viewfinder outcome={outcome} onScan={scan} onUndo={undo} />
         <ScanTools search={search} onSearch={setSearch} onEntry={scan} onDiscard={discard} />
       </Pinned>
@@ -72,6 +72,8 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
         draft={draft}
         pages={pages}
         rules={rules}
+        tally={tally}
+        onCheck={check}
         filter={filter}
         search={search}
       />

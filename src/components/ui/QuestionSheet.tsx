@@ -8,8 +8,10 @@ import { inputError } from "../../lib/input-error";
 import { cancelQuestion, type Choice, type OpenQuestion } from "../../store/question";
 import { fixed, radius, space, themedStyles } from "../../theme/theme";
 import { Button, Buttons } from "./Button";
-import { Field } from "./Field";
+import { Field, noAutocorrect } from "./Field";
 import { Text } from "./Text";
+
+const SERIAL_FIELD = { ...noAutocorrect, mono: true, autoFocus: true };
 
 // A view over the whole app rather than a Modal: iOS won't show a picker while a Modal is closing.
 export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNode {
@@ -17,7 +19,7 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
   const styles = useStyles();
   const paddingBottom = useBottomInset() + space.lg;
   const hasJustAppeared = useHasJustAppeared();
-  const [text, setText] = useState("");
+  const [text, setText] = useState(field?.initialText ?? "");
   const [error, setError] = useState<string>();
 
   useAndroidBack(true, cancelQuestion);
@@ -49,7 +51,15 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
             {title}
           </Text>
           {message ? <Text ink="neutral">{message}</Text> : null}
-          {field && <Field label={field.label} value={text} onChangeText={setText} error={error} />}
+          {field && (
+            <Field
+              {...(field.isSerial && SERIAL_FIELD)}
+              label={field.label}
+              value={text}
+              onChangeText={setText}
+              error={error}
+            />
+          )}
         </ScrollView>
 
         <Buttons>

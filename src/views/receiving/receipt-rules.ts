@@ -1,7 +1,14 @@
-import { indexListedSerials, limits, type PackingList, type Serial } from "@baton/domain";
+import {
+  indexListedSerials,
+  limits,
+  listEntryFor,
+  type PackingList,
+  type Serial,
+} from "@baton/domain";
 import { memoize } from "../../lib/memoize";
+import { startingRow } from "../damage/known-condition";
 import type { FleetView } from "../headsets/fleet-view";
-import type { Assessment, ScanRules } from "../scanning/scan-rules";
+import { goalOf, type Assessment, type ScanRules } from "../scanning/scan-rules";
 import { joinDetails } from "../wording";
 import type { ShipmentView } from "./shipment-view";
 
@@ -12,7 +19,7 @@ export function receiptRules(
   allLists: PackingList[],
   fleet: FleetView,
 ): ScanRules {
-  const { id, siteId, parcelId, expectedSerials, expectedCount, receivedBy } = shipment;
+  const { id, siteId, parcelId, expectedSerials, receivedBy } = shipment;
   const listed = expectedSerials && indexOf(expectedSerials);
 
   function otherListWith(serial: Serial): PackingList | undefined {
@@ -28,16 +35,23 @@ export function receiptRules(
       return { note: "", warning, needsOverride: false, isCounted: true };
     }
 
-    const isUnexpected = listed !== null && !listed.has(serial);
-    const otherList = listed?.has(serial) ? undefined : otherListWith(serial);
-
     const known = fleet.wasScannedInError(serial) ? undefined : fleet.find(serial);
     const isRetired = known?.status === "retired";
+
+    // Without a list, only the records can tell a new arrival from a headset off the shelf.
+    if (!listed && known?.holder.id === siteId && !isRetired) {
+      const warning = "Already in stock, so not counted";
+      return { note: "", warning, needsOverride: false, isCounted: true };
+    }
+
+    const isListed = listed !== null && listEntryFor(serial, listed) !== undefined;
+    const isUnexpected = listed !== null && !isListed;
+    const otherList = isListed ? undefined : otherListWith(serial);
     const isElsewhere = known !== undefined && ![siteId, parcelId].includes(known.holder.id);
     const needsOverride = isElsewhere && !isRetired;
 
     return {
-      note: listed?.has(serial) ? "Expected" : "",
+      note: isListed ? "Expected" : "",
       warning: joinDetails(
         isUnexpected && "Unexpected",
         otherList && `Listed on ${otherList.reference}`,
@@ -50,7 +64,9 @@ export function receiptRules(
   }
 
   function isKnown(serial: Serial): boolean {
-    return fleet.find(serial) !== undefined || otherListWith(serial) !== undefined;
+    // A struck-off record must not vouch for the same wrong scan a second time.
+    const isInFleet = fleet.find(serial) !== undefined && !fleet.wasScannedInError(serial);
+    return isInFleet || otherListWith(serial) !== undefined;
   }
 
   return {
@@ -58,11 +74,9 @@ export function receiptRules(
     limit: limits.serialsPerShipment,
     labels: { listed, isKnown },
     assess,
+    startingRow: serial => startingRow(fleet, serial),
     hasOpenReport: fleet.hasOpenReport,
-    goal: {
-      expected: expectedCount,
-      receivedEarlier: receivedBy.size,
-      outstanding: expectedSerials?.filter(serial => !receivedBy.has(serial)) ?? null,
-    },
+    goal: goalOf(shipment, [...receivedBy.keys()]),
+    comparesLengths: !listed,
   };
 }

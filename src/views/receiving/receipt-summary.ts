@@ -1,33 +1,44 @@
 import { compareWithExpected, countOf, type Comparison, type Serial } from "@baton/domain";
-import type { ScanRow } from "../../storage/draft";
+import type { Pages } from "../../storage/draft";
+import type { ScanRules } from "../scanning/scan-rules";
+import { tallyRows } from "../scanning/tally";
 import type { ShipmentView } from "./shipment-view";
 
 /** The whole shipment as it will stand once these rows are confirmed. */
 export type ReceiptSummary = Comparison & {
   received: Serial[];
   damaged: Serial[];
-  doubtful: ScanRow[];
+  alreadyInStock: Serial[];
+  rowsToCheck: number;
   isLateCarton: boolean;
 };
 
-export function summarizeReceipt(shipment: ShipmentView, rows: ScanRow[]): ReceiptSummary {
-  const received = [...new Set([...rows.map(row => row.serial), ...shipment.receivedBy.keys()])];
+export function summarizeReceipt(
+  shipment: ShipmentView,
+  pages: Pages,
+  rules: ScanRules,
+): ReceiptSummary {
+  const rows = pages.flat();
+  const scanned = rows.map(row => row.serial).filter(serial => !shipment.receivedBy.has(serial));
+  const arrivals = scanned.filter(serial => !rules.assess(serial).isCounted);
+  const received = [...arrivals, ...shipment.receivedBy.keys()];
 
   return {
     ...compareWithExpected(shipment, received),
     received,
     damaged: rows.filter(row => row.condition === "damaged").map(row => row.serial),
-    doubtful: rows.filter(row => row.doubt),
+    alreadyInStock: scanned.filter(serial => rules.assess(serial).isCounted),
+    rowsToCheck: tallyRows(pages, rules).doubtful,
     isLateCarton: shipment.status === "received",
   };
 }
 
 /** What pressing Confirm will do, or why it is off. */
 export function confirmHint(summary: ReceiptSummary, moreToCome: boolean): string {
-  const { doubtful, missing, unexpected, short, over } = summary;
+  const { rowsToCheck, missing, unexpected, short, over } = summary;
   const differences = missing.length + unexpected.length + (short + over > 0 ? 1 : 0);
 
-  if (doubtful.length > 0) return `Keep or remove ${countOf(doubtful.length, "scan")} first.`;
+  if (rowsToCheck > 0) return `Keep or remove ${countOf(rowsToCheck, "scan")} first.`;
   if (moreToCome) return "The shipment stays open for the rest.";
   if (differences === 0) return "Everything matches. This closes the shipment.";
 

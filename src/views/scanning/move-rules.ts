@@ -7,6 +7,7 @@ import {
   type NamedHolder,
   type Serial,
 } from "@baton/domain";
+import { startingRow } from "../damage/known-condition";
 import type { FleetView, KnownHeadset } from "../headsets/fleet-view";
 import { joinDetails, statusWords } from "../wording";
 import type { Assessment, ScanRules } from "./scan-rules";
@@ -60,6 +61,7 @@ export function moveRules({ record, from, to, destination, fleet, parcelId }: Mo
     limit: limits.serialsPerMove,
     labels: { listed: null, isKnown: serial => fleet.find(serial) !== undefined },
     assess,
+    startingRow: serial => startingRow(fleet, serial),
     hasOpenReport: fleet.hasOpenReport,
   };
 }

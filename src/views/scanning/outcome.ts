@@ -3,6 +3,7 @@ import type { ScanRow } from "../../storage/draft";
 import { joinDetails } from "../wording";
 import { warningFor } from "./row-words";
 import type { ScanRules } from "./scan-rules";
+import type { Tally } from "./tally";
 
 export type ScanOutcome = {
   kind: "added" | "unexpected" | "duplicate" | "invalid";
@@ -16,17 +17,24 @@ export function rejection(message: string): ScanOutcome {
   return { kind: "invalid", message, added: [] };
 }
 
-export function serialOutcome(row: ScanRow, wasAdded: boolean, rules: ScanRules): ScanOutcome {
-  const { serial } = row;
-  if (!wasAdded) return { kind: "duplicate", serial, message: "already scanned", added: [] };
+export function duplicate(serial: Serial): ScanOutcome {
+  return { kind: "duplicate", serial, message: "already scanned", added: [] };
+}
 
-  const warning = warningFor(row, rules);
+export function serialOutcome(row: ScanRow, rules: ScanRules, tally: Tally): ScanOutcome {
+  const { serial } = row;
+  const warning = warningFor(row, rules, tally);
   const kind = warning ? "unexpected" : "added";
 
   return { kind, serial, message: joinDetails("added", warning), added: [serial] };
 }
 
-export function cartonOutcome(added: ScanRow[], refusals: string[], rules: ScanRules): ScanOutcome {
+export function cartonOutcome(
+  added: ScanRow[],
+  refusals: string[],
+  rules: ScanRules,
+  tally: Tally,
+): ScanOutcome {
   const [refusal] = refusals;
 
   if (added.length === 0) {
@@ -35,7 +43,7 @@ export function cartonOutcome(added: ScanRow[], refusals: string[], rules: ScanR
       : { kind: "duplicate", message: "Carton already scanned", added: [] };
   }
 
-  const warned = added.filter(row => warningFor(row, rules)).length;
+  const warned = added.filter(row => warningFor(row, rules, tally)).length;
 
   return {
     kind: warned > 0 || refusal ? "unexpected" : "added",

@@ -1,6 +1,5 @@
-import type { LabelContext, Serial } from "@baton/domain";
-import { memoize } from "../../lib/memoize";
-import type { Pages, ScanRow } from "../../storage/draft";
+import { listEntryFor, type LabelContext, type Serial } from "@baton/domain";
+import type { ScanRow } from "../../storage/draft";
 
 /** What a flow makes of one serial. */
 export type Assessment = {
@@ -13,8 +12,19 @@ export type Assessment = {
   /** The records show it with someone else, so moving it needs the user's override. */
   needsOverride: boolean;
   isUnexpected?: boolean;
-  /** An earlier receipt has counted it. */
+  /** It adds nothing to the count, having been counted before. */
   isCounted?: boolean;
+};
+
+type Expected = { expectedCount: number; expectedSerials: Serial[] | null };
+
+/** What the scans should add up to. */
+type Goal = {
+  expectedCount: number;
+  /** What earlier parts of the same record hold. They count towards the goal. */
+  scannedEarlier: Serial[];
+  /** The expected serials that no earlier part holds. Null when only a count is expected. */
+  outstanding: Set<Serial> | null;
 };
 
 /** All that differs between scanning for a receipt, a handoff and a parcel. */
@@ -23,51 +33,23 @@ export type ScanRules = {
   limit: number;
   labels: LabelContext;
   assess: (serial: Serial) => Assessment;
+  /** A new row, with the headset's last known condition. */
+  startingRow: (serial: Serial) => ScanRow;
   hasOpenReport: (serial: Serial) => boolean;
-  /** Only a receipt has a goal. `outstanding` is its list, less what earlier receipts brought. */
-  goal?: { expected: number; receivedEarlier: number; outstanding: Serial[] | null };
+  goal?: Goal;
+  /** For new serials that no list describes: the commonest length among the scans stands in. */
+  comparesLengths?: boolean;
 };
 
-export type Tally = {
-  rows: number;
-  /** Rows that no earlier receipt has counted. */
-  added: number;
-  unexpected: number;
-  damaged: number;
-  doubtful: number;
-};
+export function goalOf(
+  { expectedCount, expectedSerials }: Expected,
+  scannedEarlier: Serial[],
+): Goal {
+  if (!expectedSerials) return { expectedCount, scannedEarlier, outstanding: null };
 
-const NOTHING: Tally = { rows: 0, added: 0, unexpected: 0, damaged: 0, doubtful: 0 };
+  const outstanding = new Set(expectedSerials);
+  for (const serial of scannedEarlier)
+    outstanding.delete(listEntryFor(serial, outstanding) ?? serial);
 
-// A scan replaces one page, so only that page is counted again.
-const pageTallier = memoize((rules: ScanRules) =>
-  memoize((page: readonly ScanRow[]): Tally => {
-    const assessments = page.map(row => rules.assess(row.serial));
-
-    return {
-      rows: page.length,
-      added: assessments.filter(each => !each.isCounted).length,
-      unexpected: assessments.filter(each => each.isUnexpected).length,
-      damaged: page.filter(row => row.condition === "damaged").length,
-      doubtful: page.filter(row => row.doubt).length,
-    };
-  }),
-);
-
-export function tallyRows(pages: Pages, rules: ScanRules): Tally {
-  return pages.map(pageTallier(rules)).reduce(
-    (sum, page) => ({
-      rows: sum.rows + page.rows,
-      added: sum.added + page.added,
-      unexpected: sum.unexpected + page.unexpected,
-      damaged: sum.damaged + page.damaged,
-      doubtful: sum.doubtful + page.doubtful,
-    }),
-    NOTHING,
-  );
-}
-
-/** How many headsets the record has, counting a shipment's earlier receipts. */
-export function headsetsSoFar(tally: Tally, { goal }: ScanRules): number {
-  return tally.added + (goal?.receivedEarlier ?? 0);
+  return { expectedCount, scannedEarlier, outstanding };
 }
