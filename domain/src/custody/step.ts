@@ -1,5 +1,6 @@
+import { isWorse } from "../rules/differences";
 import { isSameHolder } from "../rules/holders";
-import { type Condition, conditionSchema } from "../schemas/custody";
+import type { Condition } from "../schemas/custody";
 import { effectOf, hasNoHolderYet } from "./effect";
 import {
   type Custody,
@@ -11,8 +12,7 @@ import {
 } from "./event";
 
 function worseOf(one: Condition | null, other: Condition | null): Condition | null {
-  const fromGoodToDamaged = conditionSchema.options;
-  return fromGoodToDamaged.findLast(condition => [one, other].includes(condition)) ?? null;
+  return other && isWorse(other, one) ? other : (one ?? other);
 }
 
 function afterMove(custody: Custody, { to, confirmedAt }: ReplayEvent, earlier: Step[]): Custody {
@@ -55,7 +55,12 @@ function notedBy(event: ReplayEvent, custody: Custody): Partial<Custody> {
   return loanId && isAtBorrower ? { loanId } : {};
 }
 
-function custodyAfter(before: Custody, event: ReplayEvent, effect: Effect, earlier: Step[]): Custody {
+function custodyAfter(
+  before: Custody,
+  event: ReplayEvent,
+  effect: Effect,
+  earlier: Step[],
+): Custody {
   if (effect === "overtaken") return before;
 
   const moved = effect === "moved" ? afterMove(before, event, earlier) : before;

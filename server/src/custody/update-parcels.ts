@@ -32,7 +32,9 @@ function movedWith(
   const known = new Set(knownSerials);
 
   return parcel.packedSerials.filter(serial => {
-    const step = outcomes.get(serial)?.steps.find(({ event }) => event[side]?.id === parcel.id);
+    const step = outcomes
+      .get(serial)
+      ?.steps.find(({ event }) => event.kind !== "parcel_packed" && event[side]?.id === parcel.id);
     return step ? step.effect === "moved" : known.has(serial);
   });
 }

@@ -67,7 +67,31 @@ onBothStores(() => {
 
     expect(await manager.headset(X)).toMatchObject({
       status: "retired",
-      corrections: [{ byName: "Mia", note: "Carton label" }],
+      events: [
+        { kind: "not_a_headset", performedByName: "Mia", reason: "Carton label" },
+        { kind: "receipt" },
+      ],
+    });
+  });
+
+  it("marks a parcel's headset missing when it is settled as not delivered", async ({
+    store,
+    farWarehouse,
+    stock,
+    keeper,
+    farKeeper,
+    manager,
+  }) => {
+    await stock([A, B]);
+    const parcel = await keeper.packAndSend(farWarehouse, [A, B]);
+    const shipment = await store.read.inboundShipments.first({ parcelId: parcel.id });
+    await farKeeper.confirm(shipment, [A]);
+
+    await manager.settle(shipment, B, "not_delivered");
+
+    expect(await manager.headset(B)).toMatchObject({
+      holderId: parcel.id,
+      missingSince: expect.any(String),
     });
   });
 

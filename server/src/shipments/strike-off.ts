@@ -9,7 +9,7 @@ import { readShipment } from "./find-shipment";
 import { updateShipment, updateShipmentsThatList } from "./update-shipment";
 
 /** Who decided something, when and why. */
-export type Decision = Pick<DifferenceRow, "note"> & { settledBy: string; settledAt: string };
+type Decision = Pick<DifferenceRow, "note"> & { settledBy: string; settledAt: string };
 
 /** Those whose record this shipment created, and which have neither moved nor been retired since. */
 export async function findUnmoved(
@@ -52,7 +52,7 @@ export async function strikeOffShipments(
     { outcome: "scanned_in_error", ...decision },
   );
 
-  for (const shipment of await tx.inboundShipments.lock({ id: ids }, { by: ["id"] })) {
+  for (const shipment of await tx.inboundShipments.find({ id: ids })) {
     const before = await readContents(tx, shipment);
     const received = without(before.received, serials);
     const struckOffSerials = [...shipment.struckOffSerials, ...without(before.received, received)];

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { A, B, X } from "../../testing/inputs";
+import { A, B, hoursAgo, X } from "../../testing/inputs";
 import { onBothStores } from "../../testing/stores";
 
 const worn = (serial: string) => ({ serial, condition: "minor" }) as const;
@@ -60,6 +60,34 @@ onBothStores(() => {
 
     expect((await keeper.headset(X)).events[0]?.condition).toBe("minor");
     expect((await keeper.shipment(shipment)).receivedCount).toBe(1);
+  });
+
+  it("doesn't count one that was in stock then, and was lent before the receipt synced", async ({
+    operations,
+    warehouse,
+    borrower,
+    keeper,
+  }) => {
+    await keeper.confirm(await operations.expectShipment(warehouse, [X]), [X], hoursAgo(5));
+    const shipment = await operations.expectShipment(warehouse, 1);
+    await keeper.give(borrower, [X]);
+
+    await keeper.confirm(shipment, [A, X], hoursAgo(1));
+
+    expect(await keeper.shipment(shipment)).toMatchObject({ receivedCount: 1, differences: [] });
+  });
+
+  it("leaves a headset with its holder when a second receipt finds it worn", async ({
+    receive,
+    keeper,
+    carrier,
+  }) => {
+    const shipment = await receive([A], [A]);
+    await keeper.give(carrier, [A]);
+
+    await keeper.confirm(shipment, [worn(A)]);
+
+    expect((await keeper.headset(A)).holderName).toBe("Cal");
   });
 
   it("counts a headset that was on record with someone else", async ({

@@ -1,4 +1,5 @@
 import { isWorse, type Item, type ReceiptRequest, type Serial } from "@baton/domain";
+import { replayHeadsets } from "../custody/history";
 import type { HeadsetRow, ShipmentRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { groupBy, keyBy, serialsOf, without } from "../lib/lists";
@@ -30,14 +31,26 @@ async function readHeadsets(db: Reader, items: Item[]): Promise<Map<Serial, Head
   return keyBy(await db.headsets.find({ serial: serialsOf(items) }), headset => headset.serial);
 }
 
-/** Without a list, only the records can tell a new arrival from a headset off the shelf. */
-async function findInStock(db: Reader, shipment: ShipmentRow, items: Item[]): Promise<Item[]> {
+/**
+ * Without a list, only the records can tell a new arrival from a headset off the shelf. They are
+ * read as of the receipt's own time, since it may sync after the headset has moved.
+ */
+async function findInStock(
+  db: Reader,
+  shipment: ShipmentRow,
+  items: Item[],
+  time: string,
+): Promise<Item[]> {
   if (shipment.expectedSerials) return [];
 
-  const held = await db.headsets.find({ serial: serialsOf(items), holderId: shipment.siteId });
-  const inStock = new Set(serialsOf(held.filter(headset => headset.status !== "retired")));
+  const known = await db.headsets.pick(["serial", "status"], { serial: serialsOf(items) });
+  const inUse = known.filter(headset => headset.status !== "retired");
+  const histories = await replayHeadsets(db, serialsOf(inUse));
 
-  return items.filter(item => inStock.has(item.serial));
+  return items.filter(({ serial }) => {
+    const stepBefore = histories.get(serial)?.findLast(step => step.event.confirmedAt <= time);
+    return stepBefore?.after.holder.id === shipment.siteId;
+  });
 }
 
 /** A scan from before the record was struck off is only a colleague's copy of the mistake. */
@@ -82,9 +95,10 @@ export async function tallyReceipt(
   const struck = scanned.filter(({ serial }) => struckOff.has(serial));
   const fresh = scanned.filter(({ serial }) => !received.has(serial) && !struckOff.has(serial));
 
-  const inStock = await findInStock(db, shipment, fresh);
+  const time = notInFuture(receipt.confirmedAt);
+  const inStock = await findInStock(db, shipment, fresh, time);
   const added = without(fresh, inStock);
-  const broughtBack = await findBroughtBack(db, struck, notInFuture(receipt.confirmedAt));
+  const broughtBack = await findBroughtBack(db, struck, time);
   const noted = await findWorthRecording(db, shipment.id, [...repeated, ...inStock]);
 
   return {

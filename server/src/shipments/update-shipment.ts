@@ -28,8 +28,11 @@ export async function updateShipment(
   contents: Contents,
   at: string,
 ): Promise<ShipmentStatus> {
-  const { id, status, struckOffSerials } = shipment;
+  const { id, parcelId, status, struckOffSerials } = shipment;
   const { received } = contents;
+
+  // A move locks a parcel before its shipment. The same order here avoids a deadlock.
+  if (parcelId) await tx.parcels.lock({ id: parcelId });
   await tx.inboundShipments.update(
     { id },
     { status, struckOffSerials, receivedCount: received.length },
@@ -53,7 +56,7 @@ export async function updateShipmentsThatList(
   const listings = await findListings(tx, serials);
   const ids = distinct(listings.map(listing => listing.shipmentId));
 
-  for (const shipment of await tx.inboundShipments.lock({ id: ids }, { by: ["id"] })) {
+  for (const shipment of await tx.inboundShipments.find({ id: ids })) {
     await updateShipment(tx, shipment, await readContents(tx, shipment), at);
   }
 }
