@@ -1,15 +1,22 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient, type Query } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
   persistQueryClientSubscribe,
+  type PersistedClient,
   type Persister,
 } from "@tanstack/react-query-persist-client";
+import type { Device } from "../device/device";
 import { ignore } from "../lib/errors";
+import { parseJson } from "../lib/json";
+import { removeStored } from "../storage/disk";
 
-const CACHE_KEY = "cache";
+type Files = Device["files"];
+
+// In a file, since Android can't read back an AsyncStorage value of over 2 MB.
+const CACHE_FILE = "cache.json";
+const CACHE_KEY_IN_1_0 = "cache";
 
 /** Raise this when a cached reply changes shape. The old cache is then fetched again. */
 export const CACHE_FORMAT = 2;
@@ -22,15 +29,16 @@ function isWorthStoring(query: Query): boolean {
   return query.meta?.keepOffline === true && query.state.data !== undefined;
 }
 
-function persisterUntil(ended: AbortSignal, throttleTime: number): Persister {
+function persisterUntil(ended: AbortSignal, files: Files, throttleTime: number): Persister {
   return createAsyncStoragePersister({
-    key: CACHE_KEY,
+    key: CACHE_FILE,
     throttleTime,
+    deserialize: text => parseJson(text) as PersistedClient,
     storage: {
-      getItem: key => AsyncStorage.getItem(key),
-      removeItem: key => AsyncStorage.removeItem(key),
-      // A throttled write can come due after sign-out has cleared the cache.
-      setItem: (key, text) => (ended.aborted ? undefined : AsyncStorage.setItem(key, text)),
+      getItem: name => files.read(name),
+      removeItem: name => files.write(name, ""),
+      // A throttled write can come due after sign-out has cleared the files.
+      setItem: (name, text) => (ended.aborted ? undefined : files.write(name, text)),
     },
   });
 }
@@ -42,7 +50,7 @@ type Cache = {
 };
 
 /** One user's cache of the server's answers, as it was left, until `ended`. */
-export async function openCache(userId: string, ended: AbortSignal): Promise<Cache> {
+export async function openCache(userId: string, files: Files, ended: AbortSignal): Promise<Cache> {
   const queryClient = new QueryClient({
     // The phone's word on connectivity can be wrong, so real requests decide.
     defaultOptions: { queries: { networkMode: "always", retry: false, gcTime: Infinity } },
@@ -50,21 +58,19 @@ export async function openCache(userId: string, ended: AbortSignal): Promise<Cac
 
   const stored = {
     queryClient,
-    persister: persisterUntil(ended, 1_000),
+    persister: persisterUntil(ended, files, 1_000),
     buster: `${CACHE_FORMAT}/${userId}`,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: isWorthStoring },
   };
 
+  await removeStored([CACHE_KEY_IN_1_0]).catch(ignore);
   await persistQueryClientRestore(stored).catch(ignore);
   ended.addEventListener("abort", persistQueryClientSubscribe(stored));
 
   return {
     queryClient,
-    storeNow: () => persistQueryClientSave({ ...stored, persister: persisterUntil(ended, 0) }),
+    storeNow: () =>
+      persistQueryClientSave({ ...stored, persister: persisterUntil(ended, files, 0) }),
   };
-}
-
-export function clearStoredCache(): Promise<void> {
-  return AsyncStorage.removeItem(CACHE_KEY);
 }

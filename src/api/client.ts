@@ -2,6 +2,7 @@ import { SERVER_TIME_HEADER } from "@baton/domain";
 import { fromByteArray } from "base64-js";
 import { z, type ZodType } from "zod";
 import type { Device } from "../device/device";
+import { parseJson } from "../lib/json";
 import { CALL_TIMEOUT_MS, startDeadline, timeoutForSize } from "./deadline";
 import { failureFromReply, noReply, timedOut, unreadableReply, type Reply } from "./failure";
 
@@ -46,13 +47,7 @@ function timeToDownload(response: Response): number {
 
 /** Rejects if the body doesn't arrive, and gives undefined if it arrives but isn't JSON. */
 async function asJson(response: Response): Promise<unknown> {
-  const text = await response.text();
-
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
+  return parseJson(await response.text());
 }
 
 async function asJpegUri(response: Response): Promise<string> {

@@ -8,7 +8,10 @@ export function useUnsentOnPhone(): number {
   const [count, setCount] = useState(0);
 
   useEffect(() => {
-    readEveryonesProgress().then(items => setCount(items.filter(isUnsent).length), showFailure);
+    readEveryonesProgress().then(
+      items => setCount(items.filter(item => item === null || isUnsent(item)).length),
+      showFailure,
+    );
   }, []);
 
   return count;

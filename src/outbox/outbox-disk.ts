@@ -1,60 +1,65 @@
 import { randomUUID } from "expo-crypto";
-import {
-  readAllStored,
-  readWithFormat,
-  removeStored,
-  storedKeys,
-  writeStored,
-} from "../storage/disk";
-import { migrate, type OldValue } from "../storage/migrations";
+import type { DamagedWork } from "../storage/damaged-work";
+import { readAllStored, removeStored, storedKeys, writeStored } from "../storage/disk";
 import type { OutboxItem, Progress } from "./item";
-import type { Work } from "./work";
+import { readItem, readItemWithoutHead, wholeHead, type StoredItem } from "./read-item";
 
 const ITEMS = "outbox/";
 
 // Android can write a value of over 2 MB but not read it back, and a receipt can be larger.
 const PART_LENGTH = 300_000;
 
-/** An item's progress changes often and is small. Its work is written once, in parts. */
-type Head = Progress & { partKeys: string[] };
-
-export type StoredItem = Head & { work: Work };
+type StoredItems = { items: StoredItem[]; damaged: DamagedWork[] };
 
 export type OutboxDisk = {
-  readItems: () => Promise<StoredItem[]>;
+  readItems: () => Promise<StoredItems>;
   writeItem: (item: OutboxItem) => Promise<StoredItem>;
   writeProgress: (item: StoredItem) => Promise<void>;
   remove: (clientId: string) => Promise<void>;
   removePartsExcept: (items: StoredItem[]) => Promise<void>;
 };
 
-async function readWork({ partKeys }: Head): Promise<Work> {
-  const parts = await Promise.all(partKeys.map(key => readWithFormat<string>(key)));
-  const [first] = parts;
-  if (!first || !parts.every(part => part !== null)) {
-    throw new Error("Part of an unsent item can't be read.");
-  }
-
-  // The head is rewritten at each attempt, so its format can be newer than that of the parts.
-  const work = JSON.parse(parts.map(part => part.value).join("")) as OldValue;
-  return migrate<Work>("work", work, first.format);
-}
-
 export function outboxDisk(userId: string): OutboxDisk {
   const ownItems = `${ITEMS}${userId}/`;
   const ownParts = `outbox-part/${userId}/`;
+  // Kept until the user discards the item, since a read that failed once may work next time.
+  const partsOfDamaged = new Map<string, string[]>();
 
   function writeProgress(item: StoredItem): Promise<void> {
     return writeStored(ownItems + item.clientId, { ...item, work: undefined });
   }
 
-  return {
-    async readItems() {
-      const heads = await readAllStored<Head>(ownItems, "progress");
-      heads.sort((one, other) => one.position - other.position);
+  async function remove(clientId: string): Promise<void> {
+    await removeStored([ownItems + clientId]);
+    partsOfDamaged.delete(clientId);
+  }
 
-      return Promise.all(heads.map(async head => ({ ...head, work: await readWork(head) })));
-    },
+  async function readItems(): Promise<StoredItems> {
+    const storedHeads = await readAllStored(ownItems);
+    const claimed = new Set(storedHeads.flatMap(stored => wholeHead(stored)?.partKeys ?? []));
+    const unclaimed = (await storedKeys(ownParts)).filter(key => !claimed.has(key));
+    const items: StoredItem[] = [];
+    const damaged: DamagedWork[] = [];
+
+    for (const stored of storedHeads) {
+      const head = wholeHead(stored);
+      const item = head ? await readItem(head) : await readItemWithoutHead(stored, unclaimed);
+
+      if ("work" in item) {
+        items.push(item);
+      } else if (head?.state === "sent") {
+        await remove(item.clientId);
+      } else {
+        damaged.push(item);
+        partsOfDamaged.set(item.clientId, head?.partKeys ?? unclaimed);
+      }
+    }
+
+    return { items: items.sort((one, other) => one.position - other.position), damaged };
+  }
+
+  return {
+    readItems,
 
     async writeItem(item) {
       const text = JSON.stringify(item.work);
@@ -67,16 +72,19 @@ export function outboxDisk(userId: string): OutboxDisk {
       }
 
       // The head is written last, so an item is either whole or not there.
-      await writeProgress({ ...item, partKeys });
-      return { ...item, partKeys };
+      const stored = { ...item, partKeys, about: { kind: item.work.kind, title: item.work.title } };
+      await writeProgress(stored);
+      return stored;
     },
 
     writeProgress,
 
-    remove: clientId => removeStored([ownItems + clientId]),
+    remove,
 
     async removePartsExcept(items) {
-      const inUse = new Set(items.flatMap(item => item.partKeys));
+      const inUse = new Set(
+        [...items.map(item => item.partKeys), ...partsOfDamaged.values()].flat(),
+      );
       const keys = await storedKeys(ownParts);
 
       await removeStored(keys.filter(key => !inUse.has(key)));
@@ -84,6 +92,7 @@ export function outboxDisk(userId: string): OutboxDisk {
   };
 }
 
-export function readEveryonesProgress(): Promise<Progress[]> {
-  return readAllStored<Head>(ITEMS, "progress");
+/** A damaged one is null. */
+export async function readEveryonesProgress(): Promise<(Progress | null)[]> {
+  return (await readAllStored(ITEMS)).map(wholeHead);
 }

@@ -1,14 +1,18 @@
 import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { ignore } from "../lib/errors";
+import { createDamagedList, type DamagedList } from "../storage/damaged-work";
 import type { OutboxItem, Progress } from "./item";
-import { kindOf } from "./kinds/table";
-import { outboxDisk, type StoredItem } from "./outbox-disk";
+import { newItem } from "./new-item";
+import { outboxDisk } from "./outbox-disk";
+import type { StoredItem } from "./read-item";
 import type { Work } from "./work";
 
 /** One user's work on its way to the server, oldest first. */
 export type Outbox = {
   state: StoreApi<{ items: StoredItem[] }>;
+  /** Those that can't be sent. They can only be read and removed, and they hold nothing back. */
+  damaged: DamagedList;
   items: () => OutboxItem[];
   find: (clientId: string) => OutboxItem | undefined;
   /** Resolves once the work is on disk. Corrected work takes the place of the item that was refused. */
@@ -19,28 +23,12 @@ export type Outbox = {
   remove: (clientId: string) => Promise<void>;
 };
 
-function newItem(work: Work, position: number): OutboxItem {
-  const photoIds = kindOf(work).photoIds(work);
-
-  return {
-    work,
-    position,
-    clientId: work.payload.clientId,
-    queuedAt: new Date().toISOString(),
-    state: "queued",
-    attempts: 0,
-    lastError: null,
-    serverFaults: 0,
-    refusal: null,
-    photos: photoIds.map(id => ({ id, url: null })),
-  };
-}
-
 export async function openOutbox(userId: string): Promise<Outbox> {
   const disk = outboxDisk(userId);
   const mutex = new Mutex();
   const stored = await disk.readItems();
-  const state = createStore(() => ({ items: stored }));
+  const state = createStore(() => ({ items: stored.items }));
+  const damaged = createDamagedList(stored.damaged);
 
   const items = (): StoredItem[] => state.getState().items;
   const find = (id: string): StoredItem | undefined => items().find(item => item.clientId === id);
@@ -70,6 +58,7 @@ export async function openOutbox(userId: string): Promise<Outbox> {
       throw error;
     }
 
+    damaged.forget(clientId);
     await removeUnusedParts();
   }
 
@@ -89,11 +78,13 @@ export async function openOutbox(userId: string): Promise<Outbox> {
   async function remove(clientId: string): Promise<void> {
     await disk.remove(clientId);
     state.setState({ items: allBut(clientId) });
+    damaged.forget(clientId);
     await removeUnusedParts();
   }
 
   return {
     state,
+    damaged,
     items,
     find,
     enqueue: work => mutex.runExclusive(() => enqueue(work)),

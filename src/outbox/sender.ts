@@ -74,7 +74,8 @@ export function createSender(context: Context): Sender {
   }
 
   async function notifyIfAllSent(): Promise<void> {
-    if (!hadToWait || outbox.items().some(isUnsent)) return;
+    const hasDamaged = outbox.damaged.state.getState().length > 0;
+    if (!hadToWait || hasDamaged || outbox.items().some(isUnsent)) return;
 
     hadToWait = false;
     await device.notifications.show("All sent", "The work that waited on this phone is in.");

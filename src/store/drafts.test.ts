@@ -28,13 +28,13 @@ it("opens again with every row in its order", async () => {
 });
 
 it("writes only the last page for a scan", async () => {
-  await drafts.addRows(draft, rows(serials(200)));
+  await drafts.addRows(draft, rows(serials(201)));
   jest.mocked(AsyncStorage.setItem).mockClear();
 
   await drafts.addRows(draft, rows([X]));
 
   const written = jest.mocked(AsyncStorage.setItem).mock.calls.map(([, text]) => JSON.parse(text));
-  expect(written.map(each => each.value)).toEqual([rows([X])]);
+  expect(written.map(each => each.value)).toEqual([rows([serials(201).at(-1), X])]);
 });
 
 it("leaves every other row on its page when one is removed", async () => {

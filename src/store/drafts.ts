@@ -1,6 +1,7 @@
 import type { Serial } from "@baton/domain";
 import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { createDamagedList, type DamagedList } from "../storage/damaged-work";
 import { NO_PAGES, type Draft, type Pages, type ScanDraft, type ScanRow } from "../storage/draft";
 import { draftDisk } from "../storage/draft-disk";
 
@@ -11,6 +12,10 @@ export type DraftsState = { drafts: Draft[]; pages: Record<string, Pages | undef
 /** One user's drafts. Each change is on disk before it is in `state`, and a failed one rejects. */
 export type Drafts = {
   state: StoreApi<DraftsState>;
+  /** Those that can't be opened. They can only be read and removed. */
+  damaged: DamagedList;
+  /** Some of its rows were damaged in storage, and it opened without them. */
+  hasLostRows: (id: string) => boolean;
   find: (id: string) => Draft | undefined;
   pagesOf: (id: string) => Pages;
   hasRow: (id: string, serial: Serial) => boolean;
@@ -32,6 +37,9 @@ export type Drafts = {
 export async function openDrafts(userId: string): Promise<Drafts> {
   const disk = draftDisk(userId);
   const mutex = new Mutex();
+  const onDisk = await disk.readDrafts();
+  const damaged = createDamagedList(onDisk.damaged);
+  const withLostRows = new Set<string>();
   const state = createStore<DraftsState>(() => ({ drafts: [], pages: {} }));
   // Changed in place, so that a duplicate is found as fast in a long draft as in a short one.
   const scanned = new Map<string, Set<Serial>>();
@@ -56,6 +64,7 @@ export async function openDrafts(userId: string): Promise<Drafts> {
     );
 
     await disk.create(draft, pages);
+    damaged.forget(draft.id);
     show(draft, pages);
   }
 
@@ -113,6 +122,8 @@ export async function openDrafts(userId: string): Promise<Drafts> {
   async function remove(id: string): Promise<void> {
     // Memory goes first here: a confirmed draft must take no more rows, even if the disk fails.
     scanned.delete(id);
+    withLostRows.delete(id);
+    damaged.forget(id);
     state.setState(old => ({
       drafts: old.drafts.filter(draft => draft.id !== id),
       pages: { ...old.pages, [id]: undefined },
@@ -121,10 +132,15 @@ export async function openDrafts(userId: string): Promise<Drafts> {
     await disk.remove(id);
   }
 
-  for (const draft of await disk.readDrafts()) show(draft, await disk.readPages(draft.id));
+  for (const { draft, pages, hasLostRows } of onDisk.opened) {
+    show(draft, pages);
+    if (hasLostRows) withLostRows.add(draft.id);
+  }
 
   return {
     state,
+    damaged,
+    hasLostRows: id => withLostRows.has(id),
     find,
     pagesOf,
     hasRow,

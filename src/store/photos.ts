@@ -13,10 +13,12 @@ export type Photos = {
   sweep: () => Promise<void>;
 };
 
-async function neededPhotoIds(): Promise<Set<string>> {
+/** Null while a damaged draft or item hides which photos it needs. */
+async function neededPhotoIds(): Promise<Set<string> | null> {
   // Drafts are read first: a report that is being saved is in the outbox before it leaves them.
   const drafts = await readEveryonesDrafts();
   const items = await readEveryonesProgress();
+  if (!drafts.every(draft => draft !== null) || !items.every(item => item !== null)) return null;
 
   return new Set([
     ...drafts.flatMap(draft => (draft.kind === "report" ? draft.photoIds : [])),
@@ -35,6 +37,7 @@ export function createPhotos({ photos }: Device): Photos {
 
   async function sweep(): Promise<void> {
     const needed = await neededPhotoIds();
+    if (!needed) return;
 
     for (const id of await photos.list()) {
       if (!needed.has(id)) await photos.remove(id);

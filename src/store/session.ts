@@ -3,7 +3,6 @@ import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { revokeToken } from "../api/auth";
-import { clearStoredCache } from "../api/cache";
 import { createApi } from "../api/client";
 import { ignore, messageOf } from "../lib/errors";
 import { readStored, removeStored, writeStored } from "../storage/disk";
@@ -60,7 +59,6 @@ export function createSession(phone: PhoneServices): Session {
     await Promise.allSettled([
       removeStored([USER_KEY]),
       device.keychain.remove(),
-      clearStoredCache(),
       device.files.clear(),
     ]);
     state.setState({ status: "signed_out", ...how }, true);

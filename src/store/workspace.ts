@@ -48,7 +48,7 @@ export async function openWorkspace(phone: PhoneServices, signIn: SignIn): Promi
   const [drafts, outbox, { queryClient, storeNow }] = await Promise.all([
     openDrafts(user.id),
     openOutbox(user.id),
-    openCache(user.id, ended),
+    openCache(user.id, device.files, ended),
   ]);
   const copies = openCopies({ api, queryClient, files: device.files, userId: user.id, ended });
   const refresher = createRefresher({

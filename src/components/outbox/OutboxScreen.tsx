@@ -1,5 +1,6 @@
 import { countOf } from "@baton/domain";
 import type { ReactNode } from "react";
+import { useDamagedWork } from "../../hooks/useDamagedWork";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useOutboxActions } from "../../hooks/useOutboxActions";
@@ -7,6 +8,7 @@ import { useWorkspace } from "../../hooks/useWorkspace";
 import { isStuck, maySetAside, type OutboxItem } from "../../outbox/item";
 import { kindOf } from "../../outbox/kinds/table";
 import { findBlockers } from "../../outbox/order";
+import type { DamagedWork } from "../../storage/damaged-work";
 import { formatRecentTime } from "../../views/dates";
 import { describeItem, whyUnsent } from "../../views/outbox/item-words";
 import { joinDetails } from "../../views/wording";
@@ -18,6 +20,7 @@ import { Header } from "../ui/Header";
 import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { Tile } from "../ui/Tile";
+import { DamagedWorkRow } from "./DamagedWorkRow";
 
 function ItemRow({ item, blocker }: { item: OutboxItem; blocker?: OutboxItem }): ReactNode {
   const today = useLocalDay();
@@ -53,6 +56,7 @@ function ItemRow({ item, blocker }: { item: OutboxItem; blocker?: OutboxItem }):
 export function OutboxScreen(): ReactNode {
   const { flush } = useWorkspace();
   const items = useOutbox();
+  const damaged = useDamagedWork();
   const blockers = findBlockers(items);
   const queued = items.filter(item => item.state === "queued");
 
@@ -60,8 +64,9 @@ export function OutboxScreen(): ReactNode {
     <Screen>
       <Header title="Outbox" />
 
-      <CardList
+      <CardList<OutboxItem | DamagedWork>
         sections={[
+          countedSection("Damaged on this phone", damaged),
           countedSection(
             "Refused",
             items.filter(item => item.state === "refused"),
@@ -73,7 +78,13 @@ export function OutboxScreen(): ReactNode {
           countedSection("Waiting to send", queued),
         ]}
         keyOf={item => item.clientId}
-        renderRow={item => <ItemRow item={item} blocker={blockers.get(item.clientId)} />}
+        renderRow={item =>
+          "work" in item ? (
+            <ItemRow item={item} blocker={blockers.get(item.clientId)} />
+          ) : (
+            <DamagedWorkRow work={item} />
+          )
+        }
         empty={
           <EmptyState
             icon="check"

@@ -2,6 +2,7 @@ import { countOf } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useDamagedWork } from "../../hooks/useDamagedWork";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useOutbox } from "../../hooks/useOutbox";
 import { isStuck } from "../../outbox/item";
@@ -14,10 +15,11 @@ import { Text } from "../ui/Text";
 export function SyncBanner(): ReactNode {
   const palette = usePalette();
   const items = useOutbox();
+  const damaged = useDamagedWork();
   const isOffline = useIsOffline();
 
   const queued = items.filter(item => item.state === "queued");
-  const stuck = items.filter(isStuck).length;
+  const stuck = items.filter(isStuck).length + damaged.length;
   const tone = stuck > 0 ? "danger" : "warning";
   const backgroundColor = stuck > 0 ? tint(palette.danger) : palette.banner;
 

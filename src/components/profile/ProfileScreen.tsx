@@ -2,6 +2,7 @@ import { countOf } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
+import { useDamagedWork } from "../../hooks/useDamagedWork";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useServices } from "../../hooks/useServices";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
@@ -33,7 +34,7 @@ export function ProfileScreen(): ReactNode {
   const { drafts } = useWorkspace();
   const user = useUser();
   const { scanSound } = useStore(preferences.state);
-  const unsent = useOutbox().filter(isUnsent).length;
+  const unsent = useOutbox().filter(isUnsent).length + useDamagedWork().length;
 
   async function signOut(): Promise<void> {
     const message = signOutWarning(unsent, drafts.state.getState().drafts.length);
