@@ -16,7 +16,7 @@ import { useWorkspace } from "./useWorkspace";
  */
 export function useBatchQuestions(draft: ScanDraft, rules: ScanRules): () => Promise<boolean> {
   const { drafts } = useWorkspace();
-  const fleet = useFleet();
+  const fleet = useFleet(draft.id);
   const today = useLocalDay();
   const { keepRows, removeRows } = useDraftEditing(draft);
 

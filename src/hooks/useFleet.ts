@@ -4,16 +4,17 @@ import { useDirectory } from "./useDirectory";
 import { usePendingWork } from "./useOutbox";
 import { useUser, useWorkspace } from "./useWorkspace";
 
-export function useFleet(): FleetView {
+/** A flow passes its draft's id, so that edited work isn't checked against the work behind it. */
+export function useFleet(draftId?: string): FleetView {
   const { data: copy } = useQuery(useWorkspace().copies.fleet);
   const { data: directory } = useDirectory();
   const userId = useUser().id;
-  const unsentWork = usePendingWork("fleet");
+  const unsentWork = usePendingWork("fleet", draftId);
 
   return viewFleet({ copy, directory, userId, unsentWork });
 }
 
-/** When the server last vouched for the phone's copy of the fleet, or null if there is none. */
+/** When the server last confirmed the phone's copy of the fleet, or null if there is none. */
 export function useFleetCheckedAt(): number | null {
   const { data, dataUpdatedAt } = useQuery(useWorkspace().copies.fleet);
   return data ? dataUpdatedAt : null;

@@ -19,11 +19,19 @@ export function useItemsNotIn(copyName: CopyName): OutboxItem[] {
   return notIn(copyName, useOutbox());
 }
 
-/** The user's work that this copy doesn't include yet. A failed attempt doesn't change it. */
-export function usePendingWork(copyName: CopyName): Work[] {
+function queuedBefore(clientId: string | undefined, items: OutboxItem[]): OutboxItem[] {
+  const index = items.findIndex(item => item.clientId === clientId);
+  return index === -1 ? items : items.slice(0, index);
+}
+
+/**
+ * The user's work that this copy doesn't include yet. A failed attempt doesn't change it.
+ * For a draft that was reopened from the outbox, only the work that was queued before it.
+ */
+export function usePendingWork(copyName: CopyName, draftId?: string): Work[] {
   return useStore(
     useWorkspace().outbox.state,
-    useShallow(state => pendingWork(notIn(copyName, state.items))),
+    useShallow(state => pendingWork(notIn(copyName, queuedBefore(draftId, state.items)))),
   );
 }
 

@@ -1,5 +1,6 @@
 import type { Item, Serial } from "@baton/domain";
 import type { Draft } from "../storage/draft";
+import { isUnsent, type OutboxItem } from "./item";
 import { itemsOf, kindOf } from "./kinds/table";
 import { draftOf, type Work } from "./work";
 
@@ -23,8 +24,27 @@ function hasOtherParties(before: Draft | undefined, after: Draft): boolean {
   return before.direction !== after.direction || before.counterpart?.id !== after.counterpart?.id;
 }
 
-/** Whether the draft has the same parties as this work, and no headset that it lacks. */
-export function isCorrectionOf(work: Work, draft: Draft, rows: Item[]): boolean {
-  const confirmed = new Set(itemsOf(work).map(item => item.serial));
-  return !hasOtherParties(draftOf(work), draft) && rows.every(row => confirmed.has(row.serial));
+function isWaitedFor(refused: OutboxItem, rows: Item[], items: OutboxItem[]): boolean {
+  const serials = new Set(rows.map(row => row.serial));
+  const later = items.filter(item => isUnsent(item) && item.position > refused.position);
+
+  // Work that holds nothing back, such as a damage report, may have been done during the edit.
+  return later.some(
+    ({ work }) => kindOf(work).holdsBackSerials && work.serials.some(serial => serials.has(serial)),
+  );
+}
+
+/**
+ * Whether an edit of refused work could describe something that is happening now. With later work
+ * waiting on its headsets it can't, since it came before that work.
+ */
+export function mayBeNewEvent(draft: Draft, rows: Item[], items: OutboxItem[]): boolean {
+  const refused = items.find(item => item.clientId === draft.id);
+  if (!refused) return false;
+
+  const confirmed = new Set(itemsOf(refused.work).map(item => item.serial));
+  const addsHeadsets = rows.some(row => !confirmed.has(row.serial));
+  const isChanged = addsHeadsets || hasOtherParties(draftOf(refused.work), draft);
+
+  return isChanged && !isWaitedFor(refused, rows, items);
 }

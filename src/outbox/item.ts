@@ -1,7 +1,5 @@
-import type { Problem } from "@baton/domain";
+import type { Problem, Saved } from "@baton/domain";
 import type { Work } from "./work";
-
-export type { Work };
 
 export type Progress = {
   clientId: string;
@@ -18,6 +16,8 @@ export type Progress = {
   photos: { id: string; url: string | null }[];
   /** The names of the phone's copies that already include this sent item. */
   includedIn?: string[];
+  /** Of a sent item: the headsets that, by the server's reply, are not with its receiver. */
+  leftElsewhere?: Saved["leftElsewhere"];
 };
 
 export type OutboxItem = Progress & { work: Work };

@@ -1,4 +1,4 @@
-import { savedSchema } from "@baton/domain";
+import { savedSchema, type Saved } from "@baton/domain";
 import type { Api } from "../api/client";
 import { uploadPhoto } from "../api/damage";
 import { CallFailure } from "../api/failure";
@@ -34,11 +34,11 @@ async function uploadPhotos(
 }
 
 /** Sends one item, its photos first. */
-export async function sendItem(context: SendContext, item: OutboxItem): Promise<void> {
+export async function sendItem(context: SendContext, item: OutboxItem): Promise<Saved> {
   const { work } = item;
 
   const photoUrls = await uploadPhotos(context, item);
   const body = photoUrls.length > 0 ? { ...work.payload, photoUrls } : work.payload;
 
-  await context.api.sendQueued(kindOf(work).path(work), body, savedSchema);
+  return context.api.sendQueued(kindOf(work).path(work), body, savedSchema);
 }

@@ -28,12 +28,21 @@ export function CounterpartStep({ draft, directory, onChosen }: Props): ReactNod
   ];
 
   async function choose({ counterpart, name }: Party): Promise<void> {
+    if (direction === draft.direction && counterpart.id === draft.counterpart?.id)
+      return onChosen();
+
     const title = handoffTitle(direction, name);
     const serials = (await drafts.rowsOf(draft.id)).map(row => row.serial);
 
     // An acceptance or an override that was given for other parties doesn't carry over.
     await drafts.changeRows(draft.id, serials, { override: undefined });
-    await drafts.save(draft, { direction, counterpart, title, acceptance: null });
+    await drafts.save(draft, {
+      direction,
+      counterpart,
+      title,
+      acceptance: null,
+      sentCode: undefined,
+    });
     onChosen();
   }
 

@@ -1,7 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { openAs } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
-import { acceptAsBorrower, acceptWithCode, startHandoff } from "../../../testing/flows";
+import {
+  acceptAsBorrower,
+  acceptWithCode,
+  reportDamage,
+  startHandoff,
+} from "../../../testing/flows";
 import { A, B } from "../../../testing/inputs";
 import { eventually, scan, see, seeNo, tap, type } from "../../../testing/user";
 
@@ -20,13 +25,26 @@ async function offerToCarrier() {
   return phone;
 }
 
-it("opens from a task straight at the scanner, and closes the task", async () => {
-  const { east, carrier, keeper } = company;
+async function openAPickupTask() {
+  const { east, carrier } = company;
   const sides = { from_type: "site", from_id: east.id, to_type: "staff", to_id: carrier.id };
   await company.assign(carrier, "handoff", await company.insert("handoffs", sides));
   const phone = await openAs(company, carrier);
 
   await tap("Receive from East Depot");
+  return phone;
+}
+
+it("opens from a task straight at the scanner", async () => {
+  await openAPickupTask();
+
+  await see("Scan at least one headset.");
+});
+
+it("closes the task that it was opened from", async () => {
+  const { carrier, keeper } = company;
+  const phone = await openAPickupTask();
+
   await scan(phone, A);
   await tap("Review and confirm");
   await acceptWithCode(company, keeper);
@@ -96,9 +114,38 @@ it("wants a new code when a headset is added after the acceptance", async () => 
   await see("Cas Visser has to accept first.");
 });
 
-it("lets staff accept by name only without signal, and that is flagged", async () => {
-  const phone = await offerToCarrier();
+it("wants a new code when a condition is changed after the acceptance", async () => {
+  await offerToCarrier();
+  await acceptWithCode(company, company.carrier);
+
+  await tap("Back");
+  await reportDamage(A);
+  await tap("Review and confirm");
+
+  await see("Cas Visser has to accept first.");
+});
+
+it("still takes the code after going back to look at the list", async () => {
+  await offerToCarrier();
+  await tap("Send a code to Cas Visser");
+  await see(/^We sent a code/);
+
+  await tap("Back");
+  await tap("Review and confirm");
+  await type("Six-digit code", await company.codeFor(company.carrier));
+
+  await see("Accepted by Cas Visser");
+});
+
+it("doesn't let staff accept by name while a code can be sent", async () => {
+  await offerToCarrier();
+  await see("Send a code to Cas Visser");
+
   await seeNo("Accept by name instead");
+});
+
+it("flags a handoff that staff accepted by name, without signal", async () => {
+  const phone = await offerToCarrier();
 
   phone.setSignal(false);
   await tap("Accept by name instead");

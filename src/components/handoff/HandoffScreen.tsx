@@ -57,7 +57,7 @@ type Props = { draft: HandoffDraft; party: Party; onBack?: () => void };
 
 function ScanAndAccept({ draft, party, onBack }: Props): ReactNode {
   const user = useUser();
-  const fleet = useFleet();
+  const fleet = useFleet(draft.id);
   const [isAccepting, setIsAccepting] = useState(false);
 
   const sides = handoffSides(draft.direction, staffAsHolder(user), party.holder);

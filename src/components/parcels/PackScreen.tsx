@@ -2,7 +2,6 @@ import { staffAsHolder, type Site } from "@baton/domain";
 import { Redirect } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useBatchQuestions } from "../../hooks/useBatchQuestions";
-import { useCorrectedWork } from "../../hooks/useCorrectedWork";
 import { useDirectory } from "../../hooks/useDirectory";
 import { useFleet } from "../../hooks/useFleet";
 import { useParcelDraft } from "../../hooks/useParcelDraft";
@@ -64,10 +63,9 @@ type PackingProps = {
 
 function Packing({ draft, destination, onBack }: PackingProps): ReactNode {
   const { connection } = useServices();
-  const { drafts, submit } = useWorkspace();
+  const { drafts, outbox, submit } = useWorkspace();
   const user = useUser();
-  const fleet = useFleet();
-  const corrected = useCorrectedWork(draft);
+  const fleet = useFleet(draft.id);
 
   const rules = moveRules({
     record: "parcel",
@@ -82,7 +80,11 @@ function Packing({ draft, destination, onBack }: PackingProps): ReactNode {
     if (!(await askBatchQuestions())) return;
 
     const items = (await drafts.rowsOf(draft.id)).map(rowToItem);
-    const original = corrected && confirmationOf(corrected);
+
+    const refused = outbox.find(draft.id);
+    // ScanStep may have asked "then or now" since this was rendered.
+    const { happenedNow } = await drafts.latest(draft);
+    const original = refused && !happenedNow ? confirmationOf(refused.work) : null;
     const packedAt = original?.confirmedAt ?? connection.now();
 
     await submit(packParcelWork(draft, items, destination.id, packedAt));

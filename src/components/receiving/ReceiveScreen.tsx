@@ -42,9 +42,9 @@ function ReceiveFlow({ list, draftId }: { list: PackingList; draftId?: string })
     }),
   );
 
-  const unsentWork = usePendingWork("packingLists");
+  const unsentWork = usePendingWork("packingLists", draft.id);
   const allLists = usePackingLists();
-  const fleet = useFleet();
+  const fleet = useFleet(draft.id);
   const shipment = viewShipment(list, unsentWork);
   const rules = receiptRules(shipment, allLists, fleet);
 

@@ -7,6 +7,7 @@ import { useDiscardDraft } from "../../hooks/useDiscardDraft";
 import { usePages } from "../../hooks/useDraft";
 import { useKeyboardShown } from "../../hooks/useKeyboardShown";
 import { useScanning } from "../../hooks/useScanning";
+import { useThenOrNow } from "../../hooks/useThenOrNow";
 import type { ScanDraft } from "../../storage/draft";
 import { space } from "../../theme/theme";
 import type { Filter } from "../../views/scanning/listing";
@@ -37,6 +38,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
   const pages = usePages(draft.id);
   const { outcome, scan, check, undo } = useScanning(draft, rules);
   const discardDraft = useDiscardDraft();
+  const settleThenOrNow = useThenOrNow(draft);
   const [filter, setFilter] = useState<Filter>("scanned");
   const [search, setSearch] = useState("");
   const isTyping = useKeyboardShown();
@@ -44,6 +46,10 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
   const { goal } = rules;
   const tally = tallyRows(pages, rules);
   const needsAScan = !goal && tally.rows === 0;
+
+  async function next(): Promise<void> {
+    if (await settleThenOrNow()) await onNext();
+  }
 
   async function discard(): Promise<void> {
     if (await discardDraft(draft.id)) closeScreen();
@@ -80,7 +86,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
 
       {!isTyping && (
         <ActionBar hint={needsAScan ? "Scan at least one headset." : undefined}>
-          <Button look="main" label={nextLabel} disabled={needsAScan} onPress={onNext} />
+          <Button look="main" label={nextLabel} disabled={needsAScan} onPress={next} />
         </ActionBar>
       )}
     </Screen>
