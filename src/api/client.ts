@@ -30,7 +30,9 @@ type Upload = { clientId: string; file: Blob };
 export type Api = {
   /** Sends the ETag of its last answer to the same path, so an unchanged answer has no body. */
   get: <T>(path: string, schema: ZodType<T>) => Promise<T>;
-  /** Gives `held` back when the server's copy is the same. A large reply gets time for its size. */
+  /** Like `get`, for an answer that is kept for offline use. A large one gets time for its size. */
+  getCopy: <T>(path: string, schema: ZodType<T>) => Promise<T>;
+  /** Like `getCopy`, for a caller that stores the ETag. Gives `held` back if nothing has changed. */
   getIfChanged: <T>(path: string, schema: ZodType<T>, held?: WithEtag<T>) => Promise<WithEtag<T>>;
   send: <T>(method: Call["method"], path: string, body: object, schema: ZodType<T>) => Promise<T>;
   /** These two are the outbox's, and get time for the size of what they send. */
@@ -135,17 +137,18 @@ export function createApi(
 
   const lastAnswers = new Map<string, WithEtag<unknown>>();
 
-  return {
-    async get<T>(path: string, schema: ZodType<T>) {
-      const answer = await getUnlessHeld(
-        { path },
-        schema,
-        lastAnswers.get(path) as WithEtag<T> | undefined,
-      );
+  async function getWithLastEtag<T>(call: Omit<Call, "method">, schema: ZodType<T>): Promise<T> {
+    const last = lastAnswers.get(call.path) as WithEtag<T> | undefined;
+    const answer = await getUnlessHeld(call, schema, last);
 
-      lastAnswers.set(path, answer);
-      return answer.value;
-    },
+    lastAnswers.set(call.path, answer);
+    return answer.value;
+  }
+
+  return {
+    get: (path, schema) => getWithLastEtag({ path }, schema),
+
+    getCopy: (path, schema) => getWithLastEtag({ path, downloadTimeoutMs: timeToDownload }, schema),
 
     getIfChanged: (path, schema, held) =>
       getUnlessHeld({ path, downloadTimeoutMs: timeToDownload }, schema, held),

@@ -6,7 +6,7 @@ import type { Api } from "./client";
 export function directoryQuery(api: Api): UseQueryOptions<Directory> {
   return queryOptions<Directory>({
     queryKey: ["directory"],
-    queryFn: () => api.get("/directory", directorySchema),
+    queryFn: () => api.getCopy("/directory", directorySchema),
     staleTime: 60_000,
     meta: KEEP_OFFLINE,
   });

@@ -13,7 +13,7 @@ import { writeOnline } from "./write";
 export function noticesQuery(api: Api): UseQueryOptions<{ notices: Notice[] }> {
   return queryOptions<{ notices: Notice[] }>({
     queryKey: ["notices"],
-    queryFn: () => api.get("/notices", noticesReplySchema),
+    queryFn: () => api.getCopy("/notices", noticesReplySchema),
     meta: KEEP_OFFLINE,
   });
 }

@@ -6,7 +6,7 @@ import type { Api } from "./client";
 export function tasksQuery(api: Api): UseQueryOptions<TasksReply> {
   return queryOptions<TasksReply>({
     queryKey: ["tasks"],
-    queryFn: () => api.get("/tasks", tasksReplySchema),
+    queryFn: () => api.getCopy("/tasks", tasksReplySchema),
     meta: KEEP_OFFLINE,
   });
 }

@@ -79,7 +79,7 @@ export async function sendCode(
   try {
     await mailer.send(challenge.mail(code));
   } catch (cause) {
-    // A code that never left neither replaces the last one nor counts towards the hour's limit.
+    // A code that wasn't mailed must not replace the last one, or count towards the hour's limit.
     await store.transaction(tx => tx.oneTimeCodes.delete({ number }));
 
     const message = "The code couldn't be e-mailed. Try again shortly.";
@@ -89,7 +89,7 @@ export async function sendCode(
   return { expiresAt };
 }
 
-/** A wrong code gives null rather than throwing, which would undo the counting of it. */
+/** A wrong code gives null rather than throwing, which would roll back the count of tries. */
 async function tryCode(
   tx: Transaction,
   challenge: Challenge,

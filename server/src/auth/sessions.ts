@@ -41,7 +41,7 @@ export async function authenticate(
     throw new Refusal(401, { code: "signed_out", message: "You are signed out. Sign in again." });
   }
 
-  // Kept only to the hour, so that most calls write nothing.
+  // Updated at most once an hour, so that most calls write nothing.
   if (session.lastUsedAt < ago(HOUR)) {
     await store.transaction(tx => tx.sessions.update({ tokenHash }, { lastUsedAt: now() }));
   }

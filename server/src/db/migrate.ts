@@ -10,7 +10,7 @@ const migrationsFolder = fileURLToPath(new URL("migrations", import.meta.url));
 
 export function migrateDatabase(databaseUrl: string): Promise<void> {
   return withConnection(databaseUrl, async client => {
-    // Two deployments may start at once. The lock goes with the connection.
+    // Two deployments may start at once. The lock is released when the connection closes.
     await client.query("select pg_advisory_lock(hashtextextended('migrate', 0))");
     await migrate(drizzle({ client }), { migrationsFolder });
   });

@@ -8,7 +8,7 @@ export class NoConnectionError extends Error {
 }
 
 // SQLSTATE classes: connection, sign-in, no such database, deadlock, resources, not ready, shutdown.
-const PASSING_TROUBLE = /^(08|28|3D|40|53|55|57)/;
+const TEMPORARY_ERRORS = /^(08|28|3D|40|53|55|57)/;
 
 /** True when the same request may well succeed later. */
 export function isDatabaseAway(error: unknown): boolean {
@@ -16,5 +16,5 @@ export function isDatabaseAway(error: unknown): boolean {
   if (!(error instanceof DrizzleQueryError)) return false;
 
   const { cause } = error;
-  return cause instanceof pg.DatabaseError ? PASSING_TROUBLE.test(cause.code ?? "") : true;
+  return cause instanceof pg.DatabaseError ? TEMPORARY_ERRORS.test(cause.code ?? "") : true;
 }

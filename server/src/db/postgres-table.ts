@@ -6,7 +6,7 @@ import type { Order, TableOf, Where } from "./table";
 
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
-/** "One of no values" needs no trip to the database. */
+/** An empty list of values matches no row, so the query can be skipped. */
 function matchesNothing(where: object): boolean {
   return Object.values(where).some(value => Array.isArray(value) && value.length === 0);
 }
@@ -32,7 +32,7 @@ export function postgresTable<Definition extends PgTable>(
       .$dynamic();
     const limited = order.limit === undefined ? query : query.limit(order.limit);
 
-    // This strength still lets others insert rows that refer to the locked ones.
+    // Unlike FOR UPDATE, this lets others insert rows that refer to the locked ones.
     return lock ? limited.for("no key update") : limited;
   }
 

@@ -30,7 +30,7 @@ function openPool(databaseUrl: string): pg.Pool {
     connectionTimeoutMillis: 10_000,
     // A new connection costs more than most calls, and a warehouse is quiet for minutes at a time.
     idleTimeoutMillis: 600_000,
-    // Left to itself, the system takes two hours to notice that the database's machine is gone.
+    // Without keep-alives, TCP takes two hours to notice that the database's machine is gone.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     statement_timeout: 60_000,
@@ -38,8 +38,8 @@ function openPool(databaseUrl: string): pg.Pool {
     idle_in_transaction_session_timeout: 60_000,
   });
 
-  // Unheard, these events would end the process. The query that was cut off fails by itself,
-  // and the pool replaces the connection.
+  // Without listeners, these events would crash the process. The query that was cut off fails by
+  // itself, and the pool replaces the connection.
   pool.on("error", () => undefined);
   pool.on("connect", client => client.on("error", () => undefined));
 

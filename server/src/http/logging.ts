@@ -10,7 +10,7 @@ export type LogOptions = Pick<FastifyLoggerOptions, "level" | "stream">;
 
 type LoggedError = { type: string; message: string; stack: string; cause?: LoggedError };
 
-const TELLING_FIELDS = ["code", "responseCode", "table", "column", "constraint", "routine"];
+const SAFE_ERROR_FIELDS = ["code", "responseCode", "table", "column", "constraint", "routine"];
 
 /**
  * A failed query's message lists its parameters, and the database and the mail server quote what
@@ -21,7 +21,7 @@ function safeMessage(error: Error): string {
   if (!("code" in error)) return error.message;
 
   return Object.entries(error)
-    .filter(([field, value]) => TELLING_FIELDS.includes(field) && value !== undefined)
+    .filter(([field, value]) => SAFE_ERROR_FIELDS.includes(field) && value !== undefined)
     .map(([field, value]) => `${field} ${String(value)}`)
     .join(", ");
 }
@@ -50,7 +50,7 @@ export function withoutSecrets(options: LogOptions | true): FastifyLoggerOptions
   };
 }
 
-/** Fastify's own two lines must be joined by their id to tell which call got which answer. */
+/** By default Fastify logs a request and its status on separate lines, which is hard to search. */
 export class OneLinePerRequest extends LogController {
   override incomingRequest(request: FastifyRequest): void {
     request.log.debug({ req: request }, "incoming request");

@@ -13,7 +13,7 @@ function fieldsOf(input: unknown): unknown[] {
 }
 
 /** Zod checks every entry before it counts them, and a few megabytes can hold millions. */
-function cutEndlessLists(input: unknown): void {
+function truncateLongLists(input: unknown): void {
   const fields = fieldsOf(input);
 
   for (const value of [...fields, ...fields.flatMap(fieldsOf)]) {
@@ -54,7 +54,7 @@ export const validateWithZod: FastifySchemaCompiler<z.ZodType> = ({ schema }) =>
   const compiled = z.compile(schema);
 
   return (input: unknown) => {
-    cutEndlessLists(input);
+    truncateLongLists(input);
 
     const result = compiled.safeParse(input, { error: plainSentence, reportInput: true });
     return result.success ? { value: result.data } : { error: refusalFor(result.error.issues) };

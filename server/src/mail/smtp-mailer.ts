@@ -1,19 +1,19 @@
 import { createTransport } from "nodemailer";
 import type { Mailer } from "./mailer";
 
-// Shorter than the 15 s that a phone waits, so that it hears of the failure.
-const PATIENCE_MS = "10000";
+// Shorter than the 15 s that a phone waits, so that the phone gets the error.
+const SMTP_TIMEOUT_MS = "10000";
 
 const CONNECTION_OPTIONS = {
   requireTLS: "true",
   ignoreTLS: "false",
   opportunisticTLS: "false",
-  connectionTimeout: PATIENCE_MS,
-  greetingTimeout: PATIENCE_MS,
-  socketTimeout: PATIENCE_MS,
+  connectionTimeout: SMTP_TIMEOUT_MS,
+  greetingTimeout: SMTP_TIMEOUT_MS,
+  socketTimeout: SMTP_TIMEOUT_MS,
 };
 
-/** Connects anew for each message, so it needs no mending after the mail server was away. */
+/** Connects anew for each message, so there is no broken connection after a mail outage. */
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const url = new URL(smtpUrl);
   for (const [name, value] of Object.entries(CONNECTION_OPTIONS)) url.searchParams.set(name, value);

@@ -27,7 +27,7 @@ const everyName = sql`(
 ) as names`;
 
 export function nameQueries(db: Database): NameQueries {
-  // Shown the list itself, PostgreSQL would plan anew each time for its length.
+  // The subquery hides the list's length, for which PostgreSQL would otherwise replan every call.
   const wanted = sql`(select ${sql.placeholder("ids")}::uuid[])`;
 
   const names = db

@@ -19,7 +19,7 @@ const user = {
 };
 
 export function userQueries(db: Database): UserQueries {
-  // Prepared, since every call pays for it.
+  // Prepared, since it runs on every request.
   const session = db
     .select({ user, lastUsedAt: sessions.lastUsedAt })
     .from(sessions)
