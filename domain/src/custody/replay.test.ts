@@ -1,46 +1,21 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import type { Holder } from "../schemas/custody";
-import { replayCustody, type ReplayEvent } from "./custody-replay";
+import { arcade, cal, cleo, depot, event, handoff, holderAfter, receipt, replay } from "./testing/events";
 
-const depot: Holder = { type: "site", id: "depot" };
-const arcade: Holder = { type: "site", id: "arcade" };
-const cal: Holder = { type: "staff", id: "cal" };
-const cleo: Holder = { type: "staff", id: "cleo" };
-
-type Recorded = Omit<ReplayEvent, "arrival">;
-
-function handoff(hour: number, from: Holder | null, to: Holder, performedBy = "cal"): Recorded {
-  const confirmedAt = new Date(Date.UTC(2026, 2, 2) + hour * 3_600_000).toISOString();
-  return { confirmedAt, from, to, performedBy, creates: false };
-}
-
-function receipt(hour: number): Recorded {
-  return { ...handoff(hour, null, depot, "kim"), creates: true };
-}
-
-function replay(inOrderOfArrival: Recorded[]) {
-  return replayCustody(inOrderOfArrival.map((event, arrival) => ({ ...event, arrival })));
-}
-
-function holderAfter(...inOrderOfArrival: Recorded[]) {
-  return replay(inOrderOfArrival).decisive?.to;
-}
-
-function inAnyOrder(events: Recorded[]) {
+function inAnyOrder(events) {
   return fc.shuffledSubarray(events, { minLength: events.length });
 }
 
 it("doesn't let a 09:00 pickup that syncs late undo a 10:00 delivery", () => {
-  expect(holderAfter(receipt(8), handoff(10, cal, arcade), handoff(9, depot, cal))).toBe(arcade);
+  expect(holderAfter(receipt(8), handoff(10, cal, arcade), handoff(9, depot, cal))).toBe(arcade.id);
 });
 
 it("starts from the receipt even when a slow clock dates a handoff before it", () => {
-  expect(holderAfter(receipt(8), handoff(7, depot, cal))).toBe(cal);
+  expect(holderAfter(receipt(8), handoff(7, depot, cal))).toBe(cal.id);
 });
 
 it("takes events of the same moment in order of arrival", () => {
-  expect(holderAfter(receipt(8), handoff(9, depot, cal), handoff(9, cal, cleo))).toBe(cleo);
+  expect(holderAfter(receipt(8), handoff(9, depot, cal), handoff(9, cal, cleo))).toBe(cleo.id);
 });
 
 it("finds the same holder in whatever order a chain of handoffs arrives", () => {
@@ -60,7 +35,7 @@ it("finds the same holder in whatever order a chain of handoffs arrives", () => 
 
   fc.assert(
     fc.property(arrivals, ({ lastStop, events }) => {
-      expect(holderAfter(...events)).toBe(lastStop);
+      expect(holderAfter(...events)).toBe(lastStop.id);
     }),
     { seed: 4471, numRuns: 500 },
   );
@@ -72,30 +47,74 @@ describe("a pickup that both parties recorded", () => {
   it("leaves the headset at the borrower, whichever record arrives first", () => {
     fc.assert(
       fc.property(inAnyOrder([...delivered, handoff(11, depot, cal, "kim")]), events => {
-        expect(holderAfter(...events)).toBe(arcade);
+        expect(holderAfter(...events)).toBe(arcade.id);
       }),
       { seed: 4471 },
     );
   });
 
   it("keeps the second record in the history", () => {
-    const { steps } = replay([...delivered, handoff(11, depot, cal, "kim")]);
+    const steps = replay([...delivered, handoff(11, depot, cal, "kim")]);
 
-    expect(steps.map(step => step.passedOver)).toEqual([false, false, false, true]);
+    expect(steps.map(step => step.effect)).toEqual(["moved", "moved", "moved", "repeated"]);
   });
 
   it("is one handoff for 12 hours and no longer", () => {
-    expect(holderAfter(...delivered, handoff(21, depot, cal, "kim"))).toBe(arcade);
-    expect(holderAfter(...delivered, handoff(21.01, depot, cal, "kim"))).toBe(cal);
+    expect(holderAfter(...delivered, handoff(21, depot, cal, "kim"))).toBe(arcade.id);
+    expect(holderAfter(...delivered, handoff(21.01, depot, cal, "kim"))).toBe(cal.id);
   });
 
   it("is a new handoff when the same person records it again", () => {
-    expect(holderAfter(...delivered, handoff(11, depot, cal))).toBe(cal);
+    expect(holderAfter(...delivered, handoff(11, depot, cal))).toBe(cal.id);
   });
 
   it("is a new handoff when the headset came back in between", () => {
     expect(
       holderAfter(...delivered, handoff(11, arcade, depot), handoff(12, depot, cal, "kim")),
-    ).toBe(cal);
+    ).toBe(cal.id);
+  });
+
+  it("is a new handoff when its recorder has moved the headset since the other's record", () => {
+    const events = [receipt(8), handoff(9, depot, cal, "kim"), handoff(10, cal, arcade)];
+
+    expect(holderAfter(...events, handoff(11, depot, cal))).toBe(cal.id);
+  });
+
+  it("is a new handoff when both had already recorded the first", () => {
+    const byBoth = [receipt(8), handoff(9, depot, cal, "kim"), handoff(9.1, depot, cal)];
+
+    expect(holderAfter(...byBoth, handoff(10, cal, arcade), handoff(11, depot, cal, "kim"))).toBe(cal.id);
+  });
+});
+
+describe("a headset that enters the fleet twice", () => {
+  it("ends where the later receipt has it, whichever arrives first", () => {
+    const later = event("receipt", 10, null, arcade, { shipmentId: "other" });
+
+    expect(holderAfter(later, receipt(8))).toBe(arcade.id);
+  });
+
+  it("isn't moved by an import that came after its receipt", () => {
+    expect(holderAfter(event("import", 10, null, arcade), receipt(8))).toBe(depot.id);
+  });
+
+  it("isn't brought back by a colleague's receipt of the same shipment", () => {
+    expect(holderAfter(receipt(8), handoff(9, depot, cal), receipt(10))).toBe(cal.id);
+  });
+});
+
+describe("a struck handoff", () => {
+  const struck = { ...handoff(9, depot, cal, "kim"), struckAt: receipt(10).confirmedAt };
+
+  it("takes the other party's record with it", () => {
+    expect(holderAfter(receipt(8), struck, handoff(9.5, depot, cal))).toBe(depot.id);
+  });
+
+  it("leaves a record alone that was made after the strike", () => {
+    expect(holderAfter(receipt(8), struck, handoff(11, depot, cal))).toBe(cal.id);
+  });
+
+  it("leaves later moves standing", () => {
+    expect(holderAfter(receipt(8), struck, handoff(9.5, cal, arcade))).toBe(arcade.id);
   });
 });

@@ -89,6 +89,7 @@ onPostgres(() => {
     borrower,
     keeper,
     carrier,
+    sql,
   }) => {
     await stock(serials);
     const { body: parcel } = await keeper.pack(borrower, serials);
@@ -99,6 +100,9 @@ onPostgres(() => {
     ]);
 
     expect(replies.map(reply => reply.status)).toEqual([200, 200]);
+    expect(await sql("select holder_id from headsets order by serial")).toEqual(
+      serials.map((_, index) => ({ holder_id: index < 300 ? parcel.id : carrier.id })),
+    );
   });
 
   it("honours both decisions on two reports of one headset made at once", async ({

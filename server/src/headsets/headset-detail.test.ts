@@ -22,7 +22,7 @@ onBothStores(() => {
       kind: "handoff",
       fromName: "Harbour Depot",
       toName: "Orbit Arcade",
-      siteName: "Orbit Arcade",
+      siteName: null,
       performedByName: "Kim",
       acceptedBy,
       confirmedAt,
@@ -31,7 +31,36 @@ onBothStores(() => {
       flags: ["override"],
       fromCarton: false,
       passedOver: false,
+      reason: null,
+      strike: null,
+      struck: false,
+      endsMissingMark: false,
     });
+  });
+
+  it("names the warehouse as the last place when a borrower collected it there", async ({
+    stock,
+    warehouse,
+    borrower,
+    keeper,
+  }) => {
+    await stock([A]);
+
+    await keeper.give(borrower, [A], { lat: warehouse.lat + 0.001, lng: warehouse.lng });
+
+    expect((await keeper.headset(A)).lastSiteName).toBe("Harbour Depot");
+  });
+
+  it("names no site for a position that is at neither party's", async ({
+    stock,
+    borrower,
+    keeper,
+  }) => {
+    await stock([A]);
+
+    await keeper.give(borrower, [A], { lat: 50, lng: 5 });
+
+    expect(await keeper.headset(A)).toMatchObject({ lastSiteName: null, lastLat: 50, lastLng: 5 });
   });
 });
 

@@ -48,7 +48,7 @@ export const parcels = pgTable(
     check("parcel_goes_elsewhere", sql`${parcel.originSiteId} <> ${parcel.destinationSiteId}`),
     check(
       "packed_parcel_holds_a_headset",
-      sql`${parcel.status} = 'draft' or cardinality(${parcel.serials}) > 0`,
+      sql`${parcel.status} = 'draft' or cardinality(${parcel.serials} || ${parcel.packedSerials}) > 0`,
     ),
     check(
       "sent_parcel_can_be_traced",

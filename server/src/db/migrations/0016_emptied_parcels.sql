@@ -1,0 +1,2 @@
+ALTER TABLE "parcels" DROP CONSTRAINT "packed_parcel_holds_a_headset";--> statement-breakpoint
+ALTER TABLE "parcels" ADD CONSTRAINT "packed_parcel_holds_a_headset" CHECK ("parcels"."status" = 'draft' or cardinality("parcels"."serials" || "parcels"."packed_serials") > 0);
