@@ -7,7 +7,7 @@ import { migrateDatabase } from "./db/migrate";
 const DERIVED_TABLES = ["fleet_changes", "serial_pages"];
 
 // A shipment's count is worked out again, without the scans that were struck off.
-const DERIVED_COLUMNS = ["received_count"];
+const DERIVED_COLUMNS = ["received_count", "last_passed_over_at"];
 
 const serial = number => `VR2K${String(number).padStart(6, "0")}`;
 
@@ -118,4 +118,12 @@ it("honours the acceptance code in a 1.0 draft", async () => {
   expect(await sql("select accepted_by, flags::text[] from moves where id = $1", [id])).toEqual([
     { accepted_by: "Cas Visser", flags: [] },
   ]);
+});
+
+it("marks a parcel's headset missing that had been settled as not delivered", async () => {
+  const { manager } = await openUpgradedCompany();
+
+  const { missingSince, events } = await manager.headset(serial(3));
+
+  expect(events[0]).toMatchObject({ kind: "missing", confirmedAt: missingSince });
 });

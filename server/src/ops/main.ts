@@ -6,7 +6,8 @@ import { readDatabaseUrl } from "../settings";
 import { parseDueDate, parseReference } from "./arguments";
 import { importHeadsets, type HeadsetsOptions } from "./import-headsets";
 import { importShipment, type ShipmentOptions } from "./import-shipment";
-import { runCommand, type CommandOptions, type Job } from "./run-command";
+import { recheck } from "./recheck";
+import { runCommand, type CommandOptions, type Job, withStore } from "./run-command";
 
 function fail(error: unknown): void {
   // A failed query's own message lists every value sent, and the database's reason is its cause.
@@ -59,6 +60,15 @@ importCommand("import-headsets")
   .action((file: string, options: CommandOptions & HeadsetsOptions) =>
     runImport(options, tx => importHeadsets(tx, file, options)),
   );
+
+program
+  .command("recheck")
+  .description("replay every headset's history, and mend each holder that differs")
+  .option("--dry-run", "show what would happen, and save nothing")
+  .action(async (options: CommandOptions) => {
+    const lines = await withStore(readDatabaseUrl(process.env), store => recheck(store, options));
+    console.log(lines.join("\n"));
+  });
 
 config({ quiet: true });
 await program.parseAsync().catch(fail);

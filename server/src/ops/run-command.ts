@@ -23,18 +23,27 @@ async function runAndRollBack(store: Store, job: Job): Promise<string[]> {
   return [...lines, rollback.message];
 }
 
-/** Does a command's work in one transaction, so that it saves everything or nothing. */
-export async function runCommand(
+export async function withStore(
   databaseUrl: string,
-  { dryRun }: CommandOptions,
-  job: Job,
+  work: (store: Store) => Promise<string[]>,
 ): Promise<string[]> {
   await requireMigrated(databaseUrl);
   const store = createPostgresStore(databaseUrl);
 
   try {
-    return dryRun ? await runAndRollBack(store, job) : await store.transaction(job);
+    return await work(store);
   } finally {
     await store.close();
   }
+}
+
+/** Does a command's work in one transaction, so that it saves everything or nothing. */
+export function runCommand(
+  databaseUrl: string,
+  { dryRun }: CommandOptions,
+  job: Job,
+): Promise<string[]> {
+  return withStore(databaseUrl, store =>
+    dryRun ? runAndRollBack(store, job) : store.transaction(job),
+  );
 }
