@@ -123,7 +123,7 @@ it("honours the acceptance code in a 1.0 draft", async () => {
 it("marks a parcel's headset missing that had been settled as not delivered", async () => {
   const { manager } = await openUpgradedCompany();
 
-  const { missingSince, events } = await manager.headset(serial(3));
+  const { missingSince, events } = await manager.headset(serial(6));
 
   expect(events[0]).toMatchObject({ kind: "missing", confirmedAt: missingSince });
 });

@@ -1,6 +1,40 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { arcade, cal, cleo, depot, event, handoff, holderAfter, receipt, replay } from "./testing/events";
+import { replayCustody } from "./replay";
+
+const depot = { type: "site", id: "depot", kind: "warehouse" };
+const arcade = { type: "site", id: "arcade", kind: "borrower" };
+const cal = { type: "staff", id: "cal", kind: "staff" };
+const cleo = { type: "staff", id: "cleo", kind: "staff" };
+
+function event(kind, hour, from, to, extra = {}) {
+  const confirmedAt = new Date(Date.UTC(2026, 2, 2) + hour * 3_600_000).toISOString();
+  const usual = {
+    performedBy: "kim",
+    condition: null,
+    shipmentId: null,
+    loanId: null,
+    struckAt: null,
+  };
+
+  return { kind, confirmedAt, from, to, ...usual, ...extra };
+}
+
+function handoff(hour, from, to, performedBy = "cal") {
+  return event("handoff", hour, from, to, { performedBy });
+}
+
+function receipt(hour) {
+  return event("receipt", hour, null, depot, { shipmentId: "shipment" });
+}
+
+function replay(inOrderOfArrival) {
+  return replayCustody(inOrderOfArrival.map((each, arrival) => ({ ...each, arrival })));
+}
+
+function holderAfter(...inOrderOfArrival) {
+  return replay(inOrderOfArrival).at(-1)?.after.holder.id;
+}
 
 function inAnyOrder(events) {
   return fc.shuffledSubarray(events, { minLength: events.length });
@@ -83,7 +117,9 @@ describe("a pickup that both parties recorded", () => {
   it("is a new handoff when both had already recorded the first", () => {
     const byBoth = [receipt(8), handoff(9, depot, cal, "kim"), handoff(9.1, depot, cal)];
 
-    expect(holderAfter(...byBoth, handoff(10, cal, arcade), handoff(11, depot, cal, "kim"))).toBe(cal.id);
+    expect(holderAfter(...byBoth, handoff(10, cal, arcade), handoff(11, depot, cal, "kim"))).toBe(
+      cal.id,
+    );
   });
 });
 

@@ -48,9 +48,8 @@ function findStruck<Event extends ReplayEvent>(events: Event[]): Set<Event> {
     const { struckAt } = target;
     if (struckAt === null) return [];
 
-    return events.filter(
-      event => handoffOf.get(event) === handoffOf.get(target) && event.confirmedAt <= struckAt,
-    );
+    const sameHandoff = events.filter(event => handoffOf.get(event) === handoffOf.get(target));
+    return [target, ...sameHandoff.filter(event => event.confirmedAt < struckAt)];
   }
 
   return new Set(events.flatMap(recordsStruckWith));
