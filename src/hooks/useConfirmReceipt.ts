@@ -1,3 +1,4 @@
+import type { Serial } from "@baton/domain";
 import { receiptWork } from "../outbox/kinds/receipt";
 import { countRows, rowToItem, type ReceiptDraft } from "../storage/draft";
 import { askToConfirm } from "../store/question";
@@ -34,7 +35,8 @@ export function useConfirmReceipt(
     // The keeper may have gone on writing the note while the fix was sought.
     const latest = await drafts.latest(draft);
     const items = (await drafts.rowsOf(draft.id)).map(rowToItem);
+    const isCounted = (serial: Serial): boolean => rules.assess(serial).isCounted === true;
 
-    await submit(receiptWork(latest, items, shipment, confirmation));
+    await submit(receiptWork(latest, items, { ...shipment, isCounted }, confirmation));
   };
 }

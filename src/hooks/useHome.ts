@@ -5,6 +5,7 @@ import { tasksQuery } from "../api/tasks";
 import type { HomeRow } from "../views/home/home-row";
 import { homeRows } from "../views/home/home-rows";
 import { useDraftsWhileFocused } from "./useDraft";
+import { useFleet } from "./useFleet";
 import { useOnReturn } from "./useOnReturn";
 import { useItemsNotIn, usePendingWork } from "./useOutbox";
 import { usePackingLists } from "./usePackingLists";
@@ -19,12 +20,21 @@ export function useHome(): { query: QueryResult<TasksReply>; rows: HomeRow[] } {
   const packingLists = usePackingLists();
   const unsentWork = usePendingWork("packingLists");
   const { parcels } = useParcels();
+  const fleet = useFleet();
 
   useOnReturn(() => void refresh());
 
   const tasks = query.data?.tasks;
   return {
     query,
-    rows: homeRows({ ...drafts, tasks: tasks ?? [], items, packingLists, unsentWork, parcels }),
+    rows: homeRows({
+      ...drafts,
+      tasks: tasks ?? [],
+      items,
+      packingLists,
+      unsentWork,
+      parcels,
+      fleet,
+    }),
   };
 }

@@ -1,5 +1,5 @@
 import { isSerial, type Serial } from "../schemas/custody";
-import { buriedKnownSerial, buriedListedSerial, findInside } from "./buried";
+import { findInside } from "./buried";
 import { possibleSerials, type LabelContext } from "./context";
 import { isPalletNumber, isProductNumber, startsWithProductField } from "./gs1";
 
@@ -55,7 +55,7 @@ function runTogetherDoubt(serial: Serial): Doubt | undefined {
 }
 
 function buriedDoubt(serial: Serial, context: LabelContext): Doubt | undefined {
-  const suggestion = buriedListedSerial(serial, context) ?? buriedKnownSerial(serial, context);
+  const suggestion = context.listed?.buriedIn(serial) ?? findInside(serial, context.isKnown);
   return suggestion ? { reason: "buried", suggestion } : undefined;
 }
 
@@ -90,7 +90,7 @@ export function doubtInCarton(serial: Serial, context: LabelContext): Doubt | un
   );
   if (repeated) return { reason: "repeat", suggestion: repeated };
 
-  const buried = buriedListedSerial(serial, context);
+  const buried = context.listed?.buriedIn(serial);
   if (buried) return { reason: "buried", suggestion: buried };
 
   return otherCodeDoubt(serial) ?? typoDoubt(serial, context) ?? unlikeListDoubt(serial, context);

@@ -2,13 +2,15 @@ import type { Serial } from "../schemas/custody";
 
 export type ListedSerials = {
   has: (serial: Serial) => boolean;
-  /** Longest first. */
-  lengths: number[];
+  /** The last listed serial that is a part of this longer text. */
+  buriedIn: (text: string) => Serial | undefined;
   /** No listed serial has this one's length. */
   isUnlike: (serial: Serial) => boolean;
   /** The listed serials that differ from this one only in characters that people confuse. */
   lookAlikesOf: (serial: Serial) => Serial[];
 };
+
+const ENDING_LENGTH = 6;
 
 const digitLike: Record<string, string> = { O: "0", I: "1", L: "1", Z: "2", S: "5", B: "8" };
 
@@ -25,12 +27,27 @@ export function listEntryFor(serial: Serial, list: Pick<ListedSerials, "has">): 
 export function indexListedSerials(serials: Serial[]): ListedSerials {
   const listed = new Set(serials);
   const lengths = new Set(serials.map(serial => serial.length));
+  const longestFirst = [...lengths].sort((one, other) => other - one);
+  const endings = new Set(serials.map(serial => serial.slice(-ENDING_LENGTH)));
   const mayBePrefixed = serials.every(serial => serial.startsWith("S"));
   const byOutline = new Map<string, Serial[]>();
 
   for (const serial of listed) {
     const outline = outlineOf(serial);
     byOutline.set(outline, [...(byOutline.get(outline) ?? []), serial]);
+  }
+
+  function buriedIn(text: string): Serial | undefined {
+    for (let end = text.length; end >= ENDING_LENGTH; end--) {
+      // One short look-up rules a place out, however many lengths the list has.
+      if (!endings.has(text.slice(end - ENDING_LENGTH, end))) continue;
+
+      const parts = longestFirst.map(length => text.slice(0, end).slice(-length));
+      const serial = parts.find(part => part !== text && listed.has(part));
+      if (serial) return serial;
+    }
+
+    return undefined;
   }
 
   function isUnlike(serial: Serial): boolean {
@@ -40,7 +57,7 @@ export function indexListedSerials(serials: Serial[]): ListedSerials {
 
   return {
     has: serial => listed.has(serial),
-    lengths: [...lengths].sort((one, other) => other - one),
+    buriedIn,
     isUnlike,
     lookAlikesOf: serial => byOutline.get(outlineOf(serial)) ?? [],
   };

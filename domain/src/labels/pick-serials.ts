@@ -1,5 +1,5 @@
 import { isSerial, type Serial } from "../schemas/custody";
-import { buriedKnownSerial, buriedListedSerial } from "./buried";
+import { findInside } from "./buried";
 import { possibleSerials, recognize, type LabelContext } from "./context";
 import { otherCodeDoubt, type Doubt } from "./doubts";
 import { WORD, type Field } from "./field";
@@ -85,7 +85,7 @@ function series({ fields }: Label): PickedSerial[] {
 }
 
 function buriedKnown({ text }: Label, context: LabelContext): PickedSerial[] {
-  const serial = buriedKnownSerial(text, context);
+  const serial = findInside(text, context.isKnown);
   return serial ? [{ serial, doubt: BURIED }] : [];
 }
 
@@ -112,7 +112,7 @@ export function pickSerials(label: Label, context: LabelContext): PickedSerial[]
   if (sure.length > 0) return sure;
 
   const picked = unrecognized(label, context);
-  const listed = buriedListedSerial(label.text, context);
+  const listed = context.listed?.buriedIn(label.text);
   if (!listed) return picked;
 
   // The label is most likely that listed headset's, so nothing else on it is taken unchecked.

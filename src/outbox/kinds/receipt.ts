@@ -3,7 +3,13 @@ import type { ReceiptDraft } from "../../storage/draft";
 import type { Work } from "../work";
 import { pickConfirmation, type KindDefinition } from "./definition";
 
-type Shipment = { id: string; siteId: string; siteName: string; receivedBy: Map<Serial, unknown> };
+type Shipment = {
+  id: string;
+  siteId: string;
+  siteName: string;
+  /** On an earlier receipt, or in stock already. It is sent for its condition, and adds nothing. */
+  isCounted: (serial: Serial) => boolean;
+};
 
 export function receiptWork(
   draft: ReceiptDraft,
@@ -16,7 +22,7 @@ export function receiptWork(
     draft,
     subjectId: shipment.id,
     title: draft.title,
-    serials: items.map(item => item.serial).filter(serial => !shipment.receivedBy.has(serial)),
+    serials: items.map(item => item.serial).filter(serial => !shipment.isCounted(serial)),
     movesTo: siteAsHolder({ id: shipment.siteId, name: shipment.siteName, kind: "warehouse" }),
     payload: {
       ...confirmation,

@@ -1,5 +1,6 @@
+import { fleetOf, held } from "../../../testing/fleet";
 import { A, B } from "../../../testing/inputs";
-import { handoff, queued } from "../../../testing/work";
+import { DEPOT, handoff, queued } from "../../../testing/work";
 import { pendingWork } from "../../outbox/item";
 import { homeRows, mostUrgent } from "./home-rows";
 
@@ -39,6 +40,7 @@ function rowsOf(sources) {
     packingLists: [],
     unsentWork: pendingWork(sources.items ?? []),
     parcels: [],
+    fleet: fleetOf([]),
     ...sources,
   });
 }
@@ -59,6 +61,13 @@ it("counts a serial once that both the draft and a colleague have", () => {
   ];
 
   expect(rowsOf({ ...begun, packingLists })[1].subtitle).toBe("East Depot · 3 of 200");
+});
+
+it("doesn't count a headset in stock towards a count-only shipment", () => {
+  const packingLists = [{ id: "CN-2", siteId: DEPOT.id, expectedSerials: null, receipts: [] }];
+  const fleet = fleetOf([held(DEPOT, [B])]);
+
+  expect(rowsOf({ ...begun, packingLists, fleet })[1].subtitle).toBe("East Depot · 1 of 200");
 });
 
 it("keeps a draft whose task a colleague closed", () => {

@@ -3,6 +3,7 @@ import { isStuck, isUnsent, type OutboxItem } from "../../outbox/item";
 import { closesTask } from "../../outbox/kinds/table";
 import type { Work } from "../../outbox/work";
 import type { DraftsState } from "../../store/drafts";
+import type { FleetView } from "../headsets/fleet-view";
 import type { ParcelView } from "../parcels/parcel-view";
 import type { HomeRow } from "./home-row";
 import { draftRow, itemRow } from "./own-work-rows";
@@ -15,6 +16,7 @@ type Sources = DraftsState & {
   /** The work that the packing lists don't include yet. */
   unsentWork: Work[];
   parcels: ParcelView[];
+  fleet: FleetView;
 };
 
 function overdueFirst(tasks: Task[]): Task[] {
@@ -50,6 +52,7 @@ export function homeRows({
   packingLists,
   unsentWork,
   parcels,
+  fleet,
 }: Sources): HomeRow[] {
   const listsById = new Map(packingLists.map(list => [list.id, list]));
   const parcelsById = new Map(parcels.map(parcel => [parcel.id, parcel]));
@@ -72,6 +75,7 @@ export function homeRows({
       unsentWork,
       packingList: listsById.get(task.refId),
       parcel: parcelsById.get(task.refId),
+      fleet,
     });
 
     if (draft) shownOnTasks.add(draft.id);

@@ -3,8 +3,10 @@ import { workKinds } from "../../outbox/kinds/table";
 import type { Work } from "../../outbox/work";
 import { countRows, type Pages } from "../../storage/draft";
 import { handoffTitle } from "../handoff/parties";
+import type { FleetView } from "../headsets/fleet-view";
 import { reportLink } from "../links";
 import type { ParcelView } from "../parcels/parcel-view";
+import { isAlreadyInStock } from "../receiving/in-stock";
 import { viewShipment } from "../receiving/shipment-view";
 import { joinDetails } from "../wording";
 import type { HomeRow } from "./home-row";
@@ -16,17 +18,24 @@ export type TaskContext = {
   unsentWork: Work[];
   packingList: PackingList | undefined;
   parcel: ParcelView | undefined;
+  fleet: FleetView;
 };
 
 type Subject<Kind> = Extract<TaskSubject, { kind: Kind }>;
 type Particulars = Omit<HomeRow, "key" | "state" | "taskCount" | "dueAt">;
 
 function receivedSoFar(subject: Subject<"shipment">, context: TaskContext): number {
-  const { pages = [], packingList, unsentWork } = context;
+  const { pages = [], packingList, unsentWork, fleet } = context;
   if (!packingList) return subject.receivedCount + countRows(pages);
 
   const { receivedBy } = viewShipment(packingList, unsentWork);
-  return receivedBy.size + pages.flat().filter(row => !receivedBy.has(row.serial)).length;
+  const arrivals = pages
+    .flat()
+    .filter(
+      ({ serial }) => !receivedBy.has(serial) && !isAlreadyInStock(serial, packingList, fleet),
+    );
+
+  return receivedBy.size + arrivals.length;
 }
 
 function shipmentRow(task: Task, subject: Subject<"shipment">, context: TaskContext): Particulars {

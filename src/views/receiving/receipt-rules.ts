@@ -10,6 +10,7 @@ import { startingRow } from "../damage/known-condition";
 import type { FleetView } from "../headsets/fleet-view";
 import { goalOf, type Assessment, type ScanRules } from "../scanning/scan-rules";
 import { joinDetails } from "../wording";
+import { isAlreadyInStock } from "./in-stock";
 import type { ShipmentView } from "./shipment-view";
 
 const indexOf = memoize(indexListedSerials);
@@ -35,11 +36,7 @@ export function receiptRules(
       return { note: "", warning, needsOverride: false, isCounted: true };
     }
 
-    const known = fleet.wasScannedInError(serial) ? undefined : fleet.find(serial);
-    const isRetired = known?.status === "retired";
-
-    // Without a list, only the records can tell a new arrival from a headset off the shelf.
-    if (!listed && known?.holder.id === siteId && !isRetired) {
+    if (isAlreadyInStock(serial, shipment, fleet)) {
       const warning = "Already in stock, so not counted";
       return { note: "", warning, needsOverride: false, isCounted: true };
     }
@@ -47,6 +44,9 @@ export function receiptRules(
     const isListed = listed !== null && listEntryFor(serial, listed) !== undefined;
     const isUnexpected = listed !== null && !isListed;
     const otherList = isListed ? undefined : otherListWith(serial);
+
+    const known = fleet.wasScannedInError(serial) ? undefined : fleet.find(serial);
+    const isRetired = known?.status === "retired";
     const isElsewhere = known !== undefined && ![siteId, parcelId].includes(known.holder.id);
     const needsOverride = isElsewhere && !isRetired;
 

@@ -1,4 +1,10 @@
-import { compareWithExpected, countOf, type Comparison, type Serial } from "@baton/domain";
+import {
+  compareWithExpected,
+  countOf,
+  hasWholeList,
+  type Comparison,
+  type Serial,
+} from "@baton/domain";
 import type { Pages } from "../../storage/draft";
 import type { ScanRules } from "../scanning/scan-rules";
 import { tallyRows } from "../scanning/tally";
@@ -11,6 +17,8 @@ export type ReceiptSummary = Comparison & {
   alreadyInStock: Serial[];
   rowsToCheck: number;
   isLateCarton: boolean;
+  /** It closes then, even with More to come on. */
+  hasWholeList: boolean;
 };
 
 export function summarizeReceipt(
@@ -22,14 +30,16 @@ export function summarizeReceipt(
   const scanned = rows.map(row => row.serial).filter(serial => !shipment.receivedBy.has(serial));
   const arrivals = scanned.filter(serial => !rules.assess(serial).isCounted);
   const received = [...arrivals, ...shipment.receivedBy.keys()];
+  const damagedNow = rows.filter(row => row.condition === "damaged").map(row => row.serial);
 
   return {
     ...compareWithExpected(shipment, received),
     received,
-    damaged: rows.filter(row => row.condition === "damaged").map(row => row.serial),
+    damaged: [...new Set([...damagedNow, ...shipment.damagedSerials])],
     alreadyInStock: scanned.filter(serial => rules.assess(serial).isCounted),
     rowsToCheck: tallyRows(pages, rules).doubtful,
     isLateCarton: shipment.status === "received",
+    hasWholeList: hasWholeList(shipment, received),
   };
 }
 
@@ -39,7 +49,7 @@ export function confirmHint(summary: ReceiptSummary, moreToCome: boolean): strin
   const differences = missing.length + unexpected.length + (short + over > 0 ? 1 : 0);
 
   if (rowsToCheck > 0) return `Keep or remove ${countOf(rowsToCheck, "scan")} first.`;
-  if (moreToCome) return "The shipment stays open for the rest.";
+  if (moreToCome && !summary.hasWholeList) return "The shipment stays open for the rest.";
   if (differences === 0) return "Everything matches. This closes the shipment.";
 
   // The phone doesn't know which of a closed shipment's differences have been settled.
