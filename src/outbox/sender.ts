@@ -32,8 +32,8 @@ function failedAttempt(item: OutboxItem, error: unknown): Attempt {
 
 async function attempt(context: SendContext, item: OutboxItem): Promise<Attempt> {
   try {
-    await sendItem(context, item);
-    return { outcome: "sent", progress: { state: "sent" } };
+    const { leftElsewhere } = await sendItem(context, item);
+    return { outcome: "sent", progress: { state: "sent", leftElsewhere } };
   } catch (error) {
     return failedAttempt(item, error);
   }

@@ -45,21 +45,13 @@ export function afterClause(
   return descending ? sql`${columns} < ${after}` : sql`${columns} > ${after}`;
 }
 
-/**
- * The rows as a table called `given`. The first column is sent as an array, and so is any other
- * whose values differ. In most batches the rest are all alike, and one value is far less to read.
- */
+/** The rows as a table called `given`. Each column is sent as one array. */
 export function unnested(table: PgTable, rows: Values[]): SQL {
   const keys = Object.keys(rows[0] ?? {});
 
-  const columns = keys.map((key, position) => {
+  const columns = keys.map(key => {
     const type = sql.raw(columnOf(table, key).getSQLType());
-    const values = rows.map(row => row[key]);
-    const allAlike = position > 0 && values.every(value => value === values[0]);
-
-    return allAlike
-      ? sql`${sql.param(values[0])}::${type}`
-      : sql`unnest(${sql.param(values)}::${type}[])`;
+    return sql`unnest(${sql.param(rows.map(row => row[key]))}::${type}[])`;
   });
 
   return sql`(select ${commaSeparated(columns)}) as given (${columnNames(keys)})`;
