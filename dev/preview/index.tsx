@@ -5,7 +5,7 @@ import { App } from "../../src/App";
 import { createServices } from "../../src/store/services";
 import { showsControls } from "./address";
 import { Controls } from "./Controls";
-import { keepFocusOnTaps } from "./keep-focus";
+import { keepFocusAfterEnter, keepFocusOnTaps } from "./keep-focus";
 import { previewDevice } from "./preview-device";
 import "./preview.css";
 
@@ -20,5 +20,6 @@ function Preview(): ReactElement {
   );
 }
 
+keepFocusAfterEnter();
 keepFocusOnTaps();
 registerRootComponent(Preview);

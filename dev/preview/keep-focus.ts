@@ -1,5 +1,15 @@
 const SERIAL_FIELD = 'input[enterkeyhint="enter"]';
 
+/**
+ * react-native-web ignores `submitBehavior`, and blurs the serial field a moment after each Enter.
+ * That could fall in the middle of the next scan, where the app would take it for a Tab.
+ */
+export function keepFocusAfterEnter(): void {
+  document.addEventListener("focusin", ({ target }) => {
+    if (target instanceof HTMLElement && target.matches(SERIAL_FIELD)) target.blur = () => {};
+  });
+}
+
 /** On a phone, tapping a button leaves the focus in its field. A browser would move it. */
 export function keepFocusOnTaps(): void {
   document.addEventListener("mousedown", event => {

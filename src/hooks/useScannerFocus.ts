@@ -29,15 +29,16 @@ export function useScannerFocus(
   const [wantsKeyboard, setWantsKeyboard] = useState(false);
   const isBlurredOnPurpose = useRef(false);
   const showsKeyboard = wantsKeyboard && !question;
+  const isLentToQuestion = question?.field !== undefined;
 
   useOnKeyboardHidden(() => setWantsKeyboard(false));
 
   useEffect(() => {
-    if (!isScreenInFront) return;
+    if (!isScreenInFront || isLentToQuestion) return;
 
     const timer = setTimeout(() => input.current?.focus(), PROP_ARRIVES_WITHIN_MS);
     return () => clearTimeout(timer);
-  }, [input, isScreenInFront, showsKeyboard, question]);
+  }, [input, isScreenInFront, showsKeyboard, isLentToQuestion]);
 
   // Whether a keyboard shows is settled as the focus arrives, so a change needs a blur first.
   useEffect(() => {
@@ -54,7 +55,7 @@ export function useScannerFocus(
   }
 
   function onBlur(): void {
-    if (isBlurredOnPurpose.current || question?.field) return;
+    if (isBlurredOnPurpose.current || isLentToQuestion) return;
 
     // A Tab key moves the focus on, and this blur is the only sign of it. An iPhone that shows its
     // keyboard has no scanner attached, so there the text is a serial that is half typed.

@@ -16,6 +16,7 @@ type Question<Option extends Choice> = {
 
 export type OpenQuestion = Question<Choice> & {
   number: number;
+  warning?: string;
   answer: (choice: Choice | null, text?: string) => void;
 };
 
@@ -29,6 +30,11 @@ export function isQuestionOpen(): boolean {
 
 export function cancelQuestion(): void {
   questions.getState().open?.answer(null);
+}
+
+/** For what goes wrong while a question's backdrop covers the screen. */
+export function warnInQuestion(warning: string): void {
+  questions.setState(({ open }) => ({ open: open && { ...open, warning } }));
 }
 
 /** Puts a question in a bottom sheet, one at a time. Gives null when the user cancels. */

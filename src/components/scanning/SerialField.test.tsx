@@ -7,9 +7,8 @@ import { createPhone } from "../../../testing/phone";
 import { nativeField } from "../../../testing/text-input";
 import { press as pressControl } from "../../../testing/user";
 import { ServicesContext } from "../../hooks/useServices";
-import { cancelQuestion, showQuestion } from "../../store/question";
+import { cancelQuestion, questions, showQuestion } from "../../store/question";
 import { createServices } from "../../store/services";
-import { toasts } from "../../store/toast";
 import { SerialField } from "./SerialField";
 
 jest.mock("react-native/Libraries/Components/TextInput/TextInput", () =>
@@ -105,7 +104,7 @@ describe("while a question is open", () => {
     press(`${A}\n`);
 
     expect([entries, phone.sounds]).toEqual([[], ["invalid"]]);
-    expect(toasts.getState().toast.message).toMatch("Answer the question, then scan it again.");
+    expect(questions.getState().open.warning).toMatch("That scan was not added.");
   });
 
   it("takes the refused serial when it is scanned again after the answer", () => {
@@ -120,7 +119,6 @@ describe("while a question is open", () => {
 
   it("lends the focus to the question's own field until it is answered", async () => {
     ask({ field: { label: "Reason", schema: z.string() } });
-    await wait();
 
     moveFocusAway();
     await wait();

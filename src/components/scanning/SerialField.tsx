@@ -3,11 +3,12 @@ import type { TextInput } from "react-native";
 import { useScanFeedback } from "../../hooks/useScanFeedback";
 import { useScannerFocus } from "../../hooks/useScannerFocus";
 import { createTypedEntry } from "../../lib/typed-entry";
-import { isQuestionOpen } from "../../store/question";
-import { showFailure } from "../../store/toast";
+import { isQuestionOpen, warnInQuestion } from "../../store/question";
 import { rejection } from "../../views/scanning/outcome";
 import { noAutocorrect, Field } from "../ui/Field";
 import { IconButton } from "../ui/IconButton";
+
+const REFUSAL = "That scan was not added. Answer this first, then scan it again.";
 
 type Props = { onEntry: (text: string) => void };
 
@@ -28,9 +29,8 @@ export function SerialField({ onEntry }: Props): ReactNode {
   }, [entry, submitCount]);
 
   function refuseScan(): void {
-    signal(rejection("Not added"));
-    // The question's backdrop covers the result line, and a toast shows above it.
-    showFailure(new Error("Not added. Answer the question, then scan it again."));
+    signal(rejection(REFUSAL));
+    warnInQuestion(REFUSAL);
   }
 
   function submit(): void {

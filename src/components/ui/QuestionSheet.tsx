@@ -8,6 +8,7 @@ import { inputError } from "../../lib/input-error";
 import { cancelQuestion, type Choice, type OpenQuestion } from "../../store/question";
 import { fixed, radius, space, themedStyles } from "../../theme/theme";
 import { Button, Buttons } from "./Button";
+import { Callout } from "./Callout";
 import { Field, noAutocorrect } from "./Field";
 import { Text } from "./Text";
 
@@ -47,6 +48,7 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
 
       <View style={[styles.sheet, { paddingBottom }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.words}>
+          {question.warning ? <Callout tone="danger" message={question.warning} /> : null}
           <Text variant="title" role="heading">
             {title}
           </Text>
