@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { A, B } from "../../testing/inputs";
 import { onBothStores } from "../../testing/stores";
 
 onBothStores(() => {
@@ -22,6 +23,34 @@ onBothStores(() => {
     await operations.expectShipment(warehouse, 3);
 
     expect(await isCurrent()).toBe(false);
+  });
+
+  it.for([
+    { change: "a receipt", make: ({ keeper }, { id }) => keeper.confirm({ id }, [B]) },
+    { change: "a report", make: ({ keeper }, { id }) => keeper.report(A, { shipmentId: id }) },
+    {
+      change: "a new name",
+      make: ({ operations, keeper }) => operations.changeAccount(keeper, { displayName: "Kit" }),
+    },
+  ])(
+    "sends the packing lists again after $change",
+    async ({ make }, { operations, receive, keeper }) => {
+      const shipment = await receive([A, B], [A]);
+      const isCurrent = await keeper.keepCopyOf("/packing-lists");
+
+      await make({ operations, keeper }, shipment);
+
+      expect(await isCurrent()).toBe(false);
+    },
+  );
+
+  it("doesn't send the packing lists again after a handoff", async ({ stock, keeper, carrier }) => {
+    await stock([A]);
+    const isCurrent = await keeper.keepCopyOf("/packing-lists");
+
+    await keeper.give(carrier, [A]);
+
+    expect(await isCurrent()).toBe(true);
   });
 
   it("sends the parcels again only when they have changed", async ({

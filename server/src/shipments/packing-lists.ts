@@ -4,6 +4,7 @@ import type { ReceiptRow, ShipmentRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, groupBy, idsOf, keyBy, serialsOf, without } from "../lib/lists";
+import { hashOf } from "../lib/secrets";
 import { ago, DAY } from "../lib/time";
 import { type CameWith, findCameWithOthers } from "./came-with";
 import { findStandingReports, reportsOnReceived } from "./damage-claimed";
@@ -94,9 +95,7 @@ export async function readPackingList(
   return describeShipment(db, shipment, await readRecords(db, shipment.siteId, [id]));
 }
 
-export async function listPackingLists(db: Reader, user: User): Promise<PackingList[]> {
-  const siteId = requireKeeper(user);
-
+async function findShipmentsToKeep(db: Reader, siteId: string): Promise<string[]> {
   const open = await db.inboundShipments.pick(["id"], {
     siteId,
     status: ["expected", "receiving"],
@@ -105,7 +104,19 @@ export async function listPackingLists(db: Reader, user: User): Promise<PackingL
     siteId,
     receivedAt: { atLeast: ago(LATE_CARTONS_WITHIN) },
   });
-  const ids = idsOf([...open, ...recent]);
+
+  return idsOf([...open, ...recent]).sort();
+}
+
+/** Differs whenever the keeper's packing lists may, and takes far less work than building them. */
+export async function packingListsEtag(db: Reader, user: User): Promise<string> {
+  const ids = await findShipmentsToKeep(db, requireKeeper(user));
+  return `W/"${hashOf(ids.join() + (await db.fingerprintShipments(ids)))}"`;
+}
+
+export async function listPackingLists(db: Reader, user: User): Promise<PackingList[]> {
+  const siteId = requireKeeper(user);
+  const ids = await findShipmentsToKeep(db, siteId);
 
   const shipments = await db.inboundShipments.find(
     { id: ids },

@@ -12,6 +12,7 @@ import type { ShipmentView } from "../../views/receiving/shipment-view";
 import type { ScanRules } from "../../views/scanning/scan-rules";
 import { joinDetails } from "../../views/wording";
 import { LocationRow } from "../confirming/LocationRow";
+import { CopyAge } from "../headsets/CopyAge";
 import { SerialsStep, type SerialGroup } from "../headsets/SerialsStep";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
@@ -38,6 +39,7 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
   const summary = summarizeReceipt(shipment, pages, rules);
   const { received, missing, unexpected, damaged, short, over } = summary;
   const { reference, siteName, expectedSerials, expectedCount, receivedBy } = shipment;
+  const isOpen = shipment.status !== "received";
 
   function opener(title: string, serials: string[]): (() => void) | undefined {
     return serials.length > 0 ? () => setOpened({ title, serials }) : undefined;
@@ -51,6 +53,7 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
       <Header title="Confirm receipt" subtitle={joinDetails(reference, siteName)} onBack={onBack} />
 
       <Body>
+        <CopyAge />
         <Panel
           caption={joinDetails(
             "Scanned",
@@ -80,7 +83,7 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
 
         <Card>
           <LocationRow confirming={confirming} />
-          {shipment.status !== "received" && (
+          {isOpen && (
             <SwitchRow
               lead={<Tile icon="clock" tone="info" />}
               title="More to come"
@@ -109,7 +112,7 @@ export function ReviewStep({ draft, shipment, rules, onBack }: Props): ReactNode
         />
       </Body>
 
-      <ActionBar hint={confirmHint(summary, draft.moreToCome)}>
+      <ActionBar hint={confirmHint(summary, isOpen && draft.moreToCome)}>
         <Button label="Keep scanning" onPress={onBack} />
         <Button look="main" label="Confirm" disabled={summary.rowsToCheck > 0} onPress={confirm} />
       </ActionBar>

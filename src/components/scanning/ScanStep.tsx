@@ -5,6 +5,7 @@ import { closeScreen } from "../../hooks/close-screen";
 import type { Action } from "../../hooks/useAction";
 import { useDiscardDraft } from "../../hooks/useDiscardDraft";
 import { usePages } from "../../hooks/useDraft";
+import { useFetchFirst } from "../../hooks/useFetchFirst";
 import { useKeyboardShown } from "../../hooks/useKeyboardShown";
 import { useScanning } from "../../hooks/useScanning";
 import { useThenOrNow } from "../../hooks/useThenOrNow";
@@ -13,6 +14,7 @@ import { space } from "../../theme/theme";
 import type { Filter } from "../../views/scanning/listing";
 import type { ScanRules } from "../../views/scanning/scan-rules";
 import { tallyRows } from "../../views/scanning/tally";
+import { CopyAge } from "../headsets/CopyAge";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Header } from "../ui/Header";
@@ -47,9 +49,9 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
   const tally = tallyRows(pages, rules);
   const needsAScan = !goal && tally.rows === 0;
 
-  async function next(): Promise<void> {
+  const next = useFetchFirst(async () => {
     if (await settleThenOrNow()) await onNext();
-  }
+  });
 
   async function discard(): Promise<void> {
     if (await discardDraft(draft.id)) closeScreen();
@@ -67,6 +69,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
       </Header>
 
       <Pinned>
+        <CopyAge />
         {goal && <Progress done={tally.count} total={goal.expectedCount} />}
         <Viewfinder outcome={outcome} onScan={scan} onUndo={undo} />
         <ScanTools search={search} onSearch={setSearch} onEntry={scan} onDiscard={discard} />

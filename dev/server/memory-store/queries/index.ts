@@ -1,5 +1,6 @@
 import type { ReadQueries, WriteQueries } from "../../../../server/src/db/queries";
 import type { ReadOnlyTables, Tables } from "../../../../server/src/db/tables";
+import { fingerprintQueries } from "./fingerprints";
 import { fleetQueries } from "./fleet";
 import { historyQueries } from "./headset-history";
 import { headsetWrites } from "./headset-writes";
@@ -11,6 +12,7 @@ import { userQueries } from "./users";
 
 export function readQueries(db: ReadOnlyTables): ReadQueries {
   return {
+    ...fingerprintQueries(db),
     ...fleetQueries(db),
     ...historyQueries(db),
     ...nameQueries(db),

@@ -1,4 +1,5 @@
 import type { Database } from "../postgres-table";
+import { type FingerprintQueries, fingerprintQueries } from "./fingerprints";
 import { type FleetQueries, fleetQueries } from "./fleet";
 import { type HistoryQueries, historyQueries } from "./headset-history";
 import { type HeadsetWrites, headsetWrites } from "./headset-writes";
@@ -10,7 +11,8 @@ import { type SearchQueries, searchQueries } from "./search";
 import { type UserQueries, userQueries } from "./users";
 
 /** The reads that need a join or a total, which a table's plain reads can't do. */
-export type ReadQueries = FleetQueries &
+export type ReadQueries = FingerprintQueries &
+  FleetQueries &
   HistoryQueries &
   NameQueries &
   NoticeQueries &
@@ -23,6 +25,7 @@ export type WriteQueries = HeadsetWrites & Locks;
 
 export function readQueries(db: Database): ReadQueries {
   return {
+    ...fingerprintQueries(db),
     ...fleetQueries(db),
     ...historyQueries(db),
     ...nameQueries(db),
