@@ -21,6 +21,7 @@ import { Header } from "../ui/Header";
 import { Progress } from "../ui/Progress";
 import { Pinned, Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
+import { LostRowsWarning } from "./LostRowsWarning";
 import { ScanFilters } from "./ScanFilters";
 import { ScanList } from "./ScanList";
 import { ScanTools } from "./ScanTools";
@@ -69,6 +70,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
       </Header>
 
       <Pinned>
+        <LostRowsWarning draftId={draft.id} />
         <CopyAge />
         {goal && <Progress done={tally.count} total={goal.expectedCount} />}
         <Viewfinder outcome={outcome} onScan={scan} onUndo={undo} />
