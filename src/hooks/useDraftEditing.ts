@@ -1,7 +1,7 @@
 import type { Serial } from "@baton/domain";
 import type { ScanDraft } from "../storage/draft";
 import { askToConfirm } from "../store/question";
-import { useReportWithdrawal } from "./useReportWithdrawal";
+import { useRemovedRowsReports } from "./useRemovedRowsReports";
 import { useWorkspace } from "./useWorkspace";
 
 type DraftEditing = {
@@ -13,12 +13,18 @@ type DraftEditing = {
 
 export function useDraftEditing(draft: ScanDraft): DraftEditing {
   const { drafts } = useWorkspace();
-  const askAboutReports = useReportWithdrawal();
+  const askAboutReports = useRemovedRowsReports();
 
   async function removeRows(serials: Serial[]): Promise<boolean> {
     const chosen = new Set(serials);
     const rows = await drafts.rowsOf(draft.id);
-    if (!(await askAboutReports(rows.filter(row => chosen.has(row.serial))))) return false;
+    if (
+      !(await askAboutReports(
+        draft.subjectId,
+        rows.filter(row => chosen.has(row.serial)),
+      ))
+    )
+      return false;
 
     await drafts.removeRows(draft.id, serials);
     return true;

@@ -47,7 +47,7 @@ export function useSettling(shipmentId: string): Settling {
       ? " Scanned in error retires its record."
       : "";
 
-    const answer = await showQuestion({
+    await showQuestion({
       title: differenceTitle(difference),
       message: `${explainDifference(difference)}.${warning}`,
       field,
@@ -56,25 +56,23 @@ export function useSettling(shipmentId: string): Settling {
         label: labels[outcome],
         isDestructive: outcome === "scanned_in_error",
       })),
+      send: ({ outcome }, note) => settle([{ differenceId: difference.id, outcome }], note),
     });
-
-    if (answer)
-      await settle([{ differenceId: difference.id, outcome: answer.choice.outcome }], answer.text);
   }
 
   async function settleRest(open: Difference[]): Promise<void> {
-    const answer = await showQuestion({
-      title: `Settle ${countOf(open.length, "difference")}?`,
-      message: settlementHint(open),
-      field,
-      choices: [{ label: "Settle" }],
-    });
-
     const settlements = open.map(({ id, kind }) => ({
       differenceId: id,
       outcome: usualSettlement[kind],
     }));
-    if (answer) await settle(settlements, answer.text);
+
+    await showQuestion({
+      title: `Settle ${countOf(open.length, "difference")}?`,
+      message: settlementHint(open),
+      field,
+      choices: [{ label: "Settle" }],
+      send: (_choice, note) => settle(settlements, note),
+    });
   }
 
   return { settleOne, settleRest };

@@ -12,6 +12,8 @@ type Question<Option extends Choice> = {
   choices: Option[];
   cancelLabel?: string;
   hidesCancel?: boolean;
+  /** Runs before the sheet closes. If it fails, the sheet shows why and keeps what was typed. */
+  send?(choice: Option, text: string): Promise<void>;
 };
 
 export type OpenQuestion = Question<Choice> & {
@@ -51,7 +53,8 @@ export function showQuestion<Option extends Choice>(
     function answer(chosen: Choice | null, text = ""): void {
       const choice = question.choices.find(each => each === chosen);
 
-      questions.setState({ open: null });
+      // A slow `send` can end after this question was cancelled and another was opened.
+      if (questions.getState().open?.answer === answer) questions.setState({ open: null });
       resolve(choice ? { choice, text } : null);
     }
 

@@ -47,8 +47,8 @@ export function DecisionBar({ report, onDecided }: Props): ReactNode {
       message: explainDecision(decision, report),
       field: { label: "Comment (optional)", schema: noteSchema },
       choices: [{ label, isDestructive: decision === "write_off" }],
+      send: (_choice, comment) => send(decision, comment),
     });
-    if (answer) await send(decision, answer.text);
     if (answer) onDecided(decision);
   }
 

@@ -4,6 +4,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { useAndroidBack } from "../../hooks/useAndroidBack";
 import { useBottomInset } from "../../hooks/useBottomInset";
 import { useHasJustAppeared } from "../../hooks/useHasJustAppeared";
+import { messageOf } from "../../lib/errors";
 import { inputError } from "../../lib/input-error";
 import { cancelQuestion, type Choice, type OpenQuestion } from "../../store/question";
 import { fixed, radius, space, themedStyles } from "../../theme/theme";
@@ -22,6 +23,7 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
   const hasJustAppeared = useHasJustAppeared();
   const [text, setText] = useState(field?.initialText ?? "");
   const [error, setError] = useState<string>();
+  const [failure, setFailure] = useState<string>();
 
   useAndroidBack(true, cancelQuestion);
 
@@ -30,11 +32,20 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
     return choice === choices.at(-1) ? "main" : "plain";
   }
 
-  function choose(choice: Choice): void {
+  async function choose(choice: Choice): Promise<void> {
     const mistake = field && inputError(field.schema, text);
 
     setError(mistake);
-    if (!mistake) answer(choice, text.trim());
+    if (mistake) return;
+
+    const typed = text.trim();
+    if (!question.send) return answer(choice, typed);
+
+    setFailure(undefined);
+    await question.send(choice, typed).then(
+      () => answer(choice, typed),
+      (cause: unknown) => setFailure(messageOf(cause)),
+    );
   }
 
   return (
@@ -63,6 +74,8 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
             />
           )}
         </ScrollView>
+
+        {failure && <Callout tone="danger" message={failure} />}
 
         <Buttons>
           {!question.hidesCancel && <Button label={cancelLabel} onPress={cancelQuestion} />}
