@@ -1,6 +1,6 @@
 import { headingStem, isPlainSerialHeading, isWordySerialHeading } from "./headings";
 import { cellAt, columnsWhere, filledCells, type Row, type Sheet } from "./sheet";
-import { serialHeadingsOf, severalColumnsError, type Table } from "./table";
+import { refuseColumnsOfRanges, serialHeadingsOf, severalColumnsError, type Table } from "./table";
 import { looksLikeSerial, mentionsTotal, splitCell, valuesIn } from "./values";
 
 /** How far down a sheet its first heading may be. */
@@ -35,6 +35,7 @@ function serialTablesUnder(sheet: Sheet, isHeading: (value: string) => boolean):
   return tablesUnder(sheet, isHeading).flatMap(found => {
     const serialColumns = found.serialColumns.filter(column => !countsLines(found.rows, column));
     const table = { ...found, serialColumns };
+    refuseColumnsOfRanges([table]);
 
     const stems = serialHeadingsOf(table).map(headingStem);
     if (new Set(stems).size > 1) throw severalColumnsError([table]);
@@ -43,8 +44,11 @@ function serialTablesUnder(sheet: Sheet, isHeading: (value: string) => boolean):
   });
 }
 
+/** A heading such as "Address1" passes for a serial too, but has too few digits for a code. */
 function holdsCode(row: Row): boolean {
-  return row.cells.flatMap(splitCell).some(cell => looksLikeSerial(cell.value));
+  return row.cells
+    .flatMap(splitCell)
+    .some(({ value }) => looksLikeSerial(value) && !/^[A-Z]+\d\d?$/.test(value));
 }
 
 /** Titles, remarks and footers speak of serials too, so a wordy heading must also stand like one. */

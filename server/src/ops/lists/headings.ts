@@ -17,12 +17,13 @@ const SERIAL =
 const OTHER_THINGS = [
   anyWord("CARTON|CTN|BOX|PALLET|PACKAGE|CASE|KIT|BATTERY|CONTROLLER|CHARGER|ADAPTER|CABLE|DOCK"),
   anyWord("STRAP|LENS|ACCESSORY|PCBA?|MAINBOARD|MOTHERBOARD|BOARD(?=.S)"),
-  /箱|托盘|栈板|电池|手柄|充电|主板|配件/,
+  /(?<!装)箱|托盘|栈板|电池|手柄|充电|主板|配件/,
 ];
 
 const OTHER_CODES = [
-  anyWord("MAC|IMEI|ICCID|EAN|UPC|GTIN|SSCC|SKU|PART|P/?N|ARTICLE|LOT|BATCH|ASSET|TAG|INVENTORY"),
+  anyWord("MAC|IMEI|ICCID|EAN|UPC|GTIN|SSCC|SKU|PART|P/?N|ARTICLE|LOT|BATCH|ASSET|TAG"),
   anyWord("ORDER|PO|INVOICE|RMA|TRACKING|WAYBILL|PHONE|DATE|FIRMWARE|LICEN[CS]E"),
+  anyWord("(ITEM|INVENTORY).?(CODE|ID|NO|NUMBER)"),
   /单号|批号|批次|料号|资产|日期/,
 ];
 
@@ -31,8 +32,7 @@ const WHERE_TO_FIND_IT = /\b(ON|FROM|UNDER) .*/;
 
 const ABOUT_THE_LIST = /\b(LIST|COUNT|QTY|TOTAL|PREFIX)\b|清单|列表|数量/;
 
-const RANGE_START = /(?<![A-Z])(FROM|START(ING)?|FIRST)(?![A-Z])|起始|开始/;
-const RANGE_END = /(?<![A-Z])(TO|END(ING)?|LAST)(?![A-Z])|结束|截止|终止/;
+const RANGE_START = /(?<![A-Z])(START(ING)?|FIRST)(?![A-Z])|^FROM|FROM\W*$|起始|开始/;
 
 /** "S/N 2" becomes "SN", so that a carton's numbered columns count as one heading. */
 export function headingStem(value: string): string {
@@ -41,6 +41,9 @@ export function headingStem(value: string): string {
 
 /** It says "serial" and nothing more: "SN", "Headset serial no.". */
 export function isPlainSerialHeading(value: string): boolean {
+  // Every cell of a file is tried, so most are ruled out before the slower steps.
+  if (!/SERIAL|S[^A-Z]*N|序/.test(value)) return false;
+
   // "No serial" is a placeholder among the serials, and starts no new table.
   if (/^NO[\s-]/.test(value)) return false;
 
@@ -81,7 +84,7 @@ export function isLocationHeading(value: string): boolean {
   return isHeadedAs("LOCATION", value);
 }
 
-/** "Serial from" with "Serial to". */
-export function headRanges(values: string[]): boolean {
-  return [RANGE_START, RANGE_END].every(words => values.some(value => words.test(value)));
+/** "Serial from", "Starting SN". */
+export function headsRangeStart(value: string): boolean {
+  return RANGE_START.test(value);
 }

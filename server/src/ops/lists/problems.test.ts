@@ -28,6 +28,7 @@ describe("a list is refused", () => {
     ["a placeholder", ["SN", A, "missing", B], 'In row 3, "missing" is a placeholder'],
     ["a row that slipped sideways", ["SN,Note", A, `,${B}`, C], `In row 3, "${B}" is outside`],
     ["an empty serial column", ["SN,Board", ",ZT900044"], "Found no serials"],
+    ["only numbered other codes", ["IMEI1", "352099001761481"], "Found no serials"],
     ["only other codes", ["MAC", "0C8BFD11A201", "0C8BFD11A202"], "Found no serials"],
     ["a model that can't be stored", ["SN,Model", `${A},Q\0`], "In row 2, the model holds"],
     ["a quote that never closes", ["SN,Model", `${A},"Q4`, `${B},Q4`], "Quote Not Closed"],
@@ -63,11 +64,14 @@ describe("a list is refused", () => {
     );
   });
 
-  it("for ranges in two columns", async () => {
-    const file = csv("Serial from,Serial to", `${A},${C}`);
+  it.each(["Serial from,Serial to", "From,To", "Starting SN,Ref"])(
+    "for ranges under %j",
+    async headings => {
+      const file = csv(headings, `${A},${C}`);
 
-    await expect(readList(file)).rejects.toThrow("Ranges can't be imported");
-  });
+      await expect(readList(file)).rejects.toThrow("Ranges can't be imported");
+    },
+  );
 
   it.each([
     "unreadable",
@@ -91,6 +95,7 @@ describe("a list is refused", () => {
     "MACAddress",
     "Part no.",
     "Lot",
+    "Item code",
     "Battery serial",
     "Carton SN",
     "箱号",

@@ -32,9 +32,11 @@ function withoutEmptyEnd(text: string): string {
 /** A .csv or text file, as one sheet. */
 export function readText(bytes: Buffer): Sheet {
   const text = withoutEmptyEnd(decode(bytes));
+  // The comma of "Weight, kg" would otherwise tie with the semicolon of a European list, and win.
+  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH).replaceAll(", ", " ");
 
   const records = parse(text, {
-    delimiter: detectDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH)),
+    delimiter: detectDelimiter(sample),
     record_delimiter: ["\r\n", "\n", "\r"],
     relax_column_count: true,
     relax_quotes: true,

@@ -134,6 +134,13 @@ describe("a workbook is refused", () => {
     await expect(readList(file)).rejects.toThrow("In row 3, the number 730517 seems to have lost");
   });
 
+  it("for digits stored as text, which their format doesn't pad", async () => {
+    const cells = new Map([["2,0", { value: "730517", style: { numFmt: "00000000" } }]]);
+    const file = await sheetWith([["SN"], ["00730516"], ["730517"]], { cells });
+
+    await expect(readList(file)).rejects.toThrow("In row 3, the number 730517 seems to have lost");
+  });
+
   it("for a second sheet that carries on without a heading", async () => {
     const file = await workbook({ One: [["SN"], [A]], Two: [[B]] });
 

@@ -28,10 +28,16 @@ const SMALLEST_ROUNDED_NUMBER = 1e15;
 function shownCell(value: CellValue, format = "General"): Cell {
   // In a format such as yyyymmdd, a date would pass for a serial.
   if (value instanceof Date) return textCell(value.toDateString());
-  if (typeof value !== "number") return textCell(formatValue(value, format));
+
+  const cell = textCell(formatValue(value, format));
+  const padsWithZeros = format.includes("00");
+
+  // A format pads only numbers, so digits that are stored as text show without their zeros.
+  if (typeof value !== "number")
+    return { ...cell, mayLackZeros: padsWithZeros && /^\d+$/.test(cell.value) };
   if (value >= SMALLEST_ROUNDED_NUMBER) return textCell(value.toExponential());
 
-  return { ...textCell(formatValue(value, format)), mayLackZeros: !format.includes("00") };
+  return { ...cell, mayLackZeros: !padsWithZeros };
 }
 
 function filledRows(sheet: Worksheet, sheetName: string | null): Row[] {

@@ -4,7 +4,7 @@ export type Cell = {
   text: string;
   /** The text as a serial would be stored. */
   value: string;
-  /** A workbook holds it as a number, and no format gives it leading zeros. */
+  /** It is all digits, and the workbook may have dropped its leading zeros. */
   mayLackZeros: boolean;
 };
 

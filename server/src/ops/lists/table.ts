@@ -1,6 +1,6 @@
 import { colToLetter } from "hucre";
 import { firstFew } from "./first-few";
-import { headRanges } from "./headings";
+import { headsRangeStart } from "./headings";
 import { RANGE_ADVICE } from "./ranges";
 import { cellAt, quote, type Row } from "./sheet";
 import { valuesIn } from "./values";
@@ -20,11 +20,14 @@ export function serialHeadingsOf({ heading, serialColumns }: Table): string[] {
   return heading ? serialColumns.map(column => cellAt(heading, column).value) : [];
 }
 
-export function severalColumnsError(candidates: Table[]): Error {
-  if (headRanges(candidates.flatMap(serialHeadingsOf))) {
-    return new Error(`Its columns give the first and last serials of ranges. ${RANGE_ADVICE}`);
-  }
+export function refuseColumnsOfRanges(tables: Table[]): void {
+  const heading = tables.flatMap(serialHeadingsOf).find(headsRangeStart);
 
+  if (heading)
+    throw new Error(`The column ${quote(heading)} gives where ranges start. ${RANGE_ADVICE}`);
+}
+
+export function severalColumnsError(candidates: Table[]): Error {
   const choices = candidates.flatMap(table =>
     table.serialColumns.map(column => {
       const [first = ""] = valuesIn(table.rows, column);

@@ -1,6 +1,6 @@
 import { headsSomethingElse } from "./headings";
 import { cellAt, columnsOf, filledCells, type Row, type Sheet } from "./sheet";
-import { severalColumnsError, type Table } from "./table";
+import { refuseColumnsOfRanges, severalColumnsError, type Table } from "./table";
 import { isPlaceholder, looksLikeSerial, seriesOf, seriesPrefix, valuesIn } from "./values";
 
 /** Rows of one list have a model, a quantity or some other code in common. A heading has none. */
@@ -28,7 +28,7 @@ export function tableInColumn(sheet: Sheet, column: number): Table[] {
 /** A title such as "Order 4417" may stand right above the serials without saying what they are. */
 function isTitle(row: Row): boolean {
   const cells = filledCells(row);
-  return cells.length === 1 && cells.some(cell => /\d/.test(cell.value));
+  return cells.length === 1 && cells.some(cell => /(?<![A-Z])\d/.test(cell.value));
 }
 
 function valuesOf({ rows, serialColumns }: Table): string[] {
@@ -61,6 +61,7 @@ export function likeliestTable(sheet: Sheet): Table[] {
     tableInColumn(sheet, column).filter(table => mayHoldSerials(table, column)),
   );
   const candidates = columns.length > 1 ? possible.filter(isMostlyDistinct) : possible;
+  refuseColumnsOfRanges(candidates);
 
   if (candidates.length <= 1) return candidates;
   if (!isOneSeriesThroughout(sheet)) throw severalColumnsError(candidates);

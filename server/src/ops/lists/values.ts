@@ -1,5 +1,6 @@
 import { isSerial } from "@baton/domain";
 import { cellAt, textCell, type Cell, type Row } from "./sheet";
+import { checkSerialCount } from "./size-limits";
 
 const TOTAL = /^((SUB-?|GRAND )?TOTALS?($|[\s:(])|[合总小共]计)/;
 
@@ -52,8 +53,10 @@ export function splitCell(cell: Cell): Cell[] {
   const parts = cell.value.split(BETWEEN_SERIALS).filter(Boolean);
   // A model or a lot number beside a serial would pass for one too, but for its length.
   const haveOneLength = new Set(parts.map(part => part.length)).size === 1;
+  if (!haveOneLength || !parts.every(looksLikeSerial)) return [cell];
 
-  return haveOneLength && parts.every(looksLikeSerial) ? parts.map(textCell) : [cell];
+  checkSerialCount(parts.length);
+  return parts.map(textCell);
 }
 
 export function valuesIn(rows: Row[], column: number): string[] {
