@@ -8,7 +8,7 @@ import { showSuccess } from "../../store/toast";
 import {
   describeOutcome,
   explainDecision,
-  takesOutOfService,
+  unavailableDecisions,
   type ManagerDecision,
 } from "../../views/damage/decision-words";
 import { ActionBar } from "../ui/ActionBar";
@@ -26,10 +26,13 @@ type Props = { report: ReportDetail; onDecided: (decision: ManagerDecision) => v
 export function DecisionBar({ report, onDecided }: Props): ReactNode {
   const { api, refresh } = useWorkspace();
   const isOffline = useIsOffline();
-  const { id, serial, status, headset } = report;
+  const { id, serial, status } = report;
 
   if (status !== "open" && status !== "under_repair") return null;
   const seenStatus = status;
+
+  const unavailable = unavailableDecisions(report);
+  const hint = isOffline ? "Deciding needs a connection." : unavailable.reason;
 
   async function send(decision: ManagerDecision, comment: string): Promise<void> {
     const request = { decision, seenStatus, comment: comment || undefined };
@@ -58,20 +61,15 @@ export function DecisionBar({ report, onDecided }: Props): ReactNode {
       <Button
         label={label}
         look={look}
-        disabled={!headset && takesOutOfService(kind)}
+        disabled={unavailable.decisions.includes(kind)}
         onPress={() => decide(kind)}
       />
     );
   }
 
-  function hint(): string | undefined {
-    if (isOffline) return "Deciding needs a connection.";
-    return headset ? undefined : "Repair and write-off wait until its shipment is confirmed.";
-  }
-
   if (status === "under_repair") {
     return (
-      <ActionBar hint={hint()}>
+      <ActionBar hint={hint}>
         {button("write_off")}
         {button("return_to_service")}
       </ActionBar>
@@ -80,7 +78,7 @@ export function DecisionBar({ report, onDecided }: Props): ReactNode {
 
   return (
     <ActionBar
-      hint={hint()}
+      hint={hint}
       secondLine={
         <>
           {button("dismiss")}

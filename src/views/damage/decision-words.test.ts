@@ -1,6 +1,6 @@
 import { A } from "../../../testing/inputs";
 import { decisionWords } from "../wording";
-import { describeOutcome, explainDecision } from "./decision-words";
+import { describeOutcome, explainDecision, unavailableDecisions } from "./decision-words";
 
 const inRepair = { status: "under_repair", note: "Strap torn off" };
 
@@ -34,4 +34,10 @@ it.each([
   ["write_off", "written_off", "Report closed"],
 ])("calls %s beside a report that is %s '%s' in the history", (kind, otherReport, label) => {
   expect(decisionWords({ kind, otherReport }).label).toBe(label);
+});
+
+it("offers no way back into service for a retired headset", () => {
+  const { decisions } = unavailableDecisions({ headset: { status: "retired" } });
+
+  expect(decisions).toEqual(["repair", "return_to_service"]);
 });

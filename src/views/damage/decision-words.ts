@@ -9,8 +9,28 @@ import {
 
 export type ManagerDecision = DecisionRequest["decision"];
 
-export function takesOutOfService(decision: ManagerDecision): boolean {
+function takesOutOfService(decision: ManagerDecision): boolean {
   return decision === "repair" || decision === "write_off";
+}
+
+/** The decisions that the headset's state rules out, and why. */
+export function unavailableDecisions({ headset }: ReportDetail): {
+  decisions: ManagerDecision[];
+  reason?: string;
+} {
+  if (!headset) {
+    return {
+      decisions: ["repair", "write_off"],
+      reason: "Repair and write-off wait until its shipment is confirmed.",
+    };
+  }
+  if (headset.status === "retired") {
+    return {
+      decisions: ["repair", "return_to_service"],
+      reason: "The headset is retired, so it can't return to service.",
+    };
+  }
+  return { decisions: [] };
 }
 
 function effectOfWriteOff(others: Report[]): string {
