@@ -2,8 +2,10 @@ import {
   packingListSchema,
   shipmentDetailSchema,
   shipmentsPageSchema,
+  unmovedSerialsSchema,
   type PackingList,
   type Saved,
+  type Serial,
   type SettleRequest,
   type ShipmentDetail,
   type ShipmentsPage,
@@ -22,6 +24,14 @@ export function shipmentQuery(api: Api, id: string): UseQueryOptions<ShipmentDet
   return queryOptions<ShipmentDetail>({
     queryKey: ["shipment", id],
     queryFn: () => api.get(`/shipments/${id}`, shipmentDetailSchema),
+  });
+}
+
+/** Its key starts with the shipment's, so that the two are refreshed together. */
+export function unmovedSerialsQuery(api: Api, id: string): UseQueryOptions<{ serials: Serial[] }> {
+  return queryOptions<{ serials: Serial[] }>({
+    queryKey: ["shipment", id, "unmoved-serials"],
+    queryFn: () => api.get(`/shipments/${id}/unmoved-serials`, unmovedSerialsSchema),
   });
 }
 

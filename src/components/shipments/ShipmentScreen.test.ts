@@ -1,5 +1,6 @@
 import { openAs } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
+import { problem } from "../../../testing/faults";
 import { confirmReceipt, scanShipment, takePhoto } from "../../../testing/flows";
 import { A, B, C, X } from "../../../testing/inputs";
 import { button, eventually, scan, see, tap, type } from "../../../testing/user";
@@ -48,6 +49,39 @@ it("closes the task when the rest is settled at once", async () => {
   await tap("Back");
 
   await see("Nothing waiting for you.");
+});
+
+it("keeps the typed note when a settlement fails", async () => {
+  const phone = await reviewASwap();
+  phone.intercept = (call, pass) => (call.method === "POST" ? problem(503) : pass());
+  await tap(C);
+  await type("Note (optional)", "Claimed from the supplier");
+
+  await tap("Not delivered");
+  await see("The server said 503.");
+  phone.intercept = (call, pass) => pass();
+  await tap("Not delivered");
+
+  await see("Settle the remaining 1");
+  await see(/Claimed from the supplier/);
+});
+
+it("lets a manager strike a pallet code off a shipment whose count it made up", async () => {
+  const countOnly = await company.expectShipment(3, { reference: "CN-2" });
+  await company.keeper.receive(countOnly, [A, B, "PALLET-0042-EAST"]);
+  await openAs(company, company.manager);
+  await tap("Shipments");
+  await tap("Received");
+  await tap("CN-2");
+
+  await tap("Strike off scans");
+  await tap("PALLET-0042-EAST");
+  await tap("Strike off 1");
+  await type("Reason", "The pallet's own label");
+  await tap("Strike off");
+
+  await see("1 struck off");
+  expect(button("1 headset")).toHaveTextContent(/Fewer than the expected count/);
 });
 
 it("shares a report with the differences and the damaged units' photos", async () => {

@@ -16,6 +16,7 @@ import { ReportRow } from "../damage/ReportRow";
 import { SerialsStep } from "../headsets/SerialsStep";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
 import { CardList, countedSection } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
@@ -26,8 +27,23 @@ import { Screen } from "../ui/Screen";
 import { Tile } from "../ui/Tile";
 import { DifferenceRow } from "./DifferenceRow";
 import { ShipmentSummaryPanel } from "./ShipmentSummaryPanel";
+import { StrikeOffStep } from "./StrikeOffStep";
 
 type Line = Difference | Report | GroupRow;
+
+function StrikeOffCard({ onPress }: { onPress: () => void }): ReactNode {
+  return (
+    <Card>
+      <Row
+        chevron
+        lead={<Tile icon="slash" tone="danger" />}
+        title="Strike off scans"
+        subtitle="For a label that is not a headset"
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
 
 /** A shipment's record. For a manager it is also where its differences are settled. */
 export function ShipmentScreen({ id }: { id: string }): ReactNode {
@@ -37,12 +53,17 @@ export function ShipmentScreen({ id }: { id: string }): ReactNode {
   const { settleOne, settleRest } = useSettling(id);
   const share = useShareClaim();
   const [opened, setOpened] = useState<GroupRow | null>(null);
+  const [isStrikingOff, setIsStrikingOff] = useState(false);
 
   const shipment = query.data;
   if (!shipment) return <NotLoadedScreen title="Shipment" query={query} />;
 
   const { reference, siteName, status, receivedAt, differences, reports } = shipment;
   const open = differences.filter(difference => difference.outcome === null);
+
+  if (isStrikingOff) {
+    return <StrikeOffStep shipment={shipment} onBack={() => setIsStrikingOff(false)} />;
+  }
 
   if (opened) {
     return (
@@ -98,6 +119,10 @@ export function ShipmentScreen({ id }: { id: string }): ReactNode {
           countedSection("Receipts", receiptGroups(shipment, today)),
           { title: "Not counted as received", items: uncountedGroups(shipment) },
         ]}
+        below={
+          isManager &&
+          shipment.receivedCount > 0 && <StrikeOffCard onPress={() => setIsStrikingOff(true)} />
+        }
         keyOf={line => line.id}
         renderRow={renderLine}
         empty={
