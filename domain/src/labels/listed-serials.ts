@@ -28,6 +28,7 @@ export function indexListedSerials(serials: Serial[]): ListedSerials {
   const listed = new Set(serials);
   const lengths = new Set(serials.map(serial => serial.length));
   const longestFirst = [...lengths].sort((one, other) => other - one);
+  const shortest = Math.min(...lengths);
   const endings = new Set(serials.map(serial => serial.slice(-ENDING_LENGTH)));
   const mayBePrefixed = serials.every(serial => serial.startsWith("S"));
   const byOutline = new Map<string, Serial[]>();
@@ -38,7 +39,7 @@ export function indexListedSerials(serials: Serial[]): ListedSerials {
   }
 
   function buriedIn(text: string): Serial | undefined {
-    for (let end = text.length; end >= ENDING_LENGTH; end--) {
+    for (let end = text.length; end >= shortest; end--) {
       // One short look-up rules a place out, however many lengths the list has.
       if (!endings.has(text.slice(end - ENDING_LENGTH, end))) continue;
 

@@ -112,7 +112,8 @@ export function pickSerials(label: Label, context: LabelContext): PickedSerial[]
   if (sure.length > 0) return sure;
 
   const picked = unrecognized(label, context);
-  const listed = context.listed?.buriedIn(label.text);
+  const words = label.text.match(WORD) ?? [];
+  const listed = words.map(word => context.listed?.buriedIn(word)).find(Boolean);
   if (!listed) return picked;
 
   // The label is most likely that listed headset's, so nothing else on it is taken unchecked.
