@@ -42,6 +42,7 @@ it("goes one step back with Android's back button", async () => {
 it("has doubtful scans kept or removed before Confirm", async () => {
   await scanShipment(phone, [A, "4006381333931"]);
   await tap("Review and confirm");
+  await see("Confirm receipt");
   expect(button("Confirm")).toBeDisabled();
 
   await tap("Remove all");
