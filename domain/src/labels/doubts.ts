@@ -54,13 +54,13 @@ function runTogetherDoubt(serial: Serial): Doubt | undefined {
   return repeats && isSerial(last) ? { reason: "run_together", suggestion: last } : undefined;
 }
 
-function buriedDoubt(serial: Serial, context: LabelContext): Doubt | undefined {
-  const suggestion = context.listed?.buriedIn(serial) ?? findInside(serial, context.isKnown);
+function offerBuried(suggestion: Serial | undefined): Doubt | undefined {
   return suggestion ? { reason: "buried", suggestion } : undefined;
 }
 
+/** Only a prefix is looked behind, or one row that was cut short would put all later ones in doubt. */
 function repeatDoubt(serial: Serial, { isScanned }: LabelContext): Doubt | undefined {
-  const suggestion = isScanned && findInside(serial, isScanned);
+  const suggestion = possibleSerials(serial).find(each => each !== serial && isScanned?.(each));
   return suggestion ? { reason: "repeat", suggestion } : undefined;
 }
 
@@ -77,7 +77,8 @@ export function doubtAbout(serial: Serial, context: LabelContext): Doubt | undef
     otherCodeDoubt(serial) ??
     typoDoubt(serial, context) ??
     runTogetherDoubt(serial) ??
-    buriedDoubt(serial, context) ??
+    offerBuried(context.listed?.buriedIn(serial)) ??
+    offerBuried(findInside(serial, context.isKnown)) ??
     repeatDoubt(serial, context) ??
     unlikeListDoubt(serial, context)
   );
@@ -85,13 +86,11 @@ export function doubtAbout(serial: Serial, context: LabelContext): Doubt | undef
 
 /** The same for one of a carton's many values, without the slow search of the fleet inside each. */
 export function doubtInCarton(serial: Serial, context: LabelContext): Doubt | undefined {
-  const repeated = possibleSerials(serial).find(
-    each => each !== serial && context.isScanned?.(each),
+  return (
+    otherCodeDoubt(serial) ??
+    typoDoubt(serial, context) ??
+    offerBuried(context.listed?.buriedIn(serial)) ??
+    repeatDoubt(serial, context) ??
+    unlikeListDoubt(serial, context)
   );
-  if (repeated) return { reason: "repeat", suggestion: repeated };
-
-  const buried = context.listed?.buriedIn(serial);
-  if (buried) return { reason: "buried", suggestion: buried };
-
-  return otherCodeDoubt(serial) ?? typoDoubt(serial, context) ?? unlikeListDoubt(serial, context);
 }
