@@ -79,6 +79,23 @@ onBothStores(() => {
     expect(await manager.tasks()).toMatchObject([{ refId: first.id }]);
   });
 
+  it("keeps the line when that serial is then scanned onto its own shipment too", async ({
+    receive,
+    keeper,
+    manager,
+  }) => {
+    const first = await receive([A, X], [A]);
+    await manager.settle(first, X, "not_delivered");
+    await receive([B], [B, X]);
+
+    await keeper.confirm(first, [X]);
+
+    expect((await manager.shipment(first)).differences).toMatchObject([
+      { outcome: "not_delivered" },
+      { cameWith: "CN-2" },
+    ]);
+  });
+
   it("says so on a shipment that is still open", async ({
     operations,
     warehouse,

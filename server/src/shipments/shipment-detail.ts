@@ -10,18 +10,20 @@ import type { DifferenceRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, keyBy, serialsOf } from "../lib/lists";
-import type { CameWith } from "./came-with";
 import { findListings } from "./listings";
 import { readPackingList } from "./packing-lists";
 import { findUnmoved } from "./strike-off";
 
 /** "Came with" stops being true when that scan is struck off, and a new line then takes its place. */
-function stillTrue(lines: DifferenceRow[], cameWithOthers: CameWith[]): DifferenceRow[] {
-  const arrivals = keyBy<CameWith, string | null>(cameWithOthers, arrival => arrival.serial);
+async function withoutDisproved(db: Reader, lines: DifferenceRow[]): Promise<DifferenceRow[]> {
+  const others = await db.inboundShipments.pick(["id", "struckOffSerials"], {
+    id: distinct(lines.map(line => line.cameWithShipmentId)),
+  });
+  const struckOff = new Map(others.map(other => [other.id, new Set(other.struckOffSerials)]));
 
   return lines.filter(
-    ({ serial, cameWithShipmentId }) =>
-      cameWithShipmentId === null || cameWithShipmentId === arrivals.get(serial)?.shipmentId,
+    ({ serial, cameWithShipmentId: otherId }) =>
+      !(serial && otherId && struckOff.get(otherId)?.has(serial)),
   );
 }
 
@@ -63,13 +65,13 @@ export async function readShipmentDetail(
   id: string,
 ): Promise<ShipmentDetail> {
   const shipment = await readPackingList(db, user, id);
-  const { receipts, cameWithOthers, status } = shipment;
+  const { receipts, status } = shipment;
 
   const lines = await db.shipmentDifferences.find(
     { shipmentId: id },
     { by: ["serial", "followsSettlement", "settledAt"] },
   );
-  const differences = await describeDifferences(db, id, stillTrue(lines, cameWithOthers));
+  const differences = await describeDifferences(db, id, await withoutDisproved(db, lines));
 
   const findings = findDifferences(
     shipment,

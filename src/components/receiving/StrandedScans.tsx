@@ -47,7 +47,7 @@ export function StrandedScans({ draft, query }: Props): ReactNode {
       />
 
       <ActionBar
-        hint="They are safe on this phone, and need no scanning again."
+        hint="Your scans are safe on this phone."
         secondLine={
           isCalledOff ? (
             <Button look="danger" label="Discard" onPress={discard} />

@@ -27,7 +27,9 @@ export function DifferenceRow({ difference, onDecide }: Props): ReactNode {
 
     // A shipment's reference can be too long for a pill.
     if (cameWith) return <Row {...name} subtitle={subtitle} remark={ending} />;
-    return <Row {...name} subtitle={subtitle} pill={ending} />;
+
+    const isInTitle = difference.followsSettlement && serial === null;
+    return <Row {...name} subtitle={subtitle} pill={isInTitle ? undefined : ending} />;
   }
 
   return (

@@ -49,8 +49,10 @@ function table(title: string, columns: string[], rows: string[][]): string {
 
 function countsTable(shipment: ShipmentDetail): string {
   const totals = shipmentTotals(shipment);
-  const labels = totals.map(total => total.label);
+  const separate = shipment.cameWithOthers.length;
+  if (separate > 0) totals.push({ label: "Came separately", count: separate });
 
+  const labels = totals.map(total => total.label);
   return table("Counts", labels, [totals.map(total => formatCount(total.count))]);
 }
 

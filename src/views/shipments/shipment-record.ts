@@ -10,12 +10,11 @@ type Total = { label: string; count: number };
 
 /** The same on the shipment's page and on its claim. */
 export function shipmentTotals(shipment: ShipmentDetail): Total[] {
-  const { status, cameWithOthers, reports } = shipment;
+  const { status, reports } = shipment;
 
   const totals = [
     { label: "Expected", count: shipment.expectedCount },
     { label: "Received", count: shipment.receivedCount },
-    cameWithOthers.length > 0 && { label: "Came separately", count: cameWithOthers.length },
     status === "received" && { label: "Missing", count: shipment.missingCount },
     status === "received" && { label: "Unexpected", count: shipment.unexpectedCount },
     { label: "Damaged", count: new Set(reports.map(report => report.serial)).size },
