@@ -11,8 +11,10 @@ import { Callout } from "../ui/Callout";
 import { Card } from "../ui/Card";
 import { Row } from "../ui/Row";
 
+type Props = { report: Pick<Report, "id" | "serial" | "status" | "reportedBy"> };
+
 /** Lets whoever made a report withdraw it, until a manager decides. */
-export function WithdrawalCard({ report }: { report: Report }): ReactNode {
+export function WithdrawalCard({ report }: Props): ReactNode {
   const { submit } = useWorkspace();
   const user = useUser();
   const queued = pendingWork(useOutbox());

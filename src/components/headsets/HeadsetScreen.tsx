@@ -9,6 +9,7 @@ import { useWorkspace } from "../../hooks/useWorkspace";
 import { formatDayAndTime } from "../../views/dates";
 import { newReportLink } from "../../views/links";
 import { formatPlace, statusWords } from "../../views/wording";
+import { WithdrawalCard } from "../damage/WithdrawalCard";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
@@ -43,6 +44,11 @@ export function HeadsetScreen({ serial, shipmentId }: Props): ReactNode {
   const isAhead = usesCopy && known !== undefined && known.holder.id !== headset?.holderId;
   const lastMovedAt = isAhead ? known.lastMovedAt : headset?.lastEventAt;
 
+  // An unsent report has no page of its own yet, so it is withdrawn from here.
+  const reportsNotInHistory = fleet
+    .reportsOn(serial)
+    .filter(report => !headset?.reports.some(({ id }) => id === report.id));
+
   if (!now) return <NotLoadedScreen title={serial} query={query} />;
 
   return (
@@ -64,6 +70,9 @@ export function HeadsetScreen({ serial, shipmentId }: Props): ReactNode {
             {fleet.hasOpenReport(serial) && (
               <Callout tone="danger" message="It has an open damage report." />
             )}
+            {reportsNotInHistory.map(report => (
+              <WithdrawalCard key={report.id} report={report} />
+            ))}
 
             <Card>
               <Detail label="Holder" value={now.holderName} />

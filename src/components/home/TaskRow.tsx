@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useDiscardDraft } from "../../hooks/useDiscardDraft";
+import { useUser } from "../../hooks/useWorkspace";
 import { dueWords } from "../../views/dates";
-import type { HomeRow } from "../../views/home/home-row";
+import { canOpen, type HomeRow } from "../../views/home/home-row";
 import { IconButton } from "../ui/IconButton";
 import { Thumbnail } from "../ui/Photo";
 import { Progress } from "../ui/Progress";
@@ -11,6 +12,7 @@ import { Tile } from "../ui/Tile";
 
 export function TaskRow({ row, today }: { row: HomeRow; today: Date }): ReactNode {
   const discardDraft = useDiscardDraft();
+  const { role } = useUser();
   const { looseDraftId } = row;
   const due = row.dueAt ? dueWords(row.dueAt, today) : undefined;
 
@@ -34,7 +36,7 @@ export function TaskRow({ row, today }: { row: HomeRow; today: Date }): ReactNod
           />
         )
       }
-      onPress={row.state === "blocked" ? undefined : () => router.navigate(row.link)}
+      onPress={canOpen(row, role) ? () => router.navigate(row.link) : undefined}
     >
       {row.progress && <Progress {...row.progress} />}
     </Row>

@@ -29,7 +29,7 @@ export function Toast(): ReactNode {
   return (
     <View style={styles.anchor}>
       <Animated.View entering={FadeIn.duration(200)} style={styles.layer}>
-        <Tap onPress={hideToast} role="alert" style={styles.toast}>
+        <Tap onPress={hideToast} role="alert" style={[styles.toast, styles[toast.tone]]}>
           <Icon name={toast.tone === "good" ? "check-circle" : "alert-circle"} ink={toast.tone} />
           <Text variant="rowTitle" style={styles.message}>
             {toast.message}
@@ -49,10 +49,11 @@ const useStyles = themedStyles(palette => ({
     gap: space.md,
     padding: space.lg,
     borderWidth: 1,
-    borderColor: palette.divider,
     borderRadius: radius.button,
     backgroundColor: palette.card,
     boxShadow: `0 8px 24px -8px ${fixed.backdrop}`,
   },
+  good: { borderColor: palette.good },
+  danger: { borderColor: palette.danger },
   message: { flex: 1 },
 }));

@@ -1,3 +1,4 @@
+import type { Role } from "@baton/domain";
 import type { IconName, StatusLabel } from "../../theme/labels";
 import type { Tone } from "../../theme/palette";
 
@@ -35,3 +36,11 @@ export type HomeRow = {
   /** What the main button says when this is the most pressing row. */
   action: string;
 };
+
+/** A blocked task opens only to reach its draft's scans, and only for a role that has that flow. */
+export function canOpen(row: HomeRow, role: Role): boolean {
+  if (row.state !== "blocked") return true;
+  if (!row.looseDraftId) return false;
+
+  return row.section === "Handoff" ? role !== "manager" : role === "keeper";
+}

@@ -2,6 +2,7 @@ import { fleetOf, held } from "../../../testing/fleet";
 import { A, B } from "../../../testing/inputs";
 import { DEPOT, handoff, queued } from "../../../testing/work";
 import { pendingWork } from "../../outbox/item";
+import { canOpen } from "./home-row";
 import { homeRows, mostUrgent } from "./home-rows";
 
 function shipmentTask(reference, dueAt = null) {
@@ -138,6 +139,16 @@ describe("a task that its assignee can't do", () => {
 
   it("isn't proposed although it was begun", () => {
     expect(mostUrgent(rowsOf({ ...begun, tasks: [blocked(tasks[1])] }))).toBeUndefined();
+  });
+
+  it.each([
+    ["opens nothing without a draft", {}, "keeper", false],
+    ["still opens its draft for a keeper", begun, "keeper", true],
+    ["doesn't open a receipt's draft for a carrier", begun, "carrier", false],
+  ])("%s", (_name, drafts, role, opens) => {
+    const [row] = rowsOf({ ...drafts, tasks: [blocked(tasks[1])] });
+
+    expect(canOpen(row, role)).toBe(opens);
   });
 
   it("isn't proposed among a shipment's reports", () => {

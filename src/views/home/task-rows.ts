@@ -151,7 +151,7 @@ export function shipmentReportsRow(
   };
 }
 
-/** A task that its assignee can't do. It says why, and opens nothing. */
+/** A task that its assignee can't do. It says why, and never takes the main button. */
 export function blockedRow(row: HomeRow, obstacle: string, draftId?: string): HomeRow {
   return {
     ...row,
