@@ -52,7 +52,7 @@ type Cache = {
 /** One user's cache of the server's answers, as it was left, until `ended`. */
 export async function openCache(userId: string, files: Files, ended: AbortSignal): Promise<Cache> {
   const queryClient = new QueryClient({
-    // The phone's word on connectivity can be wrong, so real requests decide.
+    // The system can wrongly report no connection, so requests are always tried.
     defaultOptions: { queries: { networkMode: "always", retry: false, gcTime: Infinity } },
   });
 

@@ -32,7 +32,7 @@ export function useConfirmReceipt(
     const confirmation = await confirming.stamp();
     if (!confirmation) return;
 
-    // The keeper may have gone on writing the note while the fix was sought.
+    // The keeper may have gone on writing the note while the phone looked for its location.
     const latest = await drafts.latest(draft);
     const items = (await drafts.rowsOf(draft.id)).map(rowToItem);
     const isCounted = (serial: Serial): boolean => rules.assess(serial).isCounted === true;

@@ -52,7 +52,7 @@ export function useConfirmation(clientId: string, corrected?: Work): Confirmatio
     return search.current;
   }
 
-  // The system's permission prompt also ends in a return to the app, and must not start another.
+  // Closing the system's permission prompt also counts as a return, and must not restart the search.
   useOnForeground(() => {
     const wasSwitchedOff =
       result !== null && "failure" in result && result.failure === "switched_off";

@@ -44,7 +44,7 @@ export function usePages(draftId: string | null): Pages {
 
 const neverNotify = (): (() => void) => ignore;
 
-/** For a screen that lies under the scanning one: it catches up on return, not on every scan. */
+/** Updates only while its screen has the focus, so that a scan doesn't redraw covered screens. */
 export function useDraftsWhileFocused(): DraftsState {
   const { state } = useWorkspace().drafts;
   return useSyncExternalStore(useIsFocused() ? state.subscribe : neverNotify, state.getState);

@@ -5,7 +5,7 @@ import { useRemovedRowsReports } from "./useRemovedRowsReports";
 import { useWorkspace } from "./useWorkspace";
 
 type DraftEditing = {
-  /** Gives false when the user thinks better of it. */
+  /** Gives false when the user cancels. */
   removeRows: (serials: Serial[]) => Promise<boolean>;
   askToRemove: (serial: Serial) => Promise<void>;
   keepRows: (serials: Serial[]) => Promise<void>;

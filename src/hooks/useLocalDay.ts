@@ -7,7 +7,7 @@ import { useOnForeground } from "./useOnForeground";
 export function useDayWatch(): Date {
   const [day, setDay] = useState(() => startOfToday());
 
-  // Timers stand still while the app is in the background.
+  // Timers pause in the background.
   useOnForeground(() => setDay(startOfToday()));
 
   useEffect(() => {

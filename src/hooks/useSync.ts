@@ -29,7 +29,7 @@ export function useSync(): void {
     items.some(item => item.state === "queued" && item.attempts > 0),
   );
 
-  // Only now is there something to be notified of.
+  // Permission to notify is asked for only once work has had to wait.
   useEffect(() => {
     if (isWorkWaiting) void device.notifications.requestPermission();
   }, [isWorkWaiting, device]);

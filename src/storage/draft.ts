@@ -85,7 +85,7 @@ export function rowToItem({
   override,
   fromCarton,
 }: ScanRow): Item {
-  // A row remembers a report that was kept when its condition changed, but no longer names it.
+  // A row keeps its report's id after a change of condition, but only a Damaged item sends it.
   const report = condition === "damaged" ? { damageReportId } : {};
 
   return { serial, condition, ...report, override, fromCarton };

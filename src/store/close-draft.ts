@@ -1,6 +1,6 @@
 import type { Drafts } from "./drafts";
 
-/** Ends a draft whose work is in the outbox. A report leaves its mark on the row that it is about. */
+/** Ends a draft whose work is in the outbox. A report also marks its scanned row Damaged. */
 export async function closeDraft(drafts: Drafts, id: string): Promise<void> {
   const draft = drafts.find(id);
 

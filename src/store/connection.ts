@@ -6,7 +6,7 @@ const CLOCK_KEY = "clock";
 
 type Clock = { lastReplyAt: number; offsetMs: number };
 
-/** What the calls so far have taught this phone: whether the server is in reach, and its time. */
+/** What the last call showed: whether the server is in reach, and its time. */
 export type Connection = {
   state: StoreApi<{ isOffline: boolean }>;
   restore: () => Promise<void>;

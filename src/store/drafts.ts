@@ -120,7 +120,7 @@ export async function openDrafts(userId: string): Promise<Drafts> {
   }
 
   async function remove(id: string): Promise<void> {
-    // Memory goes first here: a confirmed draft must take no more rows, even if the disk fails.
+    // It leaves memory first: a confirmed draft must take no more rows, even if the disk fails.
     scanned.delete(id);
     withLostRows.delete(id);
     damaged.forget(id);

@@ -69,7 +69,7 @@ export const fixed = {
   camera: "#22292C",
 };
 
-/** A colour at 12%, as the ground under text of that colour. */
+/** A colour at 12%, as the background for text of that colour. */
 export function tint(color: string): string {
   return `${color}1F`;
 }

@@ -19,7 +19,7 @@ function face(fontFamily: keyof typeof fonts, fontSize: number, lineHeight: numb
   return { fontFamily, fontSize, lineHeight };
 }
 
-// A count that is going up keeps its width.
+// Digits of equal width keep a changing count from shifting the text beside it.
 const tabular: TextStyle = { fontVariant: ["tabular-nums"] };
 
 export const type = StyleSheet.create({

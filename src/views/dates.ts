@@ -6,7 +6,7 @@ import type { StatusLabel } from "../theme/labels";
 
 type Time = string | number;
 
-// Each of these is told what day it is. One that read the clock would be memoised past midnight.
+// These take `today`. If they read the clock, React Compiler would keep their results past midnight.
 
 /** "today", "yesterday", "14 Dec" or "14 Dec 2025". */
 export function formatDay(time: Time, today: Date): string {

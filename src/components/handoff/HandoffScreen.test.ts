@@ -4,6 +4,7 @@ import { startCompany } from "../../../testing/company";
 import {
   acceptAsBorrower,
   acceptWithCode,
+  giveToClinic,
   reportDamage,
   startHandoff,
 } from "../../../testing/flows";
@@ -171,4 +172,16 @@ it("stops a headset under repair when the counterpart is changed to a borrower",
   await tap("Review and confirm");
 
   await see("1 headset can't go");
+});
+
+it("says so when a colleague's later handoff leaves a headset with someone else", async () => {
+  const phone = await openAs(company, company.keeper);
+  phone.setSignal(false);
+  await giveToClinic(phone, [A, B]);
+  await see("Saved on this phone");
+
+  await company.keeper.give([A], company.carrier);
+  phone.setSignal(true);
+
+  await see(new RegExp(`^Held by Cas Visser: ${A}\\.`));
 });

@@ -15,7 +15,7 @@ type Props = {
   onOpen?: (serial: Serial) => void;
 };
 
-/** The serials behind a figure. */
+/** The serials that a number on another screen counts. */
 export function SerialsStep({
   group: { title, serials },
   subtitle,

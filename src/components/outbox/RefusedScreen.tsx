@@ -19,7 +19,7 @@ import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { OutboxScreen } from "./OutboxScreen";
 
-/** Refused work, whole, with the ways to put it right. */
+/** Refused work, whole, with the ways to correct it. */
 export function RefusedScreen({ clientId }: { clientId: string }): ReactNode {
   const { outbox } = useWorkspace();
   const [item] = useState(() => outbox.find(clientId));

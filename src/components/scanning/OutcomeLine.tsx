@@ -30,7 +30,7 @@ export function OutcomeLine({ outcome, hint, onUndo }: Props): ReactNode {
   }
 
   const { icon, color } = outcomeLooks[outcome.kind];
-  // A scan that made a row has its whole warning there.
+  // An added row shows its whole warning, so this line may cut it short.
   const lines = outcome.serial ? 2 : undefined;
 
   return (

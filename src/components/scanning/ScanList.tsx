@@ -10,7 +10,7 @@ import { EmptyState } from "../ui/EmptyState";
 import { Row } from "../ui/Row";
 import { ScannedRow } from "./ScannedRow";
 
-// The list is given its rows a stretch at a time, so a scan costs the same however many there are.
+// The list is given its rows in batches, so a scan costs the same however many there are.
 const STRETCH = 20;
 
 const emptyWords: Record<Filter | "search", { title: string; message: string }> = {

@@ -32,7 +32,7 @@ export function Viewfinder({ outcome, onScan, onUndo }: Props): ReactNode {
   const [gate] = useState(createLabelGate);
   const [torch, setTorch] = useState(false);
   const [zoom, setZoom] = useState<Zoom>("none");
-  // On Android a second camera view stops the first for good, so a covered screen gives its up.
+  // On Android a second camera view stops the first for good, so a covered screen unmounts its own.
   const isFocused = useIsFocused();
   const isTyping = useKeyboardShown();
   const { height, fontScale } = useWindowDimensions();
@@ -43,7 +43,7 @@ export function Viewfinder({ outcome, onScan, onUndo }: Props): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   function onBarcode({ text, mayMisread }: Barcode): void {
-    // While the user reads a question, the camera points anywhere.
+    // Scanning pauses under a question, since the user isn't aiming the camera then.
     if (isQuestionOpen()) return gate.keepInView(text, Date.now());
 
     // A listed serial is read twice too: serials run in sequence, so a misread is often listed.

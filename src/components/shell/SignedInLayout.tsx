@@ -15,7 +15,7 @@ export function SignedInLayout(): ReactNode {
   const state = useStore(useServices().session.state);
   const today = useDayWatch();
 
-  // A question must not outlast the user whom it was put to.
+  // Sign-out cancels an open question, so that the next user can't answer it.
   useEffect(() => cancelQuestion, []);
 
   if (state.status !== "signed_in") return null;

@@ -5,7 +5,7 @@ import { Card } from "../ui/Card";
 import { Panel } from "../ui/Panel";
 import { Quote } from "../ui/Quote";
 
-/** A shipment's figures, and what its keepers noted. */
+/** A shipment's totals, and what its keepers noted. */
 export function ShipmentSummaryPanel({ shipment }: { shipment: ShipmentDetail }): ReactNode {
   const headline = shipmentHeadline(shipment);
   const noted = shipment.receipts.filter(receipt => receipt.note);

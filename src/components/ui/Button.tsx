@@ -18,7 +18,7 @@ type Props = {
   disabled?: boolean;
   /** For work that something else started, such as the keyboard's Enter. */
   busy?: boolean;
-  /** Off for a moment, without looking so. */
+  /** Disables it without dimming it. */
   ignoresTaps?: boolean;
   small?: boolean;
   /** What a screen reader says, when the label alone doesn't tell one row's button from another's. */

@@ -56,7 +56,7 @@ export function Field({ label, icon, mono, error, end, ...input }: Props): React
   );
 }
 
-/** For text that the keyboard must not improve, such as a serial. */
+/** For text that the keyboard must not correct, such as a serial. */
 export const noAutocorrect = {
   autoCapitalize: "characters",
   autoComplete: "off",

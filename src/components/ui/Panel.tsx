@@ -16,7 +16,7 @@ type Box = {
 
 type Props = { caption: string; count: number; unit: string; onPress?: () => void; boxes: Box[] };
 
-/** The screen's one summary: a large figure over a line of smaller ones. */
+/** The screen's one summary: a large number over a line of smaller ones. */
 export function Panel({ caption, count, unit, onPress, boxes }: Props): ReactNode {
   const styles = useStyles();
 

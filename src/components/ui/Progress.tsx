@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { radius, space, themedStyles, tint } from "../../theme/theme";
 
-/** Always stands beside the same figures in words, so screen readers skip it. */
+/** Always stands beside the same numbers in text, so screen readers skip it. */
 export function Progress({ done, total }: { done: number; total: number }): ReactNode {
   const styles = useStyles();
   const percent = Math.min(100, (100 * done) / Math.max(1, total));

@@ -2,7 +2,7 @@ import { hasWholeList, type PackingList, type Serial } from "@baton/domain";
 import { effectOf } from "../../outbox/kinds/table";
 import type { Work } from "../../outbox/work";
 
-/** A shipment as this phone knows it: the server's copy and the receipts that it has yet to hear of. */
+/** A shipment as this phone knows it: the server's copy, and this phone's unsent receipts. */
 export type ShipmentView = Omit<PackingList, "receipts"> & {
   /** Who received each serial that is on the shipment already. */
   receivedBy: Map<Serial, string>;
