@@ -1,0 +1,87 @@
+import { formatCount, limits, reasonSchema, type CorrectionKind, type Serial } from "@baton/domain";
+import type { ReactNode } from "react";
+import { useFleet } from "../../hooks/useFleet";
+import { inputError } from "../../lib/input-error";
+import {
+  chosenTitle,
+  consequenceOf,
+  correctionWords,
+} from "../../views/corrections/correction-words";
+import { joinDetails } from "../../views/wording";
+import { ActionBar } from "../ui/ActionBar";
+import { Button } from "../ui/Button";
+import { Callout } from "../ui/Callout";
+import { CardList, countedSection } from "../ui/CardList";
+import { Field } from "../ui/Field";
+import { Header } from "../ui/Header";
+import { Row } from "../ui/Row";
+import { Screen } from "../ui/Screen";
+
+type Props = {
+  kind: CorrectionKind;
+  chosen: Serial[];
+  /** Those of the chosen that the correction changes. */
+  serials: Serial[];
+  holderName?: string;
+  reason: string;
+  onChangeReason: (reason: string) => void;
+  onConfirm: () => Promise<void>;
+  onBack?: () => void;
+};
+
+export function ReasonStep(props: Props): ReactNode {
+  const { kind, chosen, serials, holderName, reason, onChangeReason, onConfirm, onBack } = props;
+  const fleet = useFleet();
+  const words = correctionWords[kind];
+
+  const leftOut = chosen.length - serials.length;
+  const retires = kind === "lost" || kind === "not_a_headset";
+  const obstacle =
+    serials.length === 0 ? "There is nothing to change." : inputError(reasonSchema, reason);
+
+  return (
+    <Screen>
+      <Header title={words.label} subtitle={chosenTitle(chosen)} onBack={onBack} />
+
+      <CardList
+        above={
+          <>
+            {serials.length > 0 && (
+              <Callout tone="info" message={consequenceOf({ kind, serials, holderName }, fleet)} />
+            )}
+            {leftOut > 0 && (
+              <Callout
+                tone="warning"
+                message={`${formatCount(leftOut)} left out: ${words.leftOut}.`}
+              />
+            )}
+            <Field
+              multiline
+              label="Reason"
+              value={reason}
+              maxLength={limits.reasonLength}
+              onChangeText={onChangeReason}
+            />
+          </>
+        }
+        sections={[countedSection("Headsets", serials)]}
+        keyOf={serial => serial}
+        renderRow={serial => {
+          const headset = fleet.find(serial);
+          return (
+            <Row mono title={serial} subtitle={joinDetails(headset?.model, headset?.holder.name)} />
+          );
+        }}
+      />
+
+      <ActionBar hint={obstacle ?? "The history will show your name and this reason."}>
+        <Button
+          look={retires ? "danger" : "main"}
+          label={words.label}
+          disabled={obstacle !== undefined}
+          onPress={onConfirm}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import type { CorrectionKind, Serial } from "@baton/domain";
+import { createStore } from "zustand/vanilla";
+
+type CorrectionSubject = { serials: Serial[]; kind: CorrectionKind | null };
+
+/** What the correction screen opens with. A link can't carry thousands of serials. */
+export const correctionSubject = createStore<CorrectionSubject>(() => ({
+  serials: [],
+  kind: null,
+}));

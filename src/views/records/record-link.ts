@@ -1,0 +1,3 @@
+export function recordLink(moveId: string): string {
+  return `/record/${moveId}`;
+}
