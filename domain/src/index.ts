@@ -28,3 +28,7 @@ export { nextStep } from "./custody/step";
 export * from "./schemas/corrections";
 export * from "./rules/damage-decisions";
 export * from "./rules/discrepancy";
+export * from "./days";
+export * from "./rules/plans";
+export * from "./schemas/loans";
+export * from "./schemas/plans";

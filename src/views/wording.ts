@@ -96,6 +96,7 @@ const flagNames: Record<Flag, string> = {
   unverified_acceptance: "Unverified acceptance",
   doubtful_time: "Doubtful time",
   retired_but_scanned: "Retired, but scanned",
+  unlike_plan: "Not as planned",
 };
 
 /** Joins the details that apply with a middle dot. */

@@ -6,7 +6,7 @@ export function isSameHolder(one: Holder, other: Holder): boolean {
   return one.type === other.type && one.id === other.id;
 }
 
-export function siteAsHolder({ id, name, kind }: Omit<Site, "city">): NamedHolder {
+export function siteAsHolder({ id, name, kind }: Pick<Site, "id" | "name" | "kind">): NamedHolder {
   return { type: "site", id, name, kind };
 }
 

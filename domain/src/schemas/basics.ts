@@ -12,6 +12,10 @@ export const phoneTimeSchema = timeSchema.refine(
   "The time can't be before 1970.",
 );
 
+export const daySchema = z.iso
+  .date("Give a day as year-month-day, like 2027-03-22.")
+  .refine(day => day.startsWith("2"), "The year must be between 2000 and 2999.");
+
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 

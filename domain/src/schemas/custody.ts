@@ -99,5 +99,6 @@ export const flagSchema = z.enum([
   "unverified_acceptance",
   "doubtful_time",
   "retired_but_scanned",
+  "unlike_plan",
 ]);
 export type Flag = z.infer<typeof flagSchema>;

@@ -19,6 +19,9 @@ export const siteSchema = z.object({
   name: z.string(),
   kind: z.enum(["warehouse", "borrower"]),
   city: z.string(),
+  address: z.string().nullable(),
+  contactName: z.string().nullable(),
+  contactPhone: z.string().nullable(),
 });
 export type Site = z.infer<typeof siteSchema>;
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { limits } from "../limits";
 import { idSchema, personNameSchema, typedText } from "./basics";
-import { confirmationSchema, itemSchema, tooManyHeadsets } from "./custody";
+import { confirmationSchema, itemSchema, serialSchema, tooManyHeadsets } from "./custody";
 
 export const directionSchema = z.enum(["give", "receive"]);
 export type Direction = z.infer<typeof directionSchema>;
@@ -9,7 +9,14 @@ export type Direction = z.infer<typeof directionSchema>;
 export const counterpartSchema = z.object({ type: z.enum(["staff", "site"]), id: idSchema });
 export type Counterpart = z.infer<typeof counterpartSchema>;
 
-/** POST /handoffs. The handoff's id is `draftId` while that is still a draft, else `clientId`. */
+/** What becomes of the headsets that a plan still expects. Only a collection's are `not_found`. */
+export const restSchema = z.enum(["follows", "that_is_all", "not_found"]);
+export type Rest = z.infer<typeof restSchema>;
+
+/**
+ * POST /handoffs. `draftId` names its plan. The handoff takes that id when it does all of a draft
+ * that belongs to no loan, and `clientId` otherwise.
+ */
 export const handoffRequestSchema = confirmationSchema.safeExtend({
   direction: directionSchema,
   counterpart: counterpartSchema,
@@ -20,6 +27,15 @@ export const handoffRequestSchema = confirmationSchema.safeExtend({
     .max(limits.serialsPerMove, tooManyHeadsets("handoff", limits.serialsPerMove)),
   acceptanceToken: typedText("The acceptance token", 1, 200).optional(),
   draftId: idSchema.optional(),
+  /** Without an answer, a plan with a count stays open for the rest. */
+  rest: restSchema.optional(),
+  /** With `not_found`: the headsets that the phone showed as not returned. No others are marked. */
+  notFound: z
+    .array(serialSchema)
+    .max(limits.serialsPerCorrection, tooManyHeadsets("collection", limits.serialsPerCorrection))
+    .optional(),
+  /** For a delivery without a plan: the borrower's loan that its headsets join. */
+  loanId: idSchema.optional(),
   siteId: idSchema.optional(),
 });
 export type HandoffRequest = z.infer<typeof handoffRequestSchema>;

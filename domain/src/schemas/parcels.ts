@@ -15,6 +15,7 @@ import {
   storedSerialsSchema,
   tooManyHeadsets,
 } from "./custody";
+import { restSchema } from "./handoffs";
 
 export const parcelStatusSchema = z.enum(["draft", "packed", "sent", "delivered"]);
 export type ParcelStatus = z.infer<typeof parcelStatusSchema>;
@@ -36,6 +37,8 @@ export const packRequestSchema = writeSchema.extend({
   items: z.array(itemSchema).max(limits.serialsPerMove, TOO_MANY).optional(),
   /** When the keeper tapped Mark packed. The time of arrival stands in when it is left out. */
   packedAt: phoneTimeSchema.optional(),
+  /** For a planned parcel that is short. Without an answer, the rest follows in another. */
+  rest: restSchema.exclude(["not_found"]).optional(),
 });
 export type PackRequest = z.infer<typeof packRequestSchema>;
 

@@ -38,6 +38,7 @@ function eventOf(item: MoveItem, { creates = false, wasRetired = false }): NewEv
     fromCarton: item.fromCarton ?? false,
     damageReportId: item.damageReportId ?? null,
     holderMismatch: false,
+    struck: false,
     creates,
     wasRetired,
   };
@@ -95,7 +96,10 @@ async function findLeftElsewhere(
   const holderIds = elsewhere.map(row => row.holderId);
   const names = await lookUpNames(tx, holderIds);
 
-  return elsewhere.map(row => ({ serial: row.serial, holderName: names.holder(holderOf(row)).name }));
+  return elsewhere.map(row => ({
+    serial: row.serial,
+    holderName: names.holder(holderOf(row)).name,
+  }));
 }
 
 /** Every event in a headset's history goes through here. `move.items` names each serial once. */

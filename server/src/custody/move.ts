@@ -8,6 +8,7 @@ import {
   type MoveKind,
   NO_PLACE,
   type Place,
+  type Rest,
 } from "@baton/domain";
 import type { HeadsetRow, MoveRow } from "../db/schema";
 import { MINUTE, notInFuture, now } from "../lib/time";
@@ -35,6 +36,8 @@ export type Move = {
   at?: { lat: number; lng: number };
   shipmentId?: string;
   loanId?: string | null;
+  planId?: string;
+  planRest?: Rest;
   performedBy?: string;
   acceptedBy?: string;
   reason?: string | null;
@@ -85,6 +88,8 @@ export function toRecordedMove(move: Move): RecordedMove {
     toKind: move.to.kind,
     shipmentId: move.shipmentId ?? null,
     loanId: move.loanId ?? null,
+    planId: move.planId ?? null,
+    planRest: move.planRest ?? null,
     reason: move.reason ?? null,
     performedBy: move.performedBy ?? null,
     acceptedBy: move.acceptedBy ?? null,

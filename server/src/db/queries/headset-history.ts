@@ -33,10 +33,10 @@ function asIsoTime(column: SQL): SQL {
 // As JSON, which becomes objects in a fraction of the time that joined rows take.
 const history = sql<HistoryRow[]>`(
   select coalesce(json_agg(event), '[]') from (
-    select id, kind, lat, lng, flags, reason, serial, condition, creates, override,
+    select id, kind, lat, lng, flags, reason, serial, condition, creates, override, struck,
       from_type as "fromType", from_id as "fromId",
       to_type as "toType", to_id as "toId", to_kind as "toKind",
-      shipment_id as "shipmentId", loan_id as "loanId",
+      shipment_id as "shipmentId", loan_id as "loanId", plan_id as "planId", plan_rest as "planRest",
       performed_by as "performedBy", accepted_by as "acceptedBy",
       accuracy_m as "accuracyM", headset_lat as "headsetLat", headset_lng as "headsetLng",
       struck_by as "struckBy", strike_reason as "strikeReason",

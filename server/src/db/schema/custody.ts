@@ -23,6 +23,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { holdsSerial, instant, NOW } from "./columns";
 import { staffUsers } from "./directory";
+import { planRest } from "./plans";
 import { inboundShipments } from "./shipments";
 
 export const headsetStatus = pgEnum("headset_status", headsetStatusSchema.enum);
@@ -79,6 +80,9 @@ export const moves = pgTable(
     shipmentId: uuid().references(() => inboundShipments.id),
     /** The loan that its headsets join, if it takes them to a borrower. */
     loanId: uuid(),
+    /** The draft handoff that it was made for, and what its recorder said of that plan's rest. */
+    planId: uuid(),
+    planRest: planRest(),
     performedBy: uuid().references(() => staffUsers.id),
     acceptedBy: text(),
     /** Why a correction or a mark was made. */
@@ -107,6 +111,12 @@ export const moves = pgTable(
     index("moves_by_shipment")
       .on(move.shipmentId)
       .where(sql`${move.shipmentId} is not null`),
+    index("moves_by_loan")
+      .on(move.loanId)
+      .where(sql`${move.loanId} is not null`),
+    index("moves_by_plan")
+      .on(move.planId)
+      .where(sql`${move.planId} is not null`),
     index("moves_awaiting_a_manager")
       .on(move.confirmedAt, move.id)
       .where(sql`${move.awaitsManager}`),
@@ -126,6 +136,8 @@ export const custodyEvents = pgTable(
     override: boolean().notNull().default(false),
     /** Follows the replay, so a record that arrives late can set or clear it. */
     holderMismatch: boolean().notNull().default(false),
+    /** Follows the replay too: its move was struck, or the other party's record of it was. */
+    struck: boolean().notNull().default(false),
     /** A manager had called it lost or not a headset when this scan arrived. */
     wasRetired: boolean().notNull().default(false),
     fromCarton: boolean().notNull().default(false),

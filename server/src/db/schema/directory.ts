@@ -25,6 +25,9 @@ export const sites = pgTable(
     city: text().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
+    address: text(),
+    contactName: text(),
+    contactPhone: text(),
   },
   site => [
     check("site_has_a_name", hasLength(site.name, 1, limits.nameLength)),

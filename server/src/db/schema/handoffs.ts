@@ -13,6 +13,7 @@ import {
 import { holdsSerial, instant, NOW } from "./columns";
 import { headsetCondition } from "./custody";
 import { staffUsers } from "./directory";
+import { planChecks, planColumns } from "./plans";
 
 export const handoffDirection = pgEnum("handoff_direction", directionSchema.enum);
 export const handoffStatus = pgEnum("handoff_status", ["draft", "confirmed"]);
@@ -38,8 +39,13 @@ export const handoffs = pgTable(
     confirmedAt: instant(),
     /** Also the id of its move. */
     clientId: uuid(),
+    ...planColumns,
   },
   handoff => [
+    index("handoffs_by_loan")
+      .on(handoff.loanId)
+      .where(sql`${handoff.loanId} is not null`),
+    ...planChecks("handoff", handoff),
     check("handoff_has_two_sides", sql`${handoff.fromId} <> ${handoff.toId}`),
     check(
       "confirmed_handoff_is_complete",

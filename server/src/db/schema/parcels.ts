@@ -1,6 +1,7 @@
 import { type Item, limits, parcelStatusSchema } from "@baton/domain";
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   check,
   doublePrecision,
   index,
@@ -12,6 +13,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { hasLength, instant, NOW } from "./columns";
 import { sites } from "./directory";
+import { planChecks, planColumns } from "./plans";
 
 export const parcelStatus = pgEnum("parcel_status", parcelStatusSchema.enum);
 
@@ -42,8 +44,17 @@ export const parcels = pgTable(
     sentLat: doublePrecision(),
     sentLng: doublePrecision(),
     deliveredAt: instant(),
+    ...planColumns,
+    /** If it is sent with fewer than expected, another draft is made for the rest. */
+    restFollows: boolean().notNull().default(true),
+    /** Its loan no longer wants it. The draft is kept, since a keeper may have packed it offline. */
+    calledOff: boolean().notNull().default(false),
   },
   parcel => [
+    index("parcels_by_loan")
+      .on(parcel.loanId)
+      .where(sql`${parcel.loanId} is not null`),
+    ...planChecks("parcel", parcel),
     index("parcels_by_warehouse").on(parcel.originSiteId, parcel.status, parcel.deliveredAt),
     check("parcel_goes_elsewhere", sql`${parcel.originSiteId} <> ${parcel.destinationSiteId}`),
     check(
