@@ -7,6 +7,7 @@ export const limits = {
   headsetsPerLoan: 2_000,
   shortestReason: 5,
   reasonLength: 500,
+  signaturePoints: 5_000,
   photosPerReport: 4,
   photoBytes: 10 * MEGABYTE,
   photoPixels: 50_000_000,

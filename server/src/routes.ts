@@ -15,6 +15,7 @@ import { MINUTE } from "./lib/time";
 import { mediaRoutes } from "./media/routes";
 import { noticeRoutes } from "./notices/routes";
 import { parcelRoutes } from "./parcels/routes";
+import { recordRoutes } from "./records/routes";
 import { shipmentRoutes } from "./shipments/routes";
 import { taskRoutes } from "./tasks/routes";
 
@@ -56,6 +57,7 @@ export async function apiRoutes(api: Api, options: { requestsPerMinute: number }
   handoffRoutes(api);
   parcelRoutes(api);
   noticeRoutes(api);
+  recordRoutes(api);
   flagRoutes(api);
   correctionRoutes(api);
   await api.register(mediaRoutes);

@@ -33,7 +33,7 @@ export const headsetsQuerySchema = z.object({
 export const headsetsReplySchema = z.object({ headsets: z.array(headsetSchema) });
 
 /** One confirmed record in headsets' histories: a move, a count or a correction. */
-const moveSchema = placeSchema.extend({
+export const moveSchema = placeSchema.extend({
   id: idSchema,
   kind: moveKindSchema,
   /** The earlier holder, or a receipt's shipment reference. Null for an import. */
@@ -75,14 +75,19 @@ export const headsetDetailSchema = headsetSchema.extend({
 });
 export type HeadsetDetail = z.infer<typeof headsetDetailSchema>;
 
+/** A headset with flags of its own. `heldByName` is null when the giver did hold it on record. */
+export const disputeSchema = z.object({
+  serial: z.string(),
+  flags: z.array(flagSchema),
+  heldByName: z.string().nullable(),
+});
+export type Dispute = z.infer<typeof disputeSchema>;
+
 const flaggedRecordSchema = moveSchema.extend({
   headsetCount: z.number(),
   /** At most 20, those with an override or a mismatch first. */
   serials: storedSerialsSchema,
-  /** Those with flags of their own. `heldByName` is null when the giver did hold it on record. */
-  disputes: z.array(
-    z.object({ serial: z.string(), flags: z.array(flagSchema), heldByName: z.string().nullable() }),
-  ),
+  disputes: z.array(disputeSchema),
 });
 export type FlaggedRecord = z.infer<typeof flaggedRecordSchema>;
 

@@ -61,6 +61,7 @@ function Screens(): ReactNode {
         <Stack.Protected guard={role === "manager"}>
           <Stack.Screen name="shipment-damage/[id]" />
           <Stack.Screen name="flags" />
+          <Stack.Screen name="correct" />
           <Stack.Screen name="compose" />
         </Stack.Protected>
       </Stack>

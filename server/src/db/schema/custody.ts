@@ -117,6 +117,8 @@ export const moves = pgTable(
     index("moves_by_plan")
       .on(move.planId)
       .where(sql`${move.planId} is not null`),
+    index("moves_by_giver").on(move.fromId, move.confirmedAt, move.id),
+    index("moves_by_receiver").on(move.toId, move.confirmedAt, move.id),
     index("moves_awaiting_a_manager")
       .on(move.confirmedAt, move.id)
       .where(sql`${move.awaitsManager}`),

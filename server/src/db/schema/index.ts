@@ -9,4 +9,5 @@ export * from "./notices";
 export * from "./parcels";
 export * from "./plans";
 export * from "./shipments";
+export * from "./signatures";
 export * from "./tasks";

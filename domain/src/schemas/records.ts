@@ -1,0 +1,43 @@
+import { z } from "zod";
+import { idSchema, nextCursorSchema, pageQuerySchema, timeSchema } from "./basics";
+import { conditionSchema, namedHolderSchema, storedSerialsSchema } from "./custody";
+import { reportSchema } from "./damage";
+import { disputeSchema, moveSchema } from "./headsets";
+import { signatureSchema } from "./signature";
+
+const recordSchema = moveSchema.extend({ headsetCount: z.number() });
+export type RecordSummary = z.infer<typeof recordSchema>;
+
+export const recordsQuerySchema = pageQuerySchema.extend({ holderId: idSchema });
+
+/** GET /moves?holderId=: the records to which that holder is a party, newest first. */
+export const recordsPageSchema = z.object({
+  records: z.array(recordSchema),
+  nextCursor: nextCursorSchema,
+});
+export type RecordsPage = z.infer<typeof recordsPageSchema>;
+
+/** GET /moves/:id */
+export const recordDetailSchema = recordSchema.extend({
+  from: namedHolderSchema.nullable(),
+  to: namedHolderSchema,
+  shipmentId: idSchema.nullable(),
+  awaitsManager: z.boolean(),
+  seen: z.object({ at: timeSchema, byName: z.string() }).nullable(),
+  signature: signatureSchema.nullable(),
+  /** All of its headsets, in groups that are alike. */
+  groups: z.array(
+    z.object({
+      model: z.string().nullable(),
+      condition: conditionSchema.nullable(),
+      fromCarton: z.boolean(),
+      serials: storedSerialsSchema,
+    }),
+  ),
+  disputes: z.array(disputeSchema),
+  /** The reports that its damaged headsets name. */
+  reports: z.array(reportSchema),
+  /** Those for which a manager struck the other party's record of this handoff. */
+  struckSerials: storedSerialsSchema,
+});
+export type RecordDetail = z.infer<typeof recordDetailSchema>;
