@@ -1,6 +1,7 @@
 import { type Directory, directorySchema, meReplySchema } from "@baton/domain";
 import type { Reader } from "../db/store";
 import type { Api } from "../http/api";
+import { sendIfChanged } from "../http/etags";
 import { findUsers } from "./staff";
 
 async function readDirectory(db: Reader): Promise<Directory> {
@@ -15,9 +16,14 @@ async function readDirectory(db: Reader): Promise<Directory> {
 }
 
 export function directoryRoutes(api: Api): void {
+  const db = api.store.read;
+
   api.get("/me", { schema: { response: { 200: meReplySchema } } }, ({ user }) => ({ user }));
 
-  api.get("/directory", { schema: { response: { 200: directorySchema } } }, () =>
-    readDirectory(api.store.read),
+  api.get(
+    "/directory",
+    { schema: { response: { 200: directorySchema } } },
+    async (_request, reply) =>
+      sendIfChanged(reply, await db.fingerprintDirectory(), () => readDirectory(db)),
   );
 }

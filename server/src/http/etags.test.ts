@@ -53,6 +53,14 @@ onBothStores(() => {
     expect(await isCurrent()).toBe(true);
   });
 
+  it("sends the directory again after a site is renamed", async ({ store, borrower, keeper }) => {
+    const isCurrent = await keeper.keepCopyOf("/directory");
+
+    await store.transaction(tx => tx.sites.update({ id: borrower.id }, { name: "Orbit Hall" }));
+
+    expect(await isCurrent()).toBe(false);
+  });
+
   it("sends the parcels again only when they have changed", async ({
     operations,
     warehouse,

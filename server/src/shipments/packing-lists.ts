@@ -4,7 +4,6 @@ import type { ReceiptRow, ShipmentRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, groupBy, idsOf, keyBy, serialsOf, without } from "../lib/lists";
-import { hashOf } from "../lib/secrets";
 import { ago, DAY } from "../lib/time";
 import { type CameWith, findCameWithOthers } from "./came-with";
 import { findStandingReports, reportsOnReceived } from "./damage-claimed";
@@ -109,9 +108,9 @@ async function findShipmentsToKeep(db: Reader, siteId: string): Promise<string[]
 }
 
 /** Differs whenever the keeper's packing lists may, and takes far less work than building them. */
-export async function packingListsEtag(db: Reader, user: User): Promise<string> {
+export async function fingerprintPackingLists(db: Reader, user: User): Promise<string> {
   const ids = await findShipmentsToKeep(db, requireKeeper(user));
-  return `W/"${hashOf(ids.join() + (await db.fingerprintShipments(ids)))}"`;
+  return ids.join() + (await db.fingerprintShipments(ids));
 }
 
 export async function listPackingLists(db: Reader, user: User): Promise<PackingList[]> {

@@ -8,12 +8,12 @@ import {
   shipmentsQuerySchema,
   unmovedSerialsSchema,
 } from "@baton/domain";
-import { z } from "zod";
 import { type Api, idParams, savedResponse } from "../http/api";
+import { sendIfChanged } from "../http/etags";
 import { saveOnce } from "../http/save-once";
 import { confirmReceipt } from "./confirm-receipt";
 import { listShipments } from "./list-shipments";
-import { listPackingLists, packingListsEtag, readPackingList } from "./packing-lists";
+import { fingerprintPackingLists, listPackingLists, readPackingList } from "./packing-lists";
 import { settleDifferences } from "./settle-differences";
 import { readShipmentDetail } from "./shipment-detail";
 import { listUnmoved } from "./strike-off";
@@ -47,16 +47,11 @@ export function shipmentRoutes(api: Api): void {
 
   api.get(
     "/packing-lists",
-    { schema: { response: { 200: packingListsSchema, 304: z.undefined() } } },
-    async ({ user, headers }, reply) => {
-      // The tag is read first. A change in between then costs one needless download, where the
-      // other order would leave the phone with old lists under a current tag.
-      const etag = await packingListsEtag(db, user);
-      if (headers["if-none-match"] === etag) return reply.header("etag", etag).code(304).send();
-
-      const packingLists = await listPackingLists(db, user);
-      return reply.header("etag", etag).send({ packingLists });
-    },
+    { schema: { response: { 200: packingListsSchema } } },
+    async ({ user }, reply) =>
+      sendIfChanged(reply, await fingerprintPackingLists(db, user), async () => ({
+        packingLists: await listPackingLists(db, user),
+      })),
   );
 
   api.post(
