@@ -10,3 +10,7 @@ export function flagsQuery(api: Api): PagedQueryOptions<FlagsPage> {
 export function markSeen(api: Api, id: string): Promise<Saved> {
   return writeOnline(api, "POST", `/flags/${id}/seen`);
 }
+
+export function markUnseen(api: Api, id: string): Promise<Saved> {
+  return writeOnline(api, "POST", `/flags/${id}/unseen`);
+}

@@ -31,7 +31,7 @@ export function useFindHeadset(): Finding {
 
   function open(serial: Serial): void {
     signal({ kind: "added", serial, message: "read", added: [] });
-    router.replace(`/headset/${serial}`);
+    router.replace(`/headset/${serial}?scanned=true`);
   }
 
   async function sayNotFound(error: Error, serial: Serial, suggestion?: Serial): Promise<void> {

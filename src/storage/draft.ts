@@ -6,6 +6,7 @@ import type {
   Item,
   Occasion,
   Serial,
+  Signature,
 } from "@baton/domain";
 
 type Common = {
@@ -34,6 +35,8 @@ export type HandoffDraft = Common &
     sentCode?: AcceptanceTerms & { email: string };
     /** A counterpart's code, once verified. It covers these serials or fewer, in these conditions. */
     acceptance: (AcceptanceTerms & { token: string; name: string }) | null;
+    /** A borrower's signature, with the handoff as it stood when they signed. */
+    signed?: AcceptanceTerms & { direction: Direction; counterpartId: string; strokes: Signature };
   };
 
 export type ParcelDraft = Common &

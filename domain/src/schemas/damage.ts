@@ -116,7 +116,7 @@ export const reportDetailSchema = reportSchema.extend({
     .nullable(),
   /** Null until the headset's shipment is confirmed. */
   headset: z
-    .object({ status: headsetStatusSchema, holder: namedHolderSchema, heldSince: timeSchema })
+    .object({ status: headsetStatusSchema, holder: namedHolderSchema, statusSince: timeSchema })
     .nullable(),
   /** The last Good check before the report, and each holder from then until now, in order. */
   lastGood: z

@@ -58,7 +58,7 @@ export async function readReport(db: Reader, id: string): Promise<ReportDetail> 
       ? {
           status: headset.status,
           holder: names.holder(holderOf(headset)),
-          heldSince: headset.lastEventAt,
+          statusSince: headset.outOfServiceSince ?? headset.lastEventAt,
         }
       : null,
     lastGood: lastGoodBefore(report.createdAt, replay, reports, names),

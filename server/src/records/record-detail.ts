@@ -1,7 +1,6 @@
-import type { RecordDetail, Report, Serial } from "@baton/domain";
+import type { RecordDetail, Report } from "@baton/domain";
 import { describeMove, idsNamedBy } from "../custody/describe-move";
 import { ownFlagsOf } from "../custody/flags";
-import { replayHeadsets } from "../custody/history";
 import { sidesOf } from "../custody/move";
 import { describeReports } from "../damage/list-reports";
 import type { EventRow, MoveRow } from "../db/schema";
@@ -40,22 +39,6 @@ async function findAllDisputes(
   return disputes.get(move.id) ?? [];
 }
 
-async function findStruckWithOtherRecord(
-  db: Reader,
-  { id, kind, fromId, toId, confirmedAt, struckAt }: MoveRow,
-  events: EventRow[],
-): Promise<Serial[]> {
-  if (kind !== "handoff" || struckAt !== null) return [];
-
-  // Strikes are rare, so this nearly always saves the replay.
-  if (!(await db.moves.first({ fromId, toId, struckAt: { atLeast: confirmedAt } }))) return [];
-
-  const histories = await replayHeadsets(db, serialsOf(events));
-  return serialsOf(events).filter(serial =>
-    histories.get(serial)?.some(step => step.event.move.id === id && step.effect === "struck"),
-  );
-}
-
 export async function readRecord(db: Reader, id: string): Promise<RecordDetail> {
   const move = await db.moves.first({ id });
   if (!move) throw notFound("That record doesn't exist.");
@@ -78,6 +61,6 @@ export async function readRecord(db: Reader, id: string): Promise<RecordDetail> 
     groups: await groupHeadsets(db, events),
     disputes: await findAllDisputes(db, move, events),
     reports: await findReports(db, events),
-    struckSerials: await findStruckWithOtherRecord(db, move, events),
+    struckSerials: move.struckAt ? [] : serialsOf(events.filter(event => event.struck)),
   };
 }

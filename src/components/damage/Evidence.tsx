@@ -67,7 +67,7 @@ export function Evidence({ report }: { report: ReportDetail }): ReactNode {
             title={`Now held by ${headset.holder.name}`}
             subtitle={joinDetails(
               statusWords[headset.status].label,
-              `since ${formatDayAndTime(headset.heldSince, today)}`,
+              `since ${formatDayAndTime(headset.statusSince, today)}`,
             )}
           />
           <Row

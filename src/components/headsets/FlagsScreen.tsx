@@ -1,38 +1,27 @@
-import { countOf, type FlaggedRecord } from "@baton/domain";
-import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
-import { flagsQuery, markSeen } from "../../api/flags";
+import type { FlaggedRecord } from "@baton/domain";
+import type { ReactNode } from "react";
+import { flagsQuery } from "../../api/flags";
+import { useMarkSeen } from "../../hooks/useMarkSeen";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { SerialsStep } from "./SerialsStep";
+import { disputeNotes } from "../../views/records/record-words";
+import { formatFlags } from "../../views/wording";
+import { RecordRow } from "../records/RecordRow";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
 import { PagedList } from "../ui/PagedList";
 import { Screen } from "../ui/Screen";
-import { MoveRow } from "./MoveRow";
 
 export function FlagsScreen(): ReactNode {
-  const { api, queryClient } = useWorkspace();
-  const [opened, setOpened] = useState<FlaggedRecord | null>(null);
-  const query = flagsQuery(api);
+  const { api } = useWorkspace();
+  const { see } = useMarkSeen();
 
-  async function see({ id }: FlaggedRecord): Promise<void> {
-    await markSeen(api, id);
-    await queryClient.invalidateQueries({ queryKey: query.queryKey });
-  }
-
-  if (opened) {
-    const isCut = opened.serials.length < opened.headsetCount;
-
+  function flaggedRow(record: FlaggedRecord): ReactNode {
     return (
-      <SerialsStep
-        group={{
-          title: isCut ? "The first of its headsets" : "Its headsets",
-          serials: opened.serials,
-        }}
-        subtitle={`To ${opened.toName}`}
-        onOpen={serial => router.navigate(`/headset/${serial}`)}
-        onBack={() => setOpened(null)}
+      <RecordRow
+        record={record}
+        notes={[{ label: formatFlags(record.flags), tone: "warning" }, ...disputeNotes(record)]}
+        buttons={<Button small icon="check" label="Mark seen" onPress={() => see(record.id)} />}
       />
     );
   }
@@ -42,23 +31,9 @@ export function FlagsScreen(): ReactNode {
       <Header title="Flagged records" />
 
       <PagedList
-        query={query}
+        query={flagsQuery(api)}
         itemsOf={page => page.records}
-        renderRow={record => (
-          <MoveRow
-            move={record}
-            buttons={
-              <>
-                <Button
-                  small
-                  label={countOf(record.headsetCount, "headset")}
-                  onPress={() => setOpened(record)}
-                />
-                <Button small icon="check" label="Mark seen" onPress={() => see(record)} />
-              </>
-            }
-          />
-        )}
+        renderRow={flaggedRow}
         empty={
           <EmptyState
             icon="flag"

@@ -3,46 +3,49 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { headsetQuery } from "../../api/headsets";
+import { openCorrection } from "../../hooks/open-correction";
 import { useFleet, useFleetCheckedAt } from "../../hooks/useFleet";
-import { useLocalDay } from "../../hooks/useLocalDay";
-import { useWorkspace } from "../../hooks/useWorkspace";
-import { formatDayAndTime } from "../../views/dates";
+import { useUser, useWorkspace } from "../../hooks/useWorkspace";
+import { headsetNow } from "../../views/headsets/headset-now";
 import { newReportLink } from "../../views/links";
-import { formatPlace, statusWords } from "../../views/wording";
+import { statusWords } from "../../views/wording";
 import { WithdrawalCard } from "../damage/WithdrawalCard";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
-import { Card } from "../ui/Card";
 import { CardList } from "../ui/CardList";
-import { Detail } from "../ui/Detail";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
 import { NotLoadedScreen } from "../ui/Loaded";
 import { Screen } from "../ui/Screen";
 import { Skeleton } from "../ui/Skeleton";
 import { CopyAge } from "./CopyAge";
+import { HeadsetFacts } from "./HeadsetFacts";
 import { timelineOf } from "./timeline";
 
 type Props = {
   serial: Serial;
   /** The shipment whose page this was opened from. */
   shipmentId?: string;
+  /** It was opened by scanning the headset itself. */
+  wasScanned: boolean;
 };
 
-export function HeadsetScreen({ serial, shipmentId }: Props): ReactNode {
-  const today = useLocalDay();
+const MISSING = "It is marked missing, and left out of stock figures.";
+
+const FOUND =
+  "You have found a missing headset. Nothing is recorded yet: the mark stays until it is handed over, packed or counted, or a manager sets its holder.";
+
+export function HeadsetScreen({ serial, shipmentId, wasScanned }: Props): ReactNode {
+  const isManager = useUser().role === "manager";
   const query = useQuery(headsetQuery(useWorkspace().api, serial));
   const fleet = useFleet();
   const isCopyNewer = (useFleetCheckedAt() ?? 0) > query.dataUpdatedAt;
 
   const headset = query.data;
   const known = fleet.find(serial);
-  const onPhone = known && { status: known.status, holderName: known.holder.name };
-  const usesCopy = isCopyNewer || fleet.wasMovedHere(serial);
-  const now = usesCopy ? (onPhone ?? headset) : (headset ?? onPhone);
-  const isAhead = usesCopy && known !== undefined && known.holder.id !== headset?.holderId;
-  const lastMovedAt = isAhead ? known.lastMovedAt : headset?.lastEventAt;
+  const now = headsetNow(known, headset, isCopyNewer || fleet.wasMovedHere(serial));
+  const isAhead = now?.holder.id !== headset?.holderId;
 
   // An unsent report has no page of its own yet, so it is withdrawn from here.
   const reportsNotInHistory = fleet
@@ -50,6 +53,8 @@ export function HeadsetScreen({ serial, shipmentId }: Props): ReactNode {
     .filter(report => !headset?.reports.some(({ id }) => id === report.id));
 
   if (!now) return <NotLoadedScreen title={serial} query={query} />;
+
+  const isInUse = now.status !== "retired";
 
   return (
     <Screen>
@@ -67,6 +72,7 @@ export function HeadsetScreen({ serial, shipmentId }: Props): ReactNode {
             {isAhead && headset && (
               <Callout tone="info" message="Its last move is not in the history below yet." />
             )}
+            {now.missingSince && <Callout tone="warning" message={wasScanned ? FOUND : MISSING} />}
             {fleet.hasOpenReport(serial) && (
               <Callout tone="danger" message="It has an open damage report." />
             )}
@@ -74,21 +80,7 @@ export function HeadsetScreen({ serial, shipmentId }: Props): ReactNode {
               <WithdrawalCard key={report.id} report={report} />
             ))}
 
-            <Card>
-              <Detail label="Holder" value={now.holderName} />
-              {headset && !isAhead && (
-                <Detail
-                  label="Last place"
-                  value={
-                    headset.lastSiteName ??
-                    formatPlace({ lat: headset.lastLat, lng: headset.lastLng, accuracyM: null })
-                  }
-                />
-              )}
-              {lastMovedAt && (
-                <Detail label="Last moved" value={formatDayAndTime(lastMovedAt, today)} />
-              )}
-            </Card>
+            <HeadsetFacts now={now} known={known} detail={isAhead ? undefined : headset} />
           </>
         }
         sections={[{ title: "History", items: headset ? timelineOf(headset) : [] }]}
@@ -108,13 +100,22 @@ export function HeadsetScreen({ serial, shipmentId }: Props): ReactNode {
         onRefresh={query.refetch}
       />
 
-      {now.status !== "retired" && (
-        <ActionBar hint={shipmentId && "A report made here goes on the shipment's claim."}>
-          <Button
-            icon="camera"
-            label="Report damage"
-            onPress={() => router.navigate(newReportLink(serial, shipmentId))}
-          />
+      {(isInUse || isManager) && (
+        <ActionBar
+          hint={
+            isInUse && shipmentId ? "A report made here goes on the shipment's claim." : undefined
+          }
+        >
+          {isManager && (
+            <Button icon="edit-3" label="Correct" onPress={() => openCorrection([serial])} />
+          )}
+          {isInUse && (
+            <Button
+              icon="camera"
+              label="Report damage"
+              onPress={() => router.navigate(newReportLink(serial, shipmentId))}
+            />
+          )}
         </ActionBar>
       )}
     </Screen>

@@ -1,23 +1,20 @@
 import type { CustodyEvent, HeadsetDetail, Report } from "@baton/domain";
 import type { ReactNode } from "react";
-import { conditionWords, joinDetails } from "../../views/wording";
+import { historyNotes } from "../../views/records/record-words";
+import { conditionWords } from "../../views/wording";
 import { DecisionRow } from "../damage/DecisionRow";
 import { ReportRow } from "../damage/ReportRow";
-import { MoveRow } from "./MoveRow";
+import { RecordRow } from "../records/RecordRow";
 
 type Moment = { key: string; at: string; row: ReactNode };
 
 function eventMoment(event: CustodyEvent): Moment {
-  const detail = joinDetails(
-    event.fromCarton && "Read from a carton label",
-    event.passedOver && "Recorded by both parties, counted once",
-  );
-  const pill = event.condition ? conditionWords[event.condition] : undefined;
+  const pill = event.condition && !event.struck ? conditionWords[event.condition] : undefined;
 
   return {
     key: event.id,
     at: event.confirmedAt,
-    row: <MoveRow move={event} detail={detail} pill={pill} />,
+    row: <RecordRow record={event} notes={historyNotes(event)} pill={pill} />,
   };
 }
 

@@ -1,18 +1,31 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../theme/theme";
+import { Icon } from "./Icon";
+import { Tap } from "./Tap";
 import { Text } from "./Text";
 
-type Props = { label: string; value: string; mono?: boolean };
+type Props = { label: string; value: string; mono?: boolean; onPress?: () => void };
 
 /** A label and its value, as a row of a card. */
-export function Detail({ label, value, mono }: Props): ReactNode {
-  return (
-    <View accessible style={styles.row}>
+export function Detail({ label, value, mono, onPress }: Props): ReactNode {
+  const words = (
+    <>
       <Text ink="neutral">{label}</Text>
-      <Text variant="rowTitle" mono={mono} selectable style={styles.value}>
+      <Text variant="rowTitle" mono={mono} selectable={!onPress} style={styles.value}>
         {value}
       </Text>
+    </>
+  );
+
+  return onPress ? (
+    <Tap onPress={onPress} style={styles.row}>
+      {words}
+      <Icon name="chevron-right" ink="neutral" />
+    </Tap>
+  ) : (
+    <View accessible style={styles.row}>
+      {words}
     </View>
   );
 }

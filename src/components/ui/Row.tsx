@@ -14,6 +14,8 @@ type Props = {
   title: string;
   mono?: boolean;
   titleVariant?: "quietRowTitle" | "boldRowTitle";
+  /** Draws a line through the title. */
+  isStruck?: boolean;
   subtitle?: string;
   /** Cuts a subtitle short that can be read whole after a tap. */
   maxSubtitleLines?: number;
@@ -40,7 +42,11 @@ export function Row(props: Props): ReactNode {
       {lead}
 
       <View style={styles.words}>
-        <Text variant={props.titleVariant ?? "rowTitle"} mono={mono}>
+        <Text
+          variant={props.titleVariant ?? "rowTitle"}
+          mono={mono}
+          style={props.isStruck && styles.struck}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -98,6 +104,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 10,
   },
+  struck: { textDecorationLine: "line-through" },
   words: { flex: 1, gap: 1 },
   end: {
     flexDirection: "row",

@@ -31,6 +31,7 @@ export type FleetView = {
   /** Those that are open or in repair, oldest first. A serial can have one before it is received. */
   reportsOn: (serial: Serial) => FleetReport[];
   hasOpenReport: (serial: Serial) => boolean;
+  isMissing: (serial: Serial) => boolean;
   wasScannedInError: (serial: Serial) => boolean;
   /** Moved by work that the phone's copy doesn't include yet. */
   wasMovedHere: (serial: Serial) => boolean;
@@ -135,6 +136,7 @@ export function viewFleet({ copy = NO_COPY, directory, userId, unsentWork }: Sou
     conditionOf,
     reportsOn,
     hasOpenReport: serial => reportsOn(serial).some(report => report.status === "open"),
+    isMissing: serial => Boolean(pending.find(serial)?.missingSince),
     wasScannedInError: serial => pending.find(serial)?.retiredReason === "scanned_in_error",
     wasMovedHere: serial => pending.find(serial)?.lastMovedAt !== inCopy(serial)?.lastMovedAt,
     parcel: id => pending.parcels.get(id),

@@ -76,6 +76,7 @@ export function receiptRules(
     assess,
     startingRow: serial => startingRow(fleet, serial),
     hasOpenReport: fleet.hasOpenReport,
+    isMissing: fleet.isMissing,
     goal: goalOf(shipment, [...receivedBy.keys()]),
     comparesLengths: !listed,
   };

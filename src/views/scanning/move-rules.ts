@@ -63,5 +63,6 @@ export function moveRules({ record, from, to, destination, fleet, parcelId }: Mo
     assess,
     startingRow: serial => startingRow(fleet, serial),
     hasOpenReport: fleet.hasOpenReport,
+    isMissing: fleet.isMissing,
   };
 }

@@ -27,8 +27,9 @@ export function warningFor(row: ScanRow, rules: ScanRules, tally: Tally): string
 
   const { refusal, warning } = rules.assess(row.serial);
   const wasReportedBefore = !row.report && rules.hasOpenReport(row.serial);
+  const found = rules.isMissing(row.serial) && "Was missing, now found";
 
-  return refusal ?? joinDetails(warning, wasReportedBefore && "Damage already reported");
+  return refusal ?? joinDetails(found, warning, wasReportedBefore && "Damage already reported");
 }
 
 export function detailsOf(row: ScanRow, rules: ScanRules): string {

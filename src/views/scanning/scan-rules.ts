@@ -36,6 +36,7 @@ export type ScanRules = {
   /** A new row, with the headset's last known condition. */
   startingRow: (serial: Serial) => ScanRow;
   hasOpenReport: (serial: Serial) => boolean;
+  isMissing: (serial: Serial) => boolean;
   goal?: Goal;
   /** For new serials that no list describes: the commonest length among the scans stands in. */
   comparesLengths?: boolean;

@@ -1,0 +1,44 @@
+import type { HeadsetDetail } from "@baton/domain";
+import type { ReactNode } from "react";
+import { useLocalDay } from "../../hooks/useLocalDay";
+import { formatDayAndTime } from "../../views/dates";
+import type { KnownHeadset } from "../../views/headsets/fleet-view";
+import { whyRetired, type HeadsetNow } from "../../views/headsets/headset-now";
+import { placeWords } from "../../views/records/record-words";
+import { statusWords } from "../../views/wording";
+import { Card } from "../ui/Card";
+import { Detail } from "../ui/Detail";
+
+type Props = {
+  now: HeadsetNow;
+  known: KnownHeadset | undefined;
+  /** Left out while it lacks the headset's last move. */
+  detail: HeadsetDetail | undefined;
+};
+
+function lastPlace({ lastSiteName, lastLat, lastLng }: HeadsetDetail): string {
+  return placeWords(lastSiteName, { lat: lastLat, lng: lastLng, accuracyM: null });
+}
+
+export function HeadsetFacts({ now, known, detail }: Props): ReactNode {
+  const today = useLocalDay();
+  const { status, holder, missingSince, outOfServiceSince } = now;
+  const retirement = status === "retired" && whyRetired(known);
+  const isOutOfService = status === "retired" || status === "under_repair";
+
+  function dated(label: string, time: string | null | undefined): ReactNode {
+    return time ? <Detail label={label} value={formatDayAndTime(time, today)} /> : null;
+  }
+
+  return (
+    <Card>
+      <Detail label={missingSince ? "Should be with" : "Holder"} value={holder.name} />
+      {dated("Missing since", missingSince)}
+      {retirement ? <Detail label="Retired as" value={retirement} /> : null}
+      {isOutOfService && dated(`${statusWords[status].label} since`, outOfServiceSince)}
+      {detail && <Detail label="Last place" value={lastPlace(detail)} />}
+      {dated("Last moved", now.lastMovedAt)}
+      {dated("Last counted", known?.lastCountedAt)}
+    </Card>
+  );
+}

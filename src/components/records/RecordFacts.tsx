@@ -1,0 +1,38 @@
+import type { RecordDetail } from "@baton/domain";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useUser } from "../../hooks/useWorkspace";
+import { placeWords } from "../../views/records/record-words";
+import { SignatureDrawing } from "../signature/SignatureDrawing";
+import { Card } from "../ui/Card";
+import { Detail } from "../ui/Detail";
+import { Quote } from "../ui/Quote";
+
+/** A record's parties, who recorded and accepted it, where, and why. */
+export function RecordFacts({ record }: { record: RecordDetail }): ReactNode {
+  const user = useUser();
+  const { kind, from, to, fromName, shipmentId, performedByName, acceptedBy, signature, reason } =
+    record;
+
+  const seesShipment = user.role === "manager" || (user.role === "keeper" && user.siteId === to.id);
+  const showsPlace = record.lat !== null || record.flags.includes("no_location");
+
+  return (
+    <Card>
+      {reason ? <Quote text={reason} source="The reason given" /> : null}
+      {shipmentId && fromName ? (
+        <Detail
+          label="Shipment"
+          value={fromName}
+          onPress={seesShipment ? () => router.push(`/shipment/${shipmentId}`) : undefined}
+        />
+      ) : null}
+      {from && <Detail label="From" value={from.name} />}
+      <Detail label={fromName ? "To" : "Holder"} value={to.name} />
+      <Detail label="Recorded by" value={performedByName ?? "Operations"} />
+      {showsPlace && <Detail label="Place" value={placeWords(record.siteName, record)} />}
+      {acceptedBy ? <Detail label="Accepted by" value={acceptedBy} /> : null}
+      {signature && <SignatureDrawing strokes={signature} label={`Signature of ${acceptedBy}`} />}
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import { countOf, type CustodyEvent, type RecordSummary } from "@baton/domain";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useLocalDay } from "../../hooks/useLocalDay";
+import type { StatusLabel } from "../../theme/labels";
+import { formatDayAndTime } from "../../views/dates";
+import { recordLink } from "../../views/records/record-link";
+import { recordTitle } from "../../views/records/record-words";
+import { joinDetails, moveWords } from "../../views/wording";
+import { Row } from "../ui/Row";
+import { Text } from "../ui/Text";
+import { Tile } from "../ui/Tile";
+
+type Props = {
+  record: CustodyEvent | RecordSummary;
+  /** Further lines, for what is out of the ordinary. */
+  notes?: StatusLabel[];
+  pill?: StatusLabel;
+  buttons?: ReactNode;
+};
+
+/** One confirmed record in two lines. It opens that record's page. */
+export function RecordRow({ record, notes = [], pill, buttons }: Props): ReactNode {
+  const today = useLocalDay();
+  const words = moveWords[record.kind];
+  const isStruck = "struck" in record ? record.struck : record.strike !== null;
+
+  return (
+    <Row
+      lead={<Tile icon={words.icon} tone={isStruck ? "neutral" : words.tone} />}
+      title={recordTitle(record)}
+      isStruck={isStruck}
+      subtitle={joinDetails(
+        isStruck ? "Struck handoff" : words.label,
+        formatDayAndTime(record.confirmedAt, today),
+        "headsetCount" in record && countOf(record.headsetCount, "headset"),
+      )}
+      pill={pill}
+      chevron={!pill}
+      buttons={buttons}
+      onPress={() => router.push(recordLink(record.id))}
+    >
+      {notes.map(({ label, tone }) => (
+        <Text key={label} variant="strongLabel" ink={tone} numberOfLines={4}>
+          {label}
+        </Text>
+      ))}
+    </Row>
+  );
+}
