@@ -31,6 +31,7 @@ export * from "./schemas/corrections";
 export * from "./rules/damage-decisions";
 export * from "./rules/discrepancy";
 export * from "./days";
+export * from "./rules/loans";
 export * from "./rules/plans";
 export * from "./schemas/loans";
 export * from "./schemas/plans";

@@ -12,6 +12,7 @@ import type { Api } from "./http/api";
 import { publishOpenApi } from "./http/openapi";
 import { tooOften } from "./lib/refusal";
 import { MINUTE } from "./lib/time";
+import { loanRoutes } from "./loans/routes";
 import { mediaRoutes } from "./media/routes";
 import { noticeRoutes } from "./notices/routes";
 import { parcelRoutes } from "./parcels/routes";
@@ -56,6 +57,7 @@ export async function apiRoutes(api: Api, options: { requestsPerMinute: number }
   damageRoutes(api);
   handoffRoutes(api);
   parcelRoutes(api);
+  loanRoutes(api);
   noticeRoutes(api);
   recordRoutes(api);
   flagRoutes(api);

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { idSchema, timeSchema } from "./basics";
 import { flagSchema } from "./custody";
 import { counterpartSchema, directionSchema } from "./handoffs";
+import { planSchema, stopPlanSchema } from "./plans";
 
 export const taskTypeSchema = z.enum([
   "receive_shipment",
@@ -9,6 +10,15 @@ export const taskTypeSchema = z.enum([
   "pack_parcel",
   "review_damage",
 ]);
+
+const handoffSubjectSchema = z.object({
+  kind: z.literal("handoff"),
+  /** As the user sees it. */
+  direction: directionSchema,
+  counterpart: counterpartSchema,
+  counterpartName: z.string(),
+  plan: stopPlanSchema,
+});
 
 /** What a task's `refId` points at. */
 const subjectSchema = z.discriminatedUnion("kind", [
@@ -18,14 +28,8 @@ const subjectSchema = z.discriminatedUnion("kind", [
     expectedCount: z.number(),
     receivedCount: z.number(),
   }),
-  z.object({
-    kind: z.literal("handoff"),
-    /** As the assignee sees it. */
-    direction: directionSchema,
-    counterpart: counterpartSchema,
-    counterpartName: z.string(),
-  }),
-  z.object({ kind: z.literal("parcel"), destinationName: z.string() }),
+  handoffSubjectSchema,
+  z.object({ kind: z.literal("parcel"), destinationName: z.string(), plan: planSchema }),
   z.object({ kind: z.literal("discrepancy"), reference: z.string(), openDifferences: z.number() }),
   z.object({
     kind: z.literal("report"),
@@ -55,6 +59,12 @@ export type Task = z.infer<typeof taskSchema>;
 /** GET /tasks: the user's open tasks. */
 export const tasksReplySchema = z.object({
   tasks: z.array(taskSchema),
+  /** The open plans of the user's side that are other people's tasks. */
+  offeredPlans: z.array(
+    z.object({ refId: idSchema, dueAt: timeSchema.nullable(), subject: handoffSubjectSchema }),
+  ),
+  /** The user's handoff tasks that were finished in the last 25 hours, whoever recorded them. */
+  doneStops: z.array(z.object({ refId: idSchema, doneAt: timeSchema })),
   /** Flagged records that no manager has seen. None for the other roles. */
   flagged: z.object({ count: z.number(), flags: z.array(flagSchema) }),
 });

@@ -11,7 +11,7 @@ import { bringBack, createUnknown } from "./new-headsets";
 import { needsNoReplay, type Outcome, outcomeOfNewest, outcomesOfReplay } from "./outcome";
 import { saveOutcomes } from "./save-outcomes";
 
-type MoveResult = {
+export type MoveResult = {
   /** The time and place as recorded, which may differ from what the phone said. */
   recorded: RecordedMove;
   moved: Serial[];
@@ -122,7 +122,7 @@ export async function moveHeadsets(tx: Transaction, move: Move): Promise<MoveRes
   await tx.custodyEvents.insertMany(events, { moveNumber: row.number });
 
   const outcomes = await outcomesOf(tx, row, sorted);
-  await saveOutcomes(tx, outcomes);
+  await saveOutcomes(tx, outcomes, [row]);
 
   return { ...result, leftElsewhere: await findLeftElsewhere(tx, row, outcomes) };
 }

@@ -68,15 +68,18 @@ async function updateSent(tx: Transaction, parcel: ParcelRow, outcomes: Outcomes
   await updateParcelShipment(tx, parcel, { ...parcel, ...changes });
 }
 
-/** What a parcel holds, carried and delivered follows from its headsets' histories. */
-export async function updateParcels(tx: Transaction, changing: Outcome[]): Promise<void> {
+/** What a parcel holds, carried and delivered follows from its headsets. Gives the parcels' loans. */
+export async function updateParcels(tx: Transaction, changing: Outcome[]): Promise<string[]> {
   const ids = distinct(changing.flatMap(parcelsNamedBy));
-  if (ids.length === 0) return;
+  if (ids.length === 0) return [];
 
   const outcomes = keyBy(changing, outcome => outcome.before.serial);
+  const parcels = await tx.parcels.lock({ id: ids }, { by: ["id"] });
 
-  for (const parcel of await tx.parcels.lock({ id: ids }, { by: ["id"] })) {
+  for (const parcel of parcels) {
     if (parcel.sentAt === null) await updateUnsent(tx, parcel, outcomes);
     else await updateSent(tx, parcel, outcomes);
   }
+
+  return distinct(parcels.map(parcel => parcel.loanId));
 }

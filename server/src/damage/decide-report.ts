@@ -10,6 +10,7 @@ import {
 } from "@baton/domain";
 import { requireManager } from "../directory/permissions";
 import { holderOf } from "../custody/move";
+import { updateLoans } from "../custody/update-loans";
 import type { HeadsetRow, ReportRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
@@ -77,6 +78,8 @@ async function followDecisions(tx: Transaction, headset: HeadsetRow): Promise<He
       retiredReason: reports.includes("written_off") ? "written_off" : headset.retiredReason,
     },
   );
+  await updateLoans(tx, [headset.loanId]);
+
   return status;
 }
 

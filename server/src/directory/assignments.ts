@@ -14,18 +14,30 @@ async function assign(tx: Transaction, staff: { id: string }[], newTask: NewTask
 }
 
 /** Gives each of the warehouse's active keepers a task, and says who they are. */
-export async function askKeepersToReceive(
+async function askKeepers(tx: Transaction, siteId: string, task: NewTask): Promise<string[]> {
+  const keepers = await tx.staffUsers.find(
+    { role: "keeper", siteId, active: true },
+    { by: ["displayName"] },
+  );
+  await assign(tx, keepers, task);
+
+  return keepers.map(keeper => keeper.displayName);
+}
+
+export function askKeepersToReceive(
   tx: Transaction,
   shipment: { id: string; siteId: string },
   dueAt: string | null,
 ): Promise<string[]> {
-  const keepers = await tx.staffUsers.find(
-    { role: "keeper", siteId: shipment.siteId, active: true },
-    { by: ["displayName"] },
-  );
-  await assign(tx, keepers, { type: "receive_shipment", refId: shipment.id, dueAt });
+  return askKeepers(tx, shipment.siteId, { type: "receive_shipment", refId: shipment.id, dueAt });
+}
 
-  return keepers.map(keeper => keeper.displayName);
+export function askKeepersToPack(
+  tx: Transaction,
+  parcel: { id: string; originSiteId: string },
+  dueAt: string,
+): Promise<string[]> {
+  return askKeepers(tx, parcel.originSiteId, { type: "pack_parcel", refId: parcel.id, dueAt });
 }
 
 /** `refId` is a damage report, or a shipment with a discrepancy. */

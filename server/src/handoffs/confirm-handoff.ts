@@ -7,13 +7,12 @@ import {
   type User,
 } from "@baton/domain";
 import { refuseRepeats } from "../custody/admission";
-import { moveHeadsets } from "../custody/move-headsets";
 import type { Transaction } from "../db/store";
 import { clientIdReused } from "../http/save-once";
 import { serialsOf } from "../lib/lists";
 import { forbidden } from "../lib/refusal";
-import { closeTasks } from "../directory/assignments";
 import { verifyAcceptance } from "./acceptance";
+import { moveAsPlanned } from "./move-as-planned";
 import { otherSide, ownSide, partyTypeOf } from "./parties";
 
 type Accepted = { other: NamedHolder; acceptedBy: string; flags?: Flag[] };
@@ -28,23 +27,6 @@ async function acceptanceOf(
 
   const other = await otherSide(tx, ownSide(user), counterpart);
   return { other, acceptedBy, flags: other.kind === "borrower" ? [] : ["unverified_acceptance"] };
-}
-
-/** Null when there is no draft for this user to fill, as when the other party got there first. */
-async function claimDraft(
-  tx: Transaction,
-  user: User,
-  id: string | undefined,
-): Promise<string | null> {
-  if (id === undefined) return null;
-
-  const [draft] = await tx.handoffs.lock({ id, status: "draft" });
-  if (!draft) return null;
-
-  const isParty = [draft.fromId, draft.toId].includes(ownSide(user).id);
-  const isTheirs =
-    isParty || (await tx.tasks.first({ refId: id, assigneeId: user.id, status: "open" }));
-  return isTheirs ? id : null;
 }
 
 export async function confirmHandoff(
@@ -63,10 +45,9 @@ export async function confirmHandoff(
   const { other, acceptedBy, flags } = await acceptanceOf(tx, user, request);
   const { from, to } = handoffSides(direction, own, other);
 
-  const draftId = await claimDraft(tx, user, request.draftId);
-  if (draftId === null && (await tx.handoffs.first({ id: clientId }))) throw clientIdReused();
+  if (await tx.handoffs.first({ id: clientId })) throw clientIdReused();
 
-  const { recorded, leftElsewhere } = await moveHeadsets(tx, {
+  const { recorded, leftElsewhere, filledDraftId } = await moveAsPlanned(tx, user, request, {
     id: clientId,
     kind: "handoff",
     items,
@@ -80,7 +61,7 @@ export async function confirmHandoff(
   });
 
   const handoff = {
-    id: draftId ?? clientId,
+    id: filledDraftId ?? clientId,
     status: "confirmed" as const,
     clientId,
     direction,
@@ -96,12 +77,8 @@ export async function confirmHandoff(
     accuracyM: recorded.accuracyM,
   };
 
-  if (draftId === null) {
-    await tx.handoffs.insert(handoff);
-  } else {
-    await tx.handoffs.update({ id: draftId }, handoff);
-    await closeTasks(tx, "handoff", draftId);
-  }
+  if (filledDraftId === null) await tx.handoffs.insert(handoff);
+  else await tx.handoffs.update({ id: filledDraftId }, handoff);
 
   await tx.handoffItems.insertMany(
     items.map(({ serial, condition, damageReportId = null }) => ({

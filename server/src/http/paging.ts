@@ -6,10 +6,10 @@ const PAGE_SIZE = 50;
 
 const cursorSchema = z.tuple([phoneTimeSchema.endsWith("Z"), idSchema]);
 
-type Page<Row> = { rows: Row[]; nextCursor: string | null };
+export type Page<Row> = { rows: Row[]; nextCursor: string | null };
 
 /** For a list ordered by a time and then by id. One extra row tells whether more follow. */
-export function pageFrom(cursor: string | undefined): { after?: string[]; limit: number } {
+export function pageFrom(cursor: string | undefined): { after?: [string, string]; limit: number } {
   if (cursor === undefined) return { limit: PAGE_SIZE + 1 };
 
   const after = cursorSchema.safeParse(cursor.split("_"));

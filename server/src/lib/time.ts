@@ -19,3 +19,7 @@ export function ago(milliseconds: number): string {
 export function notInFuture(phoneTime: string): string {
   return new Date(Math.min(Date.parse(phoneTime), Date.now())).toISOString();
 }
+
+export function utcDayOf(time: string): string {
+  return time.slice(0, "2027-03-22".length);
+}

@@ -32,6 +32,7 @@ export async function deliverParcel(
     at: destination,
     confirmedAt: request.confirmedAt,
     notBefore: parcel.sentAt,
+    loanId: parcel.loanId,
     performedBy: user.id,
     acceptedBy: request.acceptedBy,
   });

@@ -8,10 +8,11 @@ const DELIVERED_SHOWN = 50;
 export async function listParcels(db: Reader, user: User): Promise<Parcel[]> {
   const originSiteId = requireKeeper(user);
 
-  const underWay = await db.parcels.pick(["id"], {
+  const undelivered = await db.parcels.pick(["id", "status", "calledOff"], {
     originSiteId,
     status: ["draft", "packed", "sent"],
   });
+  const underWay = undelivered.filter(parcel => !parcel.calledOff || parcel.status !== "draft");
   const delivered = await db.parcels.pick(
     ["id"],
     { originSiteId, status: "delivered" },
@@ -30,7 +31,8 @@ export async function listParcels(db: Reader, user: User): Promise<Parcel[]> {
       ...parcel,
       items: parcel.items.filter(item => held.has(item.serial)),
       takenOut: without(parcel.packedSerials, parcel.serials),
-      notArrived: parcel.status === "delivered" ? without(parcel.serials, parcel.arrivedSerials) : [],
+      notArrived:
+        parcel.status === "delivered" ? without(parcel.serials, parcel.arrivedSerials) : [],
     };
   });
 }

@@ -11,6 +11,7 @@ import { closeTasks } from "../directory/assignments";
 import { lockKnownParcel, lockParcel, wrongStep } from "./lock-parcel";
 import { refuseUnpackable } from "./packable";
 import { hasSomethingNoted, itemsFor } from "./parcel-items";
+import { refuseIfForLoan } from "./planned-parcel";
 
 export async function packParcel(
   tx: Transaction,
@@ -28,6 +29,9 @@ export async function packParcel(
   if (destinationSiteId === originSiteId) {
     throw refused("same_holder", "A parcel can't go to the warehouse that sends it.");
   }
+  if (draft && draft.destinationSiteId !== destinationSiteId) {
+    await refuseIfForLoan(tx, draft, "it can go only to that borrower");
+  }
   refuseRepeats(serials);
   refuseRepeats(serialsOf(items));
 
@@ -43,6 +47,7 @@ export async function packParcel(
     items: scanned.filter(hasSomethingNoted),
     destinationSiteId,
     packedAt,
+    restFollows: request.rest !== "that_is_all",
   };
 
   if (draft) await tx.parcels.update({ id }, packed);
@@ -78,6 +83,9 @@ export async function unpackParcel(tx: Transaction, user: User, id: string): Pro
 export async function deleteDraft(tx: Transaction, user: User, id: string): Promise<Saved> {
   const parcel = await lockParcel(tx, user, id);
   if (parcel && parcel.status !== "draft") throw wrongStep(parcel.status);
+
+  if (parcel?.calledOff) return { id };
+  if (parcel) await refuseIfForLoan(tx, parcel, "only a manager can call it off");
 
   await tx.parcels.delete({ id });
   await closeTasks(tx, "pack_parcel", id);

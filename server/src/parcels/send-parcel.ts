@@ -11,6 +11,7 @@ import { notInFuture } from "../lib/time";
 import { expectAtWarehouse } from "./expect-parcel";
 import { lockKnownParcel, wrongStep } from "./lock-parcel";
 import { itemsFor } from "./parcel-items";
+import { continuePlanAfter, flagsForSending } from "./planned-parcel";
 
 /** Read under the headsets' locks, since a handoff may be taking some out at this moment. */
 async function lockContents(tx: Transaction, parcel: ParcelRow): Promise<Map<Serial, HeadsetRow>> {
@@ -58,9 +59,18 @@ export async function sendParcel(
   await tx.headsets.update({ serial: leaveOut, packedIn: id }, { packedIn: null });
   await tx.parcels.update(
     { id },
-    { status: "sent", serials, packedSerials: serials, cargoCompany, trackingNumber, sentAt },
+    {
+      status: "sent",
+      serials,
+      packedSerials: serials,
+      cargoCompany,
+      trackingNumber,
+      sentAt,
+      calledOff: false,
+    },
   );
-  if (destination.kind === "warehouse") await expectAtWarehouse(tx, parcel, serials, trackingNumber);
+  if (destination.kind === "warehouse")
+    await expectAtWarehouse(tx, parcel, serials, trackingNumber);
 
   // This takes off the parcel's list whatever had left it before that time.
   const { recorded, leftElsewhere } = await moveHeadsets(tx, {
@@ -72,6 +82,7 @@ export async function sendParcel(
     confirmedAt: request.confirmedAt,
     fix: request,
     performedBy: user.id,
+    flags: await flagsForSending(tx, parcel, serials),
   });
 
   const sent = await tx.parcels.first({ id });
@@ -81,6 +92,7 @@ export async function sendParcel(
     { id },
     { sentAt: recorded.confirmedAt, sentLat: recorded.lat, sentLng: recorded.lng },
   );
+  await continuePlanAfter(tx, sent);
   await closeTasks(tx, "pack_parcel", id);
 
   return { id, status: "sent", leftElsewhere };

@@ -1,8 +1,9 @@
-import { type Counterpart, staffAsHolder, type User } from "@baton/domain";
+import { type Counterpart, staffAsHolder, stopKindOf, type User } from "@baton/domain";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, idsOf, keyBy } from "../lib/lists";
 import { obstacleToHandoff, plannedDirection, type PlannedParty } from "./obstacles";
+import { lookUpStopPlans } from "./stop-plans";
 import type { TaskDetails } from "./subjects";
 
 /** Gives the function that says who each of these sites and people is today. */
@@ -46,6 +47,7 @@ export async function handoffsToRecord(
     db,
     distinct(drafts.flatMap(draft => [draft.fromId, draft.toId])),
   );
+  const planOf = await lookUpStopPlans(db, drafts);
   const ownWarehouse = user.role === "keeper" ? user.siteName : null;
 
   return drafts.map(draft => {
@@ -54,11 +56,12 @@ export async function handoffsToRecord(
 
     const direction = plannedDirection(user, { giver, receiver });
     const { counterpart, name, holder } = direction === "give" ? receiver : giver;
+    const plan = planOf(draft, stopKindOf(giver.holder.kind, receiver.holder.kind));
 
     return {
       refId: draft.id,
       siteName: holder.type === "site" ? holder.name : ownWarehouse,
-      subject: { kind: "handoff", direction, counterpart, counterpartName: name },
+      subject: { kind: "handoff", direction, counterpart, counterpartName: name, plan },
       obstacle: obstacleToHandoff(user, { giver, receiver }),
     };
   });

@@ -22,6 +22,18 @@ const findWork: Record<Task["type"], DetailsFinder> = {
   ],
 };
 
+function isPickup({ subject }: Task): boolean {
+  return subject.kind === "handoff" && subject.plan.kind === "pickup";
+}
+
+/** Among the tasks that are due at the same time. */
+function withPickupsFirst(tasks: Task[]): Task[] {
+  return [...groupBy(tasks, task => task.dueAt).values()].flatMap(alike => [
+    ...alike.filter(isPickup),
+    ...alike.filter(task => !isPickup(task)),
+  ]);
+}
+
 /** The user's open tasks, the earliest due first and the undated last. */
 export async function listTasks(db: Reader, user: User): Promise<Task[]> {
   const tasks = await db.tasks.find(
@@ -36,8 +48,10 @@ export async function listTasks(db: Reader, user: User): Promise<Task[]> {
       details.set(`${type} ${each.refId}`, each);
   }
 
-  return tasks.flatMap(task => {
+  const described = tasks.flatMap(task => {
     const itsWork = details.get(`${task.type} ${task.refId}`);
     return itsWork ? [{ ...task, ...itsWork }] : [];
   });
+
+  return withPickupsFirst(described);
 }

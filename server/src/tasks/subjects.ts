@@ -26,14 +26,22 @@ export async function shipmentsToReceive(
 }
 
 export async function parcelsToPack(db: Reader, ids: string[], user: User): Promise<TaskDetails[]> {
-  const parcels = await db.parcels.pick(["id", "originSiteId", "destinationSiteId"], { id: ids });
+  const parcels = await db.parcels.pick(
+    ["id", "originSiteId", "destinationSiteId", "expectedCount", "model", "note", "loanId"],
+    { id: ids },
+  );
   const siteIds = parcels.flatMap(parcel => [parcel.originSiteId, parcel.destinationSiteId]);
   const names = await lookUpNames(db, siteIds);
+  const loans = await db.loans.find({ id: distinct(parcels.map(parcel => parcel.loanId)) });
 
-  return parcels.map(({ id, originSiteId, destinationSiteId }) => ({
+  return parcels.map(({ id, originSiteId, destinationSiteId, loanId, ...asked }) => ({
     refId: id,
     siteName: names.site(destinationSiteId),
-    subject: { kind: "parcel", destinationName: names.site(destinationSiteId) },
+    subject: {
+      kind: "parcel",
+      destinationName: names.site(destinationSiteId),
+      plan: { ...asked, loan: loans.find(loan => loan.id === loanId) ?? null },
+    },
     obstacle: obstacleToWarehouseWork(user, { id: originSiteId, name: names.site(originSiteId) }),
   }));
 }

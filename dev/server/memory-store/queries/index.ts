@@ -4,6 +4,7 @@ import { fingerprintQueries } from "./fingerprints";
 import { fleetQueries } from "./fleet";
 import { historyQueries } from "./headset-history";
 import { headsetWrites } from "./headset-writes";
+import { loanQueries } from "./loans";
 import { nameQueries } from "./names";
 import { noticeQueries } from "./notices";
 import { receiptScanQueries } from "./receipt-scans";
@@ -15,6 +16,7 @@ export function readQueries(db: ReadOnlyTables): ReadQueries {
     ...fingerprintQueries(db),
     ...fleetQueries(db),
     ...historyQueries(db),
+    ...loanQueries(db),
     ...nameQueries(db),
     ...noticeQueries(db),
     ...receiptScanQueries(db),

@@ -3,6 +3,7 @@ import { type FingerprintQueries, fingerprintQueries } from "./fingerprints";
 import { type FleetQueries, fleetQueries } from "./fleet";
 import { type HistoryQueries, historyQueries } from "./headset-history";
 import { type HeadsetWrites, headsetWrites } from "./headset-writes";
+import { type LoanQueries, loanQueries } from "./loans";
 import { type Locks, locks } from "./locks";
 import { type NameQueries, nameQueries } from "./names";
 import { type NoticeQueries, noticeQueries } from "./notices";
@@ -14,6 +15,7 @@ import { type UserQueries, userQueries } from "./users";
 export type ReadQueries = FingerprintQueries &
   FleetQueries &
   HistoryQueries &
+  LoanQueries &
   NameQueries &
   NoticeQueries &
   ReceiptScanQueries &
@@ -28,6 +30,7 @@ export function readQueries(db: Database): ReadQueries {
     ...fingerprintQueries(db),
     ...fleetQueries(db),
     ...historyQueries(db),
+    ...loanQueries(db),
     ...nameQueries(db),
     ...noticeQueries(db),
     ...receiptScanQueries(db),

@@ -1,0 +1,54 @@
+import type { MoveRow } from "../db/schema";
+import type { Transaction } from "../db/store";
+import { distinct, groupBy, idsOf } from "../lib/lists";
+import type { Outcome } from "./outcome";
+import { closePlan, isFinished, lookUpProgress } from "./plans";
+
+/** Gives the moves that a strike has newly reached, or no longer reaches. */
+export async function updateStruck(tx: Transaction, outcomes: Outcome[]): Promise<MoveRow[]> {
+  const changed = outcomes
+    .flatMap(outcome => outcome.steps)
+    .filter(({ effect, event }) => (effect === "struck") !== event.row.struck)
+    .map(step => step.event);
+  const changedIn = groupBy(changed, event => event.move);
+
+  for (const [{ number: moveNumber }, events] of changedIn) {
+    for (const [struck, alike] of groupBy(events, event => !event.row.struck)) {
+      const serial = alike.map(event => event.row.serial);
+      await tx.custodyEvents.update({ moveNumber, serial }, { struck });
+    }
+  }
+
+  return [...changedIn.keys()];
+}
+
+function planIdsOf(moves: MoveRow[]): string[] {
+  return distinct(moves.map(move => move.planId));
+}
+
+/** For plans that operations made. Only a strike reopens one, since they may close tasks themselves. */
+export async function updatePlans(
+  tx: Transaction,
+  added: MoveRow[],
+  struck: MoveRow[],
+): Promise<void> {
+  const id = planIdsOf([...added, ...struck]);
+  const plans = await tx.handoffs.lock({ id, loanId: null }, { by: ["id"] });
+  const progressOf = await lookUpProgress(tx, idsOf(plans));
+
+  for (const plan of plans) {
+    const progress = progressOf(plan.id);
+
+    if (isFinished(plan, progress)) {
+      await closePlan(tx, plan.id, progress);
+    } else if (planIdsOf(struck).includes(plan.id)) {
+      await tx.tasks.update({ type: "handoff", refId: plan.id }, { status: "open", doneAt: null });
+    }
+  }
+}
+
+/** The loans that these moves delivered to, or whose plans they were made for. */
+export async function findLoanIdsOf(tx: Transaction, moves: MoveRow[]): Promise<string[]> {
+  const plans = await tx.handoffs.pick(["loanId"], { id: planIdsOf(moves) });
+  return distinct([...moves, ...plans].map(each => each.loanId));
+}

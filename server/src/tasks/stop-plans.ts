@@ -1,0 +1,56 @@
+import type { StopKind, StopPlan } from "@baton/domain";
+import { isOpen, type LoanWork, readLoanWork } from "../custody/loan-work";
+import { lookUpProgress, type Progress, stillExpected } from "../custody/plans";
+import type { HandoffRow } from "../db/schema";
+import type { Reader } from "../db/store";
+import { findLatestAttempts } from "../handoffs/not-made";
+import { distinct, idsOf, keyBy } from "../lib/lists";
+
+type WhatIsLeft = Pick<StopPlan, "expectedCount" | "doneSerials" | "loan" | "comesAfter">;
+
+function leftOfDraft({ expectedCount }: HandoffRow, progress: Progress): WhatIsLeft {
+  return {
+    expectedCount: expectedCount && stillExpected(expectedCount, progress),
+    doneSerials: progress.serials,
+    loan: null,
+    comesAfter: null,
+  };
+}
+
+function leftOfLoan(draft: HandoffRow, { loan, stops }: LoanWork): WhatIsLeft {
+  const stop = stops.find(each => each.planId === draft.id);
+  const pickup = stops.find(each => each.kind === "pickup" && isOpen(each));
+
+  return {
+    expectedCount: stop?.expectedCount ?? null,
+    // A collection goes by what is out, and a collected headset may have been delivered again.
+    doneSerials: stop && stop.kind !== "collection" ? stop.progress.serials : [],
+    loan,
+    comesAfter: pickup && stop?.kind === "delivery" ? pickup.planId : null,
+  };
+}
+
+/** Gives the function that says what each of these drafts still asks for. */
+export async function lookUpStopPlans(
+  db: Reader,
+  drafts: HandoffRow[],
+): Promise<(draft: HandoffRow, kind: StopKind) => StopPlan> {
+  const loans = await db.loans.find({ id: distinct(drafts.map(draft => draft.loanId)) });
+  const works = keyBy(await readLoanWork(db, loans), work => work.loan.id);
+
+  const progressOf = await lookUpProgress(db, idsOf(drafts.filter(draft => draft.loanId === null)));
+  const attempts = await findLatestAttempts(db, idsOf(drafts));
+
+  return (draft, kind) => {
+    const work = draft.loanId === null ? undefined : works.get(draft.loanId);
+    const left = work ? leftOfLoan(draft, work) : leftOfDraft(draft, progressOf(draft.id));
+
+    return {
+      kind,
+      model: draft.model,
+      note: draft.note,
+      notMade: attempts.get(draft.id) ?? null,
+      ...left,
+    };
+  };
+}
