@@ -2,6 +2,7 @@ import { z } from "zod";
 import { limits } from "../limits";
 import { idSchema, personNameSchema, typedText } from "./basics";
 import { confirmationSchema, itemSchema, serialSchema, tooManyHeadsets } from "./custody";
+import { signatureSchema } from "./signature";
 
 export const directionSchema = z.enum(["give", "receive"]);
 export type Direction = z.infer<typeof directionSchema>;
@@ -26,6 +27,7 @@ export const handoffRequestSchema = confirmationSchema.safeExtend({
     .min(1, "A handoff needs at least one headset.")
     .max(limits.serialsPerMove, tooManyHeadsets("handoff", limits.serialsPerMove)),
   acceptanceToken: typedText("The acceptance token", 1, 200).optional(),
+  signature: signatureSchema.optional(),
   draftId: idSchema.optional(),
   /** Without an answer, a plan with a count stays open for the rest. */
   rest: restSchema.optional(),

@@ -9,9 +9,11 @@ import { handoffWork } from "../../outbox/kinds/handoff";
 import { rowToItem, type HandoffDraft } from "../../storage/draft";
 import { acceptanceByCode, earlierAcceptor } from "../../views/handoff/acceptance";
 import type { Party } from "../../views/handoff/parties";
+import { standingSignature } from "../../views/signature/signed";
 import { conditionWords } from "../../views/wording";
 import { LocationRow } from "../confirming/LocationRow";
 import { CopyAge } from "../headsets/CopyAge";
+import { BorrowerSignature } from "../signature/BorrowerSignature";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -61,6 +63,7 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
         receiver: sides.to,
         items,
         acceptance: acceptance ?? { name: acceptedBy },
+        signature: standingSignature(draft, items),
         confirmation,
       }),
     );
@@ -107,6 +110,10 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
                 acceptedBy={acceptance?.name}
                 onAcceptByName={() => setAcceptsByName(true)}
               />
+            )}
+
+            {isBorrower && (
+              <BorrowerSignature draft={draft} items={items} disabled={confirming.isStamping} />
             )}
 
             {showsNameField && canGiveCode && (

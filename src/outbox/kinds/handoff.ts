@@ -1,4 +1,4 @@
-import type { Confirmation, Counterpart, Item, NamedHolder, User } from "@baton/domain";
+import type { Confirmation, Counterpart, Item, NamedHolder, Signature, User } from "@baton/domain";
 import type { HandoffDraft } from "../../storage/draft";
 import type { Work } from "../work";
 import { pickConfirmation, type KindDefinition } from "./definition";
@@ -10,6 +10,7 @@ type ConfirmedHandoff = {
   items: Item[];
   /** It has a token when the counterpart gave their code. */
   acceptance: { name: string; token?: string };
+  signature?: Signature;
   confirmation: Confirmation;
 };
 
@@ -30,6 +31,7 @@ export function handoffWork(draft: HandoffDraft, confirmed: ConfirmedHandoff): W
       acceptedBy: acceptance.name,
       items,
       acceptanceToken: acceptance.token,
+      signature: confirmed.signature,
       draftId: draft.serverDraftId ?? undefined,
       siteId: user.role === "keeper" ? (user.siteId ?? undefined) : undefined,
     },
@@ -43,7 +45,12 @@ export const handoff: KindDefinition<"handoff"> = {
   photoIds: () => [],
   confirmation: pickConfirmation,
   rows: work => work.payload.items,
-  withOnlyRows: (work, items) => ({ ...work, payload: { ...work.payload, items } }),
+  withOnlyRows(work, items) {
+    // Whoever signed for a delivery did get each headset that is left. On a shortened return,
+    // their signature would say that they gave back fewer than they did.
+    const signature = work.payload.direction === "give" ? work.payload.signature : undefined;
+    return { ...work, payload: { ...work.payload, items, signature } };
+  },
   closesTask: () => true,
   holdsBackSerials: true,
   discardsLaterSteps: false,
