@@ -26,6 +26,7 @@ export function createPhone(apiUrl = "https://server.test") {
     notifications: [] as string[],
     wasAskedToNotify: false,
     sharedPages: [] as string[],
+    dialled: [],
     settingsOpened: 0,
 
     callsTo: (path: string) => phone.calls.filter(call => call.path === path),
@@ -105,6 +106,7 @@ export function createPhone(apiUrl = "https://server.test") {
     },
     playSound: sound => phone.sounds.push(sound),
     sharePdf: async html => void phone.sharedPages.push(html),
+    call: async phoneNumber => void phone.dialled.push(phoneNumber),
     openSettings: async () => void phone.settingsOpened++,
   };
 

@@ -21,6 +21,7 @@ export const previewDevice: Device = {
   },
   playSound: sound => console.debug(`Sound: ${sound}`),
   sharePdf: openToPrint,
+  call: phoneNumber => Promise.resolve(window.alert(`A phone would now dial ${phoneNumber}.`)),
   openSettings: () => Promise.resolve(useDrawer.setState({ open: true })),
 };
 

@@ -104,5 +104,7 @@ export type Device = {
 
   playSound: (sound: Sound) => void;
   sharePdf: (html: string, fileName: string) => Promise<void>;
+  /** Opens the dialler with this number, as operations typed it. */
+  call: (phoneNumber: string) => Promise<void>;
   openSettings: () => Promise<void>;
 };

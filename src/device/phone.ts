@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { openSettings } from "expo-linking";
 import { readApiUrl } from "./api-url";
+import { call } from "./call";
 import { camera } from "./camera";
 import type { Device } from "./device";
 import { files } from "./files";
@@ -26,5 +27,6 @@ export const phone: Device = {
   notifications,
   playSound,
   sharePdf,
+  call,
   openSettings,
 };

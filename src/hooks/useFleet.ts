@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { viewFleet, type FleetView } from "../views/headsets/fleet-view";
+import { sharedFleetView } from "../views/headsets/shared-fleet-view";
 import { useDirectory } from "./useDirectory";
 import { usePendingWork } from "./useOutbox";
 import { useUser, useWorkspace } from "./useWorkspace";
@@ -11,7 +12,8 @@ export function useFleet(draftId?: string): FleetView {
   const userId = useUser().id;
   const unsentWork = usePendingWork("fleet", draftId);
 
-  return viewFleet({ copy, directory, userId, unsentWork });
+  const sources = { copy, directory, userId, unsentWork };
+  return draftId ? viewFleet(sources) : sharedFleetView(sources);
 }
 
 /** When the server last confirmed the phone's copy of the fleet, or null if there is none. */

@@ -1,7 +1,11 @@
 import type { CorrectionKind, Serial } from "@baton/domain";
 import { createStore } from "zustand/vanilla";
 
-type CorrectionSubject = { serials: Serial[]; kind: CorrectionKind | null };
+type CorrectionSubject = {
+  serials: Serial[];
+  kind: CorrectionKind | null;
+  onCorrected?: () => void;
+};
 
 /** What the correction screen opens with. A link can't carry thousands of serials. */
 export const correctionSubject = createStore<CorrectionSubject>(() => ({

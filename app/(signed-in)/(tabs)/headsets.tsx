@@ -1,1 +1,1 @@
-export { HeadsetsScreen as default } from "../../../src/components/headsets/HeadsetsScreen";
+export { FleetScreen as default } from "../../../src/components/fleet/FleetScreen";

@@ -19,7 +19,7 @@ import { ReasonStep } from "./ReasonStep";
 export function CorrectionScreen(): ReactNode {
   const { api, refresh } = useWorkspace();
   const fleet = useFleet();
-  const [{ serials: chosen, kind: givenKind }] = useState(correctionSubject.getState);
+  const [{ serials: chosen, kind: givenKind, onCorrected }] = useState(correctionSubject.getState);
   const [kind, setKind] = useState(givenKind);
   const [newHolder, setNewHolder] = useState<NewHolder | null>(null);
   const [reason, setReason] = useState("");
@@ -42,6 +42,7 @@ export function CorrectionScreen(): ReactNode {
     );
 
     showSuccess(`${chosenTitle(serials)} ${correctionWords[confirmed].done}`);
+    onCorrected?.();
     finish();
   }
 

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { joinDetails } from "../../views/wording";
 import { CardList } from "../ui/CardList";
 import { Header } from "../ui/Header";
-import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
+import { HeadsetRow } from "./HeadsetRow";
 
 export type SerialGroup = { title: string; serials: Serial[] };
 
@@ -33,11 +33,10 @@ export function SerialsStep({
         sections={[{ items: serials }]}
         keyOf={serial => serial}
         renderRow={serial => (
-          <Row
-            mono
-            title={serial}
+          <HeadsetRow
+            serial={serial}
             chevron={onOpen !== undefined}
-            onPress={onOpen && (() => onOpen(serial))}
+            onPress={onOpen ? () => onOpen(serial) : null}
           />
         )}
       />

@@ -17,8 +17,9 @@ import { IconButton } from "../ui/IconButton";
 import { NotLoaded } from "../ui/Loaded";
 import { Panel } from "../ui/Panel";
 import { Screen } from "../ui/Screen";
+import { HeldCard } from "./HeldCard";
 import { HomeActions } from "./HomeActions";
-import { FlaggedCard, HeldCard } from "./HomeCards";
+import { FlaggedCard } from "./HomeCards";
 import { TaskRow } from "./TaskRow";
 
 type DueFilter = "Overdue" | "Due today";

@@ -14,10 +14,18 @@ type Box = {
   selected?: boolean;
 };
 
-type Props = { caption: string; count: number; unit: string; onPress?: () => void; boxes: Box[] };
+type Props = {
+  caption: string;
+  count: number;
+  unit: string;
+  onPress?: () => void;
+  boxes?: Box[];
+  /** Goes under the large number, such as a bar. */
+  children?: ReactNode;
+};
 
 /** The screen's one summary: a large number over a line of smaller ones. */
-export function Panel({ caption, count, unit, onPress, boxes }: Props): ReactNode {
+export function Panel({ caption, count, unit, onPress, boxes = [], children }: Props): ReactNode {
   const styles = useStyles();
 
   return (
@@ -36,24 +44,28 @@ export function Panel({ caption, count, unit, onPress, boxes }: Props): ReactNod
         </View>
       </Part>
 
-      <View style={styles.boxes}>
-        {boxes.map(box => (
-          <Part
-            key={box.label}
-            look="box"
-            spoken={`${box.label}: ${box.count === null ? "not known" : formatCount(box.count)}`}
-            onPress={box.onPress}
-            selected={box.selected}
-          >
-            <Text variant="label" ink="onDark">
-              {box.label}
-            </Text>
-            <Text variant="mediumNumber" ink="onDark">
-              {box.count === null ? "?" : formatCount(box.count)}
-            </Text>
-          </Part>
-        ))}
-      </View>
+      {children}
+
+      {boxes.length > 0 && (
+        <View style={styles.boxes}>
+          {boxes.map(box => (
+            <Part
+              key={box.label}
+              look="box"
+              spoken={`${box.label}: ${box.count === null ? "not known" : formatCount(box.count)}`}
+              onPress={box.onPress}
+              selected={box.selected}
+            >
+              <Text variant="label" ink="onDark">
+                {box.label}
+              </Text>
+              <Text variant="mediumNumber" ink="onDark">
+                {box.count === null ? "?" : formatCount(box.count)}
+              </Text>
+            </Part>
+          ))}
+        </View>
+      )}
     </Animated.View>
   );
 }

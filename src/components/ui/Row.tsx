@@ -1,3 +1,4 @@
+import { formatCount } from "@baton/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Action } from "../../hooks/useAction";
@@ -23,7 +24,11 @@ type Props = {
   remark?: StatusLabel;
   /** A tile or a thumbnail. */
   lead?: ReactNode;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
   pill?: StatusLabel;
+  /** A figure at the row's end. */
+  count?: number;
   chevron?: boolean;
   onPress?: Action;
   /** A control of its own at the row's end. */
@@ -36,9 +41,13 @@ type Props = {
 
 export function Row(props: Props): ReactNode {
   const { title, mono, subtitle, remark, lead, pill, chevron, onPress, end, buttons } = props;
+  const { checked, count } = props;
 
   const content = (
     <>
+      {checked !== undefined && (
+        <Icon name={checked ? "check-square" : "square"} ink={checked ? "accent" : "neutral"} />
+      )}
       {lead}
 
       <View style={styles.words}>
@@ -63,6 +72,7 @@ export function Row(props: Props): ReactNode {
       </View>
 
       {pill && <Pill {...pill} />}
+      {count !== undefined && <Text variant="button">{formatCount(count)}</Text>}
       {chevron && <Icon name="chevron-right" ink="neutral" />}
     </>
   );
@@ -71,7 +81,12 @@ export function Row(props: Props): ReactNode {
     <View>
       <View style={styles.line}>
         {onPress ? (
-          <Tap onPress={onPress} style={styles.main}>
+          <Tap
+            role={checked === undefined ? "button" : "checkbox"}
+            aria-checked={checked}
+            onPress={onPress}
+            style={styles.main}
+          >
             {content}
           </Tap>
         ) : (

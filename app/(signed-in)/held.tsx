@@ -1,1 +1,0 @@
-export { HeldScreen as default } from "../../src/components/headsets/HeldScreen";

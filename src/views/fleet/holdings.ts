@@ -1,0 +1,85 @@
+import { formatCount, type FleetGroup, type Holder, type Serial } from "@baton/domain";
+import { memoize } from "../../lib/memoize";
+import type { FleetView } from "../headsets/fleet-view";
+import { joinDetails } from "../wording";
+import { byHolder, byModel, categoryOf, type Category } from "./totals";
+
+export type SerialList = { title: string; serials: Serial[] };
+
+export type Holdings = {
+  /** What the holder has to hand, so neither missing nor retired: the damaged, then by model. */
+  held: Serial[];
+  /** Those of `held`, the commonest model first. */
+  models: SerialList[];
+  /** Those of `held` with an open report, that haven't gone to repair. */
+  damaged: Serial[];
+  underRepair: Serial[];
+  missing: Serial[];
+  retired: Serial[];
+};
+
+function serialsOf(groups: FleetGroup[]): Serial[] {
+  return groups.flatMap(group => group.serials).sort();
+}
+
+function listHoldings(fleet: FleetView, groups: FleetGroup[]): Holdings {
+  const within = (...categories: Category[]): FleetGroup[] =>
+    groups.filter(group => categories.includes(categoryOf(group)));
+
+  const toHand = within("inStock", "atBorrowers", "onTheWay", "underRepair");
+  const models = [...byModel(toHand)].map(([title, each]) => ({ title, serials: serialsOf(each) }));
+  const serials = models.flatMap(model => model.serials);
+
+  const underRepair = new Set(serialsOf(within("underRepair")));
+  const damaged = serials.filter(serial => fleet.hasOpenReport(serial) && !underRepair.has(serial));
+  const first = new Set([...damaged, ...underRepair]);
+
+  return {
+    held: [...first, ...serials.filter(serial => !first.has(serial))],
+    models,
+    damaged,
+    underRepair: [...underRepair],
+    missing: serialsOf(within("missing")),
+    retired: serialsOf(within("retired")),
+  };
+}
+
+const holdingsIn = memoize((fleet: FleetView) =>
+  memoize((groups: FleetGroup[]) => listHoldings(fleet, groups)),
+);
+
+export function holdingsOf(fleet: FleetView, { id }: Holder): Holdings {
+  return holdingsIn(fleet)(byHolder(fleet.groups()).get(id) ?? []);
+}
+
+/** "25 Vista 2 · 6 Nimbus". */
+export function modelsLine({ models }: Holdings): string {
+  return joinDetails(...models.map(each => `${formatCount(each.serials.length)} ${each.title}`));
+}
+
+/** The parts that a holder's page counts, each of which can be shown alone. */
+export function partsOf(holdings: Holdings): SerialList[] {
+  const parts = [
+    ...holdings.models,
+    { title: "Damaged", serials: holdings.damaged },
+    { title: "Under repair", serials: holdings.underRepair },
+    { title: "Missing", serials: holdings.missing },
+    { title: "Retired", serials: holdings.retired },
+  ];
+
+  return parts.filter(part => part.serials.length > 0);
+}
+
+export function wholeList({ missing, held, retired }: Holdings): SerialList[] {
+  return [
+    { title: "Missing", serials: missing },
+    { title: "Headsets", serials: held },
+    { title: "Retired", serials: retired },
+  ];
+}
+
+/** Leaves the retired out, since setting the holder of "all" would bring lost ones back. */
+export function listToCorrect(holdings: Holdings): SerialList[] {
+  const hasOthers = holdings.held.length + holdings.missing.length > 0;
+  return wholeList(hasOthers ? { ...holdings, retired: [] } : holdings);
+}
