@@ -143,3 +143,13 @@ export type RunningLoan = z.infer<typeof runningLoanSchema>;
 
 /** GET /running-loans, for everyone: the loans that are `out`, the earliest due first. */
 export const runningLoansSchema = z.object({ loans: z.array(runningLoanSchema) });
+
+const promiseSchema = z.object({
+  warehouseSiteId: idSchema,
+  model: z.string().nullable(),
+  count: z.number(),
+});
+export type PromisedStock = z.infer<typeof promiseSchema>;
+
+/** GET /promised-stock, for managers: what each open plan will still take from its warehouse. */
+export const promisedStockSchema = z.object({ promised: z.array(promiseSchema) });

@@ -6,6 +6,7 @@ import {
   loanRequestSchema,
   loansPageSchema,
   loansQuerySchema,
+  promisedStockSchema,
   runningLoansSchema,
   writeSchema,
 } from "@baton/domain";
@@ -16,6 +17,7 @@ import { callOffRest, cancelLoan, changeCarrier, changeDueDate } from "./change-
 import { createLoan } from "./create-loan";
 import { listLoans } from "./list-loans";
 import { readLoan } from "./loan-detail";
+import { listPromised } from "./promised-stock";
 
 export function loanRoutes(api: Api): void {
   api.get(
@@ -37,6 +39,14 @@ export function loanRoutes(api: Api): void {
       { by: ["dueBackOn", "number"] },
     ),
   }));
+
+  api.get(
+    "/promised-stock",
+    { schema: { response: { 200: promisedStockSchema } } },
+    async ({ user }) => ({
+      promised: await listPromised(api.store.read, user),
+    }),
+  );
 
   api.post("/loans", { schema: { body: loanRequestSchema, response: savedResponse } }, request =>
     saveOnce(request, tx => createLoan(tx, request.user, request.body)),

@@ -56,7 +56,7 @@ export async function handoffsToRecord(
 
     const direction = plannedDirection(user, { giver, receiver });
     const { counterpart, name, holder } = direction === "give" ? receiver : giver;
-    const plan = planOf(draft, stopKindOf(giver.holder.kind, receiver.holder.kind));
+    const plan = { ...planOf(draft), kind: stopKindOf(giver.holder.kind, receiver.holder.kind) };
 
     return {
       refId: draft.id,

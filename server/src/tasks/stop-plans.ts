@@ -1,4 +1,4 @@
-import type { StopKind, StopPlan } from "@baton/domain";
+import type { StopPlan } from "@baton/domain";
 import { isOpen, type LoanWork, readLoanWork } from "../custody/loan-work";
 import { lookUpProgress, type Progress, stillExpected } from "../custody/plans";
 import type { HandoffRow } from "../db/schema";
@@ -34,19 +34,18 @@ function leftOfLoan(draft: HandoffRow, { loan, stops }: LoanWork): WhatIsLeft {
 export async function lookUpStopPlans(
   db: Reader,
   drafts: HandoffRow[],
-): Promise<(draft: HandoffRow, kind: StopKind) => StopPlan> {
+): Promise<(draft: HandoffRow) => Omit<StopPlan, "kind">> {
   const loans = await db.loans.find({ id: distinct(drafts.map(draft => draft.loanId)) });
   const works = keyBy(await readLoanWork(db, loans), work => work.loan.id);
 
   const progressOf = await lookUpProgress(db, idsOf(drafts.filter(draft => draft.loanId === null)));
   const attempts = await findLatestAttempts(db, idsOf(drafts));
 
-  return (draft, kind) => {
+  return draft => {
     const work = draft.loanId === null ? undefined : works.get(draft.loanId);
     const left = work ? leftOfLoan(draft, work) : leftOfDraft(draft, progressOf(draft.id));
 
     return {
-      kind,
       model: draft.model,
       note: draft.note,
       notMade: attempts.get(draft.id) ?? null,
