@@ -47,7 +47,9 @@ function iso15434Fields(record: string): Field[] {
 }
 
 function decodeLink(text: string): string {
-  return text.replace(/%([0-7][0-9A-F])/g, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+  return text.replace(/%([0-7][0-9A-F])/g, (_, hex: string) =>
+    String.fromCharCode(parseInt(hex, 16)),
+  );
 }
 
 function linkFields(link: string): Field[] {

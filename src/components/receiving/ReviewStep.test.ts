@@ -33,6 +33,7 @@ it("opens the serials behind a figure", async () => {
 it("goes one step back with Android's back button", async () => {
   await scanShipment(phone, [A]);
   await tap("Review and confirm");
+  await see("Confirm receipt");
 
   await pressAndroidBack();
 
@@ -74,7 +75,7 @@ it("keeps the task on Home when more is to come", async () => {
   await scanShipment(phone, [A]);
   await tap("Review and confirm");
 
-  fireEvent(screen.getByLabelText("More to come"), "valueChange", true);
+  fireEvent(await screen.findByLabelText("More to come"), "valueChange", true);
   await tap("Confirm");
   await see("Sent");
   await tap("Done");
