@@ -35,3 +35,4 @@ export * from "./rules/loans";
 export * from "./rules/plans";
 export * from "./schemas/loans";
 export * from "./schemas/plans";
+export * from "./schemas/counts";

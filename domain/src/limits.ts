@@ -4,6 +4,7 @@ export const limits = {
   serialsPerShipment: 20_000,
   serialsPerMove: 2_000,
   serialsPerCorrection: 20_000,
+  serialsPerCountPart: 20_000,
   headsetsPerLoan: 2_000,
   shortestReason: 5,
   reasonLength: 500,

@@ -3,6 +3,7 @@ import { formatCount } from "@baton/domain";
 import { authRoutes } from "./auth/routes";
 import { authenticate } from "./auth/sessions";
 import { correctionRoutes } from "./corrections/routes";
+import { countRoutes } from "./counts/routes";
 import { damageRoutes } from "./damage/routes";
 import { directoryRoutes } from "./directory/routes";
 import { flagRoutes } from "./flags/routes";
@@ -62,5 +63,6 @@ export async function apiRoutes(api: Api, options: { requestsPerMinute: number }
   recordRoutes(api);
   flagRoutes(api);
   correctionRoutes(api);
+  countRoutes(api);
   await api.register(mediaRoutes);
 }

@@ -24,6 +24,14 @@ function wasTakenOutOf(parcelId: string, custody: Custody, earlier: Step[]): boo
   return wasPacked && custody.packedIn !== parcelId;
 }
 
+/** A count leaves packed headsets alone, but couldn't know of a packing that synced after it. */
+function wasPackedUnknownTo(mark: ReplayEvent, custody: Custody, earlier: Step[]): boolean {
+  if (mark.countId === null || custody.packedIn === null) return false;
+
+  const packing = earlier.findLast(({ event }) => event.kind === "parcel_packed");
+  return packing !== undefined && packing.event.arrival > mark.arrival;
+}
+
 /** What an event does to a headset, given all that happened to it before. */
 export function effectOf(event: ReplayEvent, custody: Custody, earlier: Step[]): Effect {
   const isWhereExpected = isSameHolder(custody.holder, expectedHolder(event));
@@ -46,6 +54,8 @@ export function effectOf(event: ReplayEvent, custody: Custody, earlier: Step[]):
     case "count":
       return isWhereExpected || arrivedLater ? "noted" : "moved";
     case "missing":
+      if (wasPackedUnknownTo(event, custody, earlier)) return "overtaken";
+      return isWhereExpected && !arrivedLater ? "noted" : "overtaken";
     case "put_on_loan":
       return isWhereExpected && !arrivedLater ? "noted" : "overtaken";
     case "parcel_packed":

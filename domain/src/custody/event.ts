@@ -13,6 +13,10 @@ export type ReplayEvent = {
   condition: Condition | null;
   shipmentId: string | null;
   loanId: string | null;
+  /** The stock count that made this scan or mark. */
+  countId: string | null;
+  /** A count's scan was made at some time between `confirmedAt` and this. */
+  countedUntil: string | null;
   struckAt: string | null;
 };
 
@@ -52,6 +56,15 @@ const SCANS: MoveKind[] = ["receipt", "handoff", "parcel_packed", "count"];
 export function isScan(kind: MoveKind): boolean {
   return SCANS.includes(kind);
 }
+
+export const MOVING_KINDS: MoveKind[] = [
+  "import",
+  "receipt",
+  "handoff",
+  "parcel_sent",
+  "parcel_delivered",
+  "holder_set",
+];
 
 /** Who should have held the headset. With no giver, as in a count, that is the receiver. */
 export function expectedHolder({ from, to }: Pick<ReplayEvent, "from" | "to">): Holder {

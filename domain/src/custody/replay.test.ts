@@ -14,6 +14,8 @@ function event(kind, hour, from, to, extra = {}) {
     condition: null,
     shipmentId: null,
     loanId: null,
+    countId: null,
+    countedUntil: null,
     struckAt: null,
   };
 

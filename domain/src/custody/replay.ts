@@ -1,3 +1,4 @@
+import { withCountsAfterArrivals } from "./count-order";
 import type { ReplayEvent, Step } from "./event";
 import { firstRecordOf } from "./second-record";
 import { custodyBefore, nextStep } from "./step";
@@ -8,7 +9,7 @@ function byTime(one: ReplayEvent, other: ReplayEvent): number {
 
 /** The event that brought the headset into the fleet leads, even if a slow clock disagrees. */
 function asTheyHappened<Event extends ReplayEvent>(events: Event[]): Event[] {
-  const sorted = [...events].sort(byTime);
+  const sorted = withCountsAfterArrivals([...events].sort(byTime));
   const first =
     sorted.find(({ kind, from }) => kind === "import" || (kind === "receipt" && from === null)) ??
     sorted.find(({ kind }) => kind === "receipt");

@@ -47,6 +47,8 @@ export const moveSchema = placeSchema.extend({
   flags: z.array(flagSchema),
   /** Why a correction or a mark was made. */
   reason: z.string().nullable(),
+  /** The stock count that made it. */
+  countId: idSchema.nullable(),
   strike: z.object({ at: timeSchema, byName: z.string(), reason: z.string() }).nullable(),
 });
 export type MoveSummary = z.infer<typeof moveSchema>;

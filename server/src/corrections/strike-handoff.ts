@@ -1,7 +1,6 @@
 import type { Saved, StrikeRequest, User } from "@baton/domain";
 import { lockHeadsets } from "../custody/admission";
-import { outcomesOfReplay } from "../custody/outcome";
-import { saveOutcomes } from "../custody/save-outcomes";
+import { replayAndSave } from "../custody/move-headsets";
 import type { Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { requireManager } from "../directory/permissions";
@@ -14,7 +13,10 @@ async function refuseStruck(tx: Transaction, id: string): Promise<void> {
   if (!move?.struckBy) return;
 
   const names = await lookUpNames(tx, [move.struckBy]);
-  throw refused("already_struck", `${names.person(move.struckBy)} has already struck this handoff.`);
+  throw refused(
+    "already_struck",
+    `${names.person(move.struckBy)} has already struck this handoff.`,
+  );
 }
 
 export async function strikeHandoff(
@@ -40,7 +42,7 @@ export async function strikeHandoff(
     { id },
     { struckAt: now(), struckBy: user.id, strikeReason: reason, awaitsManager: false },
   );
-  await saveOutcomes(tx, await outcomesOfReplay(tx, [...headsets.values()]));
+  await replayAndSave(tx, [...headsets.values()]);
 
   return { id };
 }

@@ -32,6 +32,7 @@ export function describeMove(move: MoveColumns, names: Names): MoveSummary {
     accuracyM: move.accuracyM,
     flags: move.flags,
     reason: move.reason,
+    countId: move.countId,
     strike: describeStrike(move, names),
   };
 }

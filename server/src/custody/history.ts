@@ -23,6 +23,8 @@ export function toMoveEvent<Move extends MoveColumns>(move: Move, row: EventRow)
     condition: row.condition,
     shipmentId: move.shipmentId,
     loanId: move.loanId,
+    countId: move.countId,
+    countedUntil: move.countedUntil,
     struckAt: move.struckAt,
   };
 }

@@ -4,6 +4,7 @@ import type { Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { serialsOf } from "../lib/lists";
 import { admissionOf, isRetiredUnseen, lockHeadsets, obstacleAt, refuseBlocked } from "./admission";
+import { type Arrival, arrivalsIn, marksOfLaterCounts } from "./count-marks";
 import { summarizeFlags } from "./flags";
 import { toMoveEvent } from "./history";
 import { holderOf, type Move, type MoveItem, type RecordedMove, toRecordedMove } from "./move";
@@ -102,6 +103,18 @@ async function findLeftElsewhere(
   }));
 }
 
+async function markIfCountedSince(tx: Transaction, arrivals: Arrival[]): Promise<void> {
+  for (const mark of await marksOfLaterCounts(tx, arrivals)) await moveHeadsets(tx, mark);
+}
+
+/** For headsets whose histories have changed with no new event, as after a strike. */
+export async function replayAndSave(tx: Transaction, headsets: HeadsetRow[]): Promise<void> {
+  const outcomes = await outcomesOfReplay(tx, headsets);
+
+  await saveOutcomes(tx, outcomes);
+  await markIfCountedSince(tx, arrivalsIn(outcomes));
+}
+
 /** Every event in a headset's history goes through here. `move.items` names each serial once. */
 export async function moveHeadsets(tx: Transaction, move: Move): Promise<MoveResult> {
   const recorded = toRecordedMove(move);
@@ -123,6 +136,10 @@ export async function moveHeadsets(tx: Transaction, move: Move): Promise<MoveRes
 
   const outcomes = await outcomesOf(tx, row, sorted);
   await saveOutcomes(tx, outcomes, [row]);
+
+  const arrival = { holderType: row.toType, holderId: row.toId, lastEventAt: row.confirmedAt };
+  const newcomers = sorted.created.map(({ serial }) => ({ serial, ...arrival }));
+  await markIfCountedSince(tx, [...newcomers, ...arrivalsIn(outcomes)]);
 
   return { ...result, leftElsewhere: await findLeftElsewhere(tx, row, outcomes) };
 }

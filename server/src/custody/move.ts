@@ -38,6 +38,8 @@ export type Move = {
   loanId?: string | null;
   planId?: string;
   planRest?: Rest;
+  countId?: string;
+  countedUntil?: string;
   performedBy?: string;
   acceptedBy?: string;
   reason?: string | null;
@@ -64,6 +66,10 @@ function usableFix({ lat, lng, accuracyM }: Place): Place {
     : NO_PLACE;
 }
 
+export function isDoubtfulTime(phoneTime: string): boolean {
+  return Date.parse(phoneTime) > Date.now() + CLOCK_TOLERANCE;
+}
+
 function believableTime({ confirmedAt, notBefore }: Move): string {
   const time = notInFuture(confirmedAt);
   return notBefore && time < notBefore ? notBefore : time;
@@ -76,7 +82,7 @@ export function toRecordedMove(move: Move): RecordedMove {
 
   const flags = [...(move.flags ?? [])];
   if (move.fix && fix.lat === null) flags.push("no_location");
-  if (Date.parse(move.confirmedAt) > Date.now() + CLOCK_TOLERANCE) flags.push("doubtful_time");
+  if (isDoubtfulTime(move.confirmedAt)) flags.push("doubtful_time");
 
   return {
     id: move.id,
@@ -90,6 +96,8 @@ export function toRecordedMove(move: Move): RecordedMove {
     loanId: move.loanId ?? null,
     planId: move.planId ?? null,
     planRest: move.planRest ?? null,
+    countId: move.countId ?? null,
+    countedUntil: move.countedUntil ?? null,
     reason: move.reason ?? null,
     performedBy: move.performedBy ?? null,
     acceptedBy: move.acceptedBy ?? null,

@@ -35,8 +35,8 @@ function custodyOf(headset: HeadsetRow): Custody {
 function outcomeOf(before: HeadsetRow, steps: Step<MoveEvent>[]): Outcome {
   const custody = steps.at(-1)?.after ?? custodyOf(before);
   const lastMove = steps.findLast(step => step.effect === "moved")?.event.move;
-  // A strike also covers the other party's record up to that time, so one that arrives needs a replay.
-  const times = steps.map(({ event }) => event.struckAt ?? event.confirmedAt);
+  // A strike or a count bears on records up to its end, so one of those that arrives needs a replay.
+  const times = steps.map(({ event }) => event.struckAt ?? event.countedUntil ?? event.confirmedAt);
 
   const after = {
     serial: before.serial,

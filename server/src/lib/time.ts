@@ -23,3 +23,11 @@ export function notInFuture(phoneTime: string): string {
 export function utcDayOf(time: string): string {
   return time.slice(0, "2027-03-22".length);
 }
+
+export function earliest(one: string, other: string): string {
+  return one < other ? one : other;
+}
+
+export function latest(one: string, other: string): string {
+  return one > other ? one : other;
+}

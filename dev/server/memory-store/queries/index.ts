@@ -30,5 +30,6 @@ export function writeQueries(db: Tables): WriteQueries {
     ...headsetWrites(db),
     // Transactions run one at a time here, so there is never another to wait for.
     advisoryLock: () => Promise.resolve(),
+    lockStock: () => Promise.resolve(),
   };
 }

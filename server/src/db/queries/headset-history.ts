@@ -37,6 +37,7 @@ const history = sql<HistoryRow[]>`(
       from_type as "fromType", from_id as "fromId",
       to_type as "toType", to_id as "toId", to_kind as "toKind",
       shipment_id as "shipmentId", loan_id as "loanId", plan_id as "planId", plan_rest as "planRest",
+      count_id as "countId", ${asIsoTime(sql`counted_until`)} as "countedUntil",
       performed_by as "performedBy", accepted_by as "acceptedBy",
       accuracy_m as "accuracyM", headset_lat as "headsetLat", headset_lng as "headsetLng",
       struck_by as "struckBy", strike_reason as "strikeReason",

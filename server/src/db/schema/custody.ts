@@ -83,6 +83,9 @@ export const moves = pgTable(
     /** The draft handoff that it was made for, and what its recorder said of that plan's rest. */
     planId: uuid(),
     planRest: planRest(),
+    /** The stock count that made this scan or mark, and when the scanning ended. */
+    countId: uuid(),
+    countedUntil: instant(),
     performedBy: uuid().references(() => staffUsers.id),
     acceptedBy: text(),
     /** Why a correction or a mark was made. */
@@ -117,6 +120,9 @@ export const moves = pgTable(
     index("moves_by_plan")
       .on(move.planId)
       .where(sql`${move.planId} is not null`),
+    index("moves_by_count")
+      .on(move.countId)
+      .where(sql`${move.countId} is not null`),
     index("moves_by_giver").on(move.fromId, move.confirmedAt, move.id),
     index("moves_by_receiver").on(move.toId, move.confirmedAt, move.id),
     index("moves_awaiting_a_manager")

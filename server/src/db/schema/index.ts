@@ -1,4 +1,5 @@
 export * from "./access";
+export * from "./counts";
 export * from "./custody";
 export * from "./damage";
 export * from "./directory";

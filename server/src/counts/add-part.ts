@@ -1,0 +1,86 @@
+import type { CountRequest, Saved, User } from "@baton/domain";
+import { isDoubtfulTime } from "../custody/move";
+import type { CountPartRow, CountRow } from "../db/schema";
+import type { Reader, Transaction } from "../db/store";
+import { lookUpNames } from "../directory/names";
+import { requireKeeper, requireKeeperOf } from "../directory/permissions";
+import { distinct, serialsOf } from "../lib/lists";
+import { refused } from "../lib/refusal";
+import { earliest, notInFuture } from "../lib/time";
+import { hasSomethingNoted } from "../parcels/parcel-items";
+import { applyLatePart, applyOpenPart, finishCount } from "./apply-count";
+import { findCountToJoin, lockCounting } from "./join-count";
+
+type NewPart = Omit<CountPartRow, "countId">;
+
+function partOf(user: User, request: CountRequest): NewPart {
+  const { clientId, lat, lng, accuracyM } = request;
+  const confirmedAt = notInFuture(request.confirmedAt);
+  // Only the replay can say that a counted headset was on record elsewhere.
+  const items = request.items.map(item => ({ ...item, override: undefined }));
+
+  return {
+    id: clientId,
+    countedBy: user.id,
+    startedAt: earliest(notInFuture(request.startedAt), confirmedAt),
+    confirmedAt,
+    hasDoubtfulTime: [request.startedAt, request.confirmedAt].some(isDoubtfulTime),
+    lat,
+    lng,
+    accuracyM,
+    serials: distinct(serialsOf(items)),
+    items: items.filter(hasSomethingNoted),
+  };
+}
+
+/** Finishing without the scans that the keeper relied on would mark all of those missing. */
+async function refuseIfAbandoned(db: Reader, siteId: string, id: string): Promise<void> {
+  const count = await db.stockCounts.first({ id, siteId, status: "abandoned" });
+  if (!count?.endedBy) return;
+
+  const name = (await lookUpNames(db, [count.endedBy])).person(count.endedBy);
+  throw refused(
+    "count_abandoned",
+    `${name} abandoned the earlier parts of this count. Scan the rest before you finish it.`,
+  );
+}
+
+async function saveCount(
+  tx: Transaction,
+  joined: CountRow | undefined,
+  part: NewPart & { siteId: string; moreToCome?: boolean },
+): Promise<CountRow> {
+  const { id, siteId, startedAt } = part;
+  const finishes = !part.moreToCome && joined?.status !== "finished";
+  const ending = finishes
+    ? ({ status: "finished", endedAt: part.confirmedAt, endedBy: part.countedBy } as const)
+    : {};
+
+  if (!joined) return tx.stockCounts.create({ id, siteId, startedAt, status: "open", ...ending });
+
+  const changes = { startedAt: earliest(joined.startedAt, startedAt), ...ending };
+  await tx.stockCounts.update({ id: joined.id }, changes);
+
+  return { ...joined, ...changes };
+}
+
+export async function addPart(tx: Transaction, user: User, request: CountRequest): Promise<Saved> {
+  const { siteId = requireKeeper(user), openCountId, moreToCome } = request;
+  requireKeeperOf(user, siteId);
+
+  await lockCounting(tx, siteId);
+  if (openCountId && !moreToCome) await refuseIfAbandoned(tx, siteId, openCountId);
+
+  const newPart = partOf(user, request);
+  const joined = await findCountToJoin(tx, siteId, { ...newPart, moreToCome });
+  const count = await saveCount(tx, joined, { ...newPart, siteId, moreToCome });
+
+  const part = { ...newPart, countId: count.id };
+  await tx.countParts.insert(part);
+
+  if (joined?.status === "finished") await applyLatePart(tx, count, part);
+  else if (count.status === "finished") await finishCount(tx, count);
+  else await applyOpenPart(tx, count, part);
+
+  return { id: count.id, status: count.status };
+}
