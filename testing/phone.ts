@@ -17,6 +17,8 @@ export function createPhone(apiUrl = "https://server.test") {
     /** The props of each camera view that is mounted. */
     cameras: new Set(),
     mostCamerasAtOnce: 0,
+    /** The props of the calendar, while one is open. */
+    calendar: null,
     gallery: [] as string[],
     pendingPicks: [] as string[],
     photos: new Set<string>(),
@@ -53,6 +55,15 @@ export function createPhone(apiUrl = "https://server.test") {
     useEffect(() => onReady(), [onReady]);
 
     return createElement(Scanner);
+  }
+
+  function Calendar(props) {
+    useEffect(() => {
+      phone.calendar = props;
+      return () => void (phone.calendar = null);
+    }, [props]);
+
+    return null;
   }
 
   const device: Device = {
@@ -104,6 +115,7 @@ export function createPhone(apiUrl = "https://server.test") {
       requestPermission: async () => void (phone.wasAskedToNotify = true),
       show: async title => void phone.notifications.push(title),
     },
+    Calendar,
     playSound: sound => phone.sounds.push(sound),
     sharePdf: async html => void phone.sharedPages.push(html),
     call: async phoneNumber => void phone.dialled.push(phoneNumber),

@@ -1,6 +1,7 @@
 import { version } from "../../package.json";
 import type { Device } from "../../src/device/device";
 import { apiUrl } from "./address";
+import { Calendar } from "./Calendar";
 import { camera, location, network } from "./sensors";
 import { files, keychain, photos } from "./storage";
 import { useDrawer } from "./switches";
@@ -19,6 +20,7 @@ export const previewDevice: Device = {
     requestPermission: () => Promise.resolve(),
     show: (title, body) => Promise.resolve(console.info(`Notification: ${title}. ${body}`)),
   },
+  Calendar,
   playSound: sound => console.debug(`Sound: ${sound}`),
   sharePdf: openToPrint,
   call: phoneNumber => Promise.resolve(window.alert(`A phone would now dial ${phoneNumber}.`)),

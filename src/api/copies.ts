@@ -8,6 +8,7 @@ import {
   type PackingLists,
   type Parcels,
   type Role,
+  type RunningLoan,
   type TasksReply,
 } from "@baton/domain";
 import { queryOptions, type QueryClient, type UseQueryOptions } from "@tanstack/react-query";
@@ -17,6 +18,7 @@ import type { Api, WithEtag } from "./client";
 import { copyFile, type CopyFile, type FileContext } from "./copy-files";
 import { directoryQuery } from "./directory";
 import { applyFleetReply, copyOfWhole, type FleetCopy } from "./fleet-copy";
+import { runningLoansQuery } from "./loans";
 import { noticesQuery } from "./notices";
 import { tasksQuery } from "./tasks";
 
@@ -25,6 +27,7 @@ export type Copies = {
   tasks: UseQueryOptions<TasksReply>;
   notices: UseQueryOptions<{ notices: Notice[] }>;
   directory: UseQueryOptions<Directory>;
+  runningLoans: UseQueryOptions<{ loans: RunningLoan[] }>;
   fleet: UseQueryOptions<FleetCopy>;
   packingLists: UseQueryOptions<WithEtag<PackingLists>>;
   parcels: UseQueryOptions<WithEtag<Parcels>>;
@@ -33,7 +36,7 @@ export type Copies = {
 export type CopyName = keyof Copies;
 
 export function copiesOf(role: Role): CopyName[] {
-  const everyones: CopyName[] = ["tasks", "notices", "directory", "fleet"];
+  const everyones: CopyName[] = ["tasks", "notices", "directory", "runningLoans", "fleet"];
   return role === "keeper" ? [...everyones, "packingLists", "parcels"] : everyones;
 }
 
@@ -115,6 +118,7 @@ export function openCopies(context: Context): Copies {
     tasks: tasksQuery(context.api),
     notices: noticesQuery(context.api),
     directory: directoryQuery(context.api),
+    runningLoans: runningLoansQuery(context.api),
     fleet: copyQuery(context, fleetByChanges(context)),
     packingLists: copyQuery(context, wholeAnswer(context, "packing-lists", packingListsSchema)),
     parcels: copyQuery(context, wholeAnswer(context, "parcels", parcelsSchema)),

@@ -31,6 +31,14 @@ export type PhotoCameraProps = {
   onFailure: () => void;
 };
 
+export type CalendarProps = {
+  value: Date;
+  earliest?: Date;
+  onPick: (date: Date) => void;
+  /** Called by a calendar that is a dialog, as it closes. Unmount it then. */
+  onClose: () => void;
+};
+
 export type Fix = { lat: number; lng: number; accuracyM: number };
 export type FixFailure = "denied" | "switched_off" | "approximate" | "no_fix";
 export type FixResult = { fix: Fix } | { failure: FixFailure };
@@ -102,6 +110,7 @@ export type Device = {
     show: (title: string, body: string) => Promise<void>;
   };
 
+  Calendar: ComponentType<CalendarProps>;
   playSound: (sound: Sound) => void;
   sharePdf: (html: string, fileName: string) => Promise<void>;
   /** Opens the dialler with this number, as operations typed it. */

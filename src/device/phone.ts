@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import { openSettings } from "expo-linking";
 import { readApiUrl } from "./api-url";
 import { call } from "./call";
+import { Calendar } from "./Calendar";
 import { camera } from "./camera";
 import type { Device } from "./device";
 import { files } from "./files";
@@ -25,6 +26,7 @@ export const phone: Device = {
   keychain,
   network,
   notifications,
+  Calendar,
   playSound,
   sharePdf,
   call,

@@ -72,6 +72,7 @@ export function createRefresher(context: Context): Refresher {
     tasks: updater("tasks", copies.tasks),
     notices: updater("notices", copies.notices),
     directory: updater("directory", copies.directory),
+    runningLoans: updater("runningLoans", copies.runningLoans),
     fleet: updater("fleet", copies.fleet),
     packingLists: updater("packingLists", copies.packingLists),
     parcels: updater("parcels", copies.parcels),

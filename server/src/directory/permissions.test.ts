@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
 import type { Reply } from "../../testing/caller";
 import { A, B } from "../../testing/inputs";
+import { DUE_BACK_ON, loanTerms, planLoan } from "../../testing/loans";
 import type { Person } from "../../testing/person";
 import { onBothStores } from "../../testing/stores";
 
@@ -110,6 +111,20 @@ onBothStores(() => {
   it("lets only managers see and clear flags", async ({ keeper, carrier }) => {
     await expectForbidden([keeper, carrier], person => person.get("/flags"));
     await expectForbidden([keeper, carrier], person => person.write(`/flags/${randomUUID()}/seen`));
+  });
+
+  it("lets only managers see and change loans", async company => {
+    const { id } = await planLoan(company, 1);
+    const others = [company.keeper, company.carrier];
+    const body = { ...loanTerms(company, 1), serials: [A], dueBackOn: DUE_BACK_ON };
+    const changes = ["due", "carrier", "cancel", "call-off-rest"].map(
+      what => `/loans/${id}/${what}`,
+    );
+
+    for (const url of ["/loans", `/loans/${id}`, "/promised-stock"])
+      await expectForbidden(others, person => person.get(url));
+    for (const url of ["/loans", "/loans/already-out", ...changes])
+      await expectForbidden(others, person => person.write(url, body));
   });
 
   it("lets only managers write notices", async ({ keeper, carrier }) => {

@@ -10,6 +10,13 @@ const headers = { "content-type": "application/json" };
 
 /** Every route's schema accepts this, so that one field at a time can be spoiled. */
 const wellFormed = {
+  attemptedAt: "2027-03-01T09:00:00Z",
+  borrowerSiteId: randomUUID(),
+  warehouseSiteId: randomUUID(),
+  carrierId: randomUUID(),
+  count: 5,
+  deliverOn: "2027-03-01",
+  dueBackOn: "2027-03-22",
   ...confirmation(),
   email: "kim@example.com",
   code: "123456",
