@@ -37,7 +37,7 @@ export function seeNo(text: string | RegExp) {
 
 /** The control with this name. Of several, the lowest on the screen. */
 export function button(name: string | RegExp) {
-  return found(screen.queryAllByRole(/^(button|tab|radio)$/, { name }), name);
+  return found(screen.queryAllByRole(/^(button|tab|radio|checkbox)$/, { name }), name);
 }
 
 let lastTapAt = 0;

@@ -7,14 +7,13 @@ import {
   consequenceOf,
   correctionWords,
 } from "../../views/corrections/correction-words";
-import { joinDetails } from "../../views/wording";
+import { HeadsetRow } from "../headsets/HeadsetRow";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
 import { CardList, countedSection } from "../ui/CardList";
 import { Field } from "../ui/Field";
 import { Header } from "../ui/Header";
-import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 
 type Props = {
@@ -66,12 +65,9 @@ export function ReasonStep(props: Props): ReactNode {
         }
         sections={[countedSection("Headsets", serials)]}
         keyOf={serial => serial}
-        renderRow={serial => {
-          const headset = fleet.find(serial);
-          return (
-            <Row mono title={serial} subtitle={joinDetails(headset?.model, headset?.holder.name)} />
-          );
-        }}
+        renderRow={serial => (
+          <HeadsetRow serial={serial} detail={fleet.find(serial)?.holder.name} onPress={null} />
+        )}
       />
 
       <ActionBar hint={obstacle ?? "The history will show your name and this reason."}>

@@ -1,6 +1,7 @@
 import type { Report } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useFleet } from "../../hooks/useFleet";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { formatDayAndTime } from "../../views/dates";
 import { reportLink } from "../../views/links";
@@ -18,6 +19,7 @@ type Props = {
 };
 
 export function ReportRow({ report, title, shipmentId }: Props): ReactNode {
+  const model = useFleet().find(report.serial)?.model;
   const today = useLocalDay();
 
   return (
@@ -31,7 +33,11 @@ export function ReportRow({ report, title, shipmentId }: Props): ReactNode {
       onPress={() => router.navigate(reportLink(report.id, shipmentId))}
     >
       <Text variant="label" ink="neutral">
-        {joinDetails(report.reportedByName, formatDayAndTime(report.createdAt, today))}
+        {joinDetails(
+          !title && model,
+          report.reportedByName,
+          formatDayAndTime(report.createdAt, today),
+        )}
       </Text>
     </Row>
   );

@@ -13,6 +13,7 @@ import { standingSignature } from "../../views/signature/signed";
 import { conditionWords } from "../../views/wording";
 import { LocationRow } from "../confirming/LocationRow";
 import { CopyAge } from "../headsets/CopyAge";
+import { HeadsetRow } from "../headsets/HeadsetRow";
 import { BorrowerSignature } from "../signature/BorrowerSignature";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
@@ -21,7 +22,6 @@ import { CardList, countedSection } from "../ui/CardList";
 import { Field } from "../ui/Field";
 import { Header } from "../ui/Header";
 import { Panel } from "../ui/Panel";
-import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { CodeAcceptance } from "./CodeAcceptance";
 
@@ -131,7 +131,9 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
         }
         sections={[countedSection("Headsets", items)]}
         keyOf={item => item.serial}
-        renderRow={item => <Row mono title={item.serial} pill={conditionWords[item.condition]} />}
+        renderRow={item => (
+          <HeadsetRow serial={item.serial} onPress={null} pill={conditionWords[item.condition]} />
+        )}
       />
 
       <ActionBar hint={hint()}>

@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 async function lookUp() {
   await tap("Headsets");
-  await type("Any part of a serial", "k00097");
+  await type("Serial, holder or model", "k00097");
   await seeNo(A);
   await tap(X);
 }

@@ -4,12 +4,12 @@ import { useDamagedWork, useDiscardDamaged } from "../../hooks/useDamagedWork";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import type { DamagedWork } from "../../storage/damaged-work";
 import { damagedTitle, describeDamaged } from "../../views/outbox/damaged-words";
+import { HeadsetRow } from "../headsets/HeadsetRow";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
 import { CardList, countedSection } from "../ui/CardList";
 import { Header } from "../ui/Header";
-import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { OutboxScreen } from "./OutboxScreen";
 
@@ -44,7 +44,7 @@ export function DamagedWorkScreen({ clientId }: { clientId: string }): ReactNode
         }
         sections={[countedSection("Still readable", work.serials)]}
         keyOf={serial => serial}
-        renderRow={serial => <Row mono title={serial} />}
+        renderRow={serial => <HeadsetRow serial={serial} onPress={null} />}
       />
 
       <ActionBar hint="Record it again unless it is already on record. Then discard this.">

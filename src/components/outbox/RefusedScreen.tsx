@@ -9,13 +9,13 @@ import { itemsOf } from "../../outbox/kinds/table";
 import { describeItem } from "../../views/outbox/item-words";
 import { strandedReceipt } from "../../views/receiving/move-targets";
 import { conditionWords } from "../../views/wording";
+import { HeadsetRow } from "../headsets/HeadsetRow";
 import { MoveScansStep } from "../receiving/MoveScansStep";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
 import { CardList, countedSection } from "../ui/CardList";
 import { Header } from "../ui/Header";
-import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { OutboxScreen } from "./OutboxScreen";
 
@@ -52,9 +52,9 @@ export function RefusedScreen({ clientId }: { clientId: string }): ReactNode {
         ]}
         keyOf={row => row.serial}
         renderRow={row => (
-          <Row
-            mono
-            title={row.serial}
+          <HeadsetRow
+            serial={row.serial}
+            onPress={null}
             pill={"draft" in item.work ? conditionWords[row.condition] : undefined}
           />
         )}

@@ -11,13 +11,13 @@ import { parcelItems } from "../../outbox/kinds/pack-parcel";
 import type { ParcelView } from "../../views/parcels/parcel-view";
 import { conditionWords, parcelWords } from "../../views/wording";
 import { CopyAge } from "../headsets/CopyAge";
+import { HeadsetRow } from "../headsets/HeadsetRow";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { CardList, countedSection } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
 import { GoneScreen, NotLoadedScreen } from "../ui/Loaded";
-import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { ParcelDetails } from "./ParcelDetails";
 import { SendStep } from "./SendStep";
@@ -73,13 +73,7 @@ function KnownParcel({
         sections={[countedSection("Headsets", parcelItems(parcel.serials, parcel.items))]}
         keyOf={item => item.serial}
         renderRow={({ serial, condition }) => (
-          <Row
-            mono
-            chevron
-            title={serial}
-            pill={conditionWords[condition]}
-            onPress={() => router.navigate(`/headset/${serial}`)}
-          />
+          <HeadsetRow chevron serial={serial} pill={conditionWords[condition]} />
         )}
         empty={
           <EmptyState

@@ -4,11 +4,11 @@ import { useDraftEditing } from "../../hooks/useDraftEditing";
 import type { ReceiptDraft } from "../../storage/draft";
 import type { ReceiptSummary } from "../../views/receiving/receipt-summary";
 import type { ScanRules } from "../../views/scanning/scan-rules";
+import { HeadsetRow } from "../headsets/HeadsetRow";
 import type { SerialGroup } from "../headsets/SerialsStep";
 import { FirstSerials } from "../scanning/FirstSerials";
 import { RowsToCheck } from "../scanning/RowsToCheck";
 import { Button } from "../ui/Button";
-import { Row } from "../ui/Row";
 import { Tile } from "../ui/Tile";
 
 type Props = {
@@ -40,7 +40,12 @@ export function ReviewFindings({ draft, summary, rules, onOpen }: Props): ReactN
 
   function missingRow(serial: Serial): ReactNode {
     return (
-      <Row key={serial} mono title={serial} lead={<Tile icon="help-circle" tone="danger" />} />
+      <HeadsetRow
+        key={serial}
+        serial={serial}
+        onPress={null}
+        lead={<Tile icon="help-circle" tone="danger" />}
+      />
     );
   }
 
@@ -48,11 +53,11 @@ export function ReviewFindings({ draft, summary, rules, onOpen }: Props): ReactN
     const isOnEarlierReceipt = rules.goal?.scannedEarlier.includes(serial);
 
     return (
-      <Row
+      <HeadsetRow
         key={serial}
-        mono
-        title={serial}
-        subtitle={rules.assess(serial).warning}
+        serial={serial}
+        onPress={null}
+        detail={rules.assess(serial).warning}
         lead={<Tile icon="alert-triangle" tone="warning" />}
         end={
           !isOnEarlierReceipt && (

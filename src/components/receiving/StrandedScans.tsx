@@ -6,12 +6,12 @@ import { useDiscardDraft } from "../../hooks/useDiscardDraft";
 import { usePages } from "../../hooks/useDraft";
 import type { ReceiptDraft } from "../../storage/draft";
 import { conditionWords } from "../../views/wording";
+import { HeadsetRow } from "../headsets/HeadsetRow";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
 import { CardList, countedSection } from "../ui/CardList";
 import { Header } from "../ui/Header";
-import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { MoveScansStep } from "./MoveScansStep";
 
@@ -43,7 +43,9 @@ export function StrandedScans({ draft, query }: Props): ReactNode {
         above={<Callout tone="warning" message={isCalledOff ? CALLED_OFF : NOT_LOADED} />}
         sections={[countedSection("Your scans", rows)]}
         keyOf={row => row.serial}
-        renderRow={row => <Row mono title={row.serial} pill={conditionWords[row.condition]} />}
+        renderRow={row => (
+          <HeadsetRow serial={row.serial} onPress={null} pill={conditionWords[row.condition]} />
+        )}
       />
 
       <ActionBar

@@ -4,19 +4,17 @@ import type { ReactNode } from "react";
 import type { RecordLine } from "../../views/records/record-lines";
 import { disputeWords } from "../../views/records/record-words";
 import { conditionWords, joinDetails } from "../../views/wording";
-import { Row } from "../ui/Row";
+import { HeadsetRow } from "../headsets/HeadsetRow";
 
 /** One headset as a record has it. */
 export function RecordLineRow({ line }: { line: RecordLine }): ReactNode {
-  const { serial, model, condition, fromCarton, report, dispute, isStruck } = line;
+  const { serial, condition, fromCarton, report, dispute, isStruck } = line;
 
   return (
-    <Row
-      mono
-      title={serial}
+    <HeadsetRow
+      serial={serial}
       isStruck={isStruck}
-      subtitle={joinDetails(
-        model,
+      detail={joinDetails(
         fromCarton && "Carton label",
         report && countOf(report.photoUrls.length, "photo"),
         isStruck && "Struck with the other party's record",

@@ -5,9 +5,9 @@ import { listRows, type Filter, type ListEntry } from "../../views/scanning/list
 import { detailsOf, warningFor } from "../../views/scanning/row-words";
 import type { ScanRules } from "../../views/scanning/scan-rules";
 import { needsCheck, type Tally } from "../../views/scanning/tally";
+import { HeadsetRow } from "../headsets/HeadsetRow";
 import { CardList } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
-import { Row } from "../ui/Row";
 import { ScannedRow } from "./ScannedRow";
 
 // The list is given its rows in batches, so a scan costs the same however many there are.
@@ -46,7 +46,9 @@ export function ScanList({
   const lines = listRows(pages, rules, tally, { filter, search, limit });
 
   function renderLine(line: ListEntry): ReactNode {
-    if (typeof line === "string") return <Row mono title={line} subtitle="Not scanned" />;
+    if (typeof line === "string") {
+      return <HeadsetRow serial={line} detail="Not scanned" onPress={null} />;
+    }
 
     return (
       <ScannedRow

@@ -4,8 +4,8 @@ import { memo, type ReactNode } from "react";
 import type { ScanRow } from "../../storage/draft";
 import { conditionLink } from "../../views/links";
 import { conditionWords } from "../../views/wording";
+import { HeadsetRow } from "../headsets/HeadsetRow";
 import { IconButton } from "../ui/IconButton";
-import { Row } from "../ui/Row";
 
 type Props = {
   row: ScanRow;
@@ -27,10 +27,9 @@ export const ScannedRow = memo(function ScannedRow(props: Props): ReactNode {
   }
 
   return (
-    <Row
-      mono
-      title={row.serial}
-      subtitle={details}
+    <HeadsetRow
+      serial={row.serial}
+      detail={details}
       remark={{ label: warning, tone: "warning" }}
       pill={onCheck ? { label: "Check", tone: "warning" } : conditionWords[row.condition]}
       onPress={open}

@@ -4,7 +4,7 @@ import { startCompany } from "../../../testing/company";
 import { receiveShipment } from "../../../testing/flows";
 import { A } from "../../../testing/inputs";
 import { createPhone } from "../../../testing/phone";
-import { eventually, see, signIn, signOut, tap } from "../../../testing/user";
+import { eventually, returnToApp, see, signIn, signOut, tap } from "../../../testing/user";
 
 let company;
 
@@ -38,7 +38,7 @@ it("signs a deactivated user out on their next call", async () => {
   await openAs(company, company.keeper);
   await company.sql("update staff_users set active = false where email = $1", company.keeper.email);
 
-  await tap("Headsets");
+  await returnToApp();
 
   await see("You were signed out. Sign in again, or ask operations.");
 });

@@ -74,13 +74,14 @@ it("finds a serial while the server doesn't answer", async () => {
   phone.intercept = silence;
 
   await tap("Headsets");
-  await type("Any part of a serial", X.slice(3));
+  await type("Serial, holder or model", X.slice(3));
 
   await see(X);
 });
 
 it("shows the new holder offline, on a page that was last loaded before the move", async () => {
   await tap("Headsets");
+  await type("Serial, holder or model", X);
   await tap(X);
   await see("CN-0 to East Depot");
   await tap("Back");

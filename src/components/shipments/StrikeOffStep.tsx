@@ -5,6 +5,7 @@ import { unmovedSerialsQuery } from "../../api/shipments";
 import { useStrikeOff } from "../../hooks/useStrikeOff";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { strikeOffSections } from "../../views/shipments/strike-off-sections";
+import { HeadsetRow } from "../headsets/HeadsetRow";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { CardList } from "../ui/CardList";
@@ -13,7 +14,6 @@ import { Field, noAutocorrect } from "../ui/Field";
 import { Header } from "../ui/Header";
 import { Icon } from "../ui/Icon";
 import { Loaded } from "../ui/Loaded";
-import { Row } from "../ui/Row";
 import { Pinned, Screen } from "../ui/Screen";
 
 const CHOSEN = { label: "Not a headset", tone: "danger" } as const;
@@ -35,12 +35,11 @@ export function StrikeOffStep({ shipment, onBack }: Props): ReactNode {
     const others = chosen.filter(each => each !== serial);
 
     return (
-      <Row
-        mono
+      <HeadsetRow
         lead={
           <Icon name={isChosen ? "check-square" : "square"} ink={isChosen ? "danger" : "neutral"} />
         }
-        title={serial}
+        serial={serial}
         remark={isChosen ? CHOSEN : undefined}
         onPress={() => setTapped(isChosen ? others : [...others, serial])}
       />
