@@ -101,6 +101,16 @@ export class Person extends Caller {
     return this.write(`/moves/${move.id}/strike`, { reason: "It never happened" });
   }
 
+  count(scans: Scans, extra = {}): Promise<Reply> {
+    const stamp = confirmation();
+    return this.post("/counts", {
+      ...stamp,
+      startedAt: stamp.confirmedAt,
+      items: itemsOf(scans),
+      ...extra,
+    });
+  }
+
   publish(audienceRoles: domain.Role[], extra = {}): Promise<Reply> {
     return this.write("/notices", {
       title: "Gate code",
@@ -120,6 +130,14 @@ export class Person extends Caller {
 
   headset(serial: domain.Serial): Promise<domain.HeadsetDetail> {
     return this.read(`/headsets/${serial}`, domain.headsetDetailSchema);
+  }
+
+  counts(): Promise<domain.Counts> {
+    return this.read("/counts", domain.countsSchema);
+  }
+
+  stockCount({ id }: Identified): Promise<domain.CountDetail> {
+    return this.read(`/counts/${id}`, domain.countDetailSchema);
   }
 
   fleet(since?: string): Promise<domain.Fleet> {
