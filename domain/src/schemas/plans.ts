@@ -22,6 +22,8 @@ export const stopPlanSchema = planSchema.extend({
   kind: stopKindSchema,
   /** Handed over under this plan already, so scanning one again brings it no further. */
   doneSerials: storedSerialsSchema,
+  /** When a part of it was last handed over. */
+  lastHandoffAt: timeSchema.nullable(),
   /** For a loan's delivery, the `refId` of its pickup while that is open. */
   comesAfter: idSchema.nullable(),
   /** The latest "Couldn't do it", until a handoff follows or a manager plans the stop anew. */

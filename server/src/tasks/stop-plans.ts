@@ -6,12 +6,16 @@ import type { Reader } from "../db/store";
 import { findLatestAttempts } from "../handoffs/not-made";
 import { distinct, idsOf, keyBy } from "../lib/lists";
 
-type WhatIsLeft = Pick<StopPlan, "expectedCount" | "doneSerials" | "loan" | "comesAfter">;
+type WhatIsLeft = Pick<
+  StopPlan,
+  "expectedCount" | "doneSerials" | "lastHandoffAt" | "loan" | "comesAfter"
+>;
 
 function leftOfDraft({ expectedCount }: HandoffRow, progress: Progress): WhatIsLeft {
   return {
     expectedCount: expectedCount && stillExpected(expectedCount, progress),
     doneSerials: progress.serials,
+    lastHandoffAt: progress.lastConfirmedAt,
     loan: null,
     comesAfter: null,
   };
@@ -25,6 +29,7 @@ function leftOfLoan(draft: HandoffRow, { loan, stops }: LoanWork): WhatIsLeft {
     expectedCount: stop?.expectedCount ?? null,
     // A collection goes by what is out, and a collected headset may have been delivered again.
     doneSerials: stop && stop.kind !== "collection" ? stop.progress.serials : [],
+    lastHandoffAt: stop?.progress.lastConfirmedAt ?? null,
     loan,
     comesAfter: pickup && stop?.kind === "delivery" ? pickup.planId : null,
   };

@@ -29,6 +29,7 @@ type Props = {
   tally: Tally;
   filter: Filter;
   search: string;
+  above: ReactNode;
   onCheck: (row: ScanRow) => Promise<void>;
 };
 
@@ -39,6 +40,7 @@ export function ScanList({
   tally,
   filter,
   search,
+  above,
   onCheck,
 }: Props): ReactNode {
   const { askToRemove } = useDraftEditing(draft);
@@ -65,6 +67,7 @@ export function ScanList({
   return (
     <CardList
       leavesFocusAlone
+      above={above}
       sections={[{ items: lines }]}
       keyOf={line => (typeof line === "string" ? line : line.serial)}
       renderRow={renderLine}

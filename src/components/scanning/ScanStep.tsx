@@ -31,13 +31,16 @@ type Props = {
   draft: ScanDraft;
   rules: ScanRules;
   subtitle: string;
+  /** Goes above the rows, such as a plan's note. */
+  above?: ReactNode;
   nextLabel: string;
   onNext: Action;
   onBack?: () => void;
 };
 
 /** The scanning step of a receipt, a handoff or a parcel. */
-export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: Props): ReactNode {
+export function ScanStep(props: Props): ReactNode {
+  const { draft, rules, subtitle, above, nextLabel, onNext, onBack } = props;
   const pages = usePages(draft.id);
   const { outcome, scan, check, undo } = useScanning(draft, rules);
   const discardDraft = useDiscardDraft();
@@ -48,7 +51,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
 
   const { goal } = rules;
   const tally = tallyRows(pages, rules);
-  const needsAScan = !goal && tally.rows === 0;
+  const needsAScan = tally.rows === 0 && (draft.kind === "handoff" || draft.kind === "parcel");
 
   const next = useFetchFirst(async () => {
     if (await settleThenOrNow()) await onNext();
@@ -84,6 +87,7 @@ export function ScanStep({ draft, rules, subtitle, nextLabel, onNext, onBack }: 
         pages={pages}
         rules={rules}
         tally={tally}
+        above={above}
         onCheck={check}
         filter={filter}
         search={search}

@@ -1,0 +1,45 @@
+import { isOtherModel, type Plan, type Serial } from "@baton/domain";
+import type { FleetView } from "../headsets/fleet-view";
+
+/** What a planned handoff or parcel still asks for. */
+export type Expected = Pick<Plan, "expectedCount" | "model"> & {
+  /** A collection knows which headsets it expects. */
+  expectedSerials?: Serial[];
+  /** Handed over under this plan already. */
+  doneSerials?: Serial[];
+};
+
+export type PlanComparison = {
+  /** How many the scans should come to. Null when the plan doesn't say. */
+  total: number | null;
+  shortBy: number;
+  overBy: number;
+  notScanned: Serial[];
+  unexpected: Serial[];
+  otherModel: Serial[];
+};
+
+function without(serials: Serial[], others: Serial[]): Serial[] {
+  const unwanted = new Set(others);
+  return serials.filter(serial => !unwanted.has(serial));
+}
+
+export function comparePlan(plan: Expected, scanned: Serial[], fleet: FleetView): PlanComparison {
+  const { expectedCount, expectedSerials, doneSerials = [] } = plan;
+  const added = without(scanned, doneSerials);
+  const total = expectedCount === null ? null : expectedCount + scanned.length - added.length;
+  const otherModel = added.filter(serial =>
+    isOtherModel(plan.model, fleet.find(serial)?.model ?? null),
+  );
+
+  if (expectedSerials) {
+    const notScanned = without(expectedSerials, scanned);
+    const unexpected = without(added, expectedSerials);
+    return { total, shortBy: notScanned.length, overBy: 0, notScanned, unexpected, otherModel };
+  }
+
+  const wanted = expectedCount ?? added.length;
+  const shortBy = Math.max(wanted - added.length, 0);
+  const overBy = Math.max(added.length - wanted, 0);
+  return { total, shortBy, overBy, notScanned: [], unexpected: [], otherModel };
+}
