@@ -8,7 +8,7 @@ import {
   type PackingLists,
   type Parcels,
   type Role,
-  type RunningLoan,
+  type RunningLoans,
   type TasksReply,
 } from "@baton/domain";
 import { queryOptions, type QueryClient, type UseQueryOptions } from "@tanstack/react-query";
@@ -27,7 +27,7 @@ export type Copies = {
   tasks: UseQueryOptions<TasksReply>;
   notices: UseQueryOptions<{ notices: Notice[] }>;
   directory: UseQueryOptions<Directory>;
-  runningLoans: UseQueryOptions<{ loans: RunningLoan[] }>;
+  runningLoans: UseQueryOptions<RunningLoans>;
   fleet: UseQueryOptions<FleetCopy>;
   packingLists: UseQueryOptions<WithEtag<PackingLists>>;
   parcels: UseQueryOptions<WithEtag<Parcels>>;

@@ -6,11 +6,11 @@ import {
   type AlreadyOutRequest,
   type Day,
   type LoanDetail,
-  type LoanRequest,
+  type LoanTerms,
   type LoansPage,
   type LoansQuery,
   type PromisedStock,
-  type RunningLoan,
+  type RunningLoans,
   type Saved,
 } from "@baton/domain";
 import { queryOptions, type UseQueryOptions } from "@tanstack/react-query";
@@ -19,8 +19,8 @@ import type { Api } from "./client";
 import { pagedQuery, type PagedQueryOptions } from "./query";
 import { writeOnline } from "./write";
 
-export function runningLoansQuery(api: Api): UseQueryOptions<{ loans: RunningLoan[] }> {
-  return queryOptions<{ loans: RunningLoan[] }>({
+export function runningLoansQuery(api: Api): UseQueryOptions<RunningLoans> {
+  return queryOptions<RunningLoans>({
     queryKey: ["running-loans"],
     queryFn: () => api.getCopy("/running-loans", runningLoansSchema),
     staleTime: 60_000,
@@ -47,7 +47,7 @@ export function promisedStockQuery(api: Api): UseQueryOptions<{ promised: Promis
   });
 }
 
-export function createLoan(api: Api, terms: Omit<LoanRequest, "clientId">): Promise<Saved> {
+export function createLoan(api: Api, terms: LoanTerms): Promise<Saved> {
   return writeOnline(api, "POST", "/loans", terms);
 }
 

@@ -1,4 +1,4 @@
-import { useNavigation } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
 import { showFailure } from "../store/toast";
@@ -6,19 +6,24 @@ import { closeScreen } from "./close-screen";
 
 /**
  * While `hasUnsaved`, every way of leaving the screen waits for `mayLeave`.
- * Gives the function that leaves without asking, for when the work has been saved.
+ * Gives the function that leaves without asking, for when the work has been saved. Given a link,
+ * it opens that in this screen's place.
  */
-export function useExitQuestion(hasUnsaved: boolean, mayLeave: () => Promise<boolean>): () => void {
+export function useExitQuestion(
+  hasUnsaved: boolean,
+  mayLeave: () => Promise<boolean>,
+): (next?: string) => void {
   const navigation = useNavigation();
-  const [isFinished, setIsFinished] = useState(false);
+  const [finished, setFinished] = useState<{ next?: string } | null>(null);
 
-  usePreventRemove(hasUnsaved && !isFinished, ({ data }) => {
+  usePreventRemove(hasUnsaved && !finished, ({ data }) => {
     mayLeave().then(may => may && navigation.dispatch(data.action), showFailure);
   });
 
   useEffect(() => {
-    if (isFinished) closeScreen();
-  }, [isFinished]);
+    if (finished?.next) router.replace(finished.next);
+    else if (finished) closeScreen();
+  }, [finished]);
 
-  return () => setIsFinished(true);
+  return next => setFinished({ next });
 }

@@ -21,15 +21,16 @@ const TOO_MANY = tooManyHeadsets("loan", limits.headsetsPerLoan);
 
 export const DUE_BEFORE_DELIVERY = "A loan can't be due back before its delivery.";
 
-/** POST /loans, for managers. With a carrier it plans a pickup and a delivery; without, a parcel. */
-export const loanRequestSchema = writeSchema
-  .extend({
+export const loanCountSchema = z
+  .int("Give the number of headsets as a whole number.")
+  .min(1, TOO_FEW)
+  .max(limits.headsetsPerLoan, TOO_MANY);
+
+export const loanTermsSchema = z
+  .object({
     borrowerSiteId: idSchema,
     warehouseSiteId: idSchema,
-    count: z
-      .int("Give the number of headsets as a whole number.")
-      .min(1, TOO_FEW)
-      .max(limits.headsetsPerLoan, TOO_MANY),
+    count: loanCountSchema,
     deliverOn: daySchema,
     dueBackOn: daySchema,
     model: typedText("The model", 1, limits.nameLength).nullish(),
@@ -37,6 +38,10 @@ export const loanRequestSchema = writeSchema
     note: noteSchema.nullish(),
   })
   .refine(({ deliverOn, dueBackOn }) => deliverOn <= dueBackOn, DUE_BEFORE_DELIVERY);
+export type LoanTerms = z.infer<typeof loanTermsSchema>;
+
+/** POST /loans, for managers. With a carrier it plans a pickup and a delivery; without, a parcel. */
+export const loanRequestSchema = loanTermsSchema.safeExtend(writeSchema.shape);
 export type LoanRequest = z.infer<typeof loanRequestSchema>;
 
 /** POST /loans/already-out makes a loan of headsets that a borrower holds with no due date. */
@@ -136,13 +141,21 @@ const runningLoanSchema = loanSchema.pick({
   id: true,
   number: true,
   borrowerSiteId: true,
+  status: true,
+  count: true,
   model: true,
+  deliverOn: true,
   dueBackOn: true,
 });
 export type RunningLoan = z.infer<typeof runningLoanSchema>;
 
 /** GET /running-loans, for everyone: the loans that are `out`, the earliest due first. */
-export const runningLoansSchema = z.object({ loans: z.array(runningLoanSchema) });
+export const runningLoansSchema = z.object({
+  loans: z.array(runningLoanSchema),
+  /** Those that haven't begun. Only managers get any. */
+  planned: z.array(runningLoanSchema),
+});
+export type RunningLoans = z.infer<typeof runningLoansSchema>;
 
 const promiseSchema = z.object({
   warehouseSiteId: idSchema,

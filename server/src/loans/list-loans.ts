@@ -6,6 +6,7 @@ import {
   type LoanList,
   type LoansPage,
   type LoansQuery,
+  type RunningLoans,
   type User,
 } from "@baton/domain";
 import { lookUpLoanCounts } from "../custody/loan-work";
@@ -80,4 +81,17 @@ export async function listLoans(db: Reader, user: User, query: LoansQuery): Prom
   const { rows, nextCursor } = await readPage(db, query);
 
   return { loans: await describeLoans(db, rows), nextCursor };
+}
+
+export async function listRunningLoans(db: Reader, user: User): Promise<RunningLoans> {
+  const loans = await db.loans.pick(
+    ["id", "number", "status", "borrowerSiteId", "count", "model", "deliverOn", "dueBackOn"],
+    { status: user.role === "manager" ? ["planned", "out"] : "out" },
+    { by: ["dueBackOn", "number"] },
+  );
+
+  return {
+    loans: loans.filter(loan => loan.status === "out"),
+    planned: loans.filter(loan => loan.status === "planned"),
+  };
 }

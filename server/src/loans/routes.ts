@@ -15,7 +15,7 @@ import { saveOnce } from "../http/save-once";
 import { lendWhatIsOut } from "./already-out";
 import { callOffRest, cancelLoan, changeCarrier, changeDueDate } from "./change-loan";
 import { createLoan } from "./create-loan";
-import { listLoans } from "./list-loans";
+import { listLoans, listRunningLoans } from "./list-loans";
 import { readLoan } from "./loan-detail";
 import { listPromised } from "./promised-stock";
 
@@ -32,13 +32,9 @@ export function loanRoutes(api: Api): void {
     ({ user, params }) => api.store.snapshot(db => readLoan(db, user, params.id)),
   );
 
-  api.get("/running-loans", { schema: { response: { 200: runningLoansSchema } } }, async () => ({
-    loans: await api.store.read.loans.pick(
-      ["id", "number", "borrowerSiteId", "model", "dueBackOn"],
-      { status: "out" },
-      { by: ["dueBackOn", "number"] },
-    ),
-  }));
+  api.get("/running-loans", { schema: { response: { 200: runningLoansSchema } } }, ({ user }) =>
+    listRunningLoans(api.store.read, user),
+  );
 
   api.get(
     "/promised-stock",

@@ -1,6 +1,8 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useUser } from "../../hooks/useWorkspace";
 import type { HolderProfile } from "../../views/fleet/holder-profile";
+import { newLoanLink } from "../../views/loans/loan-links";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 
@@ -10,12 +12,21 @@ type Props = {
   onCorrect?: () => void;
 };
 
-export function HolderActions({ onCorrect }: Props): ReactNode {
+export function HolderActions({ holder, onCorrect }: Props): ReactNode {
   const user = useUser();
 
   const buttons = [
     user.role === "manager" && onCorrect && (
       <Button key="correct" icon="edit-3" label="Correct" onPress={onCorrect} />
+    ),
+    user.role === "manager" && holder.kind === "borrower" && (
+      <Button
+        key="loan"
+        look="main"
+        icon="plus"
+        label="New loan"
+        onPress={() => router.navigate(newLoanLink(holder.id))}
+      />
     ),
   ].filter(Boolean);
 

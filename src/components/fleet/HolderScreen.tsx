@@ -7,6 +7,7 @@ import { useWorkspace } from "../../hooks/useWorkspace";
 import { profileOf } from "../../views/fleet/holder-profile";
 import { holdingsOf, listToCorrect, partsOf, wholeList } from "../../views/fleet/holdings";
 import { CopyAge } from "../headsets/CopyAge";
+import { BorrowerLoans } from "../loans/BorrowerLoans";
 import { LatestRecords } from "../records/LatestRecords";
 import { Chip, ChipCloud } from "../ui/Chip";
 import { EmptyState } from "../ui/EmptyState";
@@ -68,6 +69,7 @@ export function HolderScreen({ holder, model }: Props): ReactNode {
               onSelect={showPart}
             />
             {profile.parcel && <ParcelTracking parcel={profile.parcel} />}
+            {profile.kind === "borrower" && <BorrowerLoans borrowerId={holder.id} />}
 
             <ChipCloud>
               <Chip

@@ -1,11 +1,13 @@
 import type { HeadsetDetail } from "@baton/domain";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
+import { useRunningLoans } from "../../hooks/useRunningLoans";
 import { formatDayAndTime } from "../../views/dates";
 import type { KnownHeadset } from "../../views/headsets/fleet-view";
 import { whyRetired, type HeadsetNow } from "../../views/headsets/headset-now";
 import { placeWords } from "../../views/records/record-words";
 import { statusWords } from "../../views/wording";
+import { DueBackDetail } from "../loans/DueBackDetail";
 import { Card } from "../ui/Card";
 import { Detail } from "../ui/Detail";
 
@@ -23,6 +25,7 @@ function lastPlace({ lastSiteName, lastLat, lastLng }: HeadsetDetail): string {
 export function HeadsetFacts({ now, known, detail }: Props): ReactNode {
   const today = useLocalDay();
   const { status, holder, missingSince, outOfServiceSince } = now;
+  const loan = useRunningLoans().find(each => each.id === known?.loanId);
   const retirement = status === "retired" && whyRetired(known);
   const isOutOfService = status === "retired" || status === "under_repair";
 
@@ -33,6 +36,7 @@ export function HeadsetFacts({ now, known, detail }: Props): ReactNode {
   return (
     <Card>
       <Detail label={missingSince ? "Should be with" : "Holder"} value={holder.name} />
+      {loan && status !== "retired" && <DueBackDetail loan={loan} />}
       {dated("Missing since", missingSince)}
       {retirement ? <Detail label="Retired as" value={retirement} /> : null}
       {isOutOfService && dated(`${statusWords[status].label} since`, outOfServiceSince)}

@@ -63,6 +63,10 @@ function Screens(): ReactNode {
           <Stack.Screen name="flags" />
           <Stack.Screen name="correct" />
           <Stack.Screen name="compose" />
+          <Stack.Screen name="loans/index" />
+          <Stack.Screen name="loans/[id]" />
+          <Stack.Screen name="loans/new" />
+          <Stack.Screen name="loans/set-date" />
         </Stack.Protected>
       </Stack>
     </SafeAreaView>
