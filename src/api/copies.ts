@@ -1,7 +1,9 @@
 import {
+  countsSchema,
   fleetSchema,
   packingListsSchema,
   parcelsSchema,
+  type Counts,
   type Directory,
   type Fleet,
   type Notice,
@@ -29,6 +31,7 @@ export type Copies = {
   directory: UseQueryOptions<Directory>;
   runningLoans: UseQueryOptions<RunningLoans>;
   fleet: UseQueryOptions<FleetCopy>;
+  counts: UseQueryOptions<WithEtag<Counts>>;
   packingLists: UseQueryOptions<WithEtag<PackingLists>>;
   parcels: UseQueryOptions<WithEtag<Parcels>>;
 };
@@ -36,7 +39,14 @@ export type Copies = {
 export type CopyName = keyof Copies;
 
 export function copiesOf(role: Role): CopyName[] {
-  const everyones: CopyName[] = ["tasks", "notices", "directory", "runningLoans", "fleet"];
+  const everyones: CopyName[] = [
+    "tasks",
+    "notices",
+    "directory",
+    "runningLoans",
+    "fleet",
+    "counts",
+  ];
   return role === "keeper" ? [...everyones, "packingLists", "parcels"] : everyones;
 }
 
@@ -120,6 +130,7 @@ export function openCopies(context: Context): Copies {
     directory: directoryQuery(context.api),
     runningLoans: runningLoansQuery(context.api),
     fleet: copyQuery(context, fleetByChanges(context)),
+    counts: copyQuery(context, wholeAnswer(context, "counts", countsSchema)),
     packingLists: copyQuery(context, wholeAnswer(context, "packing-lists", packingListsSchema)),
     parcels: copyQuery(context, wholeAnswer(context, "parcels", parcelsSchema)),
   };

@@ -49,7 +49,9 @@ export function useScanning(draft: ScanDraft, rules: ScanRules): Scanning {
     const newRows = rows.filter(row => !isScanned(row.serial));
     const tally = tallyRows([...drafts.pagesOf(draft.id), newRows], rules);
 
-    if (Math.max(tally.count, tally.rows) > rules.limit) {
+    // A count may have any number of parts, while a shipment's limit covers all of its receipts.
+    const size = draft.kind === "count" ? tally.rows : Math.max(tally.count, tally.rows);
+    if (size > rules.limit) {
       throw new Error(tooManyHeadsets(rules.record, rules.limit));
     }
     return { added: await drafts.addRows(draft, newRows), tally };

@@ -30,6 +30,13 @@ export function useThenOrNow(draft: ScanDraft): () => Promise<boolean> {
     if (!original) return true;
 
     const isUnclear = mayBeNewEvent(draft, await drafts.rowsOf(draft.id), outbox.items());
+
+    // A count keeps its start whatever the answer, and a scan that is added only makes it end later.
+    if (draft.kind === "count") {
+      await drafts.save(draft, { happenedNow: isUnclear });
+      return true;
+    }
+
     const when = isUnclear
       ? await askThenOrNow(formatDayAndTime(original.confirmedAt, today))
       : "then";

@@ -1,4 +1,5 @@
 import type {
+  CountRequest,
   DeliverRequest,
   HandoffRequest,
   NamedHolder,
@@ -10,7 +11,17 @@ import type {
   Serial,
   Write,
 } from "@baton/domain";
-import type { Draft, HandoffDraft, ParcelDraft, ReceiptDraft, ReportDraft } from "../storage/draft";
+import type {
+  CountDraft,
+  Draft,
+  HandoffDraft,
+  ParcelDraft,
+  ReceiptDraft,
+  ReportDraft,
+} from "../storage/draft";
+
+/** What finishing a count will change, as the phone saw it at the time. */
+export type CountOutcome = { startedAt: string; notFound: Serial[]; extra: Serial[] };
 
 /** Work that began as a draft keeps it, so that it can be reopened if the server refuses. */
 type Contents = {
@@ -23,6 +34,7 @@ type Contents = {
   send_parcel: { payload: SendRequest };
   deliver_parcel: { payload: DeliverRequest };
   delete_parcel: { payload: Write };
+  count: { payload: CountRequest; draft: CountDraft; outcome: CountOutcome | null };
   read_notice: { payload: NoticeRead };
 };
 

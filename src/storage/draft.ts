@@ -26,6 +26,9 @@ type FillsServerDraft = {
 
 export type ReceiptDraft = Common & { kind: "receipt"; note: string; moreToCome: boolean };
 
+/** One keeper's part of a stock count. Its subject is the warehouse. */
+export type CountDraft = Common & { kind: "count"; startedAt: string; moreToCome: boolean };
+
 export type HandoffDraft = Common &
   FillsServerDraft & {
     kind: "handoff";
@@ -54,7 +57,7 @@ export type ReportDraft = Common & {
   scanDraftId: string | null;
 };
 
-export type ScanDraft = ReceiptDraft | HandoffDraft | ParcelDraft;
+export type ScanDraft = ReceiptDraft | HandoffDraft | ParcelDraft | CountDraft;
 export type Draft = ScanDraft | ReportDraft;
 
 export type ScanRow = Item & {

@@ -74,6 +74,7 @@ export function createRefresher(context: Context): Refresher {
     directory: updater("directory", copies.directory),
     runningLoans: updater("runningLoans", copies.runningLoans),
     fleet: updater("fleet", copies.fleet),
+    counts: updater("counts", copies.counts),
     packingLists: updater("packingLists", copies.packingLists),
     parcels: updater("parcels", copies.parcels),
   };

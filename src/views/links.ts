@@ -1,5 +1,6 @@
 import type { Serial } from "@baton/domain";
 import type { Draft } from "../storage/draft";
+import { countingLink } from "./counts/count-links";
 
 export function conditionLink(serial: Serial, scanDraftId: string | null): string {
   return `/condition?serial=${serial}${scanDraftId ? `&scanDraftId=${scanDraftId}` : ""}`;
@@ -20,6 +21,8 @@ export function draftLink(draft: Draft): string {
       return `/handoff/${draft.subjectId}`;
     case "parcel":
       return `/pack/${draft.subjectId}`;
+    case "count":
+      return `${countingLink(draft.subjectId)}?draftId=${draft.id}`;
     case "report":
       return conditionLink(draft.serial, draft.scanDraftId);
   }

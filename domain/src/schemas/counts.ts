@@ -24,8 +24,8 @@ export const countRequestSchema = confirmationSchema.safeExtend({
   moreToCome: z.boolean().optional(),
   /** The warehouse that was counted. Without it, the one where the keeper works now. */
   siteId: idSchema.optional(),
-  /** The open count whose scans the keeper's screen showed as found. */
-  openCountId: idSchema.optional(),
+  /** An earlier part whose scans the keeper's screen showed as found. This one joins its count. */
+  earlierPartId: idSchema.optional(),
 });
 export type CountRequest = z.infer<typeof countRequestSchema>;
 

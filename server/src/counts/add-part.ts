@@ -1,11 +1,9 @@
 import type { CountRequest, Saved, User } from "@baton/domain";
 import { isDoubtfulTime } from "../custody/move";
 import type { CountPartRow, CountRow } from "../db/schema";
-import type { Reader, Transaction } from "../db/store";
-import { lookUpNames } from "../directory/names";
+import type { Transaction } from "../db/store";
 import { requireKeeper, requireKeeperOf } from "../directory/permissions";
 import { distinct, serialsOf } from "../lib/lists";
-import { refused } from "../lib/refusal";
 import { earliest, notInFuture } from "../lib/time";
 import { hasSomethingNoted } from "../parcels/parcel-items";
 import { applyLatePart, applyOpenPart, finishCount } from "./apply-count";
@@ -33,18 +31,6 @@ function partOf(user: User, request: CountRequest): NewPart {
   };
 }
 
-/** Finishing without the scans that the keeper relied on would mark all of those missing. */
-async function refuseIfAbandoned(db: Reader, siteId: string, id: string): Promise<void> {
-  const count = await db.stockCounts.first({ id, siteId, status: "abandoned" });
-  if (!count?.endedBy) return;
-
-  const name = (await lookUpNames(db, [count.endedBy])).person(count.endedBy);
-  throw refused(
-    "count_abandoned",
-    `${name} abandoned the earlier parts of this count. Scan the rest before you finish it.`,
-  );
-}
-
 async function saveCount(
   tx: Transaction,
   joined: CountRow | undefined,
@@ -65,14 +51,13 @@ async function saveCount(
 }
 
 export async function addPart(tx: Transaction, user: User, request: CountRequest): Promise<Saved> {
-  const { siteId = requireKeeper(user), openCountId, moreToCome } = request;
+  const { siteId = requireKeeper(user), earlierPartId, moreToCome } = request;
   requireKeeperOf(user, siteId);
 
   await lockCounting(tx, siteId);
-  if (openCountId && !moreToCome) await refuseIfAbandoned(tx, siteId, openCountId);
 
   const newPart = partOf(user, request);
-  const joined = await findCountToJoin(tx, siteId, { ...newPart, moreToCome });
+  const joined = await findCountToJoin(tx, siteId, { ...newPart, moreToCome, earlierPartId });
   const count = await saveCount(tx, joined, { ...newPart, siteId, moreToCome });
 
   const part = { ...newPart, countId: count.id };

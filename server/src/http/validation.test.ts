@@ -10,6 +10,7 @@ const headers = { "content-type": "application/json" };
 
 /** Every route's schema accepts this, so that one field at a time can be spoiled. */
 const wellFormed = {
+  startedAt: "2027-01-04T08:00:00Z",
   attemptedAt: "2027-03-01T09:00:00Z",
   borrowerSiteId: randomUUID(),
   warehouseSiteId: randomUUID(),

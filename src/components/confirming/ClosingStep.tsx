@@ -10,8 +10,14 @@ import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
 import { Body, Screen } from "../ui/Screen";
 
+type Props = {
+  clientId: string;
+  /** A further button, once the server has the work. */
+  children?: ReactNode;
+};
+
 /** Ends a flow, and follows its work from this phone to the server. */
-export function ClosingStep({ clientId }: { clientId: string }): ReactNode {
+export function ClosingStep({ clientId, children }: Props): ReactNode {
   const { item, isGone } = useFollowedItem(clientId);
   if (!item) return null;
 
@@ -23,6 +29,7 @@ export function ClosingStep({ clientId }: { clientId: string }): ReactNode {
       </Body>
 
       <ActionBar>
+        {item.state === "sent" && children}
         {item.refusal && !isGone ? (
           <Button look="main" label="Fix" onPress={() => router.replace(`/outbox/${clientId}`)} />
         ) : (

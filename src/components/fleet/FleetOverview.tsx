@@ -1,8 +1,11 @@
 import { staffAsHolder } from "@baton/domain";
 import { useState, type ReactNode } from "react";
+import { useCountSources } from "../../hooks/useCounts";
 import { useDirectory } from "../../hooks/useDirectory";
 import { useFleet } from "../../hooks/useFleet";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
+import { lastCountedWords } from "../../views/counts/count-words";
 import { keyOfLine, outOfUseLines } from "../../views/fleet/fleet-lines";
 import { categoryWords } from "../../views/fleet/fleet-words";
 import { holderSections } from "../../views/fleet/holder-lines";
@@ -21,11 +24,14 @@ export function FleetOverview({ model, onChooseModel }: Props): ReactNode {
   const { refresh } = useWorkspace();
   const fleet = useFleet();
   const directory = useDirectory().data;
+  const counts = useCountSources();
+  const today = useLocalDay();
   const ownHolderId = staffAsHolder(useUser()).id;
   const [only, setOnly] = useState<Category | null>(null);
 
   const totals = totalsOf(ofModel(fleet.groups(), model));
-  const holders = holderSections({ fleet, directory }, { model, ownHolderId });
+  const lastCounted = (siteId: string): string | null => lastCountedWords(siteId, counts, today);
+  const holders = holderSections({ fleet, directory, lastCounted }, { model, ownHolderId });
 
   return (
     <CardList

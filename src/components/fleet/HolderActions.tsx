@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useUser } from "../../hooks/useWorkspace";
+import { countingLink } from "../../views/counts/count-links";
 import type { HolderProfile } from "../../views/fleet/holder-profile";
 import { newLoanLink } from "../../views/loans/loan-links";
 import { ActionBar } from "../ui/ActionBar";
@@ -26,6 +27,15 @@ export function HolderActions({ holder, onCorrect }: Props): ReactNode {
         icon="plus"
         label="New loan"
         onPress={() => router.navigate(newLoanLink(holder.id))}
+      />
+    ),
+    user.role === "keeper" && user.siteId === holder.id && (
+      <Button
+        key="count"
+        look="main"
+        icon="check-square"
+        label="Count stock"
+        onPress={() => router.navigate(countingLink(holder.id))}
       />
     ),
   ].filter(Boolean);

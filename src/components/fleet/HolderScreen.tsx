@@ -6,6 +6,7 @@ import { useFleet } from "../../hooks/useFleet";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { profileOf } from "../../views/fleet/holder-profile";
 import { holdingsOf, listToCorrect, partsOf, wholeList } from "../../views/fleet/holdings";
+import { LastCountCard, OpenCountCard } from "../counts/CountCards";
 import { CopyAge } from "../headsets/CopyAge";
 import { BorrowerLoans } from "../loans/BorrowerLoans";
 import { LatestRecords } from "../records/LatestRecords";
@@ -69,6 +70,8 @@ export function HolderScreen({ holder, model }: Props): ReactNode {
               onSelect={showPart}
             />
             {profile.parcel && <ParcelTracking parcel={profile.parcel} />}
+            <OpenCountCard siteId={holder.id} />
+            <LastCountCard siteId={holder.id} />
             {profile.kind === "borrower" && <BorrowerLoans borrowerId={holder.id} />}
 
             <ChipCloud>

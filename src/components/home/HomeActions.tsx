@@ -1,12 +1,14 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useUser } from "../../hooks/useWorkspace";
+import { countingLink } from "../../views/counts/count-links";
 import type { HomeRow } from "../../views/home/home-row";
+import { OpenCountCard } from "../counts/CountCards";
 import { Button, Buttons } from "../ui/Button";
 
 /** The one thing to do next, and the role's ways to start work without a task. */
 export function HomeActions({ pressing }: { pressing: HomeRow | undefined }): ReactNode {
-  const { role } = useUser();
+  const { role, siteId } = useUser();
 
   return (
     <>
@@ -38,6 +40,14 @@ export function HomeActions({ pressing }: { pressing: HomeRow | undefined }): Re
             onPress={() => router.navigate("/pack/new")}
           />
         )}
+        {role === "keeper" && siteId !== null && (
+          <Button
+            small
+            icon="check-square"
+            label="Count stock"
+            onPress={() => router.navigate(countingLink(siteId))}
+          />
+        )}
         {role === "manager" && (
           <Button
             small
@@ -55,6 +65,8 @@ export function HomeActions({ pressing }: { pressing: HomeRow | undefined }): Re
           />
         )}
       </Buttons>
+
+      {siteId !== null && <OpenCountCard siteId={siteId} />}
     </>
   );
 }

@@ -46,6 +46,7 @@ function Screens(): ReactNode {
 
         <Stack.Protected guard={role === "keeper"}>
           <Stack.Screen name="receive/[id]" />
+          <Stack.Screen name="counting/[id]" />
           <Stack.Screen name="pack/[id]" />
           <Stack.Screen name="parcel/[id]" />
         </Stack.Protected>

@@ -1,5 +1,6 @@
 import type {
   Confirmation,
+  CountRequest,
   Item,
   NoticeRead,
   Parcel,
@@ -7,7 +8,7 @@ import type {
   ShipmentStatus,
 } from "@baton/domain";
 import type { IconLabel } from "../../theme/labels";
-import type { Work, WorkKind } from "../work";
+import type { CountOutcome, Work, WorkKind } from "../work";
 
 /** What screens take as done until the server's data includes the work. See also `Work.movesTo`. */
 export type Effect = {
@@ -19,6 +20,7 @@ export type Effect = {
   deletedParcelId?: string;
   filedReport?: Omit<ReportRequest, "photoUrls">;
   withdrawnReportId?: string;
+  countPart?: CountRequest & { outcome: CountOutcome | null };
   noticeRead?: NoticeRead & { noticeId: string };
 };
 

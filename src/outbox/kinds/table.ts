@@ -1,5 +1,6 @@
 import type { Confirmation, Item } from "@baton/domain";
 import type { Work, WorkKind } from "../work";
+import { count } from "./count";
 import { damageReport, withdrawReport } from "./damage";
 import type { Effect, KindDefinition } from "./definition";
 import { handoff } from "./handoff";
@@ -18,6 +19,7 @@ export const workKinds: { [Kind in WorkKind]: KindDefinition<Kind> } = {
   send_parcel: sendParcel,
   deliver_parcel: deliverParcel,
   delete_parcel: deleteParcel,
+  count,
   read_notice: readNotice,
 };
 

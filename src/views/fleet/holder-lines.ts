@@ -14,7 +14,12 @@ import { holderLink, withModel } from "./fleet-links";
 import { profileOf, type HolderProfile } from "./holder-profile";
 import { byHolder, inService, ofModel, totalsOf, type Category } from "./totals";
 
-type Sources = { fleet: FleetView; directory: Directory | undefined };
+type Sources = {
+  fleet: FleetView;
+  directory: Directory | undefined;
+  /** "Counted today", for a warehouse's row. */
+  lastCounted?: (siteId: string) => string | null;
+};
 
 type HolderSection = { title: string; category: Category; items: CountLine[] };
 
@@ -41,9 +46,14 @@ function everyHolder({ fleet, directory }: Sources): HolderProfile[] {
   return holders.sort((one, other) => byName.compare(one.name, other.name));
 }
 
-function aboutHolder({ site, parcel, kindName }: HolderProfile): string {
+function aboutHolder(
+  { id, kind, site, parcel, kindName }: HolderProfile,
+  { lastCounted }: Sources,
+): string {
   if (parcel) return joinDetails(parcel.cargoCompany, parcel.trackingNumber);
-  return site?.city ?? kindName;
+
+  const counted = kind === "warehouse" ? lastCounted?.(id) : null;
+  return counted ?? site?.city ?? kindName;
 }
 
 /** Its count leaves out what has a row of its own, so that the tab's rows add up to the fleet. */
@@ -82,7 +92,7 @@ export function holderSections(sources: Sources, { model, ownHolderId }: Viewer)
     category,
     items: listed
       .filter(holder => holder.kind === kind)
-      .map(holder => lineOf(holder, groups, aboutHolder(holder)))
+      .map(holder => lineOf(holder, groups, aboutHolder(holder, sources)))
       .map(line => ({ ...line, link: withModel(line.link, model) })),
   }));
 }
@@ -96,5 +106,5 @@ export function findHolders(sources: Sources, search: string): CountLine[] {
 
   return everyHolder(sources)
     .filter(matches)
-    .map(holder => lineOf(holder, sources.fleet.groups(), aboutHolder(holder)));
+    .map(holder => lineOf(holder, sources.fleet.groups(), aboutHolder(holder, sources)));
 }

@@ -1,5 +1,6 @@
 import {
   occasionId,
+  siteAsHolder,
   statusAfterMove,
   type Condition,
   type FleetGroup,
@@ -108,6 +109,39 @@ function applyToHeadsets(fleet: PendingFleet, work: Work, effect: Effect): void 
   }
 }
 
+/** A mark stands only if that holder still has the headset, and nothing has touched it since. */
+function markNotFound(fleet: PendingFleet, holderId: string, serials: Serial[], at: string): void {
+  for (const serial of serials) {
+    const known = fleet.find(serial);
+    if (known?.holderId !== holderId || known.status === "retired") continue;
+
+    const isTouched = [known.lastMovedAt, known.lastScannedAt].some(time => time && time > at);
+    if (!isTouched) fleet.set(serial, { ...known, missingSince: known.missingSince ?? at });
+  }
+}
+
+/** A count is dated at its start, so whatever has happened to a headset since then stands. */
+function applyCount(fleet: PendingFleet, work: Work, part: NonNullable<Effect["countPart"]>): void {
+  const { items, startedAt, outcome } = part;
+  const warehouse = siteAsHolder({ id: work.subjectId, name: work.title, kind: "warehouse" });
+
+  for (const serial of outcome?.extra ?? []) {
+    const known = fleet.find(serial);
+    if (known) fleet.set(serial, afterMove(known, warehouse, startedAt));
+  }
+
+  for (const { serial, condition } of items) {
+    const known = fleet.find(serial);
+    if (known?.holderId !== warehouse.id) continue;
+
+    // Until the count is finished, only a missing headset's scan is recorded.
+    if (!outcome && known.missingSince === null) continue;
+    fleet.set(serial, { ...afterScan(known, condition, startedAt), lastCountedAt: startedAt });
+  }
+
+  if (outcome) markNotFound(fleet, warehouse.id, outcome.notFound, outcome.startedAt);
+}
+
 function applyToParcel({ parcels }: PendingFleet, id: string, effect: Effect): void {
   const notSent = { cargoCompany: null, trackingNumber: null, sentAt: null };
   if (effect.packedParcel)
@@ -135,6 +169,8 @@ function applyToReports({ reports, userId }: PendingFleet, effect: Effect): void
 /** Does to the phone's copy what the server will do to the fleet once it has this work. */
 export function applyWork(fleet: PendingFleet, work: Work): void {
   const effect = effectOf(work);
+
+  if (effect.countPart) return applyCount(fleet, work, effect.countPart);
 
   applyToHeadsets(fleet, work, effect);
   applyToParcel(fleet, work.subjectId, effect);

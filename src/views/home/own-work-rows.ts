@@ -12,6 +12,7 @@ const draftWords: Record<Draft["kind"], IconLabel> = {
   receipt: workKinds.receipt.words,
   handoff: workKinds.handoff.words,
   parcel: { ...workKinds.pack_parcel.words, label: "Parcel" },
+  count: workKinds.count.words,
   report: workKinds.damage_report.words,
 };
 

@@ -27,9 +27,9 @@ type Goal = {
   outstanding: Set<Serial> | null;
 };
 
-/** All that differs between scanning for a receipt, a handoff and a parcel. */
+/** All that differs between scanning for a receipt, a handoff, a parcel and a count. */
 export type ScanRules = {
-  record: "shipment" | "handoff" | "parcel";
+  record: "shipment" | "handoff" | "parcel" | "part of a count";
   limit: number;
   labels: LabelContext;
   assess: (serial: Serial) => Assessment;

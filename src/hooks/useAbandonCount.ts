@@ -1,0 +1,20 @@
+import { abandonCount } from "../api/counts";
+import { askToConfirm } from "../store/question";
+import { useWorkspace } from "./useWorkspace";
+
+const QUESTION = {
+  title: "Abandon this count?",
+  message: "Nothing will be marked missing, and the next count starts without these scans.",
+  label: "Abandon",
+  isDestructive: true,
+};
+
+/** It needs a connection, since a colleague may be finishing the count at that moment. */
+export function useAbandonCount(countId: string): () => Promise<void> {
+  const { api, refresh } = useWorkspace();
+
+  return async () => {
+    if (await askToConfirm(QUESTION))
+      await abandonCount(api, countId).finally(() => void refresh());
+  };
+}
