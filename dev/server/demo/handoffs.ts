@@ -7,13 +7,13 @@ import { endOfDay, onDay } from "./calendar";
 import type { Company } from "./company";
 import { inGoodCondition, serialOf, serialRange, STOCK } from "./serials";
 
-type Handoff = TimeAndPlace & { direction: Direction; items: Item[] };
+type Handoff = TimeAndPlace & { direction: Direction; items: Item[]; draftId?: string };
 
 function party(side: DemoUser | SiteRow): Counterpart {
   return { type: "email" in side ? "staff" : "site", id: side.id };
 }
 
-function handoffOf(
+export function handoffOf(
   direction: Direction,
   first: number,
   last: number,
@@ -22,17 +22,20 @@ function handoffOf(
   return { ...stamp, direction, items: inGoodCondition(serialRange(STOCK, first, last)) };
 }
 
-async function withBorrower(
+export async function withBorrower(
   actor: DemoUser,
   borrower: SiteRow,
-  acceptedBy: string,
   handoff: Handoff,
 ): Promise<void> {
-  await actor.write("/handoffs", { ...handoff, counterpart: party(borrower), acceptedBy });
+  await actor.write("/handoffs", {
+    ...handoff,
+    counterpart: party(borrower),
+    acceptedBy: borrower.contactName,
+  });
 }
 
 /** The keeper records it, and the carrier accepts with an e-mailed code. */
-async function withCarrier({ staff, mailer }: Company, handoff: Handoff): Promise<void> {
+export async function withCarrier({ staff, mailer }: Company, handoff: Handoff): Promise<void> {
   const { keeper, carrier } = staff;
   const terms = {
     clientId: randomUUID(),
@@ -52,29 +55,12 @@ async function withCarrier({ staff, mailer }: Company, handoff: Handoff): Promis
   await keeper.write("/handoffs", { ...handoff, ...terms, ...accepted });
 }
 
-export async function addLoans(company: Company): Promise<void> {
-  const { north, clinic, college } = company.sites;
-  const { carrier } = company.staff;
-
-  const toClinic = handoffOf("give", 1, 12, at(clinic, onDay(-24, 10, 55)));
-  const toCollege = handoffOf("give", 13, 28, at(college, onDay(-24, 14, 5)));
-  await withCarrier(company, handoffOf("give", 1, 28, at(north, onDay(-24, 8, 40))));
-  await withBorrower(carrier, clinic, "Priya Nair", toClinic);
-  await withBorrower(carrier, college, "Owen Pritchard", toCollege);
-
-  const returned = handoffOf("receive", 25, 28, at(college, onDay(-9, 13, 15)));
-  await withBorrower(carrier, college, "Owen Pritchard", returned);
-  await withCarrier(company, handoffOf("receive", 25, 28, at(north, onDay(-9, 16, 30))));
-
-  await withCarrier(company, handoffOf("give", 31, 38, at(north, onDay(-1, 8, 50))));
-}
-
 export async function addFlaggedHandoffs({ sites, staff }: Company): Promise<void> {
   const noFix = handoffOf("give", 50, 55, { ...NO_PLACE, confirmedAt: onDay(-2, 15, 20) });
-  await withBorrower(staff.colleague, sites.museum, "Ruth Ellison", noFix);
+  await withBorrower(staff.colleague, sites.museum, noFix);
 
   // The records have this one at the college.
-  await withBorrower(staff.carrier, sites.clinic, "Priya Nair", {
+  await withBorrower(staff.carrier, sites.clinic, {
     ...at(sites.clinic, onDay(-1, 11, 35)),
     direction: "receive",
     items: [{ serial: serialOf(STOCK, 13), condition: "minor", override: true }],
@@ -86,8 +72,6 @@ export async function addHandoffTasks({ db, sites, staff }: Company): Promise<vo
   const planned = [
     { from: sites.north, to: sites.clinic, assignees: [keeper], dueInDays: -1 },
     { from: sites.north, to: carrier, assignees: [keeper, colleague, carrier], dueInDays: 1 },
-    { from: carrier, to: sites.museum, assignees: [carrier], dueInDays: 0 },
-    { from: sites.college, to: carrier, assignees: [carrier], dueInDays: -1 },
   ];
 
   for (const { from, to, assignees, dueInDays } of planned) {

@@ -3,11 +3,24 @@ import type { SiteRow } from "../../../server/src/db/schema";
 import { at } from "./demo-user";
 import { endOfDay, onDay } from "./calendar";
 import type { Company } from "./company";
+import { planLoan } from "./loans";
 import { serialRange, STOCK } from "./serials";
 
-export async function addParcels({ db, sites, staff: { keeper } }: Company): Promise<void> {
-  async function pack(destination: SiteRow, serials: Serial[], day: number): Promise<string> {
-    const { id } = await keeper.write("/parcels", { destinationSiteId: destination.id, serials });
+export async function addParcels(company: Company): Promise<void> {
+  const { db, sites } = company;
+  const { keeper } = company.staff;
+
+  async function pack(
+    destination: SiteRow,
+    serials: Serial[],
+    day: number,
+    draftId?: string,
+  ): Promise<string> {
+    const { id } = await keeper.write("/parcels", {
+      destinationSiteId: destination.id,
+      serials,
+      draftId,
+    });
     await db.parcels.update({ id }, { createdAt: onDay(day, 9), packedAt: onDay(day, 9) });
 
     return id;
@@ -23,7 +36,9 @@ export async function addParcels({ db, sites, staff: { keeper } }: Company): Pro
     await keeper.write(`/parcels/${id}/sent`, { ...stamp, cargoCompany, trackingNumber });
   }
 
-  const delivered = await pack(sites.studio, serialRange(STOCK, 60, 65), -16);
+  const loanId = await planLoan(company, sites.studio, { count: 6, from: -16, until: 26 });
+  const planned = await db.parcels.first({ loanId });
+  const delivered = await pack(sites.studio, serialRange(STOCK, 60, 65), -16, planned?.id);
   await send(delivered, "Bluebird Express", "BX7741902235", -16);
   await keeper.write(`/parcels/${delivered}/delivered`, {
     confirmedAt: onDay(-14, 12, 10),

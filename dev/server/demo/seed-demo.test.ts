@@ -70,6 +70,12 @@ describe.each(["memory", "PostgreSQL"])("the demo data in %s", kind => {
     ]);
   });
 
+  it("has loans in every status", async () => {
+    const counts = await store.read.loans.countBy("status", {});
+
+    expect(Object.fromEntries(counts)).toEqual({ planned: 2, out: 3, returned: 1, cancelled: 1 });
+  });
+
   it("flags only the two records that are meant to be", async () => {
     const records = await (await signIn("manager")).flagged();
 

@@ -3,7 +3,8 @@ import type { Transaction, Store } from "../../../server/src/db/store";
 import { createConsoleMailer } from "../console-mailer";
 import { createCompany } from "./company";
 import { addDamage } from "./damage";
-import { addFlaggedHandoffs, addHandoffTasks, addLoans } from "./handoffs";
+import { addFlaggedHandoffs, addHandoffTasks } from "./handoffs";
+import { addLoans } from "./loans";
 import { addNotices } from "./notices";
 import { addParcels } from "./parcels";
 import { addExpectedShipments, addStock, addTroubledShipment } from "./shipments";
@@ -22,7 +23,12 @@ const steps = [
 
 /** Every call joins the one transaction, so a start that is cut short leaves no half of a demo. */
 function storeWithin(tx: Transaction): Store {
-  return { read: tx, transaction: work => work(tx), snapshot: work => work(tx), close: () => Promise.resolve() };
+  return {
+    read: tx,
+    transaction: work => work(tx),
+    snapshot: work => work(tx),
+    close: () => Promise.resolve(),
+  };
 }
 
 async function createDemoData(tx: Transaction): Promise<void> {

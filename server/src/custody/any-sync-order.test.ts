@@ -1,8 +1,10 @@
 import { expect, it } from "vitest";
 import { letTimePass } from "../../testing/inputs";
+import { stopsOf } from "../../testing/loans";
 import { onBothStores } from "../../testing/stores";
 import { correctionActions } from "../../testing/story/corrections";
 import { handoffActions } from "../../testing/story/handoffs";
+import { loanActions } from "../../testing/story/loans";
 import { parcelActions } from "../../testing/story/parcels";
 import { beginStory, type Story } from "../../testing/story/story";
 import { MINUTE } from "../lib/time";
@@ -40,6 +42,24 @@ async function expectTrueRecord(story: Story) {
   expect(moves.flatMap(move => move.flags)).not.toContain("holder_mismatch");
 }
 
+async function expectTrueLoans(story: Story) {
+  const missing = (await headsetsOf(story))
+    .filter(each => each.missingSince)
+    .map(each => each.serial);
+
+  for (const loan of story.loans) {
+    const out = story.outOn(loan);
+    const collection = out.some(serial => !missing.includes(serial)) ? ["collection"] : [];
+    expect((await loan.read()).outSerials).toEqual(out);
+
+    for (const { person } of story.carriers) {
+      const stops = (await stopsOf(person)).filter(stop => stop.loan.id === loan.id);
+      const expected = person === loan.carrier ? [...loan.openStops(), ...collection] : [];
+      expect(stops.map(stop => stop.kind)).toEqual(expected);
+    }
+  }
+}
+
 onBothStores(() => {
   it.for(seeds)(
     "ends with the true holders and no mismatch, in story %i",
@@ -62,6 +82,21 @@ onBothStores(() => {
       await expectTrueRecord(story);
       for (const { serial, missingSince } of await headsetsOf(story)) {
         if (missingSince) expect(story.lastScannedAt.get(serial) < missingSince, serial).toBe(true);
+      }
+    },
+  );
+
+  it.for(seeds)(
+    "has out on each loan what is really out, and only unfinished stops open, in story %i",
+    async (seed, company) => {
+      const story = await beginStory(seed, company);
+      const actions = [...loanActions(story), ...(await correctionActions(story))];
+
+      for (let round = 0; round < 2; round++) {
+        expect(await play(story, actions)).toEqual([]);
+
+        await expectTrueRecord(story);
+        await expectTrueLoans(story);
       }
     },
   );

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { now } from "../../src/lib/time";
+import { lendByParcel } from "./loans";
 import type { Story } from "./story";
 
 /** Packing, sending and delivering. A keeper's screen never learns what was taken out meanwhile. */
@@ -10,17 +11,22 @@ export function parcelActions(story: Story) {
 
   const keeperAt = site => story.oneOf(story.keepers.filter(each => each.standsFor === site));
 
-  function pack() {
+  async function pack() {
     const { person, standsFor: origin } = story.oneOf(story.keepers);
     const serials = story.someOf(story.heldBy(origin).filter(each => !story.packedIn.has(each)));
     if (serials.length === 0) return;
 
     const sites = [warehouse, farWarehouse, ...story.borrowers];
     const destination = story.oneOf(sites.filter(site => site !== origin));
-    const stamp = { clientId: randomUUID(), packedAt: now() };
+    const isLent = destination.kind === "borrower" && story.roll(2) === 0;
+    const draft = isLent
+      ? await lendByParcel(story, origin, destination, serials.length)
+      : undefined;
+    const stamp = { clientId: randomUUID(), packedAt: now(), draftId: draft?.id };
+    const id = draft?.id ?? stamp.clientId;
 
-    for (const serial of serials) story.packedIn.set(serial, stamp.clientId);
-    packed.push({ id: stamp.clientId, origin, destination, serials });
+    for (const serial of serials) story.packedIn.set(serial, id);
+    packed.push({ id, loanId: draft?.loanId, origin, destination, serials });
     story.scan(serials);
     story.queue(person, () => person.pack(destination, serials, stamp));
   }
@@ -44,7 +50,7 @@ export function parcelActions(story: Story) {
 
     const serials = story.heldBy(parcel);
     const stamp = { confirmedAt: now() };
-    story.move(serials, parcel.destination);
+    story.move(serials, parcel.destination, parcel.loanId);
 
     if (parcel.destination.kind === "borrower") {
       const { person } = keeperAt(parcel.origin);

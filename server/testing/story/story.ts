@@ -17,6 +17,9 @@ export class Story {
   readonly holders = new Map<Serial, string>();
   readonly packedIn = new Map<Serial, string>();
   readonly lastScannedAt = new Map<Serial, string>();
+  /** The id of the loan that each headset is out on. */
+  readonly loanOf = new Map<Serial, string>();
+  readonly loans = [];
   /** Each record that a person has made of a move, oldest first. */
   readonly records: { person: Person; serials: Serial[] }[] = [];
 
@@ -51,10 +54,17 @@ export class Story {
     return [...this.holders.keys()].filter(serial => this.holders.get(serial) === id);
   }
 
-  move(serials: Serial[], { id }: { id: string }): void {
+  outOn({ id }: { id: string }): Serial[] {
+    return [...this.loanOf.keys()].filter(serial => this.loanOf.get(serial) === id).sort();
+  }
+
+  move(serials: Serial[], { id, kind }: { id: string; kind?: string }, loanId?: string): void {
     for (const serial of serials) {
       this.holders.set(serial, id);
       this.packedIn.delete(serial);
+
+      if (loanId) this.loanOf.set(serial, loanId);
+      if (kind !== "borrower") this.loanOf.delete(serial);
     }
   }
 
