@@ -22,6 +22,8 @@ export const recordDetailSchema = recordSchema.extend({
   from: namedHolderSchema.nullable(),
   to: namedHolderSchema,
   shipmentId: idSchema.nullable(),
+  /** The loan that it was made for. */
+  loan: z.object({ id: idSchema, number: z.number(), outCount: z.number() }).nullable(),
   awaitsManager: z.boolean(),
   seen: z.object({ at: timeSchema, byName: z.string() }).nullable(),
   signature: signatureSchema.nullable(),

@@ -34,7 +34,7 @@ export async function confirmHandoff(
   user: User,
   request: HandoffRequest,
 ): Promise<Saved> {
-  const { clientId, direction, items, siteId } = request;
+  const { clientId, direction, items, siteId, signature } = request;
 
   const own = ownSide(user);
   if (siteId !== undefined && siteId !== own.id) {
@@ -88,6 +88,7 @@ export async function confirmHandoff(
     })),
     { handoffId: handoff.id },
   );
+  if (signature) await tx.signatures.insert({ moveId: clientId, strokes: signature });
 
   return { id: handoff.id, status: handoff.status, leftElsewhere };
 }

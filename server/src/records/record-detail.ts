@@ -39,6 +39,16 @@ async function findAllDisputes(
   return disputes.get(move.id) ?? [];
 }
 
+async function findLoan(db: Reader, { loanId, planId }: MoveRow): Promise<RecordDetail["loan"]> {
+  const plan = planId ? await db.handoffs.first({ id: planId }) : undefined;
+  const id = loanId ?? plan?.loanId;
+  const loan = id && (await db.loans.first({ id }));
+  if (!loan) return null;
+
+  const [counts] = await db.countLent([loan.id]);
+  return { id: loan.id, number: loan.number, outCount: counts?.outCount ?? 0 };
+}
+
 export async function readRecord(db: Reader, id: string): Promise<RecordDetail> {
   const move = await db.moves.first({ id });
   if (!move) throw notFound("That record doesn't exist.");
@@ -55,6 +65,7 @@ export async function readRecord(db: Reader, id: string): Promise<RecordDetail> 
     to: names.holder(to),
     headsetCount,
     shipmentId,
+    loan: await findLoan(db, move),
     awaitsManager,
     seen: seenBy && seenAt ? { at: seenAt, byName: names.person(seenBy) } : null,
     signature: signature?.strokes ?? null,

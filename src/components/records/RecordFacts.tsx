@@ -1,4 +1,4 @@
-import type { RecordDetail } from "@baton/domain";
+import { formatCount, type RecordDetail } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useUser } from "../../hooks/useWorkspace";
@@ -11,8 +11,18 @@ import { Quote } from "../ui/Quote";
 /** A record's parties, who recorded and accepted it, where, and why. */
 export function RecordFacts({ record }: { record: RecordDetail }): ReactNode {
   const user = useUser();
-  const { kind, from, to, fromName, shipmentId, performedByName, acceptedBy, signature, reason } =
-    record;
+  const {
+    kind,
+    from,
+    to,
+    fromName,
+    shipmentId,
+    performedByName,
+    acceptedBy,
+    signature,
+    reason,
+    loan,
+  } = record;
 
   const seesShipment = user.role === "manager" || (user.role === "keeper" && user.siteId === to.id);
   const showsPlace = record.lat !== null || record.flags.includes("no_location");
@@ -31,6 +41,16 @@ export function RecordFacts({ record }: { record: RecordDetail }): ReactNode {
       <Detail label={fromName ? "To" : "Holder"} value={to.name} />
       <Detail label="Recorded by" value={performedByName ?? "Operations"} />
       {showsPlace && <Detail label="Place" value={placeWords(record.siteName, record)} />}
+      {loan && (
+        <Detail
+          label="Loan"
+          value={joinDetails(
+            String(loan.number),
+            loan.outCount > 0 && `${formatCount(loan.outCount)} still out`,
+          )}
+          onPress={user.role === "manager" ? () => router.push(`/loans/${loan.id}`) : undefined}
+        />
+      )}
       {acceptedBy ? <Detail label="Accepted by" value={acceptedBy} /> : null}
       {signature && <SignatureDrawing strokes={signature} label={`Signature of ${acceptedBy}`} />}
     </Card>
