@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useUser } from "../../hooks/useWorkspace";
 import { placeWords } from "../../views/records/record-words";
+import { joinDetails } from "../../views/wording";
 import { SignatureDrawing } from "../signature/SignatureDrawing";
 import { Card } from "../ui/Card";
 import { Detail } from "../ui/Detail";
