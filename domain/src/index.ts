@@ -36,3 +36,4 @@ export * from "./rules/plans";
 export * from "./schemas/loans";
 export * from "./schemas/plans";
 export * from "./schemas/counts";
+export * from "./schemas/attention";

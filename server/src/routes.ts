@@ -1,5 +1,6 @@
 import rateLimit from "@fastify/rate-limit";
 import { formatCount } from "@baton/domain";
+import { attentionRoutes } from "./attention/routes";
 import { authRoutes } from "./auth/routes";
 import { authenticate } from "./auth/sessions";
 import { correctionRoutes } from "./corrections/routes";
@@ -53,6 +54,7 @@ export async function apiRoutes(api: Api, options: { requestsPerMinute: number }
   authRoutes(api);
   directoryRoutes(api);
   taskRoutes(api);
+  attentionRoutes(api);
   shipmentRoutes(api);
   headsetRoutes(api);
   damageRoutes(api);

@@ -26,6 +26,18 @@ function planIdsOf(moves: MoveRow[]): string[] {
   return distinct(moves.map(move => move.planId));
 }
 
+/** For those who had the task when it was finished, and not for anyone who had passed it on. */
+async function reopenPlan(tx: Transaction, refId: string): Promise<void> {
+  const tasks = await tx.tasks.find({ type: "handoff", refId });
+  if (tasks.some(task => task.status === "open")) return;
+
+  // Tasks that 1.0 or operations closed have no time.
+  const finished = tasks.filter(task => task.doneAt !== null);
+  const id = idsOf(finished.length > 0 ? finished : tasks);
+
+  await tx.tasks.update({ id }, { status: "open", doneAt: null });
+}
+
 /** For plans that operations made. Only a strike reopens one, since they may close tasks themselves. */
 export async function updatePlans(
   tx: Transaction,
@@ -42,7 +54,7 @@ export async function updatePlans(
     if (isFinished(plan, progress)) {
       await closePlan(tx, plan.id, progress);
     } else if (planIdsOf(struck).includes(plan.id)) {
-      await tx.tasks.update({ type: "handoff", refId: plan.id }, { status: "open", doneAt: null });
+      await reopenPlan(tx, plan.id);
     }
   }
 }

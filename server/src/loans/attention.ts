@@ -1,17 +1,8 @@
-import { countToCollect, type Day, isOverdue, type Loan } from "@baton/domain";
+import { countToCollect, type Loan } from "@baton/domain";
 import type { NotMadeRow, TaskRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { findLatestAttempts } from "../handoffs/not-made";
 import { describeLoans } from "./list-loans";
-
-/** The longest overdue first. */
-export async function findOverdueLoans(db: Reader, today: Day): Promise<Loan[]> {
-  const out = await db.loans.find({ status: "out" }, { by: ["dueBackOn", "number"] });
-  return describeLoans(
-    db,
-    out.filter(loan => isOverdue(loan, today)),
-  );
-}
 
 /** Those with something to collect and nobody to collect it, the earliest due first. */
 export async function findLoansWithoutCarrier(db: Reader): Promise<Loan[]> {

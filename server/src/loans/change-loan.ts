@@ -41,6 +41,25 @@ export async function changeDueDate(
   return { id, status };
 }
 
+/** Moves all that is still to be picked up, delivered or sent. */
+export async function changeDeliveryDay(
+  tx: Transaction,
+  user: User,
+  id: string,
+  deliverOn: Day,
+): Promise<void> {
+  const { status, dueBackOn, borrowerSiteId } = await lockUnfinished(tx, user, id);
+  if (dueBackOn < deliverOn) throw refused("due_too_early", DUE_BEFORE_DELIVERY);
+
+  const stops = await tx.handoffs.pick(["id", "fromId"], { loanId: id });
+  const parcels = await tx.parcels.pick(["id"], { loanId: id });
+  const outward = idsOf([...stops.filter(stop => stop.fromId !== borrowerSiteId), ...parcels]);
+
+  if (status === "planned") await tx.loans.update({ id }, { deliverOn });
+  await tx.tasks.update({ refId: outward, status: "open" }, { dueAt: dueAtOn(deliverOn) });
+  await settleStopsNotMade(tx, outward);
+}
+
 /** The new carrier gets all of the loan's open stops. One that goes by parcel only needs collecting. */
 export async function changeCarrier(
   tx: Transaction,

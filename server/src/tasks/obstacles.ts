@@ -10,6 +10,10 @@ import {
 // Accounts change after tasks are assigned. Each function here says why the assignee can't do a
 // task now, in words that suit a manager too, or gives null when they can.
 
+export function accountIsDeactivated(name: string): string {
+  return `${name}'s account is deactivated.`;
+}
+
 export function obstacleToReview(assignee: User): string | null {
   return assignee.role === "manager" ? null : "Only a device manager can do this.";
 }
@@ -33,7 +37,7 @@ export type PlannedParty = {
   hasHeadsetsToReturn: boolean;
 };
 
-type PlannedParties = { giver: PlannedParty; receiver: PlannedParty };
+export type PlannedParties = { giver: PlannedParty; receiver: PlannedParty };
 
 function standsFor(user: User, party: PlannedParty): boolean {
   return isSameHolder(staffAsHolder(user), party.holder);
@@ -55,7 +59,7 @@ export function obstacleToHandoff(
   if (gives && receives) return `Both sides of this handoff are now ${giver.holder.name}.`;
   if (!gives && !receives) return `This handoff is between ${giver.name} and ${receiver.name}.`;
 
-  if (gives && receiver.isDeactivated) return `${receiver.name}'s account is deactivated.`;
+  if (gives && receiver.isDeactivated) return accountIsDeactivated(receiver.name);
   if (receives && giver.isDeactivated && !giver.hasHeadsetsToReturn) {
     return `${giver.name}'s account is deactivated, and holds no headsets.`;
   }

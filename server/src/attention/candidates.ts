@@ -1,0 +1,58 @@
+import { type Candidates, isSameHolder, staffAsHolder, stopKindOf, type User } from "@baton/domain";
+import type { Reader } from "../db/store";
+import { requireManager } from "../directory/permissions";
+import { findUsers } from "../directory/staff";
+import { obstacleToHandoff, type PlannedParties, type PlannedParty } from "../tasks/obstacles";
+import { requireOpenTask, type TaskWithWork } from "./find-task";
+
+type Side = keyof PlannedParties;
+
+/** The side of a planned handoff that this person would take over along with the task, if any. */
+export function sideTakenOver(person: User, { task, work }: TaskWithWork): Side | undefined {
+  const { handoff } = work;
+  if (handoff?.draft.status !== "draft" || person.role !== "carrier") return undefined;
+  if ([handoff.draft.fromId, handoff.draft.toId].includes(person.id)) return undefined;
+
+  // A side that names a keeper is their warehouse, which stays unless the other side is that too.
+  const sidesAreAlike = isSameHolder(handoff.giver.holder, handoff.receiver.holder);
+  const isAssignees = ({ counterpart, holder }: PlannedParty): boolean =>
+    counterpart.id === task.assigneeId && (holder.type === "staff" || sidesAreAlike);
+
+  // A keeper's task to give to a carrier who has left needs another carrier too.
+  const { giver, receiver } = handoff;
+  const isPickup = stopKindOf(giver.holder.kind, receiver.holder.kind) === "pickup";
+  if (isPickup && receiver.isDeactivated) return "receiver";
+
+  return (["giver", "receiver"] as const).find(side => isAssignees(handoff[side]));
+}
+
+function asParty(carrier: User): PlannedParty {
+  return {
+    counterpart: { type: "staff", id: carrier.id },
+    name: carrier.displayName,
+    holder: staffAsHolder(carrier),
+    isDeactivated: false,
+    hasHeadsetsToReturn: false,
+  };
+}
+
+/** Why this person couldn't do the task if it were given to them. Null when they could. */
+export function obstacleToTaking(person: User, found: TaskWithWork): string | null {
+  const { handoff, loanId, obstacleFor } = found.work;
+  if (handoff && loanId && person.role !== "carrier") return "A loan's stops need a carrier.";
+
+  const side = sideTakenOver(person, found);
+  if (!handoff || !side) return obstacleFor(person);
+
+  return obstacleToHandoff(person, { ...handoff, [side]: asParty(person) });
+}
+
+export async function listCandidates(db: Reader, user: User, taskId: string): Promise<Candidates> {
+  requireManager(user);
+
+  const found = await requireOpenTask(db, taskId);
+  const staff = await findUsers(db, { active: true });
+  const others = staff.filter(person => person.id !== found.task.assigneeId);
+
+  return { candidates: others.filter(person => obstacleToTaking(person, found) === null) };
+}

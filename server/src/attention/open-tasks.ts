@@ -1,0 +1,87 @@
+import { type Concern, dayMeantBy, type LocalDay, type OpenTask, type User } from "@baton/domain";
+import type { TaskRow } from "../db/schema";
+import type { Reader } from "../db/store";
+import { requireManager } from "../directory/permissions";
+import { findUsers } from "../directory/staff";
+import { distinct, groupBy, idsOf, keyBy } from "../lib/lists";
+import { findStopsNotMade } from "../loans/attention";
+import { accountIsDeactivated } from "../tasks/obstacles";
+import { isCollection, lookUpWork, type TaskWork, workKey } from "./task-work";
+
+type Assignment = Pick<TaskRow, "id" | "assigneeId" | "type" | "refId" | "dueAt">;
+
+function isPastDue(dueAt: string, { today, startedAt }: LocalDay): boolean {
+  const day = dayMeantBy(dueAt);
+  return day ? day < today : Date.parse(dueAt) < Date.parse(startedAt);
+}
+
+/** Shared work isn't blocked while one of its assignees can still do it. */
+function concernOf(task: Omit<OpenTask, "concern">, day: LocalDay): Concern | null {
+  if (task.assignees.every(assignee => assignee.obstacle !== null)) return "blocked";
+  if (task.notMade) return "not_made";
+
+  return task.dueAt && isPastDue(task.dueAt, day) ? "overdue" : null;
+}
+
+/** Work that the manager shares, as managers share every review, is on their Home already. */
+async function findOthersTasks(db: Reader, manager: User): Promise<Assignment[]> {
+  const open = await db.tasks.pick(
+    ["id", "assigneeId", "type", "refId", "dueAt"],
+    { status: "open" },
+    { by: ["dueAt", "createdAt", "id"] },
+  );
+  const own = new Set(open.filter(task => task.assigneeId === manager.id).map(workKey));
+
+  return open.filter(task => !own.has(workKey(task)));
+}
+
+async function lookUpAssignees(
+  db: Reader,
+  tasks: Assignment[],
+): Promise<(shared: Assignment[], work: TaskWork) => OpenTask["assignees"]> {
+  const id = distinct(tasks.map(task => task.assigneeId));
+  const people = keyBy(await findUsers(db, { id }), person => person.id);
+  const deactivated = new Set(idsOf(await db.staffUsers.pick(["id"], { id, active: false })));
+
+  return (shared, work) =>
+    shared.flatMap(({ id: taskId, assigneeId }) => {
+      const person = people.get(assigneeId);
+      if (!person) return [];
+
+      const name = person.displayName;
+      const obstacle = deactivated.has(person.id)
+        ? accountIsDeactivated(name)
+        : work.obstacleFor(person);
+
+      return [{ taskId, id: person.id, name, obstacle }];
+    });
+}
+
+/** Other people's open tasks, the earliest due first. */
+export async function listOpenTasks(db: Reader, user: User, day: LocalDay): Promise<OpenTask[]> {
+  requireManager(user);
+
+  const tasks = await findOthersTasks(db, user);
+  const works = await lookUpWork(db, tasks);
+  const assigneesOf = await lookUpAssignees(db, tasks);
+  const attempts = keyBy(await findStopsNotMade(db), attempt => attempt.planId);
+
+  const loanIds = distinct([...works.values()].map(work => work.loanId));
+  const loans = keyBy(await db.loans.pick(["id", "number"], { id: loanIds }), loan => loan.id);
+
+  return [...groupBy(tasks, workKey)].flatMap(([key, shared]) => {
+    const work = works.get(key);
+    if (!work) return [];
+
+    const loan = work.loanId ? loans.get(work.loanId) : undefined;
+    const task = {
+      ...shared[0],
+      title: work.title,
+      assignees: assigneesOf(shared, work),
+      notMade: attempts.get(work.refId) ?? null,
+      loan: loan ? { ...loan, isCollection: isCollection(work) } : null,
+    };
+
+    return [{ ...task, concern: concernOf(task, day) }];
+  });
+}
