@@ -2,6 +2,7 @@ import { buildApp } from "../../../server/src/build-app";
 import type { Transaction, Store } from "../../../server/src/db/store";
 import { createConsoleMailer } from "../console-mailer";
 import { createCompany } from "./company";
+import { addMissingAndLost, addStruckAndSignedHandoffs } from "./corrections";
 import { addDamage } from "./damage";
 import { addFlaggedHandoffs, addHandoffTasks } from "./handoffs";
 import { addLoans } from "./loans";
@@ -13,6 +14,8 @@ const steps = [
   addStock,
   addLoans,
   addFlaggedHandoffs,
+  addStruckAndSignedHandoffs,
+  addMissingAndLost,
   addParcels,
   addDamage,
   addExpectedShipments,

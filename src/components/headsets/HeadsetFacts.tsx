@@ -1,8 +1,10 @@
 import type { HeadsetDetail } from "@baton/domain";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useRunningLoans } from "../../hooks/useRunningLoans";
 import { formatDayAndTime } from "../../views/dates";
+import { holderLink } from "../../views/fleet/fleet-links";
 import type { KnownHeadset } from "../../views/headsets/fleet-view";
 import { whyRetired, type HeadsetNow } from "../../views/headsets/headset-now";
 import { placeWords } from "../../views/records/record-words";
@@ -35,7 +37,11 @@ export function HeadsetFacts({ now, known, detail }: Props): ReactNode {
 
   return (
     <Card>
-      <Detail label={missingSince ? "Should be with" : "Holder"} value={holder.name} />
+      <Detail
+        label={missingSince ? "Should be with" : "Holder"}
+        value={holder.name}
+        onPress={() => router.push(holderLink(holder))}
+      />
       {loan && status !== "retired" && <DueBackDetail loan={loan} />}
       {dated("Missing since", missingSince)}
       {retirement ? <Detail label="Retired as" value={retirement} /> : null}

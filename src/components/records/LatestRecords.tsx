@@ -8,7 +8,7 @@ import { Heading } from "../ui/Heading";
 import { Row } from "../ui/Row";
 import { RecordRow } from "./RecordRow";
 
-const SHOWN = 3;
+const SHOWN = 10;
 
 /** A holder's last few records, for a page that otherwise needs no signal. */
 export function LatestRecords({ holderId }: { holderId: string }): ReactNode {

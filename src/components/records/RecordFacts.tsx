@@ -2,6 +2,7 @@ import { formatCount, type RecordDetail } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useUser } from "../../hooks/useWorkspace";
+import { holderLink } from "../../views/fleet/fleet-links";
 import { placeWords } from "../../views/records/record-words";
 import { joinDetails } from "../../views/wording";
 import { SignatureDrawing } from "../signature/SignatureDrawing";
@@ -38,8 +39,14 @@ export function RecordFacts({ record }: { record: RecordDetail }): ReactNode {
           onPress={seesShipment ? () => router.push(`/shipment/${shipmentId}`) : undefined}
         />
       ) : null}
-      {from && <Detail label="From" value={from.name} />}
-      <Detail label={fromName ? "To" : "Holder"} value={to.name} />
+      {from && (
+        <Detail label="From" value={from.name} onPress={() => router.push(holderLink(from))} />
+      )}
+      <Detail
+        label={fromName ? "To" : "Holder"}
+        value={to.name}
+        onPress={() => router.push(holderLink(to))}
+      />
       <Detail label="Recorded by" value={performedByName ?? "Operations"} />
       {showsPlace && <Detail label="Place" value={placeWords(record.siteName, record)} />}
       {loan && (

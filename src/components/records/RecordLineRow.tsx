@@ -1,5 +1,4 @@
 import { countOf } from "@baton/domain";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { RecordLine } from "../../views/records/record-lines";
 import { disputeWords } from "../../views/records/record-words";
@@ -21,8 +20,6 @@ export function RecordLineRow({ line }: { line: RecordLine }): ReactNode {
       )}
       remark={dispute && { label: disputeWords(dispute), tone: "warning" }}
       pill={condition ? conditionWords[condition] : undefined}
-      chevron={!condition}
-      onPress={() => router.push(`/headset/${serial}`)}
     />
   );
 }
