@@ -58,7 +58,7 @@ export async function signInAs(page: Page, email: string) {
   await type("Work e-mail", email);
   await tap("Send code");
   await typeCodeSentTo(email);
-  await see("tasks waiting");
+  await see(/^(tasks? waiting|of \d+ done)$/);
 
   return { tap, type, see, scan, typeCodeSentTo, picture, flip };
 }

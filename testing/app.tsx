@@ -54,7 +54,7 @@ export async function openAs(company, person, hardware = {}) {
 
   await see("Today");
   await session.state.getState().workspace.refresh();
-  await see(/^tasks? waiting$/);
+  await see(/^(tasks? waiting|of \d+ done)$/);
 
   return phone;
 }

@@ -2,7 +2,7 @@ import type { TasksReply } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
 import { tasksQuery } from "../api/tasks";
 import type { HandoffDraft } from "../storage/draft";
-import { handoffTitle } from "../views/handoff/parties";
+import { stopTitle } from "../views/stops/stop-words";
 import { useDraft, type FlowDraft } from "./useDraft";
 import { useWorkspace } from "./useWorkspace";
 
@@ -26,19 +26,21 @@ export function useHandoffDraft(handoffId: string): FlowDraft<HandoffDraft> {
       };
     }
 
-    const { direction, counterpart, counterpartName } = subject;
+    const { direction, counterpart, counterpartName, plan } = subject;
     return {
       ...common,
       id: randomUUID(),
       serverDraftId: handoffId,
-      title: handoffTitle(direction, counterpartName),
+      loanId: plan.kind === "delivery" ? plan.loan?.id : undefined,
+      title: stopTitle({ kind: plan.kind, direction, counterpartName }),
       direction,
       counterpart,
     };
   }
 
   return useDraft(
-    (draft): draft is HandoffDraft => draft.kind === "handoff" && draft.subjectId === handoffId,
+    (draft): draft is HandoffDraft =>
+      draft.kind === "handoff" && [draft.subjectId, draft.serverDraftId].includes(handoffId),
     blank,
   );
 }

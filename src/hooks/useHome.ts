@@ -4,16 +4,26 @@ import type { QueryResult } from "../api/query";
 import { tasksQuery } from "../api/tasks";
 import type { HomeRow } from "../views/home/home-row";
 import { homeRows } from "../views/home/home-rows";
+import { carrierDay, type CarrierDay } from "../views/stops/carrier-day";
 import { useDraftsWhileFocused } from "./useDraft";
 import { useFleet } from "./useFleet";
-import { useOnReturn } from "./useOnReturn";
+import { useLocalDay } from "./useLocalDay";
 import { useItemsNotIn, usePendingWork } from "./useOutbox";
 import { usePackingLists } from "./usePackingLists";
 import { useParcels } from "./useParcels";
-import { useWorkspace } from "./useWorkspace";
+import { useStops } from "./useStops";
+import { useUser, useWorkspace } from "./useWorkspace";
 
-export function useHome(): { query: QueryResult<TasksReply>; rows: HomeRow[] } {
-  const { api, refresh } = useWorkspace();
+type Home = {
+  query: QueryResult<TasksReply>;
+  rows: HomeRow[];
+  /** Only a carrier has one. */
+  day: CarrierDay | undefined;
+};
+
+export function useHome(): Home {
+  const { api } = useWorkspace();
+  const { role } = useUser();
   const query = useQuery(tasksQuery(api));
   const drafts = useDraftsWhileFocused();
   const items = useItemsNotIn("tasks");
@@ -21,20 +31,22 @@ export function useHome(): { query: QueryResult<TasksReply>; rows: HomeRow[] } {
   const unsentWork = usePendingWork("packingLists");
   const { parcels } = useParcels();
   const fleet = useFleet();
+  const stops = useStops();
+  const today = useLocalDay();
 
-  useOnReturn(() => void refresh());
+  const reply = query.data;
+  const rows = homeRows({
+    ...drafts,
+    tasks: reply?.tasks ?? [],
+    items,
+    packingLists,
+    unsentWork,
+    parcels,
+    fleet,
+    stops,
+    today,
+  });
 
-  const tasks = query.data?.tasks;
-  return {
-    query,
-    rows: homeRows({
-      ...drafts,
-      tasks: tasks ?? [],
-      items,
-      packingLists,
-      unsentWork,
-      parcels,
-      fleet,
-    }),
-  };
+  const day = reply && role === "carrier" ? carrierDay({ rows, stops, reply, today }) : undefined;
+  return { query, rows, day };
 }

@@ -4,6 +4,7 @@ import type {
   HandoffRequest,
   NamedHolder,
   NoticeRead,
+  NotMadeRequest,
   PackRequest,
   ReceiptRequest,
   ReportRequest,
@@ -27,6 +28,7 @@ export type CountOutcome = { startedAt: string; notFound: Serial[]; extra: Seria
 type Contents = {
   receipt: { payload: ReceiptRequest; draft: ReceiptDraft };
   handoff: { payload: HandoffRequest; draft: HandoffDraft };
+  stop_not_made: { payload: NotMadeRequest };
   damage_report: { payload: Omit<ReportRequest, "photoUrls">; draft: ReportDraft };
   withdraw_report: { payload: Write };
   pack_parcel: { payload: PackRequest; draft: ParcelDraft };

@@ -34,6 +34,8 @@ export type HandoffDraft = Common &
     kind: "handoff";
     direction: Direction;
     counterpart: Counterpart | null;
+    /** The loan that a delivery's headsets join. */
+    loanId?: string;
     /** The last code that was e-mailed, and what it asks the counterpart to accept. */
     sentCode?: AcceptanceTerms & { email: string };
     /** A counterpart's code, once verified. It covers these serials or fewer, in these conditions. */

@@ -2,8 +2,10 @@ import { AccessibilityInfo, Keyboard } from "react-native";
 import type { ZodString } from "zod";
 import { createStore } from "zustand/vanilla";
 import { isKeyboardShown } from "../lib/keyboard";
+import type { IconName } from "../theme/labels";
 
-export type Choice = { label: string; isDestructive?: boolean };
+/** One with an icon is a row in a list, and any other a button. */
+export type Choice = { label: string; isDestructive?: boolean; icon?: IconName };
 
 type Question<Option extends Choice> = {
   title: string;

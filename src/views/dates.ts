@@ -1,8 +1,9 @@
-import { countOf } from "@baton/domain";
+import { countOf, dayMeantBy } from "@baton/domain";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 import type { StatusLabel } from "../theme/labels";
+import { startOf } from "./days";
 
 type Time = string | number;
 
@@ -36,11 +37,21 @@ export function daysUntil(time: Time, today: Date): number {
   return differenceInCalendarDays(time, today);
 }
 
+/** A task that is due on a whole day is due on that day in every time zone. */
+function localDueTime(dueAt: Time): Time {
+  const day = dayMeantBy(String(dueAt));
+  return day ? startOf(day).getTime() : dueAt;
+}
+
+export function daysUntilDue(dueAt: Time, today: Date): number {
+  return daysUntil(localDueTime(dueAt), today);
+}
+
 export function dueWords(dueAt: Time, today: Date): StatusLabel {
-  const days = daysUntil(dueAt, today);
+  const days = daysUntilDue(dueAt, today);
 
   if (days < 0) return { label: `${countOf(-days, "day")} overdue`, tone: "danger" };
   if (days === 0) return { label: "Due today", tone: "warning" };
   if (days === 1) return { label: "Tomorrow", tone: "neutral" };
-  return { label: format(dueAt, "EEE d MMM"), tone: "neutral" };
+  return { label: format(localDueTime(dueAt), "EEE d MMM"), tone: "neutral" };
 }

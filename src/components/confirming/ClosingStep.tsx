@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { closeScreen } from "../../hooks/close-screen";
 import { useFollowedItem } from "../../hooks/useOutbox";
+import type { OutboxItem } from "../../outbox/item";
 import { closingWords } from "../../views/outbox/closing-words";
 import { describeItem } from "../../views/outbox/item-words";
 import { ActionBar } from "../ui/ActionBar";
@@ -19,7 +20,19 @@ type Props = {
 /** Ends a flow, and follows its work from this phone to the server. */
 export function ClosingStep({ clientId, children }: Props): ReactNode {
   const { item, isGone } = useFollowedItem(clientId);
-  if (!item) return null;
+  return (
+    item && (
+      <ItemClosing item={item} isGone={isGone}>
+        {children}
+      </ItemClosing>
+    )
+  );
+}
+
+type ItemProps = Pick<Props, "children"> & { item: OutboxItem; isGone: boolean };
+
+export function ItemClosing({ item, isGone, children }: ItemProps): ReactNode {
+  const { clientId } = item;
 
   return (
     <Screen>

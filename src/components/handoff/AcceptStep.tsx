@@ -1,19 +1,23 @@
-import { conditionSchema, limits, personNameSchema, type Sides } from "@baton/domain";
+import { formatCount, limits, personNameSchema, type Sides } from "@baton/domain";
 import { useState, type ReactNode } from "react";
 import { useConfirmation } from "../../hooks/useConfirmation";
 import { useCorrectedWork } from "../../hooks/useCorrectedWork";
 import { usePages } from "../../hooks/useDraft";
+import { usePlanCheck } from "../../hooks/usePlanCheck";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { inputError } from "../../lib/input-error";
 import { handoffWork } from "../../outbox/kinds/handoff";
 import { rowToItem, type HandoffDraft } from "../../storage/draft";
 import { acceptanceByCode, earlierAcceptor } from "../../views/handoff/acceptance";
 import type { Party } from "../../views/handoff/parties";
+import { whatBecomesOfRest } from "../../views/handoff/the-rest";
 import { standingSignature } from "../../views/signature/signed";
+import type { Stop } from "../../views/stops/stops";
 import { conditionWords } from "../../views/wording";
 import { LocationRow } from "../confirming/LocationRow";
 import { CopyAge } from "../headsets/CopyAge";
 import { HeadsetRow } from "../headsets/HeadsetRow";
+import { SerialsStep, type SerialGroup } from "../headsets/SerialsStep";
 import { BorrowerSignature } from "../signature/BorrowerSignature";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
@@ -21,14 +25,21 @@ import { Card } from "../ui/Card";
 import { CardList, countedSection } from "../ui/CardList";
 import { Field } from "../ui/Field";
 import { Header } from "../ui/Header";
-import { Panel } from "../ui/Panel";
 import { Screen } from "../ui/Screen";
 import { CodeAcceptance } from "./CodeAcceptance";
+import { HandoffPanel } from "./HandoffPanel";
+import { PlanFindings } from "./PlanFindings";
 
-type Props = { draft: HandoffDraft; party: Party; sides: Sides; onBack: () => void };
+type Props = {
+  draft: HandoffDraft;
+  party: Party;
+  sides: Sides;
+  stop: Stop | undefined;
+  onBack: () => void;
+};
 
 /** Shown to the counterpart: what they accept, and their way to accept it. */
-export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
+export function AcceptStep({ draft, party, sides, stop, onBack }: Props): ReactNode {
   const { submit } = useWorkspace();
   const user = useUser();
   const corrected = useCorrectedWork(draft);
@@ -39,14 +50,24 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
   const isBorrower = party.holder.kind === "borrower";
   const [acceptsByName, setAcceptsByName] = useState(!canGiveCode || earlierName !== "");
   const [typedName, setTypedName] = useState(earlierName);
+  const [openGroup, setOpenGroup] = useState<SerialGroup | null>(null);
+  const { comparison, answer, chooseRest } = usePlanCheck(draft, stop, items);
 
   const acceptance = acceptanceByCode(draft, items);
   const acceptedBy = acceptance?.name ?? (acceptsByName ? typedName.trim() : "");
   const showsNameField = acceptsByName && !acceptance;
   const isAccepted = inputError(personNameSchema, acceptedBy) === undefined;
 
+  function outcome(): string {
+    if (!stop || !comparison || !answer.rest) return `${sides.to.name} becomes the holder.`;
+
+    const verb = draft.direction === "give" ? "give" : "take";
+    const rest = whatBecomesOfRest(stop, answer.rest, comparison.shortBy);
+    return `You ${verb} ${formatCount(items.length)}. ${rest}`;
+  }
+
   function hint(): string {
-    if (isAccepted) return `${sides.to.name} becomes the holder.`;
+    if (isAccepted) return outcome();
     return acceptsByName
       ? "Type the name of the person who accepts."
       : `${party.name} has to accept first.`;
@@ -64,8 +85,15 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
         items,
         acceptance: acceptance ?? { name: acceptedBy },
         signature: standingSignature(draft, items),
+        answer,
         confirmation,
       }),
+    );
+  }
+
+  if (openGroup) {
+    return (
+      <SerialsStep group={openGroup} subtitle={draft.title} onBack={() => setOpenGroup(null)} />
     );
   }
 
@@ -77,15 +105,23 @@ export function AcceptStep({ draft, party, sides, onBack }: Props): ReactNode {
         above={
           <>
             <CopyAge of="fleet" />
-            <Panel
-              caption={`From ${sides.from.name} to ${sides.to.name}`}
-              count={items.length}
-              unit={items.length === 1 ? "headset" : "headsets"}
-              boxes={conditionSchema.options.map(condition => ({
-                label: conditionWords[condition].label,
-                count: items.filter(item => item.condition === condition).length,
-              }))}
+            <HandoffPanel
+              sides={sides}
+              items={items}
+              planned={comparison?.total}
+              loan={stop?.loan}
             />
+
+            {stop && comparison && (
+              <PlanFindings
+                stop={stop}
+                comparison={comparison}
+                rest={answer.rest}
+                disabled={confirming.isStamping}
+                onChooseRest={chooseRest}
+                onOpen={setOpenGroup}
+              />
+            )}
 
             {showsNameField ? (
               <Field

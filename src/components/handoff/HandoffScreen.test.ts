@@ -32,7 +32,7 @@ async function openAPickupTask() {
   await company.assign(carrier, "handoff", await company.insert("handoffs", sides));
   const phone = await openAs(company, carrier);
 
-  await tap("Receive from East Depot");
+  await tap("Scan and take");
   return phone;
 }
 

@@ -4,16 +4,21 @@ import { useBatchQuestions } from "../../hooks/useBatchQuestions";
 import { useDirectory } from "../../hooks/useDirectory";
 import { useFleet } from "../../hooks/useFleet";
 import { useHandoffDraft } from "../../hooks/useHandoffDraft";
+import { useStops } from "../../hooks/useStops";
 import { useUser } from "../../hooks/useWorkspace";
 import type { HandoffDraft } from "../../storage/draft";
 import { findParty, type Party } from "../../views/handoff/parties";
+import { withPlan } from "../../views/plans/plan-rules";
 import { moveRules } from "../../views/scanning/move-rules";
-import { ClosingStep } from "../confirming/ClosingStep";
+import { loanOfStop } from "../../views/stops/stop-words";
+import { joinDetails } from "../../views/wording";
 import { ScanStep } from "../scanning/ScanStep";
+import { AboutStop } from "../stops/AboutStop";
 import { FetchFirst } from "../ui/FetchFirst";
 import { NotLoadedScreen } from "../ui/Loaded";
 import { AcceptStep } from "./AcceptStep";
 import { CounterpartStep } from "./CounterpartStep";
+import { HandoffClosing } from "./HandoffClosing";
 
 export function HandoffScreen({ handoffId }: { handoffId: string }): ReactNode {
   return (
@@ -28,7 +33,7 @@ function HandoffFlow({ handoffId }: { handoffId: string }): ReactNode {
   const { draft, isSubmitted } = useHandoffDraft(handoffId);
   const [isChoosing, setIsChoosing] = useState(false);
 
-  if (isSubmitted) return <ClosingStep clientId={draft.id} />;
+  if (isSubmitted) return <HandoffClosing clientId={draft.id} />;
   if (!directory.data) return <NotLoadedScreen title="Handoff" query={directory} />;
 
   const party = findParty(directory.data, draft.counterpart);
@@ -43,7 +48,7 @@ function HandoffFlow({ handoffId }: { handoffId: string }): ReactNode {
     );
   }
 
-  const isFromTask = draft.serverDraftId !== null;
+  const isFromTask = draft.serverDraftId === draft.subjectId;
   return (
     <ScanAndAccept
       draft={draft}
@@ -58,20 +63,28 @@ type Props = { draft: HandoffDraft; party: Party; onBack?: () => void };
 function ScanAndAccept({ draft, party, onBack }: Props): ReactNode {
   const user = useUser();
   const fleet = useFleet(draft.id);
+  const stop = useStops(draft.id).find(each => each.refId === draft.serverDraftId && !each.isDone);
   const [isAccepting, setIsAccepting] = useState(false);
 
   const sides = handoffSides(draft.direction, staffAsHolder(user), party.holder);
-  const rules = moveRules({
+  const plainRules = moveRules({
     record: "handoff",
     ...sides,
     destination: sides.to.kind,
     fleet,
   });
+  const rules = withPlan(plainRules, stop, fleet);
   const askBatchQuestions = useBatchQuestions(draft, rules);
 
   if (isAccepting) {
     return (
-      <AcceptStep draft={draft} party={party} sides={sides} onBack={() => setIsAccepting(false)} />
+      <AcceptStep
+        draft={draft}
+        party={party}
+        sides={sides}
+        stop={stop}
+        onBack={() => setIsAccepting(false)}
+      />
     );
   }
 
@@ -79,7 +92,8 @@ function ScanAndAccept({ draft, party, onBack }: Props): ReactNode {
     <ScanStep
       draft={draft}
       rules={rules}
-      subtitle={party.about}
+      subtitle={joinDetails(stop && loanOfStop(stop), stop?.model, party.about)}
+      above={stop && <AboutStop stop={stop} draftId={draft.id} />}
       nextLabel="Review and confirm"
       onNext={() => askBatchQuestions().then(setIsAccepting)}
       onBack={onBack}

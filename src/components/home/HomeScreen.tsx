@@ -1,17 +1,23 @@
-import { formatCount } from "@baton/domain";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useHome } from "../../hooks/useHome";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useUnreadCount } from "../../hooks/useNotices";
+import { useOnReturn } from "../../hooks/useOnReturn";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
-import { daysUntil, formatRecentTime } from "../../views/dates";
-import { SECTIONS, type HomeRow } from "../../views/home/home-row";
+import { formatRecentTime } from "../../views/dates";
+import type { HomeRow } from "../../views/home/home-row";
 import { mostUrgent } from "../../views/home/home-rows";
+import {
+  countTasks,
+  homeSections,
+  isDueToday,
+  isOverdueTask,
+} from "../../views/home/home-sections";
 import { joinDetails, roleNames } from "../../views/wording";
-import { Button } from "../ui/Button";
-import { CardList, type Section } from "../ui/CardList";
-import { EmptyState } from "../ui/EmptyState";
+import { DayPanel } from "../stops/DayPanel";
+import { NextStopCard } from "../stops/NextStopCard";
+import { CardList, countedSection } from "../ui/CardList";
 import { TabHeader } from "../ui/Header";
 import { IconButton } from "../ui/IconButton";
 import { NotLoaded } from "../ui/Loaded";
@@ -20,37 +26,41 @@ import { Screen } from "../ui/Screen";
 import { HeldCard } from "./HeldCard";
 import { HomeActions } from "./HomeActions";
 import { FlaggedCard } from "./HomeCards";
+import { LaterFold } from "./LaterFold";
+import { NoTasks } from "./NoTasks";
 import { TaskRow } from "./TaskRow";
 
 type DueFilter = "Overdue" | "Due today";
 
-function countTasks(rows: HomeRow[]): number {
-  return rows.reduce((count, row) => count + row.taskCount, 0);
-}
-
-function sectionsOf(rows: HomeRow[]): Section<HomeRow>[] {
-  return SECTIONS.map(title => {
-    const items = rows.filter(row => row.section === title);
-    const count = items.reduce((sum, row) => sum + Math.max(1, row.taskCount), 0);
-
-    return { title, aside: formatCount(count), items };
-  });
-}
-
 export function HomeScreen(): ReactNode {
   const user = useUser();
   const { refresh } = useWorkspace();
-  const { query, rows } = useHome();
+  const { query, rows, day } = useHome();
   const unread = useUnreadCount();
   const today = useLocalDay();
-  const [filter, setFilter] = useState<DueFilter | null>(null);
+  const [chosenFilter, setFilter] = useState<DueFilter | null>(null);
+  const [showsLater, setShowsLater] = useState(false);
 
-  const waiting = countTasks(rows);
-  const toDo = rows.filter(row => row.taskCount > 0);
+  useOnReturn(() => void refresh());
+
+  const later = rows.filter(row => row.isLater);
+  const current = rows.filter(row => !row.isLater);
+  const waiting = countTasks(current);
   const due: Record<DueFilter, HomeRow[]> = {
-    Overdue: toDo.filter(row => row.dueAt && daysUntil(row.dueAt, today) < 0),
-    "Due today": toDo.filter(row => row.dueAt && daysUntil(row.dueAt, today) === 0),
+    Overdue: rows.filter(row => isOverdueTask(row, today)),
+    "Due today": rows.filter(row => isDueToday(row, today)),
   };
+
+  const next = day?.next;
+  const pressing = mostUrgent(next ? rows.filter(row => !row.stop || row.state === "stuck") : rows);
+  const updated = `${query.error ? "not updated since" : "updated"} ${formatRecentTime(query.dataUpdatedAt, today)}`;
+
+  // The day's panel has no boxes, so a filter that was set before it appeared couldn't be cleared.
+  const hasStopsToday = day !== undefined && day.total > 0;
+  const filter = hasStopsToday ? null : chosenFilter;
+  const sections = filter
+    ? homeSections(due[filter], today)
+    : [...homeSections(current, today, next), countedSection("Later", showsLater ? later : [])];
 
   const openNotices = (): void => router.navigate("/notices");
 
@@ -60,23 +70,6 @@ export function HomeScreen(): ReactNode {
     selected: filter === label,
     onPress: () => setFilter(filter === label ? null : label),
   }));
-
-  const empty = filter ? (
-    <EmptyState
-      icon="calendar"
-      title={`Nothing ${filter.toLowerCase()}`}
-      message="Other tasks are hidden by this filter."
-    >
-      <Button label="Show all" onPress={() => setFilter(null)} />
-    </EmptyState>
-  ) : (
-    <EmptyState
-      icon="check"
-      tone="good"
-      title="Nothing waiting for you."
-      message="New tasks will appear here."
-    />
-  );
 
   return (
     <Screen>
@@ -92,27 +85,55 @@ export function HomeScreen(): ReactNode {
       <CardList
         above={
           <>
-            {query.data && (
+            {hasStopsToday && <DayPanel day={day} updated={updated} />}
+            {query.data && !hasStopsToday && (
               <Panel
-                caption={joinDetails(
-                  user.siteName ?? roleNames[user.role],
-                  `${query.error ? "not updated since" : "updated"} ${formatRecentTime(query.dataUpdatedAt, today)}`,
-                )}
+                caption={joinDetails(user.siteName ?? roleNames[user.role], updated)}
                 count={waiting}
                 unit={waiting === 1 ? "task waiting" : "tasks waiting"}
                 boxes={[...dueBoxes, { label: "Unread", count: unread, onPress: openNotices }]}
               />
             )}
-            <HomeActions pressing={mostUrgent(rows)} />
-            {user.role === "carrier" && <HeldCard />}
+            {next && (
+              <NextStopCard
+                row={next}
+                look={pressing ? "plain" : "main"}
+                onOpen={link => router.navigate(link)}
+              />
+            )}
+            <HomeActions pressing={pressing} />
+            {user.role === "carrier" && !next && <HeldCard />}
           </>
         }
-        sections={sectionsOf(filter ? due[filter] : rows)}
+        sections={sections}
         keyOf={row => row.key}
         renderRow={row => <TaskRow row={row} today={today} />}
-        empty={query.data && empty}
+        empty={
+          query.data &&
+          !next && (
+            <NoTasks
+              filter={filter}
+              hasLater={later.length > 0}
+              onShowAll={() => setFilter(null)}
+            />
+          )
+        }
         below={
-          query.data ? <FlaggedCard flagged={query.data.flagged} /> : <NotLoaded query={query} />
+          <>
+            {!filter && (
+              <LaterFold
+                count={countTasks(later)}
+                isOpen={showsLater}
+                onToggle={() => setShowsLater(!showsLater)}
+              />
+            )}
+            {next && <HeldCard />}
+            {query.data ? (
+              <FlaggedCard flagged={query.data.flagged} />
+            ) : (
+              <NotLoaded query={query} />
+            )}
+          </>
         }
         onRefresh={refresh}
       />

@@ -43,7 +43,10 @@ function entriesOf<Item>(section: Section<Item>, keyOf: (item: Item) => string):
     return { kind: "row", key: keyOf(item), item, isFirst: index === 0, isLast };
   });
 
-  return title && rows.length > 0 ? [{ kind: "heading", key: title, title, aside }, ...rows] : rows;
+  if (!title || rows.length === 0) return rows;
+
+  // Two sections may share a title.
+  return [{ kind: "heading", key: `${title} ${aside}`, title, aside }, ...rows];
 }
 
 // Otherwise the list would hold its place, and a new first row would arrive out of sight.

@@ -10,8 +10,11 @@ import { cancelQuestion, type Choice, type OpenQuestion } from "../../store/ques
 import { fixed, radius, space, themedStyles } from "../../theme/theme";
 import { Button, Buttons } from "./Button";
 import { Callout } from "./Callout";
+import { Card } from "./Card";
 import { Field, noAutocorrect } from "./Field";
+import { Row } from "./Row";
 import { Text } from "./Text";
+import { Tile } from "./Tile";
 
 const SERIAL_FIELD = { ...noAutocorrect, mono: true, autoFocus: true };
 
@@ -48,6 +51,20 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
     );
   }
 
+  const buttons = choices.filter(choice => !choice.icon);
+  const rows = choices.flatMap(choice =>
+    choice.icon ? (
+      <Row
+        key={choice.label}
+        lead={<Tile icon={choice.icon} tone="info" />}
+        title={choice.label}
+        onPress={hasJustAppeared ? undefined : () => choose(choice)}
+      />
+    ) : (
+      []
+    ),
+  );
+
   return (
     <Animated.View entering={FadeIn.duration(160)} role="dialog" aria-modal style={styles.layer}>
       <Pressable
@@ -73,13 +90,14 @@ export function QuestionSheet({ question }: { question: OpenQuestion }): ReactNo
               error={error}
             />
           )}
+          {rows.length > 0 && <Card>{rows}</Card>}
         </ScrollView>
 
         {failure && <Callout tone="danger" message={failure} />}
 
         <Buttons>
           {!question.hidesCancel && <Button label={cancelLabel} onPress={cancelQuestion} />}
-          {choices.map(choice => (
+          {buttons.map(choice => (
             <Button
               key={choice.label}
               label={choice.label}

@@ -1,8 +1,10 @@
 import type {
   Confirmation,
   CountRequest,
+  HandoffRequest,
   Item,
   NoticeRead,
+  NotMadeRequest,
   Parcel,
   ReportRequest,
   ShipmentStatus,
@@ -14,6 +16,9 @@ import type { CountOutcome, Work, WorkKind } from "../work";
 export type Effect = {
   /** The headsets that were scanned, each with the condition that it was found in. */
   scanned?: Item[];
+  handoff?: HandoffRequest;
+  /** A stop that couldn't be made. */
+  attempt?: NotMadeRequest;
   shipmentStatus?: ShipmentStatus;
   packedParcel?: Pick<Parcel, "destinationSiteId" | "serials" | "items">;
   parcelChanges?: Partial<Parcel>;

@@ -1,4 +1,12 @@
-import type { Confirmation, Counterpart, Item, NamedHolder, Signature, User } from "@baton/domain";
+import type {
+  Confirmation,
+  Counterpart,
+  HandoffRequest,
+  Item,
+  NamedHolder,
+  Signature,
+  User,
+} from "@baton/domain";
 import type { HandoffDraft } from "../../storage/draft";
 import type { Work } from "../work";
 import { pickConfirmation, type KindDefinition } from "./definition";
@@ -11,6 +19,8 @@ type ConfirmedHandoff = {
   /** It has a token when the counterpart gave their code. */
   acceptance: { name: string; token?: string };
   signature?: Signature;
+  /** For a handoff that is short of its plan. */
+  answer?: Pick<HandoffRequest, "rest" | "notFound">;
   confirmation: Confirmation;
 };
 
@@ -33,6 +43,8 @@ export function handoffWork(draft: HandoffDraft, confirmed: ConfirmedHandoff): W
       acceptanceToken: acceptance.token,
       signature: confirmed.signature,
       draftId: draft.serverDraftId ?? undefined,
+      ...confirmed.answer,
+      loanId: draft.loanId,
       siteId: user.role === "keeper" ? (user.siteId ?? undefined) : undefined,
     },
   };
@@ -51,8 +63,8 @@ export const handoff: KindDefinition<"handoff"> = {
     const signature = work.payload.direction === "give" ? work.payload.signature : undefined;
     return { ...work, payload: { ...work.payload, items, signature } };
   },
-  closesTask: () => true,
+  closesTask: work => work.payload.rest !== "follows",
   holdsBackSerials: true,
   discardsLaterSteps: false,
-  effect: work => ({ scanned: work.payload.items }),
+  effect: work => ({ scanned: work.payload.items, handoff: work.payload }),
 };

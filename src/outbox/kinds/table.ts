@@ -8,10 +8,12 @@ import { readNotice } from "./notice";
 import { packParcel } from "./pack-parcel";
 import { deleteParcel, deliverParcel, sendParcel, unpackParcel } from "./parcel-steps";
 import { receipt } from "./receipt";
+import { stopNotMade } from "./stop-not-made";
 
 export const workKinds: { [Kind in WorkKind]: KindDefinition<Kind> } = {
   receipt,
   handoff,
+  stop_not_made: stopNotMade,
   damage_report: damageReport,
   withdraw_report: withdrawReport,
   pack_parcel: packParcel,
@@ -33,6 +35,11 @@ export function itemsOf(work: Work): Item[] {
 
 export function confirmationOf(work: Work): Confirmation | null {
   return kindOf(work).confirmation(work);
+}
+
+/** The `refId` of the task that this work is for. New handoff may choose a plan along the way. */
+export function taskRefOf(work: Work): string {
+  return effectOf(work).handoff?.draftId ?? work.subjectId;
 }
 
 export function closesTask(work: Work): boolean {

@@ -142,6 +142,19 @@ function applyCount(fleet: PendingFleet, work: Work, part: NonNullable<Effect["c
   if (outcome) markNotFound(fleet, warehouse.id, outcome.notFound, outcome.startedAt);
 }
 
+function applyToLoans(fleet: PendingFleet, { handoff }: Effect): void {
+  if (!handoff) return;
+  const { items, loanId, notFound = [], counterpart, confirmedAt } = handoff;
+
+  markNotFound(fleet, counterpart.id, notFound, confirmedAt);
+  if (!loanId) return;
+
+  for (const { serial } of items) {
+    const known = fleet.find(serial);
+    if (known?.holderId === counterpart.id) fleet.set(serial, { ...known, loanId });
+  }
+}
+
 function applyToParcel({ parcels }: PendingFleet, id: string, effect: Effect): void {
   const notSent = { cargoCompany: null, trackingNumber: null, sentAt: null };
   if (effect.packedParcel)
@@ -173,6 +186,7 @@ export function applyWork(fleet: PendingFleet, work: Work): void {
   if (effect.countPart) return applyCount(fleet, work, effect.countPart);
 
   applyToHeadsets(fleet, work, effect);
+  applyToLoans(fleet, effect);
   applyToParcel(fleet, work.subjectId, effect);
   applyToReports(fleet, effect);
 }

@@ -1,6 +1,7 @@
 import type { Role } from "@baton/domain";
 import type { IconName, StatusLabel } from "../../theme/labels";
 import type { Tone } from "../../theme/palette";
+import type { Stop } from "../stops/stops";
 
 /** Home's sections, in order. */
 export const SECTIONS = [
@@ -26,6 +27,9 @@ export type HomeRow = {
   tile: { icon: IconName; tone: Tone };
   photoUrl?: string;
   dueAt: string | null;
+  /** Due in over a week, so it is folded away and never takes the main button. */
+  isLater?: boolean;
+  stop?: Stop;
   progress?: { done: number; total: number };
   /** Takes the due date's place. */
   pill?: StatusLabel;

@@ -42,6 +42,8 @@ function rowsOf(sources) {
     unsentWork: pendingWork(sources.items ?? []),
     parcels: [],
     fleet: fleetOf([]),
+    stops: [],
+    today: new Date(2027, 0, 30),
     ...sources,
   });
 }

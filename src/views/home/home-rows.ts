@@ -1,12 +1,16 @@
 import type { PackingList, Task } from "@baton/domain";
 import { isStuck, isUnsent, type OutboxItem } from "../../outbox/item";
-import { closesTask } from "../../outbox/kinds/table";
+import { closesTask, taskRefOf } from "../../outbox/kinds/table";
 import type { Work } from "../../outbox/work";
+import type { Draft } from "../../storage/draft";
 import type { DraftsState } from "../../store/drafts";
+import { daysUntilDue } from "../dates";
 import type { FleetView } from "../headsets/fleet-view";
 import type { ParcelView } from "../parcels/parcel-view";
+import type { Stop } from "../stops/stops";
 import type { HomeRow } from "./home-row";
 import { draftRow, itemRow } from "./own-work-rows";
+import { inWorkingOrder } from "./task-order";
 import { blockedRow, shipmentReportsRow, taskRow } from "./task-rows";
 
 type Sources = DraftsState & {
@@ -17,13 +21,14 @@ type Sources = DraftsState & {
   unsentWork: Work[];
   parcels: ParcelView[];
   fleet: FleetView;
+  stops: Stop[];
+  today: Date;
 };
 
-function overdueFirst(tasks: Task[]): Task[] {
-  const dated = tasks.flatMap(task => (task.dueAt ? [{ task, due: Date.parse(task.dueAt) }] : []));
-  dated.sort((one, other) => one.due - other.due);
+const DAYS_UNTIL_LATER = 7;
 
-  return [...dated.map(each => each.task), ...tasks.filter(task => !task.dueAt)];
+function isDraftFor({ refId }: Task, draft: Draft): boolean {
+  return draft.subjectId === refId || (draft.kind === "handoff" && draft.serverDraftId === refId);
 }
 
 function shipmentOfReport({ subject }: Task): { id: string; reference: string } | null {
@@ -53,6 +58,8 @@ export function homeRows({
   unsentWork,
   parcels,
   fleet,
+  stops,
+  today,
 }: Sources): HomeRow[] {
   const listsById = new Map(packingLists.map(list => [list.id, list]));
   const parcelsById = new Map(parcels.map(parcel => [parcel.id, parcel]));
@@ -66,16 +73,22 @@ export function homeRows({
   }
 
   function rowsOfTask(task: Task): HomeRow[] {
-    const ownItems = items.filter(item => item.work.subjectId === task.refId);
-    const item = ownItems.find(isStuck) ?? ownItems.find(each => closesTask(each.work));
-    const draft = item ? undefined : drafts.find(each => each.subjectId === task.refId);
+    const ownItems = items.filter(item => taskRefOf(item.work) === task.refId);
+    const stop = stops.find(each => each.refId === task.refId);
+    // A plan goes by its count too, which a handoff misses once refused headsets are taken off it.
+    const closing = stop?.isDone === false ? [] : ownItems.filter(each => closesTask(each.work));
+    const item = ownItems.find(isStuck) ?? closing.at(0);
+    if (stop?.isDone && !item) return [];
 
+    const draft = item ? undefined : drafts.find(each => isDraftFor(task, each));
     const row = taskRow(task, {
       pages: draft && pages[draft.id],
       unsentWork,
       packingList: listsById.get(task.refId),
       parcel: parcelsById.get(task.refId),
       fleet,
+      stop,
+      today,
     });
 
     if (draft) shownOnTasks.add(draft.id);
@@ -87,10 +100,12 @@ export function homeRows({
 
     if (isStuck(item))
       return [{ ...onItsWay, section: "Needs fixing", subtitle: rowOfItem(item).subtitle }];
-    return isUnsent(item) ? [{ ...onItsWay, taskCount: 0 }] : [];
+    if (!isUnsent(item)) return [];
+
+    return [stop ? rowOfItem(item) : { ...onItsWay, taskCount: 0 }];
   }
 
-  const taskRows = groupTasks(overdueFirst(tasks)).flatMap(({ first, count }) => {
+  const taskRows = groupTasks(inWorkingOrder(tasks)).flatMap(({ first, count }) => {
     const shipment = shipmentOfReport(first);
     if (!shipment || count === 1) return rowsOfTask(first);
 
@@ -98,13 +113,18 @@ export function homeRows({
     return [first.obstacle ? blockedRow(row, first.obstacle) : row];
   });
 
+  function isLater({ state, dueAt }: HomeRow): boolean {
+    if (state === "stuck" || state === "queued" || dueAt === null) return false;
+    return daysUntilDue(dueAt, today) > DAYS_UNTIL_LATER;
+  }
+
   const looseItems = items.filter(item => isUnsent(item) && !shownOnTasks.has(item.clientId));
   const looseDrafts = drafts.filter(
     ({ id }) => !shownOnTasks.has(id) && !items.some(item => item.clientId === id),
   );
 
   return [
-    ...taskRows,
+    ...taskRows.map(row => ({ ...row, isLater: isLater(row) })),
     ...looseItems.map(rowOfItem),
     ...looseDrafts.map(draft => draftRow(draft, pages[draft.id])),
   ];
@@ -113,7 +133,7 @@ export function homeRows({
 /** Refused work first, then what is half done, then whatever is due soonest. */
 export function mostUrgent(rows: HomeRow[]): HomeRow | undefined {
   const firstThatIs = (state: HomeRow["state"]): HomeRow | undefined =>
-    rows.find(row => row.state === state);
+    rows.find(row => row.state === state && !row.isLater);
 
   return firstThatIs("stuck") ?? firstThatIs("begun") ?? firstThatIs("to_do");
 }

@@ -2,12 +2,14 @@ import { countOf, formatCount, type PackingList, type Task, type TaskSubject } f
 import { workKinds } from "../../outbox/kinds/table";
 import type { Work } from "../../outbox/work";
 import { countRows, type Pages } from "../../storage/draft";
-import { handoffTitle } from "../handoff/parties";
 import type { FleetView } from "../headsets/fleet-view";
 import { reportLink } from "../links";
 import type { ParcelView } from "../parcels/parcel-view";
+import { describeExpected } from "../plans/plan-words";
 import { isAlreadyInStock } from "../receiving/in-stock";
 import { viewShipment } from "../receiving/shipment-view";
+import { notMadeRemark, stopIcon, stopTitle, whatToDo } from "../stops/stop-words";
+import type { Stop } from "../stops/stops";
 import { joinDetails } from "../wording";
 import type { HomeRow } from "./home-row";
 
@@ -19,6 +21,9 @@ export type TaskContext = {
   packingList: PackingList | undefined;
   parcel: ParcelView | undefined;
   fleet: FleetView;
+  /** Every handoff task has one. */
+  stop: Stop | undefined;
+  today: Date;
 };
 
 type Subject<Kind> = Extract<TaskSubject, { kind: Kind }>;
@@ -57,16 +62,22 @@ function scannedDetail(pages: Pages | undefined): string | undefined {
   return pages && `${formatCount(countRows(pages))} scanned`;
 }
 
-function handoffRow(task: Task, subject: Subject<"handoff">, { pages }: TaskContext): Particulars {
-  const title = handoffTitle(subject.direction, subject.counterpartName);
+function placeOf({ siteName }: Task, { site, counterpartName }: Stop): string | null {
+  return site?.name === counterpartName ? site.city : siteName && `At ${siteName}`;
+}
+
+function handoffRow(task: Task, { pages, stop, today }: TaskContext): Particulars {
+  if (!stop) throw new Error("A handoff task needs its stop.");
 
   return {
     section: "Handoff",
-    tile: workKinds.handoff.words,
-    title,
-    subtitle: joinDetails(task.siteName && `At ${task.siteName}`, scannedDetail(pages)),
+    tile: { icon: stopIcon(stop), tone: "info" },
+    title: stop.counterpartName,
+    subtitle: joinDetails(whatToDo(stop), placeOf(task, stop), scannedDetail(pages)),
+    remark: notMadeRemark(stop, today),
+    stop,
     link: `/handoff/${task.refId}`,
-    action: pages ? "Continue handoff" : title,
+    action: pages ? "Continue handoff" : stopTitle(stop),
   };
 }
 
@@ -76,12 +87,18 @@ function parcelRow(
   { pages, parcel }: TaskContext,
 ): Particulars {
   const isPacked = parcel?.status === "packed";
+  const isPlanned = subject.plan.expectedCount !== null || subject.plan.model !== null;
 
   return {
     section: "Pack parcel",
     tile: workKinds.pack_parcel.words,
     title: `To ${subject.destinationName}`,
-    subtitle: isPacked ? "Packed, not sent yet" : (scannedDetail(pages) ?? "Not packed yet"),
+    subtitle: isPacked
+      ? "Packed, not sent yet"
+      : joinDetails(
+          isPlanned && describeExpected(subject.plan),
+          scannedDetail(pages) ?? "Not packed yet",
+        ),
     link: `/${isPacked ? "parcel" : "pack"}/${task.refId}`,
     action: `${isPacked ? "Send" : "Pack"} parcel to ${subject.destinationName}`,
   };
@@ -116,7 +133,7 @@ function particularsOf(task: Task, context: TaskContext): Particulars {
     case "shipment":
       return shipmentRow(task, task.subject, context);
     case "handoff":
-      return handoffRow(task, task.subject, context);
+      return handoffRow(task, context);
     case "parcel":
       return parcelRow(task, task.subject, context);
     case "discrepancy":

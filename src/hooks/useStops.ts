@@ -1,0 +1,16 @@
+import { useQuery } from "@tanstack/react-query";
+import { viewStops, type Stop } from "../views/stops/stops";
+import { useDirectory } from "./useDirectory";
+import { useFleet } from "./useFleet";
+import { usePendingWork } from "./useOutbox";
+import { useWorkspace } from "./useWorkspace";
+
+/** A flow passes its draft's id, so that edited work isn't checked against the work behind it. */
+export function useStops(draftId?: string): Stop[] {
+  const { data: reply } = useQuery(useWorkspace().copies.tasks);
+  const { data: directory } = useDirectory();
+  const unsentWork = usePendingWork("tasks", draftId);
+  const fleet = useFleet(draftId);
+
+  return viewStops({ reply, unsentWork, fleet, directory });
+}

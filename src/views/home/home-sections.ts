@@ -1,0 +1,44 @@
+import { formatCount } from "@baton/domain";
+import { daysUntilDue } from "../dates";
+import { SECTIONS, type HomeRow } from "./home-row";
+
+type HomeSection = { title: string; aside: string; items: HomeRow[] };
+
+export function countTasks(rows: HomeRow[]): number {
+  return rows.reduce((count, row) => count + row.taskCount, 0);
+}
+
+export function isOverdueTask({ taskCount, dueAt }: HomeRow, today: Date): boolean {
+  return taskCount > 0 && dueAt !== null && daysUntilDue(dueAt, today) < 0;
+}
+
+export function isDueToday({ taskCount, dueAt }: HomeRow, today: Date): boolean {
+  return taskCount > 0 && dueAt !== null && daysUntilDue(dueAt, today) === 0;
+}
+
+function byType(rows: HomeRow[]): HomeSection[] {
+  return SECTIONS.flatMap(title => {
+    const items = rows.filter(row => row.section === title);
+    const count = items.reduce((sum, row) => sum + Math.max(1, row.taskCount), 0);
+
+    return count > 0 ? [{ title, aside: formatCount(count), items }] : [];
+  });
+}
+
+function withWord(section: HomeSection, word: string): HomeSection {
+  return { ...section, aside: `${section.aside} ${word}` };
+}
+
+/** What needs fixing, then the overdue tasks by type, then the others by type, less the next stop. */
+export function homeSections(rows: HomeRow[], today: Date, nextStop?: HomeRow): HomeSection[] {
+  const stuck = rows.filter(row => row.state === "stuck");
+  const listed = rows.filter(row => row.state !== "stuck" && row !== nextStop);
+  const overdue = byType(listed.filter(row => isOverdueTask(row, today)));
+  const others = byType(listed.filter(row => !isOverdueTask(row, today)));
+
+  return [
+    ...byType(stuck),
+    ...overdue.map(section => withWord(section, "overdue")),
+    ...others.map(each => (each.title === nextStop?.section ? withWord(each, "more") : each)),
+  ];
+}

@@ -1,0 +1,23 @@
+import type { StopPlan, Task } from "@baton/domain";
+
+function planOf({ subject }: Task): StopPlan | undefined {
+  return subject.kind === "handoff" ? subject.plan : undefined;
+}
+
+function dueTime({ dueAt }: Task): number {
+  return dueAt ? Date.parse(dueAt) : Number.MAX_SAFE_INTEGER;
+}
+
+/** Soonest due first and the undated last, with a pickup before its delivery. */
+export function inWorkingOrder(tasks: Task[]): Task[] {
+  const deliveryAfter = new Map(tasks.map(task => [planOf(task)?.comesAfter, task]));
+
+  const ranked = tasks.map(task => ({
+    task,
+    due: Math.min(dueTime(task), dueTime(deliveryAfter.get(task.refId) ?? task)),
+    rank: planOf(task)?.kind === "pickup" ? 0 : 1,
+  }));
+  ranked.sort((one, other) => one.due - other.due || one.rank - other.rank);
+
+  return ranked.map(each => each.task);
+}
