@@ -40,12 +40,20 @@ export const personNameSchema = typedText("The name", 1, limits.nameLength);
 export const writeSchema = z.object({ clientId: idSchema });
 export type Write = z.infer<typeof writeSchema>;
 
+const leftElsewhereSchema = z.object({
+  serial: z.string(),
+  holderName: z.string(),
+  /** It did reach the receiver, who has handed it on since. So no record contradicts this one. */
+  wasHandedOn: z.boolean().optional(),
+});
+export type LeftElsewhere = z.infer<typeof leftElsewhereSchema>;
+
 /** What every write answers: the record that it made or changed. */
 export const savedSchema = z.object({
   id: idSchema,
   status: z.string().optional(),
   /** The headsets of a move that other records leave with someone other than its receiver. */
-  leftElsewhere: z.array(z.object({ serial: z.string(), holderName: z.string() })).optional(),
+  leftElsewhere: z.array(leftElsewhereSchema).optional(),
 });
 export type Saved = z.infer<typeof savedSchema>;
 

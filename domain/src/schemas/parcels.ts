@@ -16,6 +16,7 @@ import {
   tooManyHeadsets,
 } from "./custody";
 import { restSchema } from "./handoffs";
+import { planSchema } from "./plans";
 
 export const parcelStatusSchema = z.enum(["draft", "packed", "sent", "delivered"]);
 export type ParcelStatus = z.infer<typeof parcelStatusSchema>;
@@ -23,8 +24,8 @@ export type ParcelStatus = z.infer<typeof parcelStatusSchema>;
 const TOO_MANY = tooManyHeadsets("parcel", limits.serialsPerMove);
 
 /**
- * POST /parcels packs a parcel: the draft that `draftId` names, or a new one whose id is `clientId`.
- * POST /parcels/:id/unpack and POST /parcels/:id/delete take only a clientId.
+ * POST /parcels packs the parcel whose id is `draftId`, or else `clientId`, and makes it if it is new.
+ * POST /parcels/:id/unpack takes only a clientId.
  */
 export const packRequestSchema = writeSchema.extend({
   draftId: idSchema.optional(),
@@ -42,13 +43,24 @@ export const packRequestSchema = writeSchema.extend({
 });
 export type PackRequest = z.infer<typeof packRequestSchema>;
 
+/** POST /parcels/:id/delete */
+export const deleteParcelRequestSchema = writeSchema.extend({
+  /** Empties the draft, and leaves it for its task. */
+  onlyContents: z.boolean().optional(),
+});
+export type DeleteParcelRequest = z.infer<typeof deleteParcelRequestSchema>;
+
 export const cargoCompanySchema = typedText("The cargo company", 1, limits.nameLength);
 
-export const trackingNumberSchema = typedText(
-  "The tracking number",
-  limits.shortestTrackingNumber,
-  limits.trackingNumberLength,
-);
+// A scanned or pasted number can bring separators and zero-width marks that nobody sees.
+const INVISIBLE = /[\p{Cc}\p{Cf}]/gu;
+
+export const trackingNumberSchema = z
+  .string()
+  .overwrite(text => text.replace(INVISIBLE, ""))
+  .pipe(
+    typedText("The tracking number", limits.shortestTrackingNumber, limits.trackingNumberLength),
+  );
 
 /** POST /parcels/:id/sent */
 export const sendRequestSchema = confirmationSchema.safeExtend({
@@ -79,6 +91,9 @@ export const parcelSchema = z.object({
   notArrived: storedSerialsSchema,
   /** Only those with something noted: wear, damage, an override or a carton label. */
   items: z.array(itemSchema),
+  /** Null unless it is some keeper's open task. */
+  plan: planSchema.nullable(),
+  packedAt: timeSchema.nullable(),
   cargoCompany: z.string().nullable(),
   trackingNumber: z.string().nullable(),
   sentAt: timeSchema.nullable(),

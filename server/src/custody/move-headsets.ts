@@ -1,13 +1,13 @@
 import { isScan, type Saved, type Serial } from "@baton/domain";
 import type { EventRow, HeadsetRow, MoveRow } from "../db/schema";
 import type { Transaction } from "../db/store";
-import { lookUpNames } from "../directory/names";
 import { serialsOf } from "../lib/lists";
 import { admissionOf, isRetiredUnseen, lockHeadsets, obstacleAt, refuseBlocked } from "./admission";
 import { type Arrival, arrivalsIn, marksOfLaterCounts } from "./count-marks";
 import { summarizeFlags } from "./flags";
 import { toMoveEvent } from "./history";
-import { holderOf, type Move, type MoveItem, type RecordedMove, toRecordedMove } from "./move";
+import { findLeftElsewhere } from "./left-elsewhere";
+import { type Move, type MoveItem, type RecordedMove, toRecordedMove } from "./move";
 import { bringBack, createUnknown } from "./new-headsets";
 import { needsNoReplay, type Outcome, outcomeOfNewest, outcomesOfReplay } from "./outcome";
 import { saveOutcomes } from "./save-outcomes";
@@ -84,23 +84,6 @@ async function outcomesOf(tx: Transaction, move: MoveRow, sorted: Sorted): Promi
   }
 
   return [...usual, ...(await outcomesOfReplay(tx, toReplay))];
-}
-
-async function findLeftElsewhere(
-  tx: Transaction,
-  move: MoveRow,
-  outcomes: Outcome[],
-): Promise<Saved["leftElsewhere"]> {
-  const elsewhere = outcomes.map(({ after }) => after).filter(row => row.holderId !== move.toId);
-  if (elsewhere.length === 0 || move.kind === "parcel_packed") return undefined;
-
-  const holderIds = elsewhere.map(row => row.holderId);
-  const names = await lookUpNames(tx, holderIds);
-
-  return elsewhere.map(row => ({
-    serial: row.serial,
-    holderName: names.holder(holderOf(row)).name,
-  }));
 }
 
 async function markIfCountedSince(tx: Transaction, arrivals: Arrival[]): Promise<void> {

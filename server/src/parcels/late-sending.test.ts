@@ -16,7 +16,11 @@ onBothStores(() => {
     letTimePass(DAY);
   });
 
-  it("leaves a headset with whoever borrowed it between packing and sending", async ({ operations, borrower, keeper }) => {
+  it("leaves a headset with whoever borrowed it between packing and sending", async ({
+    operations,
+    borrower,
+    keeper,
+  }) => {
     const school = await operations.addSite("Dune School", "borrower", 52, 4);
     const { body: parcel } = await keeper.pack(borrower, [A], packedHoursAgo(3));
     await keeper.markSent(parcel, hoursAgo(1));
@@ -27,7 +31,11 @@ onBothStores(() => {
     expect((await keeper.headset(A)).holderName).toBe("Dune School");
   });
 
-  it("enters a send at its own time although the headset has been collected since", async ({ borrower, keeper, carrier }) => {
+  it("enters a send at its own time although the headset has been collected since", async ({
+    borrower,
+    keeper,
+    carrier,
+  }) => {
     await carrier.take(borrower, [A], hoursAgo(1));
 
     const { body: parcel } = await keeper.pack(borrower, [A], packedHoursAgo(9));
@@ -39,7 +47,12 @@ onBothStores(() => {
     });
   });
 
-  it("keeps a headset packed whose return to the warehouse was confirmed afterwards", async ({ warehouse, borrower, keeper, carrier }) => {
+  it("keeps a headset packed whose return to the warehouse was confirmed afterwards", async ({
+    warehouse,
+    borrower,
+    keeper,
+    carrier,
+  }) => {
     await carrier.take(warehouse, [A], hoursAgo(5));
     await keeper.pack(borrower, [A], packedHoursAgo(2));
 
@@ -48,13 +61,17 @@ onBothStores(() => {
     expect(await keeper.parcels()).toMatchObject([{ status: "packed", serials: [A] }]);
   });
 
-  it("tells the sender of a headset that a colleague has handed off", async ({ borrower, keeper, carrier }) => {
+  it("tells the sender of a headset that a colleague has handed off", async ({
+    borrower,
+    keeper,
+    carrier,
+  }) => {
     const { body: parcel } = await keeper.pack(borrower, [A, B]);
     await keeper.give(carrier, [A]);
 
     const { body } = await keeper.markSent(parcel, { serials: [A, B] });
 
-    expect(body.leftElsewhere).toEqual([{ serial: A, holderName: "Cal" }]);
+    expect(body.leftElsewhere).toEqual([{ serial: A, holderName: "Cal", wasHandedOn: false }]);
     expect(await keeper.parcels()).toMatchObject([{ serials: [B], takenOut: [A] }]);
   });
 
@@ -77,16 +94,43 @@ onBothStores(() => {
     expect(await keeper.parcels()).toMatchObject([{ status: "delivered", notArrived: [B, C] }]);
   });
 
-  it("closes a parcel that a handoff has emptied, with its task", async ({ farWarehouse, keeper, farKeeper, carrier }) => {
+  it("closes a parcel that a handoff has emptied, with its task", async ({
+    farWarehouse,
+    keeper,
+    farKeeper,
+    carrier,
+  }) => {
     await keeper.packAndSend(farWarehouse, [A]);
 
     await keeper.give(carrier, [A]);
 
-    expect(await keeper.parcels()).toMatchObject([{ status: "delivered", deliveredAt: null, notArrived: [A] }]);
+    expect(await keeper.parcels()).toMatchObject([
+      { status: "delivered", deliveredAt: null, notArrived: [A] },
+    ]);
     expect(await farKeeper.tasks()).toEqual([]);
   });
 
-  it("expects that parcel again once the handoff is struck", async ({ farWarehouse, keeper, farKeeper, carrier, manager }) => {
+  it("no longer lists an emptied parcel as expected at its destination", async ({
+    farWarehouse,
+    keeper,
+    farKeeper,
+    carrier,
+  }) => {
+    await keeper.packAndSend(farWarehouse, [A]);
+
+    await keeper.give(carrier, [A]);
+
+    expect((await farKeeper.get("/shipments?status=expected")).body.shipments).toEqual([]);
+    expect((await farKeeper.get("/packing-lists")).body.packingLists).toEqual([]);
+  });
+
+  it("expects that parcel again once the handoff is struck", async ({
+    farWarehouse,
+    keeper,
+    farKeeper,
+    carrier,
+    manager,
+  }) => {
     await keeper.packAndSend(farWarehouse, [A]);
 
     await manager.strike((await keeper.give(carrier, [A])).body);
@@ -95,7 +139,13 @@ onBothStores(() => {
     expect(await farKeeper.tasks()).toHaveLength(1);
   });
 
-  it("stops missing a headset that a late record shows was never in the parcel", async ({ farWarehouse, borrower, keeper, farKeeper, manager }) => {
+  it("stops missing a headset that a late record shows was never in the parcel", async ({
+    farWarehouse,
+    borrower,
+    keeper,
+    farKeeper,
+    manager,
+  }) => {
     const { body: parcel } = await keeper.pack(farWarehouse, [A, B], packedHoursAgo(3));
     await keeper.markSent(parcel, hoursAgo(1));
     await farKeeper.confirm(await shipmentFor(farKeeper), [B]);
@@ -105,13 +155,21 @@ onBothStores(() => {
     expect(await manager.tasks()).toEqual([]);
   });
 
-  it("marks a parcel's headset missing once it is settled as not delivered", async ({ farWarehouse, keeper, farKeeper, manager }) => {
+  it("marks a parcel's headset missing once it is settled as not delivered", async ({
+    farWarehouse,
+    keeper,
+    farKeeper,
+    manager,
+  }) => {
     await keeper.packAndSend(farWarehouse, [A, B]);
     const shipment = await shipmentFor(farKeeper);
     await farKeeper.confirm(shipment, [B]);
 
     await manager.settle(shipment, A, "not_delivered");
 
-    expect(await manager.headset(A)).toMatchObject({ status: "in_transit", missingSince: hoursAgo(0).confirmedAt });
+    expect(await manager.headset(A)).toMatchObject({
+      status: "in_transit",
+      missingSince: hoursAgo(0).confirmedAt,
+    });
   });
 });

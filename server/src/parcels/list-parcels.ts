@@ -2,6 +2,7 @@ import type { Parcel, User } from "@baton/domain";
 import { requireKeeper } from "../directory/permissions";
 import type { Reader } from "../db/store";
 import { idsOf, without } from "../lib/lists";
+import { lookUpPlans } from "./planned-parcel";
 
 const DELIVERED_SHOWN = 50;
 
@@ -24,12 +25,23 @@ export async function listParcels(db: Reader, user: User): Promise<Parcel[]> {
     { by: ["createdAt", "id"], descending: true },
   );
 
+  const openTasks = await db.tasks.countBy("refId", {
+    type: "pack_parcel",
+    refId: idsOf(underWay),
+    status: "open",
+  });
+  const planOf = await lookUpPlans(
+    db,
+    parcels.filter(parcel => openTasks.has(parcel.id)),
+  );
+
   return parcels.map(parcel => {
     const held = new Set(parcel.serials);
 
     return {
       ...parcel,
       items: parcel.items.filter(item => held.has(item.serial)),
+      plan: openTasks.has(parcel.id) ? planOf(parcel) : null,
       takenOut: without(parcel.packedSerials, parcel.serials),
       notArrived:
         parcel.status === "delivered" ? without(parcel.serials, parcel.arrivedSerials) : [],

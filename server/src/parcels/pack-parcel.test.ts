@@ -130,4 +130,20 @@ onBothStores(() => {
 
     expect((await keeper.markSent(draft)).body.status).toBe("sent");
   });
+
+  it("empties an unpacked draft, and leaves it for its task", async ({
+    operations,
+    warehouse,
+    borrower,
+    keeper,
+  }) => {
+    const draft = await operations.draftParcel(warehouse, borrower, keeper);
+    await keeper.pack(borrower, [A], { draftId: draft.id });
+    await keeper.write(`/parcels/${draft.id}/unpack`);
+
+    await keeper.write(`/parcels/${draft.id}/delete`, { onlyContents: true });
+
+    expect(await keeper.parcels()).toMatchObject([{ serials: [], plan: { loan: null } }]);
+    expect(await keeper.tasks()).toHaveLength(1);
+  });
 });

@@ -1,4 +1,4 @@
-import type { PackRequest, Saved, User } from "@baton/domain";
+import type { DeleteParcelRequest, PackRequest, Saved, User } from "@baton/domain";
 import { requireKeeper } from "../directory/permissions";
 import { lockHeadsets, refuseRepeats } from "../custody/admission";
 import { moveHeadsets } from "../custody/move-headsets";
@@ -80,9 +80,19 @@ export async function unpackParcel(tx: Transaction, user: User, id: string): Pro
 }
 
 /** A draft that is already gone is no error: the request may have waited in an outbox. */
-export async function deleteDraft(tx: Transaction, user: User, id: string): Promise<Saved> {
+export async function deleteDraft(
+  tx: Transaction,
+  user: User,
+  id: string,
+  { onlyContents }: DeleteParcelRequest,
+): Promise<Saved> {
   const parcel = await lockParcel(tx, user, id);
   if (parcel && parcel.status !== "draft") throw wrongStep(parcel.status);
+
+  if (onlyContents) {
+    await tx.parcels.update({ id }, { serials: [], items: [] });
+    return { id };
+  }
 
   if (parcel?.calledOff) return { id };
   if (parcel) await refuseIfForLoan(tx, parcel, "only a manager can call it off");

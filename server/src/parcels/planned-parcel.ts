@@ -1,12 +1,29 @@
-import type { Flag, Serial } from "@baton/domain";
+import type { Flag, Plan, Serial } from "@baton/domain";
 import { flagIfUnlikePlan } from "../custody/unlike-plan";
 import { reviveLoan } from "../custody/update-loans";
 import type { LoanRow, ParcelRow } from "../db/schema";
 import type { Reader, Transaction } from "../db/store";
+import { distinct } from "../lib/lists";
 import { refused } from "../lib/refusal";
 
 async function findLoanOf(db: Reader, { loanId }: ParcelRow): Promise<LoanRow | undefined> {
   return loanId === null ? undefined : db.loans.first({ id: loanId });
+}
+
+type PlanColumns = Pick<ParcelRow, "expectedCount" | "model" | "note" | "loanId">;
+
+export async function lookUpPlans(
+  db: Reader,
+  parcels: PlanColumns[],
+): Promise<(parcel: PlanColumns) => Plan> {
+  const loans = await db.loans.find({ id: distinct(parcels.map(parcel => parcel.loanId)) });
+
+  return ({ expectedCount, model, note, loanId }) => ({
+    expectedCount,
+    model,
+    note,
+    loan: loans.find(loan => loan.id === loanId) ?? null,
+  });
 }
 
 /** `because` ends the sentence that says what can't be done with a loan's parcel. */

@@ -1,4 +1,5 @@
 import {
+  deleteParcelRequestSchema,
   deliverRequestSchema,
   packRequestSchema,
   parcelsSchema,
@@ -29,8 +30,9 @@ export function parcelRoutes(api: Api): void {
 
   api.post(
     "/parcels/:id/delete",
-    { schema: { params: idParams, body: writeSchema, response: savedResponse } },
-    request => saveOnce(request, tx => deleteDraft(tx, request.user, request.params.id)),
+    { schema: { params: idParams, body: deleteParcelRequestSchema, response: savedResponse } },
+    request =>
+      saveOnce(request, tx => deleteDraft(tx, request.user, request.params.id, request.body)),
   );
 
   api.post(

@@ -163,4 +163,23 @@ onBothStores(() => {
 
     expect((await keeper.headset(A)).status).toBe("at_borrower");
   });
+
+  it("drops control characters from a tracking number", async ({ borrower, keeper }) => {
+    const { body: parcel } = await keeper.pack(borrower, [A]);
+
+    await keeper.markSent(parcel, { trackingNumber: "\u001d 420\u001d9400\t11\u200b\u0000" });
+
+    expect(await keeper.parcels()).toMatchObject([{ trackingNumber: "420940011" }]);
+  });
+
+  it("doesn't count control characters towards a tracking number's length", async ({
+    borrower,
+    keeper,
+  }) => {
+    const { body: parcel } = await keeper.pack(borrower, [A]);
+
+    const { body } = await keeper.markSent(parcel, { trackingNumber: "1\u001d\u001d2" });
+
+    expect(body.message).toMatch("needs at least 4 characters");
+  });
 });

@@ -6,6 +6,7 @@ import type { Order, Where } from "../db/table";
 import { lookUpNames } from "../directory/names";
 import { cutPage, pageFrom } from "../http/paging";
 import { distinct, groupBy, idsOf } from "../lib/lists";
+import { withoutEmptiedParcels } from "./emptied-parcels";
 
 const HEADING = [
   "id",
@@ -16,6 +17,7 @@ const HEADING = [
   "expectedCount",
   "receivedCount",
   "receivedAt",
+  "parcelId",
   "createdAt",
 ] as const;
 
@@ -75,5 +77,5 @@ export async function listShipments(
   );
   const { rows, nextCursor } = cutPage(found, shipment => shipment.createdAt);
 
-  return { shipments: await summarise(db, rows), nextCursor };
+  return { shipments: await summarise(db, await withoutEmptiedParcels(db, rows)), nextCursor };
 }

@@ -7,6 +7,7 @@ import { distinct, groupBy, idsOf, keyBy, serialsOf, without } from "../lib/list
 import { ago, DAY } from "../lib/time";
 import { type CameWith, findCameWithOthers } from "./came-with";
 import { findStandingReports, reportsOnReceived } from "./damage-claimed";
+import { withoutEmptiedParcels } from "./emptied-parcels";
 import { readShipment } from "./find-shipment";
 
 const LATE_CARTONS_WITHIN = 30 * DAY;
@@ -95,7 +96,7 @@ export async function readPackingList(
 }
 
 async function findShipmentsToKeep(db: Reader, siteId: string): Promise<string[]> {
-  const open = await db.inboundShipments.pick(["id"], {
+  const open = await db.inboundShipments.pick(["id", "status", "parcelId"], {
     siteId,
     status: ["expected", "receiving"],
   });
@@ -104,7 +105,7 @@ async function findShipmentsToKeep(db: Reader, siteId: string): Promise<string[]
     receivedAt: { atLeast: ago(LATE_CARTONS_WITHIN) },
   });
 
-  return idsOf([...open, ...recent]).sort();
+  return idsOf([...(await withoutEmptiedParcels(db, open)), ...recent]).sort();
 }
 
 /** Differs whenever the keeper's packing lists may, and takes far less work than building them. */

@@ -2,6 +2,7 @@ import type { Task, User } from "@baton/domain";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, idsOf, keyBy, serialsOf } from "../lib/lists";
+import { lookUpPlans } from "../parcels/planned-parcel";
 import { countOpenDifferences, findShipments } from "../shipments/list-shipments";
 import { obstacleToReview, obstacleToWarehouseWork } from "./obstacles";
 
@@ -32,15 +33,15 @@ export async function parcelsToPack(db: Reader, ids: string[], user: User): Prom
   );
   const siteIds = parcels.flatMap(parcel => [parcel.originSiteId, parcel.destinationSiteId]);
   const names = await lookUpNames(db, siteIds);
-  const loans = await db.loans.find({ id: distinct(parcels.map(parcel => parcel.loanId)) });
+  const planOf = await lookUpPlans(db, parcels);
 
-  return parcels.map(({ id, originSiteId, destinationSiteId, loanId, ...asked }) => ({
+  return parcels.map(({ id, originSiteId, destinationSiteId, ...asked }) => ({
     refId: id,
     siteName: names.site(destinationSiteId),
     subject: {
       kind: "parcel",
       destinationName: names.site(destinationSiteId),
-      plan: { ...asked, loan: loans.find(loan => loan.id === loanId) ?? null },
+      plan: planOf(asked),
     },
     obstacle: obstacleToWarehouseWork(user, { id: originSiteId, name: names.site(originSiteId) }),
   }));

@@ -9,6 +9,8 @@ export type ParcelView = Parcel & {
 };
 
 export const NOT_SENT = {
+  plan: null,
+  packedAt: null,
   cargoCompany: null,
   trackingNumber: null,
   sentAt: null,
