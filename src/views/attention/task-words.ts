@@ -1,0 +1,68 @@
+import { countOf, type Concern, type OpenTask } from "@baton/domain";
+import { workKinds } from "../../outbox/kinds/table";
+import type { IconLabel, StatusLabel } from "../../theme/labels";
+import { formatDayAndTime } from "../dates";
+import { loanName } from "../loans/loan-words";
+
+type ConcernWords = IconLabel & { onHome: (count: number) => string; whenListed: string };
+
+export const concernWords: Record<Concern, ConcernWords> = {
+  blocked: {
+    label: "Can't be done",
+    icon: "slash",
+    tone: "warning",
+    onHome: count => `${countOf(count, "task")} that can't be done`,
+    whenListed: "A task appears here when nobody who has it can do it.",
+  },
+  not_made: {
+    label: "Not made",
+    icon: "x-circle",
+    tone: "warning",
+    onHome: count => `${countOf(count, "stop")} not made`,
+    whenListed: "A stop appears here when its carrier couldn't do it.",
+  },
+  overdue: {
+    label: "Overdue",
+    icon: "clock",
+    tone: "warning",
+    onHome: count => countOf(count, "overdue task"),
+    whenListed: "A colleague's task appears here once its day has passed.",
+  },
+};
+
+export const taskTiles: Record<OpenTask["type"], Pick<IconLabel, "icon" | "tone">> = {
+  receive_shipment: workKinds.receipt.words,
+  handoff: workKinds.handoff.words,
+  pack_parcel: workKinds.pack_parcel.words,
+  review_damage: workKinds.damage_report.words,
+};
+
+export function assigneeNames({ assignees }: OpenTask): string {
+  const names = assignees.map(assignee => assignee.name);
+  return names.sort().join(", ");
+}
+
+/** Why the task is stuck, if it is. */
+export function stuckWords(task: OpenTask, today: Date): StatusLabel | undefined {
+  const obstacle = task.concern === "blocked" && task.assignees[0]?.obstacle;
+  if (obstacle) return { label: obstacle, tone: "warning" };
+  if (!task.notMade) return undefined;
+
+  const { attemptedAt, reason } = task.notMade;
+  return { label: `Not made ${formatDayAndTime(attemptedAt, today)}: ${reason}`, tone: "warning" };
+}
+
+export function newDayWords({ loan, type }: OpenTask, day: string): string {
+  if (loan?.isCollection) return `${loanName(loan)} will be due back on ${day}.`;
+  if (!loan || type !== "handoff") return `The task will be due on ${day}.`;
+
+  return `${loanName(loan)}'s delivery, and any pickup for it, will be due on ${day}.`;
+}
+
+/** What else changes when a carrier takes over a handoff. */
+export function takeOverWords({ loan, type }: OpenTask): string | undefined {
+  if (type !== "handoff") return undefined;
+
+  const headsets = "Headsets stay with whoever holds them until they are handed over.";
+  return loan ? `All of ${loanName(loan)}'s stops go to the new carrier. ${headsets}` : headsets;
+}
