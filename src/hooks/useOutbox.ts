@@ -2,7 +2,8 @@ import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import type { CopyName } from "../api/copies";
-import { isIncludedIn, pendingWork, type OutboxItem } from "../outbox/item";
+import { ignore } from "../lib/errors";
+import { isIncludedIn, needsChecking, pendingWork, type OutboxItem } from "../outbox/item";
 import type { Work } from "../outbox/work";
 import { useWorkspace } from "./useWorkspace";
 
@@ -51,4 +52,16 @@ export function useFollowedItem(clientId: string): { item?: OutboxItem; isGone: 
   }, [outbox, clientId]);
 
   return seen;
+}
+
+/** For a screen that says which of an item's headsets are elsewhere. Leaving it counts as having read that. */
+export function useCheckedOnLeaving(clientId: string): void {
+  const { outbox, markChecked } = useWorkspace();
+
+  useEffect(() => {
+    return () => {
+      const item = outbox.find(clientId);
+      if (item && needsChecking(item)) markChecked(clientId).catch(ignore);
+    };
+  }, [outbox, markChecked, clientId]);
 }

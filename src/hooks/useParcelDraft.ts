@@ -18,6 +18,7 @@ export function useParcelDraft(
   const { drafts } = useWorkspace();
   const fleet = useFleet();
   const destination = sites.find(site => site.id === known?.destinationSiteId);
+  const wasUnpacked = known?.status === "draft" && known.serials.length > 0;
 
   const flow = useDraft(
     (draft): draft is ParcelDraft => draft.kind === "parcel" && draft.subjectId === parcelId,
@@ -28,12 +29,13 @@ export function useParcelDraft(
       serverDraftId: known?.id ?? null,
       title: destination ? parcelAsHolder(parcelId, destination.name).name : "New parcel",
       destinationSiteId: destination?.id ?? null,
+      wasUnpacked,
     }),
   );
 
   // A parcel that was unpacked starts again from what was in it.
   const bringBackContents = useEffectEvent(() => {
-    if (!known || known.serials.length === 0) return;
+    if (!wasUnpacked) return;
 
     const rows = parcelItems(known.serials, known.items).map(row => withCurrentDamage(fleet, row));
     drafts.restore(flow.draft, rows).catch(showFailure);

@@ -31,6 +31,7 @@ export function useParcelSteps(parcel: Parcel, destination: Site): ParcelSteps {
   const fleet = useFleet();
   const askAboutReports = useRemovedRowsReports();
 
+  const asHolder = parcelAsHolder(parcel.id, destination.name);
   const shown = { id: parcel.id, serials: parcel.serials, destination };
 
   return {
@@ -58,7 +59,7 @@ export function useParcelSteps(parcel: Parcel, destination: Site): ParcelSteps {
       });
       if (!answer) return;
 
-      const serials = fleet.heldBy(parcelAsHolder(parcel.id, destination.name));
+      const serials = fleet.heldBy(asHolder);
       await submit(deliverParcelWork({ ...shown, serials }, answer.text, connection.now()));
     },
 
@@ -74,7 +75,7 @@ export function useParcelSteps(parcel: Parcel, destination: Site): ParcelSteps {
       const rows = scans ? await drafts.rowsOf(scans.id) : parcel.items;
       if (!(await askAboutReports(parcel.id, rows))) return false;
 
-      await submit(deleteParcelWork(shown));
+      await submit(deleteParcelWork({ subjectId: parcel.id, title: asHolder.name }));
       if (scans) await discard(scans.id);
       return true;
     },

@@ -2,6 +2,7 @@ import type { Item, Serial } from "@baton/domain";
 import type { Draft } from "../storage/draft";
 import { isUnsent, type OutboxItem } from "./item";
 import { itemsOf, kindOf } from "./kinds/table";
+import { laterStepsOf } from "./order";
 import { draftOf, type Work } from "./work";
 
 /**
@@ -25,6 +26,8 @@ function hasOtherParties(before: Draft | undefined, after: Draft): boolean {
 }
 
 function isWaitedFor(refused: OutboxItem, rows: Item[], items: OutboxItem[]): boolean {
+  if (laterStepsOf(refused, items).length > 0) return true;
+
   const serials = new Set(rows.map(row => row.serial));
   const later = items.filter(item => isUnsent(item) && item.position > refused.position);
 

@@ -1,4 +1,4 @@
-import type { Problem, Saved } from "@baton/domain";
+import type { LeftElsewhere, Problem } from "@baton/domain";
 import type { Work } from "./work";
 
 export type Progress = {
@@ -17,7 +17,9 @@ export type Progress = {
   /** The names of the phone's copies that already include this sent item. */
   includedIn?: string[];
   /** Of a sent item: the headsets that, by the server's reply, are not with its receiver. */
-  leftElsewhere?: Saved["leftElsewhere"];
+  leftElsewhere?: LeftElsewhere[];
+  /** Those of them that the user has yet to be told about. The item stays until then. */
+  toCheck?: LeftElsewhere[];
 };
 
 export type OutboxItem = Progress & { work: Work };
@@ -35,6 +37,10 @@ export function isIncludedIn({ includedIn = [] }: Progress, copyName: string): b
 /** It will not be sent until the user does something about it. */
 export function isStuck({ state }: Progress): boolean {
   return state === "refused" || state === "set_aside";
+}
+
+export function needsChecking({ toCheck = [] }: Progress): boolean {
+  return toCheck.length > 0;
 }
 
 export function maySetAside({ state, serverFaults }: Progress): boolean {

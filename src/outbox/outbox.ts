@@ -17,6 +17,8 @@ export type Outbox = {
   find: (clientId: string) => OutboxItem | undefined;
   /** Resolves once the work is on disk. Corrected work takes the place of the item that was refused. */
   enqueue: (work: Work) => Promise<void>;
+  /** Changes work in its place. Only for work that a refused item holds back, so none is under way. */
+  amend: (work: Work) => Promise<void>;
   update: (clientId: string, changes: Partial<Progress>) => Promise<void>;
   /** Records that one of the phone's copies now includes this sent item. */
   noteIncluded: (clientId: string, copyName: string) => Promise<void>;
@@ -40,11 +42,9 @@ export async function openOutbox(userId: string): Promise<Outbox> {
     state.setState({ items: all.sort((one, other) => one.position - other.position) });
   }
 
-  async function enqueue(work: Work): Promise<void> {
+  async function write(work: Work): Promise<void> {
     const { clientId } = work.payload;
     const earlier = find(clientId);
-    if (earlier && earlier.state !== "refused") return;
-
     const position = earlier?.position ?? (items().at(-1)?.position ?? 0) + 1;
 
     try {
@@ -60,6 +60,11 @@ export async function openOutbox(userId: string): Promise<Outbox> {
 
     damaged.forget(clientId);
     await removeUnusedParts();
+  }
+
+  async function enqueue(work: Work): Promise<void> {
+    const earlier = find(work.payload.clientId);
+    if (!earlier || earlier.state === "refused") await write(work);
   }
 
   async function update(clientId: string, changes: Partial<Progress>): Promise<void> {
@@ -88,6 +93,7 @@ export async function openOutbox(userId: string): Promise<Outbox> {
     items,
     find,
     enqueue: work => mutex.runExclusive(() => enqueue(work)),
+    amend: work => mutex.runExclusive(() => write(work)),
     update: (clientId, changes) => mutex.runExclusive(() => update(clientId, changes)),
     noteIncluded: (clientId, copyName) =>
       mutex.runExclusive(() => noteIncluded(clientId, copyName)),

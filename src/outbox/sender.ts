@@ -1,7 +1,8 @@
 import { CallFailure, isFailure } from "../api/failure";
 import { messageOf } from "../lib/errors";
 import { oneAtATime } from "../lib/one-at-a-time";
-import { isUnsent, type OutboxItem, type Progress } from "./item";
+import { isUnsent, needsChecking, type OutboxItem, type Progress } from "./item";
+import { worthTelling } from "./left-elsewhere";
 import { nextToSend } from "./order";
 import { sendItem, type SendContext } from "./send-item";
 
@@ -32,8 +33,10 @@ function failedAttempt(item: OutboxItem, error: unknown): Attempt {
 
 async function attempt(context: SendContext, item: OutboxItem): Promise<Attempt> {
   try {
-    const { leftElsewhere } = await sendItem(context, item);
-    return { outcome: "sent", progress: { state: "sent", leftElsewhere } };
+    const { leftElsewhere = [] } = await sendItem(context, item);
+    const toCheck = worthTelling(leftElsewhere, item, context.outbox.items());
+
+    return { outcome: "sent", progress: { state: "sent", leftElsewhere, toCheck } };
   } catch (error) {
     return failedAttempt(item, error);
   }
@@ -78,7 +81,12 @@ export function createSender(context: Context): Sender {
     if (!hadToWait || hasDamaged || outbox.items().some(isUnsent)) return;
 
     hadToWait = false;
-    await device.notifications.show("All sent", "The work that waited on this phone is in.");
+    await device.notifications.show(
+      "All sent",
+      outbox.items().some(needsChecking)
+        ? "Not every headset is on record where you left it. Open Baton to check."
+        : "The work that waited on this phone is in.",
+    );
   }
 
   async function sendAll(): Promise<void> {

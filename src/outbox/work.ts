@@ -1,5 +1,6 @@
 import type {
   CountRequest,
+  DeleteParcelRequest,
   DeliverRequest,
   HandoffRequest,
   NamedHolder,
@@ -35,7 +36,7 @@ type Contents = {
   unpack_parcel: { payload: Write };
   send_parcel: { payload: SendRequest };
   deliver_parcel: { payload: DeliverRequest };
-  delete_parcel: { payload: Write };
+  delete_parcel: { payload: DeleteParcelRequest };
   count: { payload: CountRequest; draft: CountDraft; outcome: CountOutcome | null };
   read_notice: { payload: NoticeRead };
 };
@@ -51,7 +52,7 @@ type Common = {
 
 export type WorkKind = keyof Contents;
 
-/** One thing that the user did. It never changes while it is queued. */
+/** One thing that the user did. It never changes once the server may have it. */
 export type Work<Kind extends WorkKind = WorkKind> = {
   [Each in Kind]: { kind: Each } & Contents[Each] & Common;
 }[Kind];

@@ -45,7 +45,12 @@ export type HandoffDraft = Common &
   };
 
 export type ParcelDraft = Common &
-  FillsServerDraft & { kind: "parcel"; destinationSiteId: string | null };
+  FillsServerDraft & {
+    kind: "parcel";
+    destinationSiteId: string | null;
+    /** It began with an unpacked parcel's rows. Left with none, it records that they were removed. */
+    wasUnpacked?: boolean;
+  };
 
 export type ReportDraft = Common & {
   kind: "report";
@@ -78,8 +83,10 @@ export function countRows(pages: Pages): number {
   return pages.reduce((count, page) => count + page.length, 0);
 }
 
-/** Whether deleting this draft would lose no scan, photo or word. */
+/** Whether deleting this draft would lose no scan, removal, photo or word. */
 export function isEmpty(draft: Draft, pages: Pages = NO_PAGES): boolean {
+  if (draft.kind === "parcel" && draft.wasUnpacked) return false;
+
   const hasNote = "note" in draft && draft.note.trim() !== "";
   const hasPhotos = draft.kind === "report" && draft.photoIds.length > 0;
 

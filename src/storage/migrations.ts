@@ -15,8 +15,17 @@ const nameServerDrafts: Migration = {
   },
 };
 
+const nameSentSerials: Migration = {
+  work(old) {
+    if (old.kind !== "send_parcel") return old;
+
+    // Without its serials, the request would send whatever the parcel holds when it arrives.
+    return { ...old, payload: { ...(old.payload as OldValue), serials: old.serials } };
+  },
+};
+
 /** The first takes format 1 to format 2, and so on. Add to the end, and never edit a released one. */
-const migrations: Migration[] = [nameServerDrafts];
+const migrations: Migration[] = [nameServerDrafts, nameSentSerials];
 
 export const FORMAT = migrations.length + 1;
 

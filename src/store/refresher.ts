@@ -7,7 +7,7 @@ import { copiesOf, type Copies, type CopyName } from "../api/copies";
 import { ignore } from "../lib/errors";
 import { oneAtATime } from "../lib/one-at-a-time";
 import { waitAtMost } from "../lib/wait-at-most";
-import { isIncludedIn, type OutboxItem } from "../outbox/item";
+import { isIncludedIn, needsChecking, type OutboxItem } from "../outbox/item";
 import type { Outbox } from "../outbox/outbox";
 import { closeDraft } from "./close-draft";
 import type { Drafts } from "./drafts";
@@ -19,6 +19,8 @@ export type Refresher = {
   refreshWithin: (ms: number) => Promise<void>;
   /** A copy from before `startedAt` is one that the last refresh didn't bring, or not in time. */
   lastRefresh: StoreApi<{ startedAt: number }>;
+  /** The user has seen which of a sent item's headsets are elsewhere, so it can leave the outbox. */
+  markChecked: (clientId: string) => Promise<void>;
 };
 
 type Context = {
@@ -38,14 +40,23 @@ export function createRefresher(context: Context): Refresher {
   const lastRefresh = createStore(() => ({ startedAt: 0 }));
   let { user } = context;
 
-  async function noteIncluded({ clientId }: OutboxItem, name: CopyName): Promise<void> {
-    await outbox.noteIncluded(clientId, name);
-
+  async function removeIfDone(clientId: string): Promise<void> {
     const item = outbox.find(clientId);
-    if (!item || !copiesOf(user.role).every(each => isIncludedIn(item, each))) return;
+    if (!item || needsChecking(item)) return;
+    if (!copiesOf(user.role).every(each => isIncludedIn(item, each))) return;
 
     await closeDraft(drafts, clientId);
     await outbox.remove(clientId);
+  }
+
+  async function noteIncluded({ clientId }: OutboxItem, name: CopyName): Promise<void> {
+    await outbox.noteIncluded(clientId, name);
+    await removeIfDone(clientId);
+  }
+
+  async function markChecked(clientId: string): Promise<void> {
+    await outbox.update(clientId, { toCheck: [] });
+    await removeIfDone(clientId);
   }
 
   function updater<Data>(name: CopyName, query: FetchQueryOptions<Data>): () => Promise<void> {
@@ -102,5 +113,5 @@ export function createRefresher(context: Context): Refresher {
     lastRefresh.setState({ startedAt });
   }
 
-  return { refresh, refreshWithin, lastRefresh };
+  return { refresh, refreshWithin, lastRefresh, markChecked };
 }

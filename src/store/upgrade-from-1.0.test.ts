@@ -111,12 +111,16 @@ it("opens each outbox item with all that was stored", () => {
   expect(app.outbox.items()).toMatchObject(releasedItems);
 });
 
-it("sends each queued item as 1.0 would have", async () => {
+it("sends each queued item as 1.0 would have, and Mark sent with its serials", async () => {
   await app.flush();
 
+  const { serials } = releasedItems.find(item => item.work.kind === "send_parcel").work;
   const sent = phone.writes().filter(call => call.path !== "/media");
   expect(sent.map(({ path, body }) => [path, JSON.parse(body)])).toEqual(
-    releasedRequests.map(({ path, body }) => [path, body]),
+    releasedRequests.map(({ path, body }) => [
+      path,
+      path.endsWith("/sent") ? { ...body, serials } : body,
+    ]),
   );
 });
 

@@ -6,6 +6,7 @@ import { openCopies, type Copies } from "../api/copies";
 import type { Device } from "../device/device";
 import { ignore } from "../lib/errors";
 import { openOutbox, type Outbox } from "../outbox/outbox";
+import { stepsAfterCorrection } from "../outbox/parcel-corrections";
 import { createSender } from "../outbox/sender";
 import type { Work } from "../outbox/work";
 import { closeDraft } from "./close-draft";
@@ -74,6 +75,9 @@ export async function openWorkspace(phone: PhoneServices, signIn: SignIn): Promi
   });
 
   async function submit(work: Work): Promise<void> {
+    // These go first, while the refused item still holds them back.
+    for (const step of stepsAfterCorrection(work, outbox.items())) await outbox.amend(step);
+
     await outbox.enqueue(work);
     await closeDraft(drafts, work.payload.clientId).finally(() => void flush());
   }

@@ -5,7 +5,7 @@ import { useLocalDay } from "../../hooks/useLocalDay";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useOutboxActions } from "../../hooks/useOutboxActions";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { isStuck, maySetAside, type OutboxItem } from "../../outbox/item";
+import { isStuck, maySetAside, needsChecking, type OutboxItem } from "../../outbox/item";
 import { kindOf } from "../../outbox/kinds/table";
 import { findBlockers } from "../../outbox/order";
 import type { DamagedWork } from "../../storage/damaged-work";
@@ -21,6 +21,7 @@ import { Row } from "../ui/Row";
 import { Screen } from "../ui/Screen";
 import { Tile } from "../ui/Tile";
 import { DamagedWorkRow } from "./DamagedWorkRow";
+import { ElsewhereRow } from "./ElsewhereRow";
 
 function ItemRow({ item, blocker }: { item: OutboxItem; blocker?: OutboxItem }): ReactNode {
   const today = useLocalDay();
@@ -60,6 +61,13 @@ export function OutboxScreen(): ReactNode {
   const blockers = findBlockers(items);
   const queued = items.filter(item => item.state === "queued");
 
+  function renderRow(item: OutboxItem | DamagedWork): ReactNode {
+    if (!("work" in item)) return <DamagedWorkRow work={item} />;
+    if (needsChecking(item)) return <ElsewhereRow item={item} />;
+
+    return <ItemRow item={item} blocker={blockers.get(item.clientId)} />;
+  }
+
   return (
     <Screen>
       <Header title="Outbox" />
@@ -75,16 +83,11 @@ export function OutboxScreen(): ReactNode {
             "Set aside",
             items.filter(item => item.state === "set_aside"),
           ),
+          countedSection("Sent, but recorded elsewhere", items.filter(needsChecking)),
           countedSection("Waiting to send", queued),
         ]}
         keyOf={item => item.clientId}
-        renderRow={item =>
-          "work" in item ? (
-            <ItemRow item={item} blocker={blockers.get(item.clientId)} />
-          ) : (
-            <DamagedWorkRow work={item} />
-          )
-        }
+        renderRow={renderRow}
         empty={
           <EmptyState
             icon="check"

@@ -7,9 +7,12 @@ import { withoutSerials } from "../../outbox/corrections";
 import type { OutboxItem } from "../../outbox/item";
 import { itemsOf } from "../../outbox/kinds/table";
 import { describeItem } from "../../views/outbox/item-words";
+import { overtakenSending, strandedPacking } from "../../views/parcels/stranded";
 import { strandedReceipt } from "../../views/receiving/move-targets";
 import { conditionWords } from "../../views/wording";
 import { HeadsetRow } from "../headsets/HeadsetRow";
+import { OwnParcelButton } from "../parcels/OwnParcelButton";
+import { RefusedSendScreen } from "../parcels/RefusedSendScreen";
 import { MoveScansStep } from "../receiving/MoveScansStep";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
@@ -25,6 +28,9 @@ export function RefusedScreen({ clientId }: { clientId: string }): ReactNode {
   const [item] = useState(() => outbox.find(clientId));
   const [isMoving, setIsMoving] = useState(false);
   if (!item?.refusal) return <OutboxScreen />;
+
+  const sending = overtakenSending(item);
+  if (sending) return <RefusedSendScreen item={item} sending={sending} />;
 
   const named = new Set(item.refusal.serials);
   const rows = itemsOf(item.work);
@@ -72,6 +78,7 @@ function Remedies({ item, named, onMove }: RemediesProps): ReactNode {
   const actions = useOutboxActions();
   const { work } = item;
   const corrected = withoutSerials(work, named);
+  const packing = strandedPacking(item);
 
   const thenLeave = (isDone: boolean): void => (isDone ? closeScreen() : undefined);
 
@@ -93,6 +100,7 @@ function Remedies({ item, named, onMove }: RemediesProps): ReactNode {
       }
     >
       {onMove && <Button look="main" label="Move to another shipment" onPress={onMove} />}
+      {packing && <OwnParcelButton packing={packing} />}
       {corrected && (
         <Button
           look="main"

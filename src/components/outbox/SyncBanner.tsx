@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { useDamagedWork } from "../../hooks/useDamagedWork";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useOutbox } from "../../hooks/useOutbox";
-import { isStuck } from "../../outbox/item";
+import { isStuck, needsChecking } from "../../outbox/item";
 import { space, tint, usePalette } from "../../theme/theme";
 import { joinDetails } from "../../views/wording";
 import { Icon } from "../ui/Icon";
@@ -20,11 +20,12 @@ export function SyncBanner(): ReactNode {
 
   const queued = items.filter(item => item.state === "queued");
   const stuck = items.filter(isStuck).length + damaged.length;
+  const toCheck = items.filter(needsChecking).length;
   const tone = stuck > 0 ? "danger" : "warning";
   const backgroundColor = stuck > 0 ? tint(palette.danger) : palette.banner;
 
   // Work that goes at the first attempt needs no banner.
-  if (!isOffline && stuck === 0 && queued.every(item => item.attempts === 0)) return null;
+  if (!isOffline && stuck + toCheck === 0 && queued.every(item => item.attempts === 0)) return null;
 
   return (
     <Tap
@@ -38,6 +39,7 @@ export function SyncBanner(): ReactNode {
           isOffline && "Offline",
           queued.length > 0 && countOf(queued.length, "queued item"),
           stuck > 0 && `${countOf(stuck, "item")} to fix`,
+          toCheck > 0 && `${countOf(toCheck, "sent item")} to check`,
         )}
       </Text>
       <Icon name="chevron-right" size={15} />

@@ -1,22 +1,24 @@
-import { staffAsHolder, type Site } from "@baton/domain";
+import { staffAsHolder, type Plan, type Site } from "@baton/domain";
 import { Redirect } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { useBatchQuestions } from "../../hooks/useBatchQuestions";
 import { useDirectory } from "../../hooks/useDirectory";
 import { useFleet } from "../../hooks/useFleet";
+import { useMarkPacked } from "../../hooks/useMarkPacked";
 import { useParcelDraft } from "../../hooks/useParcelDraft";
 import { useParcels } from "../../hooks/useParcels";
-import { useServices } from "../../hooks/useServices";
-import { useUser, useWorkspace } from "../../hooks/useWorkspace";
-import { packParcelWork } from "../../outbox/kinds/pack-parcel";
-import { confirmationOf } from "../../outbox/kinds/table";
-import { rowToItem, type ParcelDraft } from "../../storage/draft";
+import { useUser } from "../../hooks/useWorkspace";
+import type { ParcelDraft } from "../../storage/draft";
 import type { ParcelView } from "../../views/parcels/parcel-view";
+import { whyStranded } from "../../views/parcels/stranded";
+import { withPlan } from "../../views/plans/plan-rules";
 import { moveRules } from "../../views/scanning/move-rules";
+import { joinDetails } from "../../views/wording";
+import { PlanNote } from "../plans/PlanNote";
 import { ScanStep } from "../scanning/ScanStep";
 import { FetchFirst } from "../ui/FetchFirst";
 import { NotLoadedScreen } from "../ui/Loaded";
 import { DestinationStep } from "./DestinationStep";
+import { StrandedParcelScans } from "./StrandedParcelScans";
 
 export function PackScreen({ parcelId }: { parcelId: string }): ReactNode {
   const directory = useDirectory();
@@ -39,8 +41,10 @@ function PackFlow({ parcelId, parcels, sites }: FlowProps): ReactNode {
   const { draft, isSubmitted } = useParcelDraft(parcelId, known, sites);
   const [isChoosing, setIsChoosing] = useState(false);
   const destination = sites.find(site => site.id === draft.destinationSiteId);
+  const stranded = whyStranded(draft, known);
 
   if (isSubmitted) return <Redirect href={`/parcel/${parcelId}`} />;
+  if (stranded) return <StrandedParcelScans draft={draft} parcel={known} reason={stranded} />;
 
   if (!destination || isChoosing) {
     return <DestinationStep draft={draft} sites={sites} onChosen={() => setIsChoosing(false)} />;
@@ -50,6 +54,7 @@ function PackFlow({ parcelId, parcels, sites }: FlowProps): ReactNode {
     <Packing
       draft={draft}
       destination={destination}
+      plan={known?.plan ?? undefined}
       onBack={known ? undefined : () => setIsChoosing(true)}
     />
   );
@@ -58,43 +63,34 @@ function PackFlow({ parcelId, parcels, sites }: FlowProps): ReactNode {
 type PackingProps = {
   draft: ParcelDraft;
   destination: Site;
+  plan?: Plan;
   onBack?: () => void;
 };
 
-function Packing({ draft, destination, onBack }: PackingProps): ReactNode {
-  const { connection } = useServices();
-  const { drafts, outbox, submit } = useWorkspace();
+function Packing({ draft, destination, plan, onBack }: PackingProps): ReactNode {
   const user = useUser();
   const fleet = useFleet(draft.id);
 
-  const rules = moveRules({
+  const packingRules = moveRules({
     record: "parcel",
     from: staffAsHolder(user),
     destination: destination.kind,
     fleet,
     parcelId: draft.subjectId,
   });
-  const askBatchQuestions = useBatchQuestions(draft, rules);
-
-  async function markPacked(): Promise<void> {
-    if (!(await askBatchQuestions())) return;
-
-    const items = (await drafts.rowsOf(draft.id)).map(rowToItem);
-
-    const refused = outbox.find(draft.id);
-    // ScanStep may have asked "then or now" since this was rendered.
-    const { happenedNow } = await drafts.latest(draft);
-    const original = refused && !happenedNow ? confirmationOf(refused.work) : null;
-    const packedAt = original?.confirmedAt ?? connection.now();
-
-    await submit(packParcelWork(draft, items, destination.id, packedAt));
-  }
+  const rules = withPlan(packingRules, plan, fleet);
+  const markPacked = useMarkPacked({ draft, destinationSiteId: destination.id, rules, plan });
 
   return (
     <ScanStep
       draft={draft}
       rules={rules}
-      subtitle={destination.city}
+      subtitle={joinDetails(
+        plan?.model,
+        plan?.loan && `Loan ${plan.loan.number}`,
+        destination.city,
+      )}
+      above={plan?.note && <PlanNote note={plan.note} />}
       nextLabel="Mark packed"
       onNext={markPacked}
       onBack={onBack}

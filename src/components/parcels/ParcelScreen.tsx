@@ -7,18 +7,16 @@ import { useFetchFirst } from "../../hooks/useFetchFirst";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useParcels } from "../../hooks/useParcels";
 import { useParcelSteps } from "../../hooks/useParcelSteps";
-import { parcelItems } from "../../outbox/kinds/pack-parcel";
 import type { ParcelView } from "../../views/parcels/parcel-view";
-import { conditionWords, parcelWords } from "../../views/wording";
-import { CopyAge } from "../headsets/CopyAge";
-import { HeadsetRow } from "../headsets/HeadsetRow";
+import { describeChange, parcelState } from "../../views/parcels/parcel-words";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
-import { CardList, countedSection } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
 import { GoneScreen, NotLoadedScreen } from "../ui/Loaded";
 import { Screen } from "../ui/Screen";
+import { ChangeWarning } from "./ChangeWarning";
+import { ParcelContents } from "./ParcelContents";
 import { ParcelDetails } from "./ParcelDetails";
 import { SendStep } from "./SendStep";
 
@@ -48,11 +46,24 @@ function KnownParcel({
   const steps = useParcelSteps(parcel, destination);
   const [isSending, setIsSending] = useState(false);
   const startSending = useFetchFirst(() => setIsSending(true));
-  const { id, status } = parcel;
-  const title = `To ${destination.name}`;
+  const [firstSeen] = useState(parcel.serials);
 
-  if (isSending && status === "packed") {
-    return <SendStep subtitle={title} onSend={steps.markSent} onBack={() => setIsSending(false)} />;
+  const { id, status, plan, unsent } = parcel;
+  const title = `To ${destination.name}`;
+  const change = status === "packed" ? describeChange(firstSeen, parcel) : "";
+  const isSentFromHere = status === "sent" && unsent !== undefined;
+
+  // The step stays open whatever a colleague does to the parcel, so that what was typed is kept.
+  if (isSending && !isSentFromHere) {
+    return (
+      <SendStep
+        parcel={parcel}
+        subtitle={title}
+        change={change}
+        onSend={steps.markSent}
+        onClose={() => setIsSending(false)}
+      />
+    );
   }
 
   async function deleteDraft(): Promise<void> {
@@ -61,20 +72,10 @@ function KnownParcel({
 
   return (
     <Screen>
-      <Header title={title} subtitle={destination.city} pill={parcelWords[status]} />
+      <Header title={title} subtitle={destination.city} pill={parcelState(parcel)} />
 
-      <CardList
-        above={
-          <>
-            <CopyAge of="parcels" />
-            <ParcelDetails parcel={parcel} destination={destination} />
-          </>
-        }
-        sections={[countedSection("Headsets", parcelItems(parcel.serials, parcel.items))]}
-        keyOf={item => item.serial}
-        renderRow={({ serial, condition }) => (
-          <HeadsetRow chevron serial={serial} pill={conditionWords[condition]} />
-        )}
+      <ParcelContents
+        parcel={parcel}
         empty={
           <EmptyState
             icon="package"
@@ -82,11 +83,16 @@ function KnownParcel({
             message="Scan headsets to fill it."
           />
         }
-      />
+      >
+        <ChangeWarning change={change} />
+        <ParcelDetails parcel={parcel} destination={destination} />
+      </ParcelContents>
 
       {status === "draft" && (
-        <ActionBar>
-          <Button look="danger" label="Delete draft" onPress={deleteDraft} />
+        <ActionBar
+          hint={plan?.loan ? "It is for a loan, so only a manager can call it off." : undefined}
+        >
+          {!plan?.loan && <Button look="danger" label="Delete draft" onPress={deleteDraft} />}
           <Button look="main" label="Scan headsets" onPress={() => router.replace(`/pack/${id}`)} />
         </ActionBar>
       )}

@@ -1,72 +1,67 @@
-import { countOf, parcelStatusSchema } from "@baton/domain";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useDirectory } from "../../hooks/useDirectory";
 import { useDraftsWhileFocused } from "../../hooks/useDraft";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useOnReturn } from "../../hooks/useOnReturn";
 import { useParcels } from "../../hooks/useParcels";
-import type { DraftsState } from "../../store/drafts";
-import { formatDayAndTime } from "../../views/dates";
-import { itemStateWords } from "../../views/outbox/item-words";
-import { NOT_SENT, type ParcelView } from "../../views/parcels/parcel-view";
-import { joinDetails, parcelWords } from "../../views/wording";
+import { matchesParcel, parcelLines, type ParcelLine } from "../../views/parcels/parcel-lines";
+import { PARCEL_STATES } from "../../views/parcels/parcel-words";
 import { CardList, countedSection } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
+import { Field } from "../ui/Field";
 import { TabHeader } from "../ui/Header";
 import { IconButton } from "../ui/IconButton";
 import { Loaded } from "../ui/Loaded";
 import { Row } from "../ui/Row";
-import { Screen } from "../ui/Screen";
+import { Pinned, Screen } from "../ui/Screen";
+import { Text } from "../ui/Text";
 import { Tile } from "../ui/Tile";
 
-type Line = ParcelView & { link: string };
+const NO_PARCELS = {
+  icon: "package",
+  title: "No parcels yet",
+  message: "Tap + to pack the first one.",
+} as const;
 
-/** The parcels that are being scanned into on this phone, then all the others. */
-function linesOf(parcels: ParcelView[], { drafts, pages }: DraftsState): Line[] {
-  const begun = drafts
-    .filter(draft => draft.kind === "parcel")
-    .map((draft): Line => ({
-      ...NOT_SENT,
-      id: draft.subjectId,
-      status: "draft",
-      destinationSiteId: draft.destinationSiteId ?? "",
-      serials: pages[draft.id]?.flat().map(row => row.serial) ?? [],
-      items: [],
-      link: `/pack/${draft.subjectId}`,
-    }));
+const NO_MATCH = {
+  icon: "search",
+  title: "No match",
+  message: "This list has your warehouse's open parcels, and the latest that were delivered.",
+} as const;
 
-  const others = parcels.filter(parcel => !begun.some(line => line.id === parcel.id));
-  return [...begun, ...others.map(parcel => ({ ...parcel, link: `/parcel/${parcel.id}` }))];
+function ParcelRow({ line }: { line: ParcelLine }): ReactNode {
+  const { state, title, subtitle, remark, trackingNumber, link } = line;
+
+  return (
+    <Row
+      chevron
+      lead={<Tile {...state} />}
+      title={title}
+      subtitle={subtitle}
+      remark={remark}
+      onPress={() => router.navigate(link)}
+    >
+      {trackingNumber !== null && (
+        <Text mono variant="label">
+          {trackingNumber}
+        </Text>
+      )}
+    </Row>
+  );
 }
 
 export function ParcelsScreen(): ReactNode {
   const today = useLocalDay();
   const { query, parcels } = useParcels();
-  const sites = useDirectory().data?.sites;
-  const lines = linesOf(parcels, useDraftsWhileFocused());
+  const sites = useDirectory().data?.sites ?? [];
+  const drafts = useDraftsWhileFocused();
+  const [search, setSearch] = useState("");
+
+  const lines = parcelLines({ ...drafts, parcels, sites, today });
+  const found = lines.filter(line => matchesParcel(line, search));
 
   useOnReturn(() => void query.refetch());
-
-  function renderLine(line: Line): ReactNode {
-    const destination = sites?.find(site => site.id === line.destinationSiteId);
-    const time = line.deliveredAt ?? line.sentAt;
-
-    return (
-      <Row
-        chevron
-        lead={<Tile {...parcelWords[line.status]} />}
-        title={destination ? `To ${destination.name}` : "Parcel"}
-        subtitle={joinDetails(
-          countOf(line.serials.length, "headset"),
-          line.cargoCompany,
-          time && formatDayAndTime(time, today),
-        )}
-        remark={line.unsent && itemStateWords[line.unsent.state]}
-        onPress={() => router.navigate(line.link)}
-      />
-    );
-  }
 
   return (
     <Screen>
@@ -79,24 +74,28 @@ export function ParcelsScreen(): ReactNode {
         />
       </TabHeader>
 
+      <Pinned>
+        <Field
+          icon="search"
+          label="Tracking number or destination"
+          autoCorrect={false}
+          returnKeyType="search"
+          onChangeText={setSearch}
+        />
+      </Pinned>
+
       <Loaded query={query}>
         {() => (
           <CardList
-            sections={parcelStatusSchema.options.map(status =>
+            sections={PARCEL_STATES.map(state =>
               countedSection(
-                parcelWords[status].label,
-                lines.filter(line => line.status === status),
+                state.label,
+                found.filter(line => line.state === state),
               ),
             )}
-            keyOf={line => line.id}
-            renderRow={renderLine}
-            empty={
-              <EmptyState
-                icon="package"
-                title="No parcels yet"
-                message="Tap + to pack the first one."
-              />
-            }
+            keyOf={line => line.link}
+            renderRow={line => <ParcelRow line={line} />}
+            empty={<EmptyState {...(lines.length === 0 ? NO_PARCELS : NO_MATCH)} />}
             onRefresh={query.refetch}
           />
         )}

@@ -1,11 +1,20 @@
-import { cargoCompanySchema, trackingNumberSchema, type Confirmation } from "@baton/domain";
+import {
+  cargoCompanySchema,
+  countOf,
+  trackingNumberSchema,
+  type Confirmation,
+  type Parcel,
+} from "@baton/domain";
 import { randomUUID } from "expo-crypto";
 import { useState, type ReactNode } from "react";
 import { useConfirmation } from "../../hooks/useConfirmation";
 import { useDirectory } from "../../hooks/useDirectory";
+import { useFetchFirst } from "../../hooks/useFetchFirst";
+import { useSendQuestions } from "../../hooks/useSendQuestions";
 import { inputError } from "../../lib/input-error";
 import type { Tracking } from "../../outbox/kinds/parcel-steps";
 import { askToConfirm } from "../../store/question";
+import { whyNotSendable } from "../../views/parcels/parcel-words";
 import { LocationRow } from "../confirming/LocationRow";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
@@ -15,6 +24,7 @@ import { noAutocorrect, Field } from "../ui/Field";
 import { Header } from "../ui/Header";
 import { Heading } from "../ui/Heading";
 import { Body, Screen } from "../ui/Screen";
+import { ChangeWarning } from "./ChangeWarning";
 
 const OTHER = "Other";
 
@@ -25,35 +35,46 @@ const DROP_NUMBER = {
 };
 
 type Props = {
+  parcel: Parcel;
   subtitle: string;
+  /** How the parcel has changed since it was opened. Empty if it hasn't. */
+  change: string;
   onSend: (tracking: Tracking, confirmation: Confirmation) => Promise<void>;
-  onBack: () => void;
+  onClose: () => void;
 };
 
-export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
+export function SendStep({ parcel, subtitle, change, onSend, onClose }: Props): ReactNode {
   const companies = useDirectory().data?.cargoCompanies ?? [];
   const [clientId] = useState(() => randomUUID());
   const confirming = useConfirmation(clientId);
+  const askSendQuestions = useSendQuestions(parcel, change);
   const [chosen, setChosen] = useState<string | null>(null);
   const [otherCompany, setOtherCompany] = useState("");
   const [tracking, setTracking] = useState("");
 
   const isEditable = !confirming.isStamping;
   const cargoCompany = (chosen === OTHER ? otherCompany : (chosen ?? "")).trim();
-  const trackingNumber = tracking.trim();
 
   const missing = chosen
-    ? (inputError(cargoCompanySchema, cargoCompany) ??
-      inputError(trackingNumberSchema, trackingNumber))
+    ? (inputError(cargoCompanySchema, cargoCompany) ?? inputError(trackingNumberSchema, tracking))
     : "Choose a cargo company.";
+  const obstacle = whyNotSendable(parcel) ?? missing;
 
-  async function send(): Promise<void> {
+  const send = useFetchFirst(async () => {
+    if (obstacle) return;
+
+    const trackingNumber = trackingNumberSchema.parse(tracking);
+    if (!(await askSendQuestions(trackingNumber))) return;
+
     const confirmation = await confirming.stamp();
-    if (confirmation) await onSend({ cargoCompany, trackingNumber }, confirmation);
-  }
+    if (!confirmation) return;
+
+    await onSend({ cargoCompany, trackingNumber }, confirmation);
+    onClose();
+  });
 
   async function goBack(): Promise<void> {
-    if (trackingNumber === "" || (await askToConfirm(DROP_NUMBER))) onBack();
+    if (tracking.trim() === "" || (await askToConfirm(DROP_NUMBER))) onClose();
   }
 
   return (
@@ -61,6 +82,7 @@ export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
       <Header title="Send parcel" subtitle={subtitle} onBack={() => void goBack()} />
 
       <Body>
+        <ChangeWarning change={change} />
         <Heading title="Cargo company" />
         <ChipCloud>
           {[...new Set([...companies, OTHER])].map(name => (
@@ -97,8 +119,10 @@ export function SendStep({ subtitle, onSend, onBack }: Props): ReactNode {
         </Card>
       </Body>
 
-      <ActionBar hint={missing ?? "Its headsets will be in transit."}>
-        <Button look="main" label="Mark sent" disabled={missing !== undefined} onPress={send} />
+      <ActionBar
+        hint={obstacle ?? `${countOf(parcel.serials.length, "headset")} will be in transit.`}
+      >
+        <Button look="main" label="Mark sent" disabled={obstacle !== undefined} onPress={send} />
       </ActionBar>
     </Screen>
   );

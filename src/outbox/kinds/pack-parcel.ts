@@ -22,6 +22,7 @@ export function packParcelWork(
   rows: Item[],
   destinationSiteId: string,
   packedAt: string,
+  rest?: PackRequest["rest"],
 ): Work {
   return {
     kind: "pack_parcel",
@@ -31,9 +32,10 @@ export function packParcelWork(
     serials: rows.map(row => row.serial),
     payload: {
       clientId: draft.id,
-      draftId: draft.serverDraftId ?? undefined,
+      draftId: draft.subjectId,
       packedAt,
       destinationSiteId,
+      rest,
       ...parcelContents(rows),
     },
   };

@@ -3,6 +3,7 @@ import {
   parcelAsHolder,
   siteAsHolder,
   type Confirmation,
+  type DeleteParcelRequest,
   type Serial,
   type Site,
 } from "@baton/domain";
@@ -52,7 +53,7 @@ export function sendParcelWork(
     ...stepOn(parcel),
     kind: "send_parcel",
     movesTo: parcelAsHolder(parcel.id, parcel.destination.name),
-    payload: { ...confirmation, ...tracking },
+    payload: { ...confirmation, ...tracking, serials: parcel.serials },
   };
 }
 
@@ -67,7 +68,7 @@ export const sendParcel: KindDefinition<"send_parcel"> = {
     const removed = work.serials.filter(serial => !kept.has(serial));
     const leaveOut = [...(work.payload.leaveOut ?? []), ...removed];
 
-    return { ...work, payload: { ...work.payload, leaveOut } };
+    return { ...work, payload: { ...work.payload, serials: [...kept], leaveOut } };
   },
   closesTask: () => true,
   effect: ({ payload }) => ({
@@ -112,23 +113,30 @@ export const deliverParcel: KindDefinition<"deliver_parcel"> = {
   }),
 };
 
-export function deleteParcelWork(parcel: ShownParcel): Work {
+export function deleteParcelWork(
+  { subjectId, title }: Pick<Work, "subjectId" | "title">,
+  options: Pick<DeleteParcelRequest, "onlyContents"> = {},
+): Work {
   // A draft holds no headsets, so no work on a headset has to wait for its deletion.
   return {
-    ...stepOn(parcel),
     kind: "delete_parcel",
+    subjectId,
+    title,
     serials: [],
-    payload: { clientId: randomUUID() },
+    payload: { clientId: randomUUID(), ...options },
   };
 }
 
 export const deleteParcel: KindDefinition<"delete_parcel"> = {
   ...anyStep,
-  words: { label: "Parcel deleted", icon: "trash-2", tone: "neutral" },
+  words: { label: "Draft deleted", icon: "trash-2", tone: "neutral" },
   path: work => `/parcels/${work.subjectId}/delete`,
   confirmation: () => null,
   rows: () => [],
   withOnlyRows: null,
-  closesTask: () => true,
-  effect: work => ({ deletedParcelId: work.subjectId }),
+  closesTask: ({ payload }) => !payload.onlyContents,
+  effect: ({ payload, subjectId }) =>
+    payload.onlyContents
+      ? { parcelChanges: { serials: [], items: [] } }
+      : { deletedParcelId: subjectId },
 };
