@@ -47,6 +47,12 @@ export function colleague(url, { token, user }) {
     receive: (shipment, serials, more = {}) =>
       confirm(`/shipments/${shipment.id}/confirm`, { items: good(serials), ...more }),
 
+    pack: (serials, to, more = {}) =>
+      post("/parcels", { destinationSiteId: to.id, serials, ...more }),
+
+    markSent: ({ id }, trackingNumber) =>
+      confirm(`/parcels/${id}/sent`, { cargoCompany: "Swift Cargo", trackingNumber }),
+
     give: (serials, to, more = {}) =>
       confirm("/handoffs", {
         direction: "give",

@@ -3,6 +3,7 @@ import { packParcelWork } from "../outbox/kinds/pack-parcel";
 import { confirmationOf } from "../outbox/kinds/table";
 import { rowToItem, type ParcelDraft } from "../storage/draft";
 import { askToConfirm, showQuestion } from "../store/question";
+import { REST_FOLLOWS, THAT_IS_ALL } from "../views/handoff/the-rest";
 import type { FleetView } from "../views/headsets/fleet-view";
 import { comparePlan } from "../views/plans/compare-plan";
 import { describeDifferences } from "../views/plans/plan-words";
@@ -35,10 +36,7 @@ async function askAboutPlan(
   const answer = await showQuestion({
     ...question,
     message: `${differences} If the rest follows, the task stays open for the other ${formatCount(comparison.shortBy)}.`,
-    choices: [
-      { rest: "that_is_all", label: "That is all" } as const,
-      { rest: "follows", label: "The rest follows" } as const,
-    ],
+    choices: [THAT_IS_ALL, REST_FOLLOWS],
   });
   return answer && { rest: answer.choice.rest };
 }

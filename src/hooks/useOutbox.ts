@@ -36,10 +36,26 @@ export function usePendingWork(copyName: CopyName, draftId?: string): Work[] {
   );
 }
 
-/** An item as it was last seen. It leaves the outbox when it is discarded, or soon after it is sent. */
+/** A closing screen says which headsets are elsewhere, so the outbox need not say it again. */
+function useCheckedOnLeaving(clientId: string): void {
+  const { outbox, markChecked } = useWorkspace();
+
+  useEffect(() => {
+    return () => {
+      const item = outbox.find(clientId);
+      if (item && needsChecking(item)) markChecked(clientId).catch(ignore);
+    };
+  }, [outbox, markChecked, clientId]);
+}
+
+/**
+ * A closing screen's item, as it was last seen. It leaves the outbox when it is discarded, or soon
+ * after it is sent.
+ */
 export function useFollowedItem(clientId: string): { item?: OutboxItem; isGone: boolean } {
   const { outbox } = useWorkspace();
   const [seen, setSeen] = useState(() => ({ item: outbox.find(clientId), isGone: false }));
+  useCheckedOnLeaving(clientId);
 
   useEffect(() => {
     function look(): void {
@@ -52,16 +68,4 @@ export function useFollowedItem(clientId: string): { item?: OutboxItem; isGone: 
   }, [outbox, clientId]);
 
   return seen;
-}
-
-/** For a screen that says which of an item's headsets are elsewhere. Leaving it counts as having read that. */
-export function useCheckedOnLeaving(clientId: string): void {
-  const { outbox, markChecked } = useWorkspace();
-
-  useEffect(() => {
-    return () => {
-      const item = outbox.find(clientId);
-      if (item && needsChecking(item)) markChecked(clientId).catch(ignore);
-    };
-  }, [outbox, markChecked, clientId]);
 }

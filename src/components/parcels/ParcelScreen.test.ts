@@ -2,8 +2,9 @@ import { screen } from "@testing-library/react-native";
 import { openAs } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
 import { markSent, packParcel } from "../../../testing/flows";
-import { A, B } from "../../../testing/inputs";
-import { button, eventually, scan, see, tap, type } from "../../../testing/user";
+import { A, B, X } from "../../../testing/inputs";
+import { assignAParcel, expectParcels } from "../../../testing/parcels";
+import { button, eventually, scan, see, seeNo, tap, type } from "../../../testing/user";
 
 let company;
 
@@ -12,15 +13,13 @@ beforeEach(async () => {
   await company.stock([A, B]);
 });
 
-function expectParcels(expected) {
-  return eventually(async () =>
-    expect(await company.keeper.get("/parcels")).toMatchObject({ parcels: expected }),
-  );
-}
-
-async function assignAParcel() {
-  const route = { origin_site_id: company.east.id, destination_site_id: company.west.id };
-  await company.assign(company.keeper, "pack_parcel", await company.insert("parcels", route));
+async function unpackAndScanAgain() {
+  await tap("Unpack");
+  await see("Unpack this parcel?");
+  await tap("Unpack");
+  await tap("Scan headsets");
+  await see("Mark packed");
+  await see(A);
 }
 
 it("packs, sends and delivers a parcel to a borrower, all without signal", async () => {
@@ -35,12 +34,12 @@ it("packs, sends and delivers a parcel to a borrower, all without signal", async
   await see("Offline · 3 queued items");
   phone.setSignal(true);
 
-  await expectParcels([{ status: "delivered" }]);
+  await expectParcels(company, [{ status: "delivered" }]);
   expect((await company.headsets())[0]).toMatchObject({ status: "at_borrower" });
 });
 
 it("packs from a task, which closes when the parcel is sent", async () => {
-  await assignAParcel();
+  await assignAParcel(company);
   const phone = await openAs(company, company.keeper);
 
   await tap("To West Depot");
@@ -48,7 +47,7 @@ it("packs from a task, which closes when the parcel is sent", async () => {
   await tap("Mark packed");
   await markSent();
 
-  await expectParcels([{ status: "sent" }]);
+  await expectParcels(company, [{ status: "sent" }]);
   expect(await company.keeper.tasks()).toEqual([]);
 });
 
@@ -56,14 +55,11 @@ it("repacks an unpacked parcel, starting from what was in it", async () => {
   const phone = await openAs(company, company.keeper);
   await packParcel(phone, [A]);
 
-  await tap("Unpack");
-  await see("Unpack this parcel?");
-  await tap("Unpack");
-  await tap("Scan headsets");
+  await unpackAndScanAgain();
   await scan(phone, B);
   await tap("Mark packed");
 
-  await expectParcels([{ status: "packed", serials: [A, B] }]);
+  await expectParcels(company, [{ status: "packed", serials: [A, B] }]);
 });
 
 it("refuses at scan time a headset that is packed in another parcel", async () => {
@@ -89,7 +85,7 @@ it("says that a tracking number is too short", async () => {
 });
 
 it("deletes a draft", async () => {
-  await assignAParcel();
+  await assignAParcel(company);
   await openAs(company, company.keeper);
   await tap("Parcels");
   await see("Draft");
@@ -98,7 +94,7 @@ it("deletes a draft", async () => {
   await tap("Delete draft");
   await tap("Delete");
 
-  await expectParcels([]);
+  await expectParcels(company, []);
 });
 
 it("locks the tracking number while Mark sent waits for a fix", async () => {
@@ -107,16 +103,93 @@ it("locks the tracking number while Mark sent waits for a fix", async () => {
 
   await markSent();
 
-  expect(screen.getByLabelText("Tracking number")).toBeDisabled();
+  await eventually(() => expect(screen.getByLabelText("Tracking number")).toBeDisabled());
 });
 
 it("sends the rest of a parcel when one headset was retired after packing", async () => {
   await packParcel(await openAs(company, company.keeper), [A, B]);
-  await expectParcels([{ status: "packed" }]);
+  await expectParcels(company, [{ status: "packed" }]);
   await company.manager.writeOff(A);
 
   await markSent();
   await tap("Remove 1 and resend");
 
-  await expectParcels([{ status: "sent", serials: [B], trackingNumber: "TRK12345" }]);
+  await expectParcels(company, [{ status: "sent", serials: [B], trackingNumber: "TRK12345" }]);
+});
+
+it("sends the corrected serial when a refused packing is edited under its Mark sent", async () => {
+  const phone = await openAs(company, company.keeper);
+  phone.setSignal(false);
+  await packParcel(phone, [A, X]);
+  await markSent();
+  await see("Offline · 2 queued items");
+  phone.setSignal(true);
+
+  await tap("Edit");
+  await tap(`Remove ${X}`);
+  await scan(phone, B);
+  await tap("Mark packed");
+
+  await expectParcels(company, [{ status: "sent", serials: [A, B], trackingNumber: "TRK12345" }]);
+});
+
+it("deletes an unpacked parcel with its draft", async () => {
+  await packParcel(await openAs(company, company.keeper), [A]);
+  await unpackAndScanAgain();
+
+  await tap("Discard draft");
+  await tap("Discard");
+
+  await expectParcels(company, []);
+});
+
+it("empties a task's unpacked parcel with its draft, and keeps the task", async () => {
+  await assignAParcel(company, { serials: [A] });
+  await openAs(company, company.keeper);
+  await tap("To West Depot");
+  await see(A);
+
+  await tap("Discard draft");
+  await tap("Discard");
+
+  await expectParcels(company, [{ serials: [], plan: { loan: null } }]);
+});
+
+it("doesn't bring back the last row that was removed from an unpacked parcel", async () => {
+  await assignAParcel(company, { serials: [A] });
+  const phone = await openAs(company, company.keeper);
+  await tap("To West Depot");
+  await tap(`Remove ${A}`);
+  await see("Scan at least one headset.");
+  await tap("Back");
+
+  await tap("To West Depot");
+  await scan(phone, B);
+  await tap("Mark packed");
+
+  await expectParcels(company, [{ status: "packed", serials: [B] }]);
+});
+
+it("asks about a tracking number that a parcel under way has", async () => {
+  await company.keeper.markSent(await company.keeper.pack([B], company.clinic), "trk 12345");
+  await packParcel(await openAs(company, company.keeper), [A]);
+
+  await markSent();
+  await see("Another parcel has this tracking number");
+  await tap("Use it for both");
+
+  await expectParcels(company, [{ status: "sent" }, { status: "sent" }]);
+});
+
+it("finds a parcel by its tracking number", async () => {
+  await company.keeper.markSent(await company.keeper.pack([A], company.clinic), "SC-1111");
+  await company.keeper.markSent(await company.keeper.pack([B], company.west), "SC-2222");
+  await openAs(company, company.keeper);
+  await tap("Parcels");
+  await see("SC-1111");
+
+  await type("Tracking number or destination", "sc22");
+
+  await seeNo("SC-1111");
+  await see("SC-2222");
 });

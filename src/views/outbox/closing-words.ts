@@ -1,8 +1,9 @@
-import { countOf, nameSerials } from "@baton/domain";
+import { countOf } from "@baton/domain";
 import type { OutboxItem } from "../../outbox/item";
 import type { IconName } from "../../theme/labels";
 import type { Tone } from "../../theme/palette";
 import { whatTheServerHas } from "./discard-words";
+import { describeHolders, WHY_ELSEWHERE } from "./elsewhere-words";
 
 type ClosingWords = { icon: IconName; tone: Tone; title: string; message: string };
 
@@ -11,20 +12,11 @@ function sentWords({ leftElsewhere = [] }: OutboxItem): ClosingWords {
     return { icon: "check", tone: "good", title: "Sent", message: "The server has it." };
   }
 
-  const holderNames = new Set(leftElsewhere.map(each => each.holderName));
-  const holdings = [...holderNames].map(name => {
-    const held = leftElsewhere.filter(each => each.holderName === name);
-    return `Held by ${name}: ${nameSerials(held.map(each => each.serial))}.`;
-  });
-
   return {
     icon: "alert-triangle",
     tone: "warning",
     title: `Sent, with ${countOf(leftElsewhere.length, "headset")} recorded elsewhere`,
-    message: [
-      ...holdings,
-      "Another record decides that. If it is wrong, tell a device manager.",
-    ].join("\n\n"),
+    message: [...describeHolders(leftElsewhere), WHY_ELSEWHERE].join("\n\n"),
   };
 }
 
