@@ -1,11 +1,9 @@
 import type { TasksReply } from "@baton/domain";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useAttention } from "../../hooks/useAttention";
 import { useCountSources } from "../../hooks/useCounts";
 import { useRunningLoans } from "../../hooks/useRunningLoans";
 import { attentionLines } from "../../views/attention/attention-lines";
-import { Button, Buttons } from "../ui/Button";
 import { Callout } from "../ui/Callout";
 import { Card } from "../ui/Card";
 import { Heading } from "../ui/Heading";
@@ -34,15 +32,6 @@ export function NeedsAttention({ flagged }: Pick<TasksReply, "flagged">): ReactN
           ))}
         </Card>
       )}
-
-      <Buttons>
-        <Button
-          small
-          icon="users"
-          label="Colleagues' tasks"
-          onPress={() => router.navigate("/open-tasks")}
-        />
-      </Buttons>
     </>
   );
 }

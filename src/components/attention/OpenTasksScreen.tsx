@@ -22,7 +22,7 @@ export function OpenTasksScreen(props: { concern?: Concern }): ReactNode {
 
   return (
     <Screen>
-      <Header title="Colleagues' tasks" />
+      <Header title="Team's tasks" />
 
       <ChipLine>
         <Chip label="All" selected={!concern} onPress={() => setConcern(undefined)} />

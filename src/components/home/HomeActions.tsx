@@ -49,12 +49,7 @@ export function HomeActions({ pressing }: { pressing: HomeRow | undefined }): Re
           />
         )}
         {role === "manager" && (
-          <Button
-            small
-            icon="edit"
-            label="New notice"
-            onPress={() => router.navigate("/compose")}
-          />
+          <Button small icon="calendar" label="Loans" onPress={() => router.navigate("/loans")} />
         )}
         {role !== "keeper" && (
           <Button

@@ -25,7 +25,7 @@ import { Panel } from "../ui/Panel";
 import { Screen } from "../ui/Screen";
 import { HeldCard } from "./HeldCard";
 import { HomeActions } from "./HomeActions";
-import { FlaggedCard } from "./HomeCards";
+import { ManagerFooter } from "./ManagerFooter";
 import { LaterFold } from "./LaterFold";
 import { NoTasks } from "./NoTasks";
 import { TaskRow } from "./TaskRow";
@@ -128,10 +128,9 @@ export function HomeScreen(): ReactNode {
               />
             )}
             {next && <HeldCard />}
-            {query.data ? (
-              <FlaggedCard flagged={query.data.flagged} />
-            ) : (
-              <NotLoaded query={query} />
+            {!query.data && <NotLoaded query={query} />}
+            {query.data && user.role === "manager" && (
+              <ManagerFooter flagged={query.data.flagged} />
             )}
           </>
         }

@@ -62,6 +62,9 @@ function Screens(): ReactNode {
         <Stack.Protected guard={role === "manager"}>
           <Stack.Screen name="shipment-damage/[id]" />
           <Stack.Screen name="flags" />
+          <Stack.Screen name="attention/[list]" />
+          <Stack.Screen name="open-tasks/index" />
+          <Stack.Screen name="open-tasks/[id]" />
           <Stack.Screen name="correct" />
           <Stack.Screen name="compose" />
           <Stack.Screen name="loans/index" />

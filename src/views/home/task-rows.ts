@@ -174,7 +174,7 @@ export function blockedRow(row: HomeRow, obstacle: string, draftId?: string): Ho
     ...row,
     state: "blocked",
     tile: { icon: "slash", tone: "neutral" },
-    remark: { label: `${obstacle} Ask operations to change the task.`, tone: "warning" },
+    remark: { label: `${obstacle} Ask a manager to change the task.`, tone: "warning" },
     looseDraftId: draftId,
   };
 }
