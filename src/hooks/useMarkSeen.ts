@@ -1,6 +1,5 @@
 import { flagsQuery, markSeen, markUnseen } from "../api/flags";
 import { recordQuery } from "../api/records";
-import { showUndoable } from "../store/toast";
 import { useWorkspace } from "./useWorkspace";
 
 type Marking = Record<"see" | "undo", (moveId: string) => Promise<void>>;
@@ -22,7 +21,6 @@ export function useMarkSeen(): Marking {
 
   async function see(moveId: string): Promise<void> {
     await markSeen(api, moveId);
-    showUndoable("Marked seen", () => undo(moveId));
     await reload(moveId);
   }
 

@@ -2,7 +2,7 @@ import { AccessibilityInfo } from "react-native";
 import { createStore } from "zustand/vanilla";
 import { messageOf } from "../lib/errors";
 
-type Toast = { message: string; tone: "good" | "danger"; undo?: () => Promise<void> };
+type Toast = { message: string; tone: "good" | "danger" };
 
 export const toasts = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
 
@@ -13,10 +13,6 @@ function show(toast: Toast): void {
 
 export function showSuccess(message: string): void {
   show({ message, tone: "good" });
-}
-
-export function showUndoable(message: string, undo: () => Promise<void>): void {
-  show({ message, tone: "good", undo: () => undo().then(hideToast) });
 }
 
 export function showFailure(error: unknown): void {

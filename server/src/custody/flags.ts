@@ -11,7 +11,11 @@ const FLAGS_OF_ONE_HEADSET: Flag[] = ["override", "holder_mismatch", "retired_bu
 type FlaggedEvent = Pick<EventRow, "serial" | "override" | "holderMismatch" | "wasRetired">;
 
 /** The flags that are about this headset alone. */
-export function ownFlagsOf({ override, holderMismatch, wasRetired }: FlaggedEvent): Flag[] {
+export function ownFlagsOf({
+  override,
+  holderMismatch,
+  wasRetired,
+}: Omit<FlaggedEvent, "serial">): Flag[] {
   const flags: Flag[] = [];
 
   if (override) flags.push("override");

@@ -3,37 +3,27 @@ import { describeMove, idsNamedBy } from "../custody/describe-move";
 import { ownFlagsOf } from "../custody/flags";
 import { sidesOf } from "../custody/move";
 import { describeReports } from "../damage/list-reports";
-import type { EventRow, MoveRow } from "../db/schema";
+import type { EventGroup } from "../db/queries/event-groups";
+import type { MoveRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { findDisputes } from "../flags/disputes";
-import { distinct, groupBy, serialsOf } from "../lib/lists";
+import { distinct } from "../lib/lists";
 import { notFound } from "../lib/refusal";
 
-async function groupHeadsets(db: Reader, events: EventRow[]): Promise<RecordDetail["groups"]> {
-  const headsets = await db.headsets.pick(["serial", "model"], { serial: serialsOf(events) });
-  const models = new Map(headsets.map(({ serial, model }) => [serial, model]));
-  const groups = groupBy(events, ({ serial, condition, fromCarton }) =>
-    JSON.stringify([models.get(serial), condition, fromCarton]),
-  );
-
-  return [...groups.values()].map(alike => {
-    const [{ serial, condition, fromCarton }] = alike;
-    return { model: models.get(serial) ?? null, condition, fromCarton, serials: serialsOf(alike) };
-  });
-}
-
-async function findReports(db: Reader, events: EventRow[]): Promise<Report[]> {
-  const ids = distinct(events.map(event => event.damageReportId));
+async function findReports(db: Reader, groups: EventGroup[]): Promise<Report[]> {
+  const ids = distinct(groups.map(group => group.damageReportId));
   return describeReports(db, await db.damageReports.find({ id: ids }, { by: ["serial"] }));
 }
 
 async function findAllDisputes(
   db: Reader,
   move: MoveRow,
-  events: EventRow[],
+  groups: EventGroup[],
 ): Promise<RecordDetail["disputes"]> {
-  const flaggedSerials = serialsOf(events.filter(event => ownFlagsOf(event).length > 0));
+  const flaggedSerials = groups.flatMap(group =>
+    ownFlagsOf(group).length > 0 ? group.serials : [],
+  );
   const disputes = await findDisputes(db, [{ ...move, flaggedSerials }]);
 
   return disputes.get(move.id) ?? [];
@@ -55,7 +45,8 @@ export async function readRecord(db: Reader, id: string): Promise<RecordDetail> 
 
   const { from, to } = sidesOf(move);
   const { headsetCount, shipmentId, awaitsManager, seenBy, seenAt } = move;
-  const events = await db.custodyEvents.find({ moveNumber: move.number }, { by: ["serial"] });
+  const groups = await db.findEventGroups(move.number);
+  const struckGroups = move.struckAt ? [] : groups.filter(group => group.struck);
   const names = await lookUpNames(db, [...idsNamedBy(move), seenBy]);
   const signature = await db.signatures.first({ moveId: id });
 
@@ -69,9 +60,9 @@ export async function readRecord(db: Reader, id: string): Promise<RecordDetail> 
     awaitsManager,
     seen: seenBy && seenAt ? { at: seenAt, byName: names.person(seenBy) } : null,
     signature: signature?.strokes ?? null,
-    groups: await groupHeadsets(db, events),
-    disputes: await findAllDisputes(db, move, events),
-    reports: await findReports(db, events),
-    struckSerials: move.struckAt ? [] : serialsOf(events.filter(event => event.struck)),
+    groups,
+    disputes: await findAllDisputes(db, move, groups),
+    reports: await findReports(db, groups),
+    struckSerials: struckGroups.flatMap(group => group.serials),
   };
 }

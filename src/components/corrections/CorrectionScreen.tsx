@@ -23,7 +23,10 @@ export function CorrectionScreen(): ReactNode {
   const [kind, setKind] = useState(givenKind);
   const [newHolder, setNewHolder] = useState<NewHolder | null>(null);
   const [reason, setReason] = useState("");
-  const neverMoved = useQuery(neverMovedQuery(api, chosen));
+  const neverMoved = useQuery({
+    ...neverMovedQuery(api, chosen),
+    enabled: givenKind === null || givenKind === "not_a_headset",
+  });
 
   const finish = useExitQuestion(reason.trim() !== "", () =>
     askToConfirm({ title: "Discard this correction?", label: "Discard", isDestructive: true }),

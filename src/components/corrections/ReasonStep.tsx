@@ -7,6 +7,8 @@ import {
   consequenceOf,
   correctionWords,
 } from "../../views/corrections/correction-words";
+import { whyRetired } from "../../views/headsets/headset-now";
+import { joinDetails } from "../../views/wording";
 import { HeadsetRow } from "../headsets/HeadsetRow";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
@@ -38,6 +40,15 @@ export function ReasonStep(props: Props): ReactNode {
   const obstacle =
     serials.length === 0 ? "There is nothing to change." : inputError(reasonSchema, reason);
 
+  function whereItIs(serial: Serial): string {
+    const headset = fleet.find(serial);
+    return joinDetails(
+      headset?.holder.name,
+      fleet.isMissing(serial) && "Missing",
+      whyRetired(headset),
+    );
+  }
+
   return (
     <Screen>
       <Header title={words.label} subtitle={chosenTitle(chosen)} onBack={onBack} />
@@ -66,7 +77,7 @@ export function ReasonStep(props: Props): ReactNode {
         sections={[countedSection("Headsets", serials)]}
         keyOf={serial => serial}
         renderRow={serial => (
-          <HeadsetRow serial={serial} detail={fleet.find(serial)?.holder.name} onPress={null} />
+          <HeadsetRow serial={serial} detail={whereItIs(serial)} onPress={null} />
         )}
       />
 

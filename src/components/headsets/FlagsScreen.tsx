@@ -1,11 +1,12 @@
 import type { FlaggedRecord } from "@baton/domain";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { flagsQuery } from "../../api/flags";
 import { useMarkSeen } from "../../hooks/useMarkSeen";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { disputeNotes } from "../../views/records/record-words";
+import { disputeNotes, recordTitle } from "../../views/records/record-words";
 import { formatFlags } from "../../views/wording";
 import { RecordRow } from "../records/RecordRow";
+import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
@@ -14,14 +15,17 @@ import { Screen } from "../ui/Screen";
 
 export function FlagsScreen(): ReactNode {
   const { api } = useWorkspace();
-  const { see } = useMarkSeen();
+  const { see, undo } = useMarkSeen();
+  const [lastSeen, setLastSeen] = useState<FlaggedRecord | null>(null);
 
   function flaggedRow(record: FlaggedRecord): ReactNode {
+    const markSeen = (): Promise<void> => see(record.id).then(() => setLastSeen(record));
+
     return (
       <RecordRow
         record={record}
         notes={[{ label: formatFlags(record.flags), tone: "warning" }, ...disputeNotes(record)]}
-        buttons={<Button small icon="check" label="Mark seen" onPress={() => see(record.id)} />}
+        buttons={<Button small icon="check" label="Mark seen" onPress={markSeen} />}
       />
     );
   }
@@ -43,6 +47,16 @@ export function FlagsScreen(): ReactNode {
           />
         }
       />
+
+      {lastSeen && (
+        <ActionBar hint={`Marked seen: ${recordTitle(lastSeen)}`}>
+          <Button
+            icon="corner-up-left"
+            label="Undo"
+            onPress={() => undo(lastSeen.id).then(() => setLastSeen(null))}
+          />
+        </ActionBar>
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { openAs } from "../../../testing/app";
+import { launch, openAs, phoneOf } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
 import { takePhoto } from "../../../testing/flows";
 import { A, X } from "../../../testing/inputs";
@@ -61,4 +61,24 @@ it("reports damage from the headset's page", async () => {
   await tap("Save");
 
   await see("Damage reported");
+});
+
+it("gives as the last place the site where the fix was, with the point", async () => {
+  await company.keeper.give([A], company.clinic, { lat: 51.5, lng: 4.5 });
+
+  launch(await phoneOf(company, company.carrier), `/headset/${A}`);
+
+  await see("East Depot 51.5000, 4.5000");
+});
+
+it("leads from a history line to its record, and from there to a party's records", async () => {
+  launch(await phoneOf(company, company.carrier), `/headset/${X}`);
+
+  await tap("East Depot to Canal Clinic");
+  await see("Dana Reyes");
+  await seeNo("Strike");
+  await tap("From");
+  await tap("Records");
+
+  await see("CN-0 to East Depot");
 });

@@ -36,6 +36,9 @@ const MISSING = "It is marked missing, and left out of stock figures.";
 const FOUND =
   "You have found a missing headset. Nothing is recorded yet: the mark stays until it is handed over, packed or counted, or a manager sets its holder.";
 
+const FOUND_LOST =
+  "You have found a headset that was written off as lost. It stays retired until a manager sets its holder.";
+
 export function HeadsetScreen({ serial, shipmentId, wasScanned }: Props): ReactNode {
   const isManager = useUser().role === "manager";
   const query = useQuery(headsetQuery(useWorkspace().api, serial));
@@ -55,6 +58,7 @@ export function HeadsetScreen({ serial, shipmentId, wasScanned }: Props): ReactN
   if (!now) return <NotLoadedScreen title={serial} query={query} />;
 
   const isInUse = now.status !== "retired";
+  const isLost = !isInUse && known?.retiredReason === "lost";
 
   return (
     <Screen>
@@ -73,6 +77,7 @@ export function HeadsetScreen({ serial, shipmentId, wasScanned }: Props): ReactN
               <Callout tone="info" message="Its last move is not in the history below yet." />
             )}
             {now.missingSince && <Callout tone="warning" message={wasScanned ? FOUND : MISSING} />}
+            {wasScanned && isLost && <Callout tone="warning" message={FOUND_LOST} />}
             {fleet.hasOpenReport(serial) && (
               <Callout tone="danger" message="It has an open damage report." />
             )}

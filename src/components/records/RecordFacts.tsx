@@ -1,7 +1,10 @@
 import { formatCount, type RecordDetail } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { useUser } from "../../hooks/useWorkspace";
+import { countLink } from "../../views/counts/count-links";
+import { formatDayAndTime } from "../../views/dates";
 import { holderLink } from "../../views/fleet/fleet-links";
 import { placeWords } from "../../views/records/record-words";
 import { joinDetails } from "../../views/wording";
@@ -13,18 +16,9 @@ import { Quote } from "../ui/Quote";
 /** A record's parties, who recorded and accepted it, where, and why. */
 export function RecordFacts({ record }: { record: RecordDetail }): ReactNode {
   const user = useUser();
-  const {
-    kind,
-    from,
-    to,
-    fromName,
-    shipmentId,
-    performedByName,
-    acceptedBy,
-    signature,
-    reason,
-    loan,
-  } = record;
+  const today = useLocalDay();
+  const { from, to, fromName, performedByName, acceptedBy, signature, reason, strike } = record;
+  const { shipmentId, countId, loan } = record;
 
   const seesShipment = user.role === "manager" || (user.role === "keeper" && user.siteId === to.id);
   const showsPlace = record.lat !== null || record.flags.includes("no_location");
@@ -39,6 +33,13 @@ export function RecordFacts({ record }: { record: RecordDetail }): ReactNode {
           onPress={seesShipment ? () => router.push(`/shipment/${shipmentId}`) : undefined}
         />
       ) : null}
+      {countId && (
+        <Detail
+          label="Stock count"
+          value="See the result"
+          onPress={() => router.push(countLink(countId))}
+        />
+      )}
       {from && (
         <Detail label="From" value={from.name} onPress={() => router.push(holderLink(from))} />
       )}
@@ -59,6 +60,7 @@ export function RecordFacts({ record }: { record: RecordDetail }): ReactNode {
           onPress={user.role === "manager" ? () => router.push(`/loans/${loan.id}`) : undefined}
         />
       )}
+      {strike && <Detail label="Struck" value={formatDayAndTime(strike.at, today)} />}
       {acceptedBy ? <Detail label="Accepted by" value={acceptedBy} /> : null}
       {signature && <SignatureDrawing strokes={signature} label={`Signature of ${acceptedBy}`} />}
     </Card>

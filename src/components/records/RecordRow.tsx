@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import type { StatusLabel } from "../../theme/labels";
+import { countLink } from "../../views/counts/count-links";
 import { formatDayAndTime } from "../../views/dates";
 import { recordLink } from "../../views/records/record-link";
 import { recordTitle } from "../../views/records/record-words";
@@ -25,6 +26,10 @@ export function RecordRow({ record, notes = [], pill, buttons }: Props): ReactNo
   const words = moveWords[record.kind];
   const isStruck = "struck" in record ? record.struck : record.strike !== null;
 
+  // A count's own page says more than any of its records, except about their flags.
+  const { id, countId, flags } = record;
+  const link = countId && flags.length === 0 ? countLink(countId) : recordLink(id);
+
   return (
     <Row
       lead={<Tile icon={words.icon} tone={isStruck ? "neutral" : words.tone} />}
@@ -38,7 +43,7 @@ export function RecordRow({ record, notes = [], pill, buttons }: Props): ReactNo
       pill={pill}
       chevron={!pill}
       buttons={buttons}
-      onPress={() => router.push(recordLink(record.id))}
+      onPress={() => router.push(link)}
     >
       {notes.map(({ label, tone }) => (
         <Text key={label} variant="strongLabel" ink={tone} numberOfLines={4}>

@@ -11,7 +11,7 @@ import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { formatDayAndTime } from "../../views/dates";
 import { conditionTotals, isWhollyStruck, recordLines } from "../../views/records/record-lines";
 import { recordTitle, strikeNote } from "../../views/records/record-words";
-import { joinDetails, moveWords } from "../../views/wording";
+import { moveWords } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
@@ -44,7 +44,6 @@ function RecordPage({ record, query }: Props): ReactNode {
 
   const isHandoff = record.kind === "handoff";
   const isStruck = isWhollyStruck(record);
-  const struckAt = record.strike && formatDayAndTime(record.strike.at, today);
 
   return (
     <Screen>
@@ -60,9 +59,7 @@ function RecordPage({ record, query }: Props): ReactNode {
       <CardList
         above={
           <>
-            {isStruck && (
-              <Callout tone="danger" message={joinDetails(strikeNote(record).label, struckAt)} />
-            )}
+            {isStruck && <Callout tone="danger" message={strikeNote(record).label} />}
             <Panel
               caption={recordTitle(record)}
               count={record.headsetCount}

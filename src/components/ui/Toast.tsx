@@ -5,12 +5,11 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { useStore } from "zustand";
 import { hideToast, toasts } from "../../store/toast";
 import { fixed, GUTTER, radius, space, themedStyles } from "../../theme/theme";
-import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
 
-const SHOWN_FOR_MS = { good: 2_500, danger: 8_000, undoable: 8_000 };
+const SHOWN_FOR_MS = { good: 2_500, danger: 8_000 };
 
 /** Takes no room, and floats over what follows it. Placed after a header, it never covers that. */
 export function Toast(): ReactNode {
@@ -21,7 +20,7 @@ export function Toast(): ReactNode {
   useEffect(() => {
     if (!toast) return;
 
-    const timer = setTimeout(hideToast, SHOWN_FOR_MS[toast.undo ? "undoable" : toast.tone]);
+    const timer = setTimeout(hideToast, SHOWN_FOR_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -29,14 +28,13 @@ export function Toast(): ReactNode {
 
   return (
     <View style={styles.anchor}>
-      <Animated.View entering={FadeIn.duration(200)} style={[styles.toast, styles[toast.tone]]}>
-        <Tap onPress={hideToast} role="alert" style={styles.words}>
+      <Animated.View entering={FadeIn.duration(200)} style={styles.layer}>
+        <Tap onPress={hideToast} role="alert" style={[styles.toast, styles[toast.tone]]}>
           <Icon name={toast.tone === "good" ? "check-circle" : "alert-circle"} ink={toast.tone} />
           <Text variant="rowTitle" style={styles.message}>
             {toast.message}
           </Text>
         </Tap>
-        {toast.undo && <Button look="link" label="Undo" onPress={toast.undo} />}
       </Animated.View>
     </View>
   );
@@ -44,21 +42,12 @@ export function Toast(): ReactNode {
 
 const useStyles = themedStyles(palette => ({
   anchor: { zIndex: 1 },
-  words: {
-    flex: 1,
+  layer: { position: "absolute", top: 0, left: GUTTER, right: GUTTER },
+  toast: {
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,
-    paddingVertical: space.lg,
-  },
-  toast: {
-    position: "absolute",
-    top: 0,
-    left: GUTTER,
-    right: GUTTER,
-    flexDirection: "row",
-    alignItems: "center",
-    paddingHorizontal: space.lg,
+    padding: space.lg,
     borderWidth: 1,
     borderRadius: radius.button,
     backgroundColor: palette.card,

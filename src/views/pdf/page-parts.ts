@@ -16,7 +16,7 @@ const STYLE = `
   p { margin: 2px 0; white-space: pre-wrap; overflow-wrap: anywhere; }
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 5px 10px 5px 0; border-bottom: 1px solid ${light.divider}; text-align: left; }
-  td { max-width: 220px; vertical-align: top; overflow-wrap: break-word; }
+  td { max-width: 220px; vertical-align: top; white-space: pre-wrap; overflow-wrap: break-word; }
   th { color: ${light.neutral}; }
   tr, section { break-inside: avoid; }
   section { margin-bottom: 14px; }

@@ -17,7 +17,7 @@ it("names a parcel's destination once", () => {
 });
 
 it("shows the point whether or not it is at a site", () => {
-  expect(placeWords("East Depot", FIX)).toBe("East Depot · 52.0116, 4.3571 ±12 m");
+  expect(placeWords("East Depot", FIX)).toBe("East Depot\n52.0116, 4.3571 ±12 m");
   expect(placeWords(null, FIX)).toBe("52.0116, 4.3571 ±12 m");
 });
 

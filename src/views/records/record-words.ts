@@ -34,9 +34,9 @@ export function recordTitle({ kind, fromName, toName }: MoveSummary): string {
   }
 }
 
-/** The point, with the site's name only if the point is there. */
+/** The point, under the site's name only if the point is there. */
 export function placeWords(siteName: string | null, place: Place): string {
-  return joinDetails(siteName, formatPlace(place));
+  return siteName ? `${siteName}\n${formatPlace(place)}` : formatPlace(place);
 }
 
 const passedOverWords: Partial<Record<MoveKind, string>> = {

@@ -1,5 +1,6 @@
 import type { ReadQueries, WriteQueries } from "../../../../server/src/db/queries";
 import type { ReadOnlyTables, Tables } from "../../../../server/src/db/tables";
+import { eventGroupQueries } from "./event-groups";
 import { fingerprintQueries } from "./fingerprints";
 import { fleetQueries } from "./fleet";
 import { historyQueries } from "./headset-history";
@@ -13,6 +14,7 @@ import { userQueries } from "./users";
 
 export function readQueries(db: ReadOnlyTables): ReadQueries {
   return {
+    ...eventGroupQueries(db),
     ...fingerprintQueries(db),
     ...fleetQueries(db),
     ...historyQueries(db),

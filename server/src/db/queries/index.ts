@@ -1,4 +1,5 @@
 import type { Database } from "../postgres-table";
+import { type EventGroupQueries, eventGroupQueries } from "./event-groups";
 import { type FingerprintQueries, fingerprintQueries } from "./fingerprints";
 import { type FleetQueries, fleetQueries } from "./fleet";
 import { type HistoryQueries, historyQueries } from "./headset-history";
@@ -12,7 +13,8 @@ import { type SearchQueries, searchQueries } from "./search";
 import { type UserQueries, userQueries } from "./users";
 
 /** The reads that need a join or a total, which a table's plain reads can't do. */
-export type ReadQueries = FingerprintQueries &
+export type ReadQueries = EventGroupQueries &
+  FingerprintQueries &
   FleetQueries &
   HistoryQueries &
   LoanQueries &
@@ -27,6 +29,7 @@ export type WriteQueries = HeadsetWrites & Locks;
 
 export function readQueries(db: Database): ReadQueries {
   return {
+    ...eventGroupQueries(db),
     ...fingerprintQueries(db),
     ...fleetQueries(db),
     ...historyQueries(db),
