@@ -7,23 +7,25 @@ import { requireOpenTask, type TaskWithWork } from "./find-task";
 
 type Side = keyof PlannedParties;
 
+const SIDES: Side[] = ["giver", "receiver"];
+
 /** The side of a planned handoff that this person would take over along with the task, if any. */
 export function sideTakenOver(person: User, { task, work }: TaskWithWork): Side | undefined {
   const { handoff } = work;
   if (handoff?.draft.status !== "draft" || person.role !== "carrier") return undefined;
   if ([handoff.draft.fromId, handoff.draft.toId].includes(person.id)) return undefined;
 
-  // A side that names a keeper is their warehouse, which stays unless the other side is that too.
-  const sidesAreAlike = isSameHolder(handoff.giver.holder, handoff.receiver.holder);
-  const isAssignees = ({ counterpart, holder }: PlannedParty): boolean =>
-    counterpart.id === task.assigneeId && (holder.type === "staff" || sidesAreAlike);
-
   // A keeper's task to give to a carrier who has left needs another carrier too.
   const { giver, receiver } = handoff;
   const isPickup = stopKindOf(giver.holder.kind, receiver.holder.kind) === "pickup";
   if (isPickup && receiver.isDeactivated) return "receiver";
 
-  return (["giver", "receiver"] as const).find(side => isAssignees(handoff[side]));
+  const side = SIDES.find(each => handoff[each].counterpart.id === task.assigneeId);
+  if (!side || handoff[side].holder.type === "staff") return side;
+
+  // A side that names a keeper is their warehouse and stays, unless it was planned for a carrier.
+  const wasCarrier = Boolean(work.loanId) || isSameHolder(giver.holder, receiver.holder);
+  return wasCarrier ? side : undefined;
 }
 
 function asParty(carrier: User): PlannedParty {

@@ -1,4 +1,4 @@
-import { limits, timeSchema, typedText } from "@baton/domain";
+import { daySchema, limits, timeSchema, typedText } from "@baton/domain";
 import { InvalidArgumentError } from "commander";
 import { z } from "zod";
 
@@ -17,4 +17,17 @@ export function parseDueDate(text: string): Date {
   if (timeSchema.safeParse(text).success) return new Date(text);
 
   throw new InvalidArgumentError("Give a real date as year-month-day, such as 2027-03-15.");
+}
+
+/** Gives the month's first day, in local time. */
+export function parseMonth(text: string): Date {
+  if (daySchema.safeParse(`${text}-01`).success) return new Date(`${text}-01T12:00`);
+
+  throw new InvalidArgumentError("Give a real month as year-month, such as 2027-03.");
+}
+
+export function parseWorkbookName(text: string): string {
+  if (/\.xlsx$/i.test(text)) return text;
+
+  throw new InvalidArgumentError("Give a name that ends in .xlsx.");
 }

@@ -1,5 +1,8 @@
 import { execFile } from "node:child_process";
+import { readFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";
+import { readXlsx } from "hucre";
 import { expect, it } from "vitest";
 import { A, B } from "../../testing/inputs";
 import { onPostgres } from "../../testing/stores";
@@ -54,5 +57,31 @@ onPostgres(() => {
       err: `${A} is listed twice, in row 1 and row 3.\nNothing was imported.\n`,
     });
     expect(await sql("select from headsets")).toEqual([]);
+  });
+
+  it("exports a month as the local calendar has it", async ({
+    databaseUrl,
+    operations,
+    warehouse,
+    keeper,
+  }) => {
+    const file = join(dirname(csv(A)), "finance.xlsx");
+    const shipment = await operations.expectShipment(warehouse, [A]);
+    await keeper.confirm(shipment, [A], { confirmedAt: "2025-04-01T03:30:00.000Z" });
+
+    await ops(databaseUrl, "export", file, "--month", "2025-03");
+
+    const { sheets } = await readXlsx(await readFile(file));
+    const [, [when, serial]] = sheets.find(sheet => sheet.name === "Moves").rows;
+    expect([when, serial]).toEqual([new Date("2025-03-31T22:30Z"), A]);
+  });
+
+  it.for([
+    [["finance.xlsx", "--month=2027-13"], "Give a real month as year-month"],
+    [["finance.csv"], "Give a name that ends in .xlsx."],
+  ])("refuses to export %j", async ([words, message], { databaseUrl }) => {
+    const result = await ops(databaseUrl, "export", ...words);
+
+    expect(result).toMatchObject({ status: 1, err: expect.stringContaining(message) });
   });
 });

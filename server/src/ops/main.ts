@@ -3,7 +3,9 @@ import { config } from "dotenv";
 import { DrizzleQueryError } from "drizzle-orm";
 import { migrateDatabase } from "../db/migrate";
 import { readDatabaseUrl } from "../settings";
-import { parseDueDate, parseReference } from "./arguments";
+import { parseDueDate, parseMonth, parseReference, parseWorkbookName } from "./arguments";
+import { exportWorkbook } from "./export/export-workbook";
+import { monthOf } from "./export/month";
 import { importHeadsets, type HeadsetsOptions } from "./import-headsets";
 import { importShipment, type ShipmentOptions } from "./import-shipment";
 import { recheck } from "./recheck";
@@ -67,6 +69,19 @@ program
   .option("--dry-run", "show what would happen, and save nothing")
   .action(async (options: CommandOptions) => {
     const lines = await withStore(readDatabaseUrl(process.env), store => recheck(store, options));
+    console.log(lines.join("\n"));
+  });
+
+program
+  .command("export")
+  .description("write a workbook of stock and loans, and of a month's moves, damage and losses")
+  .argument("<file>", "the .xlsx file to write", parseWorkbookName)
+  .option("--month <month>", "such as 2027-03; this month if left out", parseMonth)
+  .action(async (file: string, options: { month?: Date }) => {
+    const month = monthOf(options.month ?? new Date());
+    const lines = await withStore(readDatabaseUrl(process.env), store =>
+      exportWorkbook(store, file, month),
+    );
     console.log(lines.join("\n"));
   });
 

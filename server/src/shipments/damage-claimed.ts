@@ -5,7 +5,7 @@ import type { Reader, Transaction } from "../db/store";
 import { distinct, idsOf, without } from "../lib/lists";
 
 /** A finished repair also leaves its report `dismissed`, but that headset did arrive damaged. */
-function stillStands({ decisions }: Report): boolean {
+export function stillStands({ decisions }: Report): boolean {
   return decisions.every(({ kind }) => kind !== "dismiss" && kind !== "withdraw");
 }
 
