@@ -3,6 +3,7 @@ import type { Transaction, Store } from "../../../server/src/db/store";
 import { createConsoleMailer } from "../console-mailer";
 import { createCompany } from "./company";
 import { addMissingAndLost, addStruckAndSignedHandoffs } from "./corrections";
+import { addCount } from "./counts";
 import { addDamage } from "./damage";
 import { addFlaggedHandoffs, addHandoffTasks } from "./handoffs";
 import { addLoans } from "./loans";
@@ -12,6 +13,7 @@ import { addExpectedShipments, addStock, addTroubledShipment } from "./shipments
 
 const steps = [
   addStock,
+  addCount,
   addLoans,
   addFlaggedHandoffs,
   addStruckAndSignedHandoffs,

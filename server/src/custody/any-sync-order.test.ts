@@ -1,8 +1,10 @@
 import { expect, it } from "vitest";
+import { missingSerials } from "../../testing/counting";
 import { letTimePass } from "../../testing/inputs";
 import { stopsOf } from "../../testing/loans";
 import { onBothStores } from "../../testing/stores";
 import { correctionActions } from "../../testing/story/corrections";
+import { countActions } from "../../testing/story/counts";
 import { handoffActions } from "../../testing/story/handoffs";
 import { loanActions } from "../../testing/story/loans";
 import { parcelActions } from "../../testing/story/parcels";
@@ -14,6 +16,14 @@ const ACTIONS_IN_A_STORY = 70;
 // For a longer search: STORY_SEEDS=1000 npx vitest run any-sync-order
 const seeds = Array.from({ length: Number(process.env.STORY_SEEDS ?? 5) }, (_, seed) => seed);
 
+/** Every total is a sum of groups, so each headset must be in exactly one. */
+async function expectFleetToAddUp({ company }: Story) {
+  const { groups } = await company.manager.fleet();
+  const headsets = await company.store.read.headsets.find({}, { by: ["serial"] });
+
+  expect(groups.flatMap(group => group.serials).sort()).toEqual(headsets.map(each => each.serial));
+}
+
 /** Plays random work with phones syncing at random, then syncs them all. Gives what stays refused. */
 async function play(story: Story, moreActions = []) {
   const parcels = parcelActions(story);
@@ -23,6 +33,7 @@ async function play(story: Story, moreActions = []) {
     letTimePass((1 + story.roll(90)) * MINUTE);
     await story.oneOf(actions)();
     if (story.roll(3) === 0) await story.syncSomePhone();
+    if (turn % 10 === 0) await expectFleetToAddUp(story);
   }
 
   letTimePass(MINUTE);
@@ -40,6 +51,12 @@ async function expectTrueRecord(story: Story) {
 
   expect(new Map(headsets.map(each => [each.serial, each.holderId]))).toEqual(story.holders);
   expect(moves.flatMap(move => move.flags)).not.toContain("holder_mismatch");
+
+  for (const { serial, missingSince } of headsets) {
+    if (missingSince) expect(story.lastScannedAt.get(serial) < missingSince, serial).toBe(true);
+  }
+
+  await expectFleetToAddUp(story);
 }
 
 async function expectTrueLoans(story: Story) {
@@ -73,16 +90,27 @@ onBothStores(() => {
   );
 
   it.for(seeds)(
-    "stays true under marks, corrections and strikes, in story %i",
+    "stays true under counts, marks, corrections and strikes, in story %i",
     async (seed, company) => {
       const story = await beginStory(seed, company);
+      const actions = [...countActions(story).actions, ...(await correctionActions(story))];
 
-      expect(await play(story, await correctionActions(story))).toEqual([]);
+      expect(await play(story, actions)).toEqual([]);
 
       await expectTrueRecord(story);
-      for (const { serial, missingSince } of await headsetsOf(story)) {
-        if (missingSince) expect(story.lastScannedAt.get(serial) < missingSince, serial).toBe(true);
-      }
+    },
+  );
+
+  it.for(seeds)(
+    "has missing exactly what counts overlooked, in story %i",
+    async (seed, company) => {
+      const story = await beginStory(seed, company);
+      const counts = countActions(story);
+
+      expect(await play(story, counts.actions)).toEqual([]);
+
+      await expectTrueRecord(story);
+      expect(new Set(await missingSerials(company))).toEqual(new Set(counts.stillOverlooked()));
     },
   );
 
