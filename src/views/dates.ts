@@ -38,7 +38,7 @@ export function daysUntil(time: Time, today: Date): number {
 }
 
 /** A task that is due on a whole day is due on that day in every time zone. */
-function localDueTime(dueAt: Time): Time {
+export function localDueTime(dueAt: Time): Time {
   const day = dayMeantBy(String(dueAt));
   return day ? startOf(day).getTime() : dueAt;
 }

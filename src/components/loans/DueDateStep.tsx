@@ -34,7 +34,7 @@ export function DueDateStep({ loan, onSave, onBack }: Props): ReactNode {
 
       <Body>
         <Card>
-          <Detail label="Due back now" value={formatWithWeekday(loan.dueBackOn, today)} />
+          <Detail label="Current due date" value={formatWithWeekday(loan.dueBackOn, today)} />
         </Card>
         <DayPicker
           label="New due date"

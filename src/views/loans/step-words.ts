@@ -1,12 +1,5 @@
-import {
-  dayMeantBy,
-  formatCount,
-  type DoneLoanStep,
-  type LoanDetail,
-  type OpenLoanStep,
-} from "@baton/domain";
-import { formatDay, formatDayAndTime } from "../dates";
-import { startOf } from "../days";
+import { formatCount, type DoneLoanStep, type LoanDetail, type OpenLoanStep } from "@baton/domain";
+import { formatDay, formatDayAndTime, localDueTime } from "../dates";
 import { joinDetails } from "../wording";
 
 type StepWords = { title: string; subtitle: string };
@@ -40,14 +33,9 @@ export function doneStepWords(step: DoneLoanStep, today: Date): StepWords {
   };
 }
 
-function dueDay(dueAt: string, today: Date): string {
-  const day = dayMeantBy(dueAt);
-  return `due ${formatDay(day ? startOf(day).getTime() : dueAt, today)}`;
-}
-
 export function openStepWords(step: OpenLoanStep, loan: LoanDetail, today: Date): StepWords {
   const count = formatCount(step.count);
-  const due = step.dueAt && dueDay(step.dueAt, today);
+  const due = step.dueAt && `due ${formatDay(localDueTime(step.dueAt), today)}`;
   const byCarrier = joinDetails(loan.carrierName ?? "No carrier yet", due);
 
   switch (step.kind) {
