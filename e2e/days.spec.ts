@@ -99,7 +99,7 @@ test("a carrier reads the notice, collects with the keeper's code and delivers",
   await tap("Back");
   await tap("Back");
 
-  await tap(/^Receive from North Warehouse/);
+  await tap(/^North Warehouse/);
   await scan("HX6C000101", "HX6C000102");
   await tap("Review and confirm");
   await tap("Continue");
@@ -112,9 +112,15 @@ test("a carrier reads the notice, collects with the keeper's code and delivers",
   await tap("Done");
   await see("You hold 11 headsets");
 
-  await tap(/^Give to Foundry Museum/);
+  await tap("Couldn't do it");
+  await tap("Closed, or nobody there");
+  await see("Deliver 8 HX-600C");
+  await picture("next-stop");
+
+  await tap("Scan and hand over");
   await scan("HX6C000101", "HX6C000102");
   await tap("Review and confirm");
+  await see("6 fewer than planned.");
   await type("Contact's name", "Ruth Ellison");
   await tap("Confirm");
   await see("Sent");

@@ -1,4 +1,7 @@
-import type { StopPlan, Task } from "@baton/domain";
+import type { StopKind, StopPlan, Task } from "@baton/domain";
+
+// Among stops that are due together, the van is loaded, then emptied, then takes returns.
+const ORDER: Record<StopKind, number> = { pickup: 0, delivery: 1, plain: 2, collection: 3 };
 
 function planOf({ subject }: Task): StopPlan | undefined {
   return subject.kind === "handoff" ? subject.plan : undefined;
@@ -15,7 +18,7 @@ export function inWorkingOrder(tasks: Task[]): Task[] {
   const ranked = tasks.map(task => ({
     task,
     due: Math.min(dueTime(task), dueTime(deliveryAfter.get(task.refId) ?? task)),
-    rank: planOf(task)?.kind === "pickup" ? 0 : 1,
+    rank: ORDER[planOf(task)?.kind ?? "plain"],
   }));
   ranked.sort((one, other) => one.due - other.due || one.rank - other.rank);
 
