@@ -124,6 +124,12 @@ export const accounts = {
     role: "carrier",
     about: "a new carrier with no tasks",
   },
+  leaver: {
+    email: "leaver@baton.example",
+    displayName: "Dev Patel",
+    role: "carrier",
+    about: "a deactivated carrier, who can't sign in",
+  },
 } satisfies Record<string, Account>;
 
 export const cargoCompanies = ["Arrow Freight", "Bluebird Express", "Meridian Cargo"];

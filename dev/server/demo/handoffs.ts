@@ -35,8 +35,12 @@ export async function withBorrower(
 }
 
 /** The keeper records it, and the carrier accepts with an e-mailed code. */
-export async function withCarrier({ staff, mailer }: Company, handoff: Handoff): Promise<void> {
-  const { keeper, carrier } = staff;
+export async function withCarrier(
+  { staff, mailer }: Company,
+  handoff: Handoff,
+  carrier = staff.carrier,
+): Promise<void> {
+  const { keeper } = staff;
   const terms = {
     clientId: randomUUID(),
     direction: handoff.direction,

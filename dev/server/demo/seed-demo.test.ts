@@ -8,6 +8,7 @@ import { createThrowawayDatabase } from "../../../server/testing/throwaway-datab
 import { buildStandIn } from "../build-stand-in";
 import { labelGroups } from "../labels/label-groups";
 import { createMemoryStore } from "../memory-store";
+import { dayFromToday, onDay } from "./calendar";
 import { seedDemo } from "./seed-demo";
 
 describe.each(["memory", "PostgreSQL"])("the demo data in %s", kind => {
@@ -80,6 +81,17 @@ describe.each(["memory", "PostgreSQL"])("the demo data in %s", kind => {
     const records = await (await signIn("manager")).flagged();
 
     expect(records.map(record => record.flags)).toEqual([["override"], ["no_location"]]);
+  });
+
+  it("has tasks that are blocked, not made and overdue, and a loan with no carrier", async () => {
+    const manager = await signIn("manager");
+
+    const { body } = await manager.get(
+      `/attention?today=${dayFromToday(0)}&startedAt=${onDay(0, 0)}`,
+    );
+
+    expect(body.concerns.map(each => each.concern)).toEqual(["blocked", "not_made", "overdue"]);
+    expect(body.loansWithoutCarrier).toHaveLength(1);
   });
 
   it("offers odd labels that read as their captions say", async () => {

@@ -1,6 +1,7 @@
 import { buildApp } from "../../../server/src/build-app";
 import type { Transaction, Store } from "../../../server/src/db/store";
 import { createConsoleMailer } from "../console-mailer";
+import { addLooseEnds } from "./attention";
 import { createCompany } from "./company";
 import { addMissingAndLost, addStruckAndSignedHandoffs } from "./corrections";
 import { addCount } from "./counts";
@@ -23,6 +24,7 @@ const steps = [
   addExpectedShipments,
   addTroubledShipment,
   addHandoffTasks,
+  addLooseEnds,
   addNotices,
 ];
 
