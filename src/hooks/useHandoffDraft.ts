@@ -39,8 +39,7 @@ export function useHandoffDraft(handoffId: string): FlowDraft<HandoffDraft> {
   }
 
   return useDraft(
-    (draft): draft is HandoffDraft =>
-      draft.kind === "handoff" && [draft.subjectId, draft.serverDraftId].includes(handoffId),
+    (draft): draft is HandoffDraft => draft.kind === "handoff" && draft.subjectId === handoffId,
     blank,
   );
 }

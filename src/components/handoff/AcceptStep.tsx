@@ -21,6 +21,7 @@ import { SerialsStep, type SerialGroup } from "../headsets/SerialsStep";
 import { BorrowerSignature } from "../signature/BorrowerSignature";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
+import { Callout } from "../ui/Callout";
 import { Card } from "../ui/Card";
 import { CardList, countedSection } from "../ui/CardList";
 import { Field } from "../ui/Field";
@@ -29,6 +30,9 @@ import { Screen } from "../ui/Screen";
 import { CodeAcceptance } from "./CodeAcceptance";
 import { HandoffPanel } from "./HandoffPanel";
 import { PlanFindings } from "./PlanFindings";
+
+const STOP_IS_GONE =
+  "This stop is no longer open: it was recorded, cancelled or passed on. Confirm only if the headsets really change hands.";
 
 type Props = {
   draft: HandoffDraft;
@@ -112,6 +116,9 @@ export function AcceptStep({ draft, party, sides, stop, onBack }: Props): ReactN
               loan={stop?.loan}
             />
 
+            {draft.serverDraftId && !stop ? (
+              <Callout tone="warning" message={STOP_IS_GONE} />
+            ) : null}
             {stop && comparison && (
               <PlanFindings
                 stop={stop}

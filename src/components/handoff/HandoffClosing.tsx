@@ -2,10 +2,12 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { closeScreen } from "../../hooks/close-screen";
 import { useHome } from "../../hooks/useHome";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { useFollowedItem } from "../../hooks/useOutbox";
 import { taskRefOf } from "../../outbox/kinds/table";
 import { recordedWords } from "../../views/handoff/recorded-words";
 import { closingWords } from "../../views/outbox/closing-words";
+import { isForToday } from "../../views/stops/carrier-day";
 import { ItemClosing } from "../confirming/ClosingStep";
 import { NextStopCard } from "../stops/NextStopCard";
 import { ActionBar } from "../ui/ActionBar";
@@ -21,6 +23,7 @@ import { Tile } from "../ui/Tile";
 export function HandoffClosing({ clientId }: { clientId: string }): ReactNode {
   const { item, isGone } = useFollowedItem(clientId);
   const { day } = useHome();
+  const today = useLocalDay();
   if (!item) return null;
 
   const recorded = recordedWords(item.work);
@@ -28,7 +31,8 @@ export function HandoffClosing({ clientId }: { clientId: string }): ReactNode {
   if (!recorded || !stands) return <ItemClosing item={item} isGone={isGone} />;
 
   const { icon, tone, title, message } = closingWords(item, isGone);
-  const next = day?.next?.stop.refId === taskRefOf(item.work) ? undefined : day?.next;
+  const nextToday = day?.next && isForToday(day.next, today) ? day.next : undefined;
+  const next = nextToday?.stop.refId === taskRefOf(item.work) ? undefined : nextToday;
 
   return (
     <Screen>

@@ -33,8 +33,9 @@ async function planOf(kind) {
 }
 
 async function lendAndPickUp(serials, more = {}) {
-  await lend(serials.length, more);
+  const loan = await lend(serials.length, more);
   await company.keeper.give(serials, company.carrier, await planOf("pickup"));
+  return loan;
 }
 
 function addSchool() {
@@ -90,6 +91,49 @@ it("closes the carrier's pickup when the keeper records it through New handoff",
   expect(await company.carrier.tasks()).toMatchObject([
     { subject: { plan: { kind: "delivery" } } },
   ]);
+});
+
+it("goes on from Home with a planned handoff that was begun through New handoff", async () => {
+  await lend(2);
+  const phone = await openAs(company, company.carrier);
+  await startHandoff("Receive", "Kim Bakker");
+  await tap("Pick up 2 headsets");
+  await scan(phone, A);
+
+  launch(phone);
+  await tap("Continue scanning");
+
+  await see("Scanned 1");
+});
+
+it("opens the next stop from the closing screen", async () => {
+  await lend(1);
+  const phone = await openAs(company, company.carrier);
+  await tap("Scan and take");
+  await scan(phone, A);
+  await tap("Review and confirm");
+  await acceptWithCode(company, company.keeper);
+  await tap("Confirm");
+  await see("1 headset received");
+
+  await tap("Scan and hand over");
+
+  await see("Deliver to Canal Clinic");
+});
+
+it("keeps a delivery on its loan when a manager cancels that during the scanning", async () => {
+  const loan = await lendAndPickUp([A]);
+  const phone = await openAs(company, company.carrier);
+  await tap("Scan and hand over");
+  await scan(phone, A);
+
+  await company.manager.post(`/loans/${loan.id}/cancel`);
+  await tap("Review and confirm");
+  await see(/^This stop is no longer open/);
+  await acceptAsBorrower();
+  await see("Sent");
+
+  expect(await company.manager.get(`/loans/${loan.id}`)).toMatchObject({ outSerials: [A] });
 });
 
 it("flags a short delivery when that is all", async () => {

@@ -82,6 +82,7 @@ export function homeRows({
 
     const draft = item ? undefined : drafts.find(each => isDraftFor(task, each));
     const row = taskRow(task, {
+      draft,
       pages: draft && pages[draft.id],
       unsentWork,
       packingList: listsById.get(task.refId),

@@ -12,11 +12,12 @@ it("puts every overdue task above the others, and keeps them by type", () => {
     shipmentTask("CN-NEXT-WEEK", dueOn(16)),
     shipmentTask("CN-LATE", dueOn(8)),
     stopTask("late", "delivery", { dueAt: dueOn(9) }),
+    stopTask("today", "delivery"),
   ]);
 
   expect(homeSections(rows, TODAY).map(({ title, aside }) => `${title} ${aside}`)).toEqual([
     "Receive shipment 1 overdue",
-    "Handoff 1 overdue",
+    "Handoff 2",
     "Receive shipment 1",
   ]);
 });

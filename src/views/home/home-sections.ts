@@ -34,11 +34,17 @@ export function homeSections(rows: HomeRow[], today: Date, nextStop?: HomeRow): 
   const stuck = rows.filter(row => row.state === "stuck");
   const listed = rows.filter(row => row.state !== "stuck" && row !== nextStop);
   const overdue = byType(listed.filter(row => isOverdueTask(row, today)));
-  const others = byType(listed.filter(row => !isOverdueTask(row, today)));
+
+  // The last of those types can go straight on with its other tasks, and needs no second heading.
+  const lastType = overdue.at(-1)?.title;
+  const others = [
+    ...byType(listed.filter(row => row.section === lastType)),
+    ...byType(listed.filter(row => row.section !== lastType && !isOverdueTask(row, today))),
+  ];
 
   return [
     ...byType(stuck),
-    ...overdue.map(section => withWord(section, "overdue")),
+    ...overdue.slice(0, -1).map(section => withWord(section, "overdue")),
     ...others.map(each => (each.title === nextStop?.section ? withWord(each, "more") : each)),
   ];
 }

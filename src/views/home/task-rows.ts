@@ -1,9 +1,9 @@
 import { countOf, formatCount, type PackingList, type Task, type TaskSubject } from "@baton/domain";
 import { workKinds } from "../../outbox/kinds/table";
 import type { Work } from "../../outbox/work";
-import { countRows, type Pages } from "../../storage/draft";
+import { countRows, type Draft, type Pages } from "../../storage/draft";
 import type { FleetView } from "../headsets/fleet-view";
-import { reportLink } from "../links";
+import { draftLink, reportLink } from "../links";
 import type { ParcelView } from "../parcels/parcel-view";
 import { describeExpected } from "../plans/plan-words";
 import { isAlreadyInStock } from "../receiving/in-stock";
@@ -15,6 +15,7 @@ import type { HomeRow } from "./home-row";
 
 /** What this phone knows about a task beyond what the server said. */
 export type TaskContext = {
+  draft: Draft | undefined;
   /** The rows of its draft, if it has one. */
   pages: Pages | undefined;
   unsentWork: Work[];
@@ -66,7 +67,7 @@ function placeOf({ siteName }: Task, { site, counterpartName }: Stop): string | 
   return site?.name === counterpartName ? site.city : siteName && `At ${siteName}`;
 }
 
-function handoffRow(task: Task, { pages, stop, today }: TaskContext): Particulars {
+function handoffRow(task: Task, { draft, pages, stop, today }: TaskContext): Particulars {
   if (!stop) throw new Error("A handoff task needs its stop.");
 
   return {
@@ -76,7 +77,7 @@ function handoffRow(task: Task, { pages, stop, today }: TaskContext): Particular
     subtitle: joinDetails(whatToDo(stop), placeOf(task, stop), scannedDetail(pages)),
     remark: notMadeRemark(stop, today),
     stop,
-    link: `/handoff/${task.refId}`,
+    link: draft ? draftLink(draft) : `/handoff/${task.refId}`,
     action: pages ? "Continue handoff" : stopTitle(stop),
   };
 }

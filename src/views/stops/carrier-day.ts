@@ -8,7 +8,7 @@ export type StopRow = HomeRow & { stop: Stop };
 export type CarrierDay = { done: number; total: number; next: StopRow | undefined };
 
 /** Overdue stops and those without a date are today's too. */
-function isForToday({ dueAt }: HomeRow, today: Date): boolean {
+export function isForToday({ dueAt }: HomeRow, today: Date): boolean {
   return dueAt === null || daysUntilDue(dueAt, today) <= 0;
 }
 
