@@ -9,7 +9,7 @@ async function addSlowParcel({ db, sites, staff: { southKeeper } }: Company): Pr
   const { id } = await southKeeper.write("/parcels", {
     destinationSiteId: sites.museum.id,
     serials: serialRange(STOCK, 300, 304),
-    confirmedAt: packedAt,
+    packedAt,
   });
   await db.parcels.update({ id }, { createdAt: packedAt });
 
