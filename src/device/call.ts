@@ -2,7 +2,7 @@ import { openURL } from "expo-linking";
 
 /** The first number in what operations typed, without a "(0)" after its country code. */
 function digitsToDial(phoneNumber: string): string {
-  const [first = ""] = /\+?\d[\d\s()./-]*/.exec(phoneNumber) ?? [];
+  const [first = ""] = /\+?\d([\d ().-]|\/\d)*/.exec(phoneNumber) ?? [];
   const number = first.startsWith("+") ? first.replace("(0)", "") : first;
 
   return number.replace(/[^+\d]/g, "");
