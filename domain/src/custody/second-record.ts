@@ -1,5 +1,5 @@
 import { isSameHolder } from "../rules/holders";
-import { expectedHolder, type ReplayEvent, type Step } from "./event";
+import { expectedHolder, MOVING_KINDS, type ReplayEvent, type Step } from "./event";
 
 const SAME_HANDOFF_WITHIN_MS = 12 * 60 * 60 * 1000;
 
@@ -23,7 +23,7 @@ export function firstRecordOf<Event extends ReplayEvent>(
 
   // Someone who has recorded a later move of the headset can't still be recording that handoff.
   const ownLast = earlier.findLastIndex(
-    step => step.event.performedBy === event.performedBy && step.effect !== "noted",
+    step => step.event.performedBy === event.performedBy && MOVING_KINDS.includes(step.event.kind),
   );
 
   return earlier

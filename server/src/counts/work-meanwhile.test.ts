@@ -91,6 +91,17 @@ onBothStores(() => {
     );
   });
 
+  it("still counts a handoff once when the keeper records it after her count marked it", async company => {
+    const { keeper, carrier, borrower, warehouse } = company;
+    await keeper.count([A], MORNING);
+
+    await carrier.take(warehouse, [B], at("07:00"));
+    await carrier.give(borrower, [B], at("07:30"));
+    await keeper.give(carrier, [B], at("11:00"));
+
+    expect((await keeper.headset(B)).status).toBe("at_borrower");
+  });
+
   it("marks a headset that a strike puts back where a count didn't find it", async company => {
     const { body: handoff } = await company.keeper.give(company.borrower, [B], at("02:00"));
     await company.keeper.count([A], MORNING);
