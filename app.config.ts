@@ -12,7 +12,7 @@ const reasons = {
   camera: "Baton uses the camera to scan headset serials and to photograph damage.",
   photos: "Baton adds only the photos that you choose to a damage report.",
   location:
-    "Baton records where you are when you confirm a receipt, a handoff or a parcel, so that colleagues know where each headset is. It never follows you in the background.",
+    "Baton records where you are when you confirm a receipt, a handoff, a parcel or a count, so that colleagues know where each headset is. It never follows you in the background.",
   // Apple refuses an upload without this sentence, because expo-location holds motion code.
   motion: "Baton does not use motion data. Its location library can, but is never asked to.",
 };
