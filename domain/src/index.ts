@@ -1,4 +1,5 @@
 export * from "./counting";
+export * from "./group-by";
 export * from "./limits";
 export * from "./rules/acceptance";
 export * from "./rules/differences";

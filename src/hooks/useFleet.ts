@@ -1,14 +1,15 @@
 import { useQuery } from "@tanstack/react-query";
 import { viewFleet, type FleetView } from "../views/headsets/fleet-view";
 import { sharedFleetView } from "../views/headsets/shared-fleet-view";
-import { useDirectory } from "./useDirectory";
 import { usePendingWork } from "./useOutbox";
 import { useUser, useWorkspace } from "./useWorkspace";
 
 /** A flow passes its draft's id, so that edited work isn't checked against the work behind it. */
 export function useFleet(draftId?: string): FleetView {
-  const { data: copy } = useQuery(useWorkspace().copies.fleet);
-  const { data: directory } = useDirectory();
+  const { copies } = useWorkspace();
+  // Every row of a list comes here, and the refresher already keeps both copies current.
+  const { data: copy } = useQuery({ ...copies.fleet, refetchOnMount: false });
+  const { data: directory } = useQuery({ ...copies.directory, refetchOnMount: false });
   const userId = useUser().id;
   const unsentWork = usePendingWork("fleet", draftId);
 

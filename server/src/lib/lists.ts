@@ -1,5 +1,7 @@
 import type { Serial } from "@baton/domain";
 
+export { groupBy } from "@baton/domain";
+
 /** Each value once, in order of first appearance, without the nulls. */
 export function distinct<Value>(values: (Value | null | undefined)[]): Value[] {
   return [...new Set(values)].filter(value => value !== null && value !== undefined);
@@ -20,22 +22,4 @@ export function idsOf(things: { id: string }[]): string[] {
 
 export function keyBy<Thing, Key>(things: Thing[], keyOf: (thing: Thing) => Key): Map<Key, Thing> {
   return new Map(things.map(thing => [keyOf(thing), thing]));
-}
-
-/** Map.groupBy, which Node 20 lacks. */
-export function groupBy<Thing, Key>(
-  things: Thing[],
-  keyOf: (thing: Thing) => Key,
-): Map<Key, [Thing, ...Thing[]]> {
-  const groups = new Map<Key, [Thing, ...Thing[]]>();
-
-  for (const thing of things) {
-    const key = keyOf(thing);
-    const group = groups.get(key);
-
-    if (group) group.push(thing);
-    else groups.set(key, [thing]);
-  }
-
-  return groups;
 }

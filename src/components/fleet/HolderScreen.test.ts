@@ -58,12 +58,11 @@ it("moves a leaver's headsets to the warehouse where they were handed in", async
   await seeFigure("On the way: 0");
   const { holderName, events } = await company.manager.get(`/headsets/${B}`);
   expect(holderName).toBe("West Depot");
-  expect(events[0]).toMatchObject({
-    kind: "holder_set",
-    fromName: "Cas Visser",
-    performedByName: "Mira Smit",
-    reason: "Handed in on his last day",
-  });
+  expect(events).toMatchObject([
+    { kind: "holder_set", performedByName: "Mira Smit", reason: "Handed in on his last day" },
+    { kind: "handoff", toName: "Cas Visser" },
+    { kind: "receipt" },
+  ]);
 });
 
 it("marks all that a lost parcel holds missing, and then writes it off", async () => {

@@ -33,9 +33,9 @@ export function HolderScreen({ holder, model }: Props): ReactNode {
   const [view, setView] = useState<"headsets" | "records" | "choosing">("headsets");
 
   const holdings = holdingsOf(fleet, holder);
-  const parts = partsOf(holdings);
-  const part = parts.find(each => each.title === partTitle);
+  const part = partsOf(holdings).find(each => each.title === partTitle);
   const lists = part ? [part] : wholeList(holdings);
+  const hasAny = lists.some(list => list.serials.length > 0);
 
   function showPart(title: string | undefined): void {
     setPartTitle(title);
@@ -102,10 +102,7 @@ export function HolderScreen({ holder, model }: Props): ReactNode {
         }
       />
 
-      <HolderActions
-        holder={profile}
-        onCorrect={parts.length > 0 ? () => setView("choosing") : undefined}
-      />
+      <HolderActions holder={profile} onCorrect={hasAny ? () => setView("choosing") : undefined} />
     </Screen>
   );
 }

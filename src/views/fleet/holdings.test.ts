@@ -20,6 +20,10 @@ it("names the models of what is held, without the missing and the retired", () =
   expect(modelsLine(holdings)).toBe("1 Nimbus · 1 Vista 2");
 });
 
+it("names no model when none is known", () => {
+  expect(modelsLine(atDepot([held(DEPOT, [A])]))).toBe("");
+});
+
 it("lists the damaged first, and the rest by model", () => {
   const groups = [held(DEPOT, [A], { model: "Nimbus" }), held(DEPOT, [D, C, B], vista)];
   const reports = [{ id: "report", serial: D, status: "open" }];

@@ -2,14 +2,14 @@ import { formatCount, type FleetGroup, type Holder, type Serial } from "@baton/d
 import { memoize } from "../../lib/memoize";
 import type { FleetView } from "../headsets/fleet-view";
 import { joinDetails } from "../wording";
-import { byHolder, byModel, categoryOf, type Category } from "./totals";
+import { byHolder, byModel, categoryOf, UNKNOWN_MODEL, type Category } from "./totals";
 
 export type SerialList = { title: string; serials: Serial[] };
 
 export type Holdings = {
   /** What the holder has to hand, so neither missing nor retired: the damaged, then by model. */
   held: Serial[];
-  /** Those of `held`, the commonest model first. */
+  /** Those of `held`, the commonest model first. Empty when none has a known model. */
   models: SerialList[];
   /** Those of `held` with an open report, that haven't gone to repair. */
   damaged: Serial[];
@@ -36,7 +36,7 @@ function listHoldings(fleet: FleetView, groups: FleetGroup[]): Holdings {
 
   return {
     held: [...first, ...serials.filter(serial => !first.has(serial))],
-    models,
+    models: models.some(model => model.title !== UNKNOWN_MODEL) ? models : [],
     damaged,
     underRepair: [...underRepair],
     missing: serialsOf(within("missing")),

@@ -1,5 +1,4 @@
-import type { FleetGroup, HeadsetStatus } from "@baton/domain";
-import { groupBy } from "../../lib/group-by";
+import { groupBy, type FleetGroup, type HeadsetStatus } from "@baton/domain";
 import { memoize } from "../../lib/memoize";
 
 /** Every headset is in exactly one of these, so they always add up to the fleet. */
@@ -47,9 +46,11 @@ export function fleetSize(totals: Totals): number {
 
 export const byHolder = memoize((groups: FleetGroup[]) => groupBy(groups, group => group.holderId));
 
+export const UNKNOWN_MODEL = "Unknown model";
+
 /** The commonest model first. */
 export const byModel = memoize((groups: FleetGroup[]) => {
-  const models = [...groupBy(groups, group => group.model ?? "Unknown model")];
+  const models = [...groupBy(groups, group => group.model ?? UNKNOWN_MODEL)];
   const size = (each: FleetGroup[]): number => fleetSize(totalsOf(each));
 
   models.sort(([name, one], [otherName, other]) => {
