@@ -1,6 +1,5 @@
-import type { Directory, FleetGroup, NamedHolder } from "@baton/domain";
+import { groupBy, type Directory, type FleetGroup, type NamedHolder } from "@baton/domain";
 import { subDays } from "date-fns/subDays";
-import { groupBy } from "../../lib/group-by";
 import { categoryOf } from "../fleet/totals";
 import type { FleetView } from "../headsets/fleet-view";
 
