@@ -160,3 +160,16 @@ describe("a task that its assignee can't do", () => {
     expect(mostUrgent(rowsOf({ tasks: reports.map(blocked) }))).toBeUndefined();
   });
 });
+
+it("leads to the scans for a task's parcel that a colleague has packed", () => {
+  const subject = { kind: "parcel", destinationName: "West Depot", plan: {} };
+
+  const rows = rowsOf({
+    tasks: [{ id: "t1", refId: "p1", dueAt: null, subject }],
+    parcels: [{ id: "p1", status: "packed" }],
+    drafts: [{ kind: "parcel", id: "d1", subjectId: "p1" }],
+    pages: begun.pages,
+  });
+
+  expect(rows).toMatchObject([{ link: "/pack/p1" }]);
+});

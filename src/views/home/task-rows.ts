@@ -88,6 +88,8 @@ function parcelRow(
   { pages, parcel }: TaskContext,
 ): Particulars {
   const isPacked = parcel?.status === "packed";
+  // With scans of this phone's own, it was a colleague who packed it, and those scans come first.
+  const isToSend = isPacked && !pages;
   const isPlanned = subject.plan.expectedCount !== null || subject.plan.model !== null;
 
   return {
@@ -95,13 +97,13 @@ function parcelRow(
     tile: workKinds.pack_parcel.words,
     title: `To ${subject.destinationName}`,
     subtitle: isPacked
-      ? "Packed, not sent yet"
+      ? joinDetails("Packed, not sent yet", pages && "without your scans")
       : joinDetails(
           isPlanned && describeExpected(subject.plan),
           scannedDetail(pages) ?? "Not packed yet",
         ),
-    link: `/${isPacked ? "parcel" : "pack"}/${task.refId}`,
-    action: `${isPacked ? "Send" : "Pack"} parcel to ${subject.destinationName}`,
+    link: `/${isToSend ? "parcel" : "pack"}/${task.refId}`,
+    action: `${isToSend ? "Send" : "Pack"} parcel to ${subject.destinationName}`,
   };
 }
 
