@@ -127,6 +127,7 @@ it("sends the corrected serial when a refused packing is edited under its Mark s
 
   await tap("Edit");
   await tap(`Remove ${X}`);
+  await tap("Remove");
   await scan(phone, B);
   await tap("Mark packed");
 
@@ -160,6 +161,7 @@ it("doesn't bring back the last row that was removed from an unpacked parcel", a
   const phone = await openAs(company, company.keeper);
   await tap("To West Depot");
   await tap(`Remove ${A}`);
+  await tap("Remove");
   await see("Scan at least one headset.");
   await tap("Back");
 
