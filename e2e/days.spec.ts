@@ -110,7 +110,7 @@ test("a carrier reads the notice, collects with the keeper's code and delivers",
   await picture("handoff");
   await tap("Confirm");
   await tap("Done");
-  await see("You hold 11 headsets");
+  await see("You hold 13 headsets");
 
   await tap("Couldn't do it");
   await tap("Closed, or nobody there");

@@ -23,7 +23,8 @@ export const CLINIC = { type: "site", id: randomUUID(), name: "Canal Clinic", ki
 export function handoff(serials, more = {}) {
   const id = randomUUID();
   const items = serials.map(serial => ({ serial, condition: "good" }));
-  const payload = { clientId: id, confirmedAt: new Date().toISOString(), ...FIX, items };
+  const sides = { direction: "give", counterpart: { type: "site", id: CLINIC.id } };
+  const payload = { clientId: id, confirmedAt: new Date().toISOString(), ...FIX, ...sides, items };
   const draft = { kind: "handoff", id, subjectId: id, title: "Give to Canal Clinic" };
 
   return {

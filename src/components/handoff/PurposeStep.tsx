@@ -48,7 +48,7 @@ export function PurposeStep({ title, purposes, onChoose, onBack }: Props): React
               key={loan.id}
               chevron
               lead={<Tile icon="calendar" tone="info" />}
-              title={`Swap or add to loan ${loan.number}`}
+              title={`A swap or an extra for loan ${loan.number}`}
               subtitle={joinDetails(
                 loan.model,
                 `Due back ${formatWithWeekday(loan.dueBackOn, today)}`,

@@ -66,7 +66,7 @@ async function swapOne(phone) {
   await tap("Done");
 
   await startHandoff("Give", "Canal Clinic");
-  await tap("Swap or add to loan 1");
+  await tap("A swap or an extra for loan 1");
   await review(phone, [SPARE]);
   await finishWithBorrower();
 }
