@@ -1,5 +1,5 @@
 import { type Concern, dayMeantBy, type LocalDay, type OpenTask, type User } from "@baton/domain";
-import type { TaskRow } from "../db/schema";
+import type { Assignment } from "../db/queries/tasks";
 import type { Reader } from "../db/store";
 import { requireManager } from "../directory/permissions";
 import { findUsers } from "../directory/staff";
@@ -7,8 +7,6 @@ import { distinct, groupBy, idsOf, keyBy } from "../lib/lists";
 import { findStopsNotMade } from "../loans/attention";
 import { accountIsDeactivated } from "../tasks/obstacles";
 import { isCollection, lookUpWork, type TaskWork, workKey } from "./task-work";
-
-type Assignment = Pick<TaskRow, "id" | "assigneeId" | "type" | "refId" | "dueAt">;
 
 function isPastDue(dueAt: string, { today, startedAt }: LocalDay): boolean {
   const day = dayMeantBy(dueAt);
@@ -21,18 +19,6 @@ function concernOf(task: Omit<OpenTask, "concern">, day: LocalDay): Concern | nu
   if (task.notMade) return "not_made";
 
   return task.dueAt && isPastDue(task.dueAt, day) ? "overdue" : null;
-}
-
-/** Work that the manager shares, as managers share every review, is on their Home already. */
-async function findOthersTasks(db: Reader, manager: User): Promise<Assignment[]> {
-  const open = await db.tasks.pick(
-    ["id", "assigneeId", "type", "refId", "dueAt"],
-    { status: "open" },
-    { by: ["dueAt", "createdAt", "id"] },
-  );
-  const own = new Set(open.filter(task => task.assigneeId === manager.id).map(workKey));
-
-  return open.filter(task => !own.has(workKey(task)));
 }
 
 async function lookUpAssignees(
@@ -61,7 +47,8 @@ async function lookUpAssignees(
 export async function listOpenTasks(db: Reader, user: User, day: LocalDay): Promise<OpenTask[]> {
   requireManager(user);
 
-  const tasks = await findOthersTasks(db, user);
+  // Work that the manager shares, as managers share every review, is on their Home already.
+  const tasks = await db.findTasksNotSharedWith(user.id);
   const works = await lookUpWork(db, tasks);
   const assigneesOf = await lookUpAssignees(db, tasks);
   const attempts = keyBy(await findStopsNotMade(db), attempt => attempt.planId);

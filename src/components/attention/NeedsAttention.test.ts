@@ -25,7 +25,7 @@ it("leads to a leaver's headsets, and drops the line once they are marked missin
   await openAs(company, company.manager);
   await see("Nothing waiting for you.");
 
-  await tap(/^1 headset with a deactivated account/);
+  await tap(/^1 headset with former staff/);
   await tap(/^Cas Visser/);
   await see("HX7A000001");
   const correction = { kind: "missing", serials: ["HX7A000001"], reason: "Not handed in" };
@@ -34,7 +34,7 @@ it("leads to a leaver's headsets, and drops the line once they are marked missin
   await tap("Back");
 
   await see("1 missing headset");
-  await seeNo(/deactivated/);
+  await seeNo(/former staff/);
 });
 
 it("gives a leaver's task to another carrier", async () => {

@@ -43,7 +43,7 @@ it("counts only those of a carrier's headsets that they took over 7 days ago", (
     held(CARRIER, ["HX0002", "HX0003"], { lastMovedAt: daysAgo(8) }),
   ]);
 
-  expect(lines).toEqual([expect.stringMatching(/^2 headsets with a carrier.*since 12 Mar$/)]);
+  expect(lines).toEqual([expect.stringMatching(/^2 headsets held over 7 days.*since 12 Mar$/)]);
 });
 
 it("shows all that a deactivated account holds, and only once", () => {
@@ -52,7 +52,7 @@ it("shows all that a deactivated account holds, and only once", () => {
     held(LEAVER, ["HX0002"], { lastMovedAt: daysAgo(9) }),
   ]);
 
-  expect(lines).toEqual(["2 headsets with a deactivated account: Lars Boer, since 11 Mar"]);
+  expect(lines).toEqual(["2 headsets with former staff: Lars Boer, since 11 Mar"]);
 });
 
 it.each([PARCEL, CARRIER, LEAVER])(

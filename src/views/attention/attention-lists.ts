@@ -46,14 +46,14 @@ export const listWords: Record<ListName, ListWords> = {
   "with-deactivated": {
     icon: "user-x",
     title: "With deactivated accounts",
-    onHome: count => `${countOf(count, "headset")} with a deactivated account`,
+    onHome: count => `${countOf(count, "headset")} with former staff`,
     advice:
       "A keeper or a carrier can still receive these headsets. Otherwise set their holder, or mark them missing.",
   },
   "with-carriers": {
     icon: "user",
     title: `With carriers over ${LONGEST_CARRY_DAYS} days`,
-    onHome: count => `${countOf(count, "headset")} with a carrier over ${LONGEST_CARRY_DAYS} days`,
+    onHome: count => `${countOf(count, "headset")} held over ${LONGEST_CARRY_DAYS} days`,
     advice: "Ask the carrier to hand them on. If the record is wrong, correct it from their page.",
   },
 };

@@ -10,6 +10,7 @@ import { nameQueries } from "./names";
 import { noticeQueries } from "./notices";
 import { receiptScanQueries } from "./receipt-scans";
 import { searchQueries } from "./search";
+import { taskQueries } from "./tasks";
 import { userQueries } from "./users";
 
 export function readQueries(db: ReadOnlyTables): ReadQueries {
@@ -23,6 +24,7 @@ export function readQueries(db: ReadOnlyTables): ReadQueries {
     ...noticeQueries(db),
     ...receiptScanQueries(db),
     ...searchQueries(db),
+    ...taskQueries(db),
     ...userQueries(db),
   };
 }

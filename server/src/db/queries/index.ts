@@ -10,6 +10,7 @@ import { type NameQueries, nameQueries } from "./names";
 import { type NoticeQueries, noticeQueries } from "./notices";
 import { type ReceiptScanQueries, receiptScanQueries } from "./receipt-scans";
 import { type SearchQueries, searchQueries } from "./search";
+import { type TaskQueries, taskQueries } from "./tasks";
 import { type UserQueries, userQueries } from "./users";
 
 /** The reads that need a join or a total, which a table's plain reads can't do. */
@@ -22,6 +23,7 @@ export type ReadQueries = EventGroupQueries &
   NoticeQueries &
   ReceiptScanQueries &
   SearchQueries &
+  TaskQueries &
   UserQueries;
 
 /** Only a transaction has these. */
@@ -38,6 +40,7 @@ export function readQueries(db: Database): ReadQueries {
     ...noticeQueries(db),
     ...receiptScanQueries(db),
     ...searchQueries(db),
+    ...taskQueries(db),
     ...userQueries(db),
   };
 }
