@@ -1,3 +1,4 @@
+import { screen } from "@testing-library/react-native";
 import { openAs } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
 import { loseFirstReply } from "../../../testing/faults";
@@ -44,6 +45,8 @@ it("records a theft as lost, with no photo and no damage report", async () => {
   await see("Lost from Canal Clinic");
   await see("Mira Smit: Stolen from the ward");
   await see("Retired since");
+  await tap("Holder");
+  await screen.findByLabelText(/^Borrower.*: 1 headset$/);
   expect(await company.sql("select * from damage_reports")).toEqual([]);
   expect(await totals()).toEqual([
     { name: "Canal Clinic", status: "at_borrower", count: 1 },
@@ -80,6 +83,8 @@ it("strikes a delivery to the wrong borrower, and puts it right", async () => {
   expect(await see("East Depot to Canal Clinic")).toHaveStyle({
     textDecorationLine: "line-through",
   });
+  await tap("Holder");
+  await screen.findByLabelText("Borrower: 2 headsets");
   expect(await totals()).toEqual([
     { name: "Dune School", status: "at_borrower", count: 2 },
     { name: "East Depot", status: "in_warehouse", count: 1 },

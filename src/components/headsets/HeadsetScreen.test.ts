@@ -1,7 +1,7 @@
 import { launch, openAs, phoneOf } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
 import { takePhoto } from "../../../testing/flows";
-import { A, X } from "../../../testing/inputs";
+import { A, FIX, X } from "../../../testing/inputs";
 import { scan, see, seeNo, tap, type } from "../../../testing/user";
 
 let company;
@@ -81,4 +81,19 @@ it("leads from a history line to its record, and from there to a party's records
   await tap("Records");
 
   await see("CN-0 to East Depot");
+});
+
+it("leads from a count's missing mark to that count", async () => {
+  const now = new Date().toISOString();
+  await company.keeper.post("/counts", {
+    startedAt: now,
+    confirmedAt: now,
+    ...FIX,
+    items: [{ serial: X, condition: "good" }],
+  });
+  launch(await phoneOf(company, company.manager), `/headset/${A}`);
+
+  await tap("Missing from East Depot");
+
+  await see("Not found");
 });
