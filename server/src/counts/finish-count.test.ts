@@ -2,6 +2,7 @@ import { beforeEach, expect, it } from "vitest";
 import { at, between, clock, missingSerials, receiveEarly } from "../../testing/counting";
 import { A, B, C, manySerials, X } from "../../testing/inputs";
 import { onBothStores } from "../../testing/stores";
+import { outcomesOfReplay } from "../custody/outcome";
 import { fromNow, HOUR } from "../lib/time";
 
 const MORNING = between("08:00", "10:00");
@@ -30,6 +31,14 @@ onBothStores(() => {
     expect((await manager.fleet()).groups).toMatchObject([{ lastCountedAt: clock("08:00") }]);
     expect((await manager.headset(A)).events).toMatchObject([{ kind: "receipt" }]);
     expect(await manager.flagged()).toEqual([]);
+  });
+
+  it("leaves each headset as a replay of its history would", async ({ keeper, store }) => {
+    await keeper.count([A, B], MORNING);
+
+    const headsets = await store.read.headsets.find({});
+    const outcomes = await outcomesOfReplay(store.read, headsets);
+    expect(headsets).toMatchObject(outcomes.map(outcome => outcome.after));
   });
 
   it("moves one that is on record elsewhere here, flagged", async ({

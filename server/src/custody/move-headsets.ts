@@ -5,6 +5,7 @@ import { serialsOf } from "../lib/lists";
 import { admissionOf, isRetiredUnseen, lockHeadsets, obstacleAt, refuseBlocked } from "./admission";
 import { type Arrival, arrivalsIn, marksOfLaterCounts } from "./count-marks";
 import { summarizeFlags } from "./flags";
+import { dateFoundInPlace } from "./found-in-place";
 import { toMoveEvent } from "./history";
 import { findLeftElsewhere } from "./left-elsewhere";
 import { type Move, type MoveItem, type RecordedMove, toRecordedMove } from "./move";
@@ -26,6 +27,7 @@ type NewEvent = Omit<EventRow, "moveNumber">;
 /** Each of a move's items is in exactly one of these. */
 type Sorted = {
   created: MoveItem[];
+  foundInPlace: MoveItem[];
   broughtBack: MoveItem[];
   included: { headset: HeadsetRow; event: NewEvent }[];
   leftOut: MoveItem[];
@@ -47,20 +49,28 @@ function eventOf(item: MoveItem, { creates = false, wasRetired = false }): NewEv
 
 async function sortItems(tx: Transaction, move: RecordedMove, items: MoveItem[]): Promise<Sorted> {
   const created = await createUnknown(tx, move, items);
-  const others = serialsOf(items).filter(serial => !created.has(serial));
+  const inPlace = await dateFoundInPlace(tx, move, items);
+  const others = serialsOf(items).filter(serial => !created.has(serial) && !inPlace.has(serial));
   const known = await lockHeadsets(tx, others);
 
   if (move.kind === "handoff") {
     refuseBlocked(others, serial => obstacleAt(move.confirmedAt, known.get(serial), move.toKind));
   }
 
-  const sorted: Sorted = { created: [], broughtBack: [], included: [], leftOut: [] };
+  const sorted: Sorted = {
+    created: [],
+    foundInPlace: [],
+    broughtBack: [],
+    included: [],
+    leftOut: [],
+  };
 
   for (const item of items) {
     const headset = known.get(item.serial);
     const admission = headset && admissionOf(move, headset);
 
     if (created.has(item.serial)) sorted.created.push(item);
+    else if (inPlace.has(item.serial)) sorted.foundInPlace.push(item);
     else if (!headset || admission === "left_out") sorted.leftOut.push(item);
     else if (admission === "brought_back") sorted.broughtBack.push(item);
     else {
@@ -105,6 +115,7 @@ export async function moveHeadsets(tx: Transaction, move: Move): Promise<MoveRes
 
   const events = [
     ...[...sorted.created, ...sorted.broughtBack].map(item => eventOf(item, { creates: true })),
+    ...sorted.foundInPlace.map(item => eventOf(item, {})),
     ...sorted.included.map(({ event }) => event),
   ];
   const result = { recorded, moved: serialsOf(events), stayed: serialsOf(sorted.leftOut) };

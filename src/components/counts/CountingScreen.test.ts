@@ -79,6 +79,28 @@ it("resumes a count after a restart, and finishes it without signal", async () =
   await eventually(async () => expect(await missingSerials()).toEqual([C]));
 });
 
+it("joins two parts that were both made without signal", async () => {
+  await company.stock([A, B, C]);
+  const phone = await openAs(company, company.keeper);
+  phone.setSignal(false);
+  await tap("Count stock");
+  await scan(phone, A);
+  await tap("Review and finish");
+  fireEvent(await screen.findByLabelText("More to come"), "valueChange", true);
+  await tap("Send my part");
+  await tap("Done");
+
+  await tap("Count stock");
+  await scan(phone, B);
+  await see("2 of 3");
+  await tap("Review and finish");
+  await tap("Finish");
+  await see("Saved on this phone");
+  phone.setSignal(true);
+
+  await eventually(async () => expect(await missingSerials()).toEqual([C]));
+});
+
 it("abandons a count that a colleague left open", async () => {
   await company.stock([A, B]);
   await colleagueCounts([A]);

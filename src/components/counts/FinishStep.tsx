@@ -47,6 +47,11 @@ export function FinishStep({ draft, count, rules, onBack }: Props): ReactNode {
   const confirm = useConfirmCount({ draft, count, summary, rules }, confirming);
   const staysOpen = draft.moreToCome && !count.isFinished;
 
+  async function setMoreToCome(moreToCome: boolean): Promise<void> {
+    // Once the button is pressed, a change would no longer be sent.
+    if (!confirming.isStamping) await drafts.save(draft, { moreToCome });
+  }
+
   function whyOff(): string | null {
     if (user.siteId !== count.siteId)
       return `You no longer work at ${draft.title}, so you can't send this.`;
@@ -82,20 +87,22 @@ export function FinishStep({ draft, count, rules, onBack }: Props): ReactNode {
           lists={summary}
           onOpen={setOpened}
         />
-
-        <RowsToCheck draft={draft} rules={rules} onOpen={setOpened} />
-        <FinishFindings summary={summary} fleet={fleet} onOpen={setOpened} />
-
-        <Card>
-          {!count.isFinished && !confirming.isStamping && (
+        {!count.isFinished && (
+          <Card>
             <SwitchRow
               lead={<Tile icon="clock" tone="info" />}
               title="More to come"
               subtitle="You or a colleague will scan the rest"
               value={draft.moreToCome}
-              onChange={moreToCome => drafts.save(draft, { moreToCome })}
+              onChange={setMoreToCome}
             />
-          )}
+          </Card>
+        )}
+
+        <RowsToCheck draft={draft} rules={rules} onOpen={setOpened} />
+        <FinishFindings summary={summary} fleet={fleet} onOpen={setOpened} />
+
+        <Card>
           <LocationRow confirming={confirming} />
         </Card>
       </Body>

@@ -12,6 +12,22 @@ export function headsetWrites(db: Tables): HeadsetWrites {
       return serialsOf(unknown);
     },
 
+    async changeUntouchedStock({ serials, holderId, since }, changes) {
+      const onShelves = {
+        holderId,
+        status: "in_warehouse",
+        packedIn: null,
+        missingSince: null,
+      } as const;
+      const stock = await db.headsets.find({ serial: serials, ...onShelves });
+      const serial = serialsOf(
+        stock.filter(each => (each.lastRecordAt ?? each.lastEventAt) <= since),
+      );
+
+      await db.headsets.update({ serial }, changes);
+      return serial;
+    },
+
     async changeHeadsets(changes) {
       const changeOf = keyBy(changes, change => change.serial);
       const before = await db.headsets.find({ serial: serialsOf(changes) });

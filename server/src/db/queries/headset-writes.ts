@@ -6,12 +6,22 @@ import { type HeadsetRow, headsets } from "../schema";
 
 type FirstCustody = Pick<
   HeadsetRow,
-  "status" | "holderType" | "holderId" | "lastLat" | "lastLng" | "lastEventAt" | "lastRecordAt" | "lastScannedAt"
+  | "status"
+  | "holderType"
+  | "holderId"
+  | "lastLat"
+  | "lastLng"
+  | "lastEventAt"
+  | "lastRecordAt"
+  | "lastScannedAt"
 >;
 
 /** The columns that follow from a headset's history. */
 export type HeadsetChange = FirstCustody &
-  Pick<HeadsetRow, "serial" | "lastCondition" | "lastCountedAt" | "missingSince" | "packedIn" | "loanId">;
+  Pick<
+    HeadsetRow,
+    "serial" | "lastCondition" | "lastCountedAt" | "missingSince" | "packedIn" | "loanId"
+  >;
 
 export type HeadsetWrites = {
   /** Creates those that don't exist yet, and gives their serials. */
@@ -20,6 +30,11 @@ export type HeadsetWrites = {
     state: FirstCustody,
   ): Promise<Serial[]>;
   changeHeadsets(changes: HeadsetChange[]): Promise<void>;
+  /** Changes those that are on this warehouse's shelves with no later record, and gives their serials. */
+  changeUntouchedStock(
+    stock: { serials: Serial[]; holderId: string; since: string },
+    changes: Partial<HeadsetChange>,
+  ): Promise<Serial[]>;
 };
 
 export function headsetWrites(db: Database): HeadsetWrites {
@@ -35,6 +50,20 @@ export function headsetWrites(db: Database): HeadsetWrites {
         returning serial`);
 
       return rows.map(row => row.serial);
+    },
+
+    async changeUntouchedStock({ serials, holderId, since }, changes) {
+      const changed = await db
+        .update(headsets)
+        .set(changes)
+        .where(
+          sql`serial = any(${sql.param(serials)}) and holder_id = ${holderId}
+            and status = 'in_warehouse' and packed_in is null and missing_since is null
+            and coalesce(last_record_at, last_event_at) <= ${since}`,
+        )
+        .returning({ serial: headsets.serial });
+
+      return changed.map(row => row.serial);
     },
 
     async changeHeadsets(changes) {
