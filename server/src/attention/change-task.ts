@@ -1,5 +1,5 @@
 import { type AssigneeRequest, type Day, dueAtOn, type Saved, type User } from "@baton/domain";
-import { settleStopsNotMade } from "../custody/plans";
+import { draftToChange, settleStopsNotMade } from "../custody/plans";
 import type { Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { requireManager } from "../directory/permissions";
@@ -11,7 +11,8 @@ import { lockOpenTask, type TaskWithWork } from "./find-task";
 import { isCollection } from "./task-work";
 
 async function passOn(tx: Transaction, found: TaskWithWork, person: User): Promise<void> {
-  const { id, type, refId, assigneeId } = found.task;
+  const { id, type, assigneeId } = found.task;
+  const refId = await draftToChange(tx, found.task.refId);
 
   const side = sideTakenOver(person, found);
   if (side) {

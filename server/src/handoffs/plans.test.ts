@@ -111,6 +111,23 @@ onBothStores(() => {
     });
   });
 
+  it("gives struck work back to its last assignee alone, and lets it be passed on", async company => {
+    const { carrier, manager, warehouse, operations } = company;
+    const cleo = await operations.hire("Cleo", "carrier");
+    const named = { ...(await plan(company, warehouse, carrier)), clientId: randomUUID() };
+    const [task] = await carrier.tasks();
+    const passOn = (from, to) =>
+      manager.write(`/tasks/${task.id}/assignee`, { seenAssigneeId: from.id, assigneeId: to.id });
+    await passOn(carrier, cleo);
+    await cleo.take(warehouse, [A], named);
+
+    await manager.strike({ id: named.clientId });
+    expect([await carrier.tasks(), await cleo.tasks()]).toMatchObject([[], [{ id: task.id }]]);
+
+    await passOn(cleo, carrier);
+    expect(await carrier.tasks()).toMatchObject([{ id: task.id, obstacle: null }]);
+  });
+
   it("keeps a collection without a count for later, if the carrier says so", async company => {
     const { carrier, keeper, borrower } = company;
     await keeper.give(borrower, [A, B]);
