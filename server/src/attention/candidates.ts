@@ -12,7 +12,7 @@ const SIDES: Side[] = ["giver", "receiver"];
 /** The side of a planned handoff that this person would take over along with the task, if any. */
 export function sideTakenOver(person: User, { task, work }: TaskWithWork): Side | undefined {
   const { handoff } = work;
-  if (handoff?.draft.status !== "draft" || person.role !== "carrier") return undefined;
+  if (!handoff || person.role !== "carrier") return undefined;
   if ([handoff.draft.fromId, handoff.draft.toId].includes(person.id)) return undefined;
 
   // A keeper's task to give to a carrier who has left needs another carrier too.

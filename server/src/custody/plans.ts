@@ -1,7 +1,7 @@
 import type { Rest, Serial } from "@baton/domain";
 import type { HandoffRow } from "../db/schema";
 import type { Reader, Transaction } from "../db/store";
-import { distinct, groupBy, idsOf, serialsOf } from "../lib/lists";
+import { distinct, groupBy, serialsOf } from "../lib/lists";
 import { now } from "../lib/time";
 
 /** What has been recorded under a planned handoff, less what was struck. */
@@ -67,14 +67,6 @@ export async function closePlan(tx: Transaction, id: string, progress: Progress)
   await settleStopsNotMade(tx, [id]);
 }
 
-/** Only the tasks that a handoff finished, and none that was called off or passed on. */
-export async function reopenPlan(tx: Transaction, id: string): Promise<void> {
-  const tasks = await tx.tasks.find({ type: "handoff", refId: id });
-  const finished = tasks.filter(task => task.doneAt !== null);
-
-  await tx.tasks.update({ id: idsOf(finished) }, { status: "open", doneAt: null });
-}
-
 /**
  * Gives the id of a draft that can be changed. A plan whose draft became a handoff that was then
  * struck can't be, so its open tasks move to a copy.
@@ -85,7 +77,7 @@ export async function draftToChange(tx: Transaction, id: string): Promise<string
 
   const { fromType, fromId, toType, toId, model, note } = filled;
   const progressOf = await lookUpProgress(tx, [id]);
-  const expectedCount = filled.expectedCount && stillExpected(filled.expectedCount, progressOf(id));
+  const expectedCount = stillExpected(filled.expectedCount ?? 0, progressOf(id)) || null;
 
   const copy = await tx.handoffs.create({
     fromType,

@@ -2,7 +2,7 @@ import type { MoveRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { distinct, groupBy, idsOf } from "../lib/lists";
 import type { Outcome } from "./outcome";
-import { closePlan, isFinished, lookUpProgress, reopenPlan } from "./plans";
+import { closePlan, isFinished, lookUpProgress } from "./plans";
 
 /** Gives the moves that a strike has newly reached, or no longer reaches. */
 export async function updateStruck(tx: Transaction, outcomes: Outcome[]): Promise<MoveRow[]> {

@@ -94,6 +94,3 @@ alter table moves disable trigger kept_as_recorded;
 update moves set plan_id = handoffs.id
 from handoffs where handoffs.client_id = moves.id and handoffs.id <> moves.id;
 alter table moves enable trigger kept_as_recorded;
-
-update tasks set done_at = handoffs.confirmed_at
-from handoffs where handoffs.id = tasks.ref_id and tasks.type = 'handoff' and tasks.status = 'done';
