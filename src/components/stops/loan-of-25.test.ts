@@ -1,4 +1,4 @@
-import { launch, openAs } from "../../../testing/app";
+import { openAs } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
 import { acceptAsBorrower, acceptWithCode, startHandoff } from "../../../testing/flows";
 import { serials } from "../../../testing/inputs";
@@ -11,9 +11,9 @@ const LAST_KEPT = KEPT.at(-1);
 let company;
 
 /** Looks at each role's Home, and stays on the carrier's phone. */
-async function checkHomes({ carrier, manager = "Nothing waiting for you." }) {
+async function checkHomes({ carrier, needsAttention = null }) {
   await openAs(company, company.manager);
-  await see(manager);
+  await (needsAttention ? see(needsAttention) : seeNo("Needs attention"));
 
   await openAs(company, company.keeper);
   await see("Nothing waiting for you.");
@@ -24,7 +24,8 @@ async function checkHomes({ carrier, manager = "Nothing waiting for you." }) {
 }
 
 async function openLoans() {
-  launch(await openAs(company, company.manager), "/loans");
+  await openAs(company, company.manager);
+  await tap("Loans");
 }
 
 async function review(phone, scanned) {
@@ -120,7 +121,10 @@ it("takes a loan of 25 from its form to its end, with each role's Home right aft
   await review(phone, [SPARE]);
   await tap("They can't be found");
   await finishWithBorrower();
-  await checkHomes({ carrier: ["Nothing waiting for you.", "You hold 25 headsets"] });
+  await checkHomes({
+    carrier: ["Nothing waiting for you.", "You hold 25 headsets"],
+    needsAttention: "1 missing headset",
+  });
 
   await openLoans();
   await tap(/^Finished/);
