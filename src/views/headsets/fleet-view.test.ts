@@ -8,7 +8,7 @@ const CARRIER = { type: "staff", id: "cas", name: "Cas", kind: "staff" };
 const PARCEL = { type: "parcel", id: "p1", name: "Parcel to Canal Clinic", kind: "parcel" };
 
 function handoff(serial, movesTo, time, condition = "good") {
-  const payload = { confirmedAt: at(time), items: [{ serial, condition }] };
+  const payload = { confirmedAt: at(time), counterpart: movesTo, items: [{ serial, condition }] };
   return { kind: "handoff", serials: [serial], movesTo, payload };
 }
 
