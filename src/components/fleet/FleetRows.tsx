@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from "react";
 import { useFleet } from "../../hooks/useFleet";
 import { useLocalDay } from "../../hooks/useLocalDay";
+import { formatDay } from "../../views/dates";
 import { exceptionWords, sinceWords } from "../../views/fleet/fleet-words";
-import { joinDetails } from "../../views/wording";
 import { HeadsetRow } from "../headsets/HeadsetRow";
 
 export type FleetRowProps = ComponentProps<typeof HeadsetRow>;
@@ -26,7 +26,13 @@ export function HeldRow(props: FleetRowProps): ReactNode {
 export function RowWithHolder(props: FleetRowProps): ReactNode {
   const today = useLocalDay();
   const headset = useFleet().find(props.serial);
-  const missing = headset?.missingSince && sinceWords(headset, today);
+  const since = headset?.missingSince && formatDay(headset.missingSince, today);
 
-  return <HeadsetRow detail={joinDetails(headset?.holder.name, missing)} {...props} />;
+  return (
+    <HeadsetRow
+      detail={headset?.holder.name}
+      remark={since ? { label: `Missing since ${since}`, tone: "danger" } : undefined}
+      {...props}
+    />
+  );
 }

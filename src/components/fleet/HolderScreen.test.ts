@@ -1,8 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { openAs } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
 import { A, B, C, FIX } from "../../../testing/inputs";
 import { eventually, returnToApp, see, seeNo, tap, type } from "../../../testing/user";
+import { ROW_HEIGHT } from "../ui/Row";
 
 let company;
 
@@ -107,6 +108,19 @@ it("gives a carrier a parcel's tracking number, and no way to correct it", async
 
   await see("TRK12345");
   await seeNo("Correct");
+});
+
+it("reaches the last headset of a long list by scrolling", async () => {
+  const serials = Array.from({ length: 250 }, (_, index) => `ZZ${10_000 + index}`);
+  await company.keeper.receive(await company.expectShipment(serials), serials);
+  await openHolder(company.keeper, "East Depot");
+
+  await eventually(() => {
+    const [row] = screen.getAllByText("since today");
+    fireEvent.scroll(row, { nativeEvent: { contentOffset: { x: 0, y: 245 * ROW_HEIGHT } } });
+
+    expect(screen.getByText("ZZ10249")).toBeOnTheScreen();
+  });
 });
 
 it("lists a holder's latest records", async () => {

@@ -19,7 +19,8 @@ import { SerialLists } from "./SerialLists";
 
 const words: Record<OutOfUse, { about: string; none: string; whenListed: string }> = {
   missing: {
-    about: "Each names the holder who should have it. Any scan of it ends the mark.",
+    about:
+      "Each names the holder who should have it. A scan in a handoff, parcel, receipt or count ends the mark.",
     none: "None is missing",
     whenListed: "A headset appears here when a count, a collection or a manager can't find it.",
   },
