@@ -133,5 +133,6 @@ it("doesn't take a double tap on Confirm for Done", async () => {
   await tap("Done", { afterMs: 150 });
   phone.setSignal(true);
 
-  await see("The server has it.");
+  await see("Sent");
+  await see("1 headset received");
 });

@@ -9,7 +9,7 @@ type ClosingWords = { icon: IconName; tone: Tone; title: string; message: string
 
 function sentWords({ leftElsewhere = [] }: OutboxItem): ClosingWords {
   if (leftElsewhere.length === 0) {
-    return { icon: "check", tone: "good", title: "Sent", message: "The server has it." };
+    return { icon: "upload-cloud", tone: "good", title: "Sent", message: "It is on record." };
   }
 
   return {
