@@ -1,4 +1,4 @@
-import { countOf } from "@baton/domain";
+import { countOf, type Parcel } from "@baton/domain";
 import type { ReactNode } from "react";
 import { closeScreen } from "../../hooks/close-screen";
 import { useOutboxActions } from "../../hooks/useOutboxActions";
@@ -18,6 +18,15 @@ import { Header } from "../ui/Header";
 import { Screen } from "../ui/Screen";
 import { ParcelContents } from "./ParcelContents";
 
+function hintFor(parcel: Parcel | undefined): string {
+  if (parcel?.status === "draft") {
+    return "You can send it once a colleague has packed it again. To pack it yourself, discard this first.";
+  }
+  return (
+    whyNotSendable(parcel) ?? "The list shows what it holds now. It keeps your tracking number."
+  );
+}
+
 type Props = { item: OutboxItem; sending: Work<"send_parcel"> };
 
 /** A Mark sent whose parcel a colleague had changed, beside what that parcel holds now. */
@@ -25,7 +34,6 @@ export function RefusedSendScreen({ item, sending }: Props): ReactNode {
   const { submit } = useWorkspace();
   const actions = useOutboxActions();
   const parcel = useParcels().parcels.find(each => each.id === sending.subjectId);
-  const obstacle = whyNotSendable(parcel);
 
   async function discard(): Promise<void> {
     if (await actions.discard(item)) closeScreen();
@@ -43,11 +51,9 @@ export function RefusedSendScreen({ item, sending }: Props): ReactNode {
         </Card>
       </ParcelContents>
 
-      <ActionBar
-        hint={obstacle ?? "The list shows what it holds now. It keeps your tracking number."}
-      >
+      <ActionBar hint={hintFor(parcel)}>
         <Button look="danger" label="Discard" onPress={discard} />
-        {parcel && !obstacle && (
+        {parcel?.status === "packed" && (
           <Button
             look="main"
             label={`Send ${countOf(parcel.serials.length, "headset")}`}
