@@ -82,6 +82,9 @@ onPostgres(() => {
 
       for (const field of Object.keys(body?.shape ?? {})) {
         for (const value of ["BAD\0TEXT", "HALF\ud83dPAIR", 1e300, { a: 1 }, [[]], ["BAD\0TEXT"]]) {
+          // A tracking number drops its control characters instead.
+          if (field === "trackingNumber" && value === "BAD\0TEXT") continue;
+
           const response = await keeper.inject({
             method,
             url,
