@@ -40,6 +40,8 @@ export type HandoffDraft = Common &
     sentCode?: AcceptanceTerms & { email: string };
     /** A counterpart's code, once verified. It covers these serials or fewer, in these conditions. */
     acceptance: (AcceptanceTerms & { token: string; name: string }) | null;
+    /** The name typed by whoever accepts without a code, with what they were shown. */
+    typedName?: AcceptanceTerms & { name: string };
     /** A borrower's signature, with the handoff as it stood when they signed. */
     signed?: AcceptanceTerms & { direction: Direction; counterpartId: string; strokes: Signature };
   };
@@ -104,6 +106,11 @@ export function rowToItem({
   const report = condition === "damaged" ? { damageReportId } : {};
 
   return { serial, condition, ...report, override, fromCarton };
+}
+
+/** Only then is the plan its subject. New handoff keeps its own id, even once a plan is chosen. */
+export function wasOpenedFromTask({ serverDraftId, subjectId }: HandoffDraft): boolean {
+  return serverDraftId === subjectId;
 }
 
 export function isReportOn(

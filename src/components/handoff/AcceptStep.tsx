@@ -1,5 +1,6 @@
 import { formatCount, limits, personNameSchema, type Sides } from "@baton/domain";
 import { useState, type ReactNode } from "react";
+import { useAcceptorName } from "../../hooks/useAcceptorName";
 import { useConfirmation } from "../../hooks/useConfirmation";
 import { useCorrectedWork } from "../../hooks/useCorrectedWork";
 import { usePages } from "../../hooks/useDraft";
@@ -8,7 +9,7 @@ import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { inputError } from "../../lib/input-error";
 import { handoffWork } from "../../outbox/kinds/handoff";
 import { rowToItem, type HandoffDraft } from "../../storage/draft";
-import { acceptanceByCode, earlierAcceptor } from "../../views/handoff/acceptance";
+import { acceptanceByCode } from "../../views/handoff/acceptance";
 import type { Party } from "../../views/handoff/parties";
 import { whatBecomesOfRest } from "../../views/handoff/the-rest";
 import { standingSignature } from "../../views/signature/signed";
@@ -49,11 +50,10 @@ export function AcceptStep({ draft, party, sides, stop, onBack }: Props): ReactN
   const corrected = useCorrectedWork(draft);
   const confirming = useConfirmation(draft.id, corrected);
   const items = usePages(draft.id).flat().map(rowToItem);
-  const earlierName = earlierAcceptor(corrected, items);
+  const [typedName, setTypedName] = useAcceptorName(draft, items);
   const canGiveCode = party.acceptors.length > 0;
   const isBorrower = party.holder.kind === "borrower";
-  const [acceptsByName, setAcceptsByName] = useState(!canGiveCode || earlierName !== "");
-  const [typedName, setTypedName] = useState(earlierName);
+  const [acceptsByName, setAcceptsByName] = useState(!canGiveCode || typedName !== "");
   const [openGroup, setOpenGroup] = useState<SerialGroup | null>(null);
   const { comparison, answer, chooseRest } = usePlanCheck(draft, stop, items);
 

@@ -6,7 +6,7 @@ import { useFleet } from "../../hooks/useFleet";
 import { useHandoffDraft } from "../../hooks/useHandoffDraft";
 import { useStops } from "../../hooks/useStops";
 import { useUser } from "../../hooks/useWorkspace";
-import type { HandoffDraft } from "../../storage/draft";
+import { wasOpenedFromTask, type HandoffDraft } from "../../storage/draft";
 import { findParty, type Party } from "../../views/handoff/parties";
 import { withPlan } from "../../views/plans/plan-rules";
 import { moveRules } from "../../views/scanning/move-rules";
@@ -48,12 +48,11 @@ function HandoffFlow({ handoffId }: { handoffId: string }): ReactNode {
     );
   }
 
-  const isFromTask = draft.serverDraftId === draft.subjectId;
   return (
     <ScanAndAccept
       draft={draft}
       party={party}
-      onBack={isFromTask ? undefined : () => setIsChoosing(true)}
+      onBack={wasOpenedFromTask(draft) ? undefined : () => setIsChoosing(true)}
     />
   );
 }

@@ -4,7 +4,7 @@ import { launch, openAs } from "../../../testing/app";
 import { startCompany } from "../../../testing/company";
 import { acceptAsBorrower, startHandoff } from "../../../testing/flows";
 import { A, B } from "../../../testing/inputs";
-import { eventually, moment, scan, see, tap } from "../../../testing/user";
+import { eventually, moment, scan, see, tap, type } from "../../../testing/user";
 
 let company, phone;
 
@@ -45,6 +45,17 @@ it("keeps a signature through a restart, and shows it on the handoff's page and 
   await tap("Share as PDF");
 
   await eventually(() => expect(phone.sharedPages[0]).toContain('d="M10 20L10 20 300 150"'));
+});
+
+it("keeps the typed name through a restart", async () => {
+  await type("Contact's name", "Dana Reyes");
+  await moment();
+
+  launch(phone);
+  await tap("Give to Canal Clinic");
+  await tap("Review and confirm");
+
+  expect(await screen.findByLabelText("Contact's name")).toHaveDisplayValue("Dana Reyes");
 });
 
 it("clears the signature when another headset is scanned", async () => {

@@ -1,7 +1,7 @@
 import { acceptanceTerms } from "@baton/domain";
-import { A, B } from "../../../testing/inputs";
+import { A, B, C } from "../../../testing/inputs";
 import { handoff } from "../../../testing/work";
-import { acceptanceByCode, codeSentTo, earlierAcceptor } from "./acceptance";
+import { acceptanceByCode, codeSentTo, earlierAcceptor, standingName } from "./acceptance";
 
 const good = serial => ({ serial, condition: "good" });
 const damaged = serial => ({ serial, condition: "damaged" });
@@ -20,6 +20,13 @@ it.each([
   ["a condition changes", [good(A), damaged(B)]],
 ])("stops waiting for a code once %s", (_change, items) => {
   expect(codeSentTo({ sentCode: { ...terms, email: "cas@example.com" } }, items)).toBeNull();
+});
+
+it.each([
+  ["a headset is added", [good(A), good(B), good(C)]],
+  ["a condition changes", [good(A), damaged(B)]],
+])("asks for a typed name again once %s", (_change, items) => {
+  expect(standingName({ typedName: { ...terms, name: "Dana Reyes" } }, items)).toBeUndefined();
 });
 
 describe("in a correction", () => {

@@ -1,5 +1,5 @@
 import { acceptanceCovers, acceptanceTerms, findNotAccepted, type Item } from "@baton/domain";
-import { itemsOf } from "../../outbox/kinds/table";
+import { effectOf } from "../../outbox/kinds/table";
 import type { Work } from "../../outbox/work";
 import type { HandoffDraft } from "../../storage/draft";
 
@@ -11,6 +11,11 @@ export function acceptanceByCode(
   return acceptance && acceptanceCovers(acceptance, items) ? acceptance : null;
 }
 
+/** The name that was typed for this draft, for as long as it covers these items. */
+export function standingName({ typedName }: HandoffDraft, items: Item[]): string | undefined {
+  return typedName && acceptanceCovers(typedName, items) ? typedName.name : undefined;
+}
+
 /** Who has been sent a code for exactly these items. It would be refused for any others. */
 export function codeSentTo({ sentCode }: HandoffDraft, items: Item[]): string | null {
   if (sentCode?.serials.length !== items.length) return null;
@@ -19,8 +24,9 @@ export function codeSentTo({ sentCode }: HandoffDraft, items: Item[]): string | 
 
 /** Who accepted the work that is being corrected. Empty once a condition that they saw has changed. */
 export function earlierAcceptor(corrected: Work | undefined, items: Item[]): string {
-  if (!corrected || !("acceptedBy" in corrected.payload)) return "";
+  const handoff = corrected && effectOf(corrected).handoff;
+  if (!handoff) return "";
 
-  const { inOtherCondition } = findNotAccepted(acceptanceTerms(itemsOf(corrected)), items);
-  return inOtherCondition.length === 0 ? corrected.payload.acceptedBy : "";
+  const { inOtherCondition } = findNotAccepted(acceptanceTerms(handoff.items), items);
+  return inOtherCondition.length === 0 ? handoff.acceptedBy : "";
 }
