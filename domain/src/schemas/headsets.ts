@@ -85,8 +85,14 @@ export const disputeSchema = z.object({
 });
 export type Dispute = z.infer<typeof disputeSchema>;
 
-const flaggedRecordSchema = moveSchema.extend({
+export const recordSchema = moveSchema.extend({
   headsetCount: z.number(),
+  /** A manager struck this record, or the other party's record of all its headsets. */
+  struck: z.boolean(),
+});
+export type RecordSummary = z.infer<typeof recordSchema>;
+
+const flaggedRecordSchema = recordSchema.extend({
   /** At most 20, those with an override or a mismatch first. */
   serials: storedSerialsSchema,
   disputes: z.array(disputeSchema),

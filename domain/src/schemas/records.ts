@@ -2,11 +2,8 @@ import { z } from "zod";
 import { idSchema, nextCursorSchema, pageQuerySchema, timeSchema } from "./basics";
 import { conditionSchema, namedHolderSchema, storedSerialsSchema } from "./custody";
 import { reportSchema } from "./damage";
-import { disputeSchema, moveSchema } from "./headsets";
+import { disputeSchema, recordSchema } from "./headsets";
 import { signatureSchema } from "./signature";
-
-const recordSchema = moveSchema.extend({ headsetCount: z.number() });
-export type RecordSummary = z.infer<typeof recordSchema>;
 
 export const recordsQuerySchema = pageQuerySchema.extend({ holderId: idSchema });
 

@@ -1,8 +1,7 @@
 import { flagSchema, type FlagsPage, type Saved, type TasksReply, type User } from "@baton/domain";
+import { describeRecords } from "../custody/describe-record";
 import { requireManager } from "../directory/permissions";
-import { describeMove, idsNamedBy } from "../custody/describe-move";
 import type { Reader, Transaction } from "../db/store";
-import { lookUpNames } from "../directory/names";
 import { cutPage, pageFrom } from "../http/paging";
 import { notFound } from "../lib/refusal";
 import { now } from "../lib/time";
@@ -28,14 +27,13 @@ export async function listFlagged(db: Reader, user: User, cursor?: string): Prom
     { by: ["confirmedAt", "id"], descending: true, ...pageFrom(cursor) },
   );
   const { rows, nextCursor } = cutPage(found, move => move.confirmedAt);
-  const names = await lookUpNames(db, rows.flatMap(idsNamedBy));
+  const flaggedSerials = new Map(rows.map(move => [move.id, move.flaggedSerials]));
   const disputes = await findDisputes(db, rows);
 
-  const records = rows.map(move => ({
-    ...describeMove(move, names),
-    headsetCount: move.headsetCount,
-    serials: move.flaggedSerials,
-    disputes: disputes.get(move.id) ?? [],
+  const records = (await describeRecords(db, rows)).map(record => ({
+    ...record,
+    serials: flaggedSerials.get(record.id) ?? [],
+    disputes: disputes.get(record.id) ?? [],
   }));
 
   return { records, nextCursor };

@@ -25,6 +25,26 @@ onBothStores(() => {
     ]);
   });
 
+  it.for([
+    ["all of its headsets", [A], true],
+    ["only some of its headsets", [A, B], false],
+  ])(
+    "says whether the other party's record is struck when a strike covers %s",
+    async ([, taken, struck], { stock, warehouse, keeper, carrier, manager }) => {
+      await stock([A, B]);
+      letTimePass(DAY);
+      const { body: first } = await keeper.give(carrier, [A], hoursAgo(2));
+      await carrier.take(warehouse, taken, hoursAgo(1));
+
+      await manager.strike(first);
+
+      expect((await list(keeper, carrier)).records).toMatchObject([
+        { strike: null, struck },
+        { id: first.id, struck: true },
+      ]);
+    },
+  );
+
   it("pages through both directions without a gap or a repeat", async ({
     stock,
     borrower,

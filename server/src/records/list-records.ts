@@ -1,9 +1,8 @@
 import { moveKindSchema, type RecordsPage } from "@baton/domain";
-import { describeMove, idsNamedBy } from "../custody/describe-move";
+import { describeRecords } from "../custody/describe-record";
 import type { MoveRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import type { Order } from "../db/table";
-import { lookUpNames } from "../directory/names";
 import { cutPage, pageFrom } from "../http/paging";
 import { keyBy } from "../lib/lists";
 
@@ -25,10 +24,6 @@ export async function listRecords(
 
   const found = [...keyBy([...given, ...received], move => move.id).values()].sort(newestFirst);
   const { rows, nextCursor } = cutPage(found, move => move.confirmedAt);
-  const names = await lookUpNames(db, rows.flatMap(idsNamedBy));
 
-  return {
-    records: rows.map(move => ({ ...describeMove(move, names), headsetCount: move.headsetCount })),
-    nextCursor,
-  };
+  return { records: await describeRecords(db, rows), nextCursor };
 }

@@ -1,5 +1,6 @@
 import type { RecordDetail, Report } from "@baton/domain";
-import { describeMove, idsNamedBy } from "../custody/describe-move";
+import { idsNamedBy } from "../custody/describe-move";
+import { describeRecord } from "../custody/describe-record";
 import { ownFlagsOf } from "../custody/flags";
 import { sidesOf } from "../custody/move";
 import { describeReports } from "../damage/list-reports";
@@ -44,17 +45,17 @@ export async function readRecord(db: Reader, id: string): Promise<RecordDetail> 
   if (!move) throw notFound("That record doesn't exist.");
 
   const { from, to } = sidesOf(move);
-  const { headsetCount, shipmentId, awaitsManager, seenBy, seenAt } = move;
+  const { shipmentId, awaitsManager, seenBy, seenAt } = move;
   const groups = await db.findEventGroups(move.number);
   const struckGroups = move.struckAt ? [] : groups.filter(group => group.struck);
+  const struckSerials = struckGroups.flatMap(group => group.serials);
   const names = await lookUpNames(db, [...idsNamedBy(move), seenBy]);
   const signature = await db.signatures.first({ moveId: id });
 
   return {
-    ...describeMove(move, names),
+    ...describeRecord(move, names, struckSerials.length),
     from: from && names.holder(from),
     to: names.holder(to),
-    headsetCount,
     shipmentId,
     loan: await findLoan(db, move),
     awaitsManager,
@@ -63,6 +64,6 @@ export async function readRecord(db: Reader, id: string): Promise<RecordDetail> 
     groups,
     disputes: await findAllDisputes(db, move, groups),
     reports: await findReports(db, groups),
-    struckSerials: struckGroups.flatMap(group => group.serials),
+    struckSerials,
   };
 }

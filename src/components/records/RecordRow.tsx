@@ -24,7 +24,7 @@ type Props = {
 export function RecordRow({ record, notes = [], pill, buttons }: Props): ReactNode {
   const today = useLocalDay();
   const words = moveWords[record.kind];
-  const isStruck = "struck" in record ? record.struck : record.strike !== null;
+  const isStruck = record.struck;
 
   // A count's own page says more than any of its records, except about their flags.
   const { id, countId, flags } = record;

@@ -9,7 +9,7 @@ import { useLocalDay } from "../../hooks/useLocalDay";
 import { useRecordActions } from "../../hooks/useRecordActions";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { formatDayAndTime } from "../../views/dates";
-import { conditionTotals, isWhollyStruck, recordLines } from "../../views/records/record-lines";
+import { conditionTotals, recordLines } from "../../views/records/record-lines";
 import { recordTitle, strikeNote } from "../../views/records/record-words";
 import { moveWords } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
@@ -43,7 +43,7 @@ function RecordPage({ record, query }: Props): ReactNode {
   const actions = useRecordActions(record);
 
   const isHandoff = record.kind === "handoff";
-  const isStruck = isWhollyStruck(record);
+  const isStruck = record.struck;
 
   return (
     <Screen>

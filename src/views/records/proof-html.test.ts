@@ -93,5 +93,5 @@ it("keeps names, notes and a signature as text or numbers", () => {
 });
 
 it("doesn't pass a struck handoff off as proof", () => {
-  expect(proofWith({ struckSerials: [A, B] })).toContain("<h1>Struck handoff</h1>");
+  expect(proofWith({ struck: true, struckSerials: [A, B] })).toContain("<h1>Struck handoff</h1>");
 });

@@ -9,7 +9,7 @@ import {
   type PhotoData,
 } from "../pdf/page-parts";
 import { conditionWords, formatFlags, joinDetails } from "../wording";
-import { conditionTotals, isWhollyStruck, recordLines, type RecordLine } from "./record-lines";
+import { conditionTotals, recordLines, type RecordLine } from "./record-lines";
 import { placeWords, strikeNote } from "./record-words";
 
 // The other flags are about the company's own books, not about what this page proves.
@@ -37,7 +37,7 @@ export function proofHtml(record: RecordDetail, photos: PhotoData): string {
   const totals = conditionTotals(record).map(
     ({ label, count }) => `${label} ${formatCount(count)}`,
   );
-  const isStruck = isWhollyStruck(record);
+  const isStruck = record.struck;
 
   return page(isStruck ? "Struck handoff" : "Proof of handoff", [
     element("p", `Record ${id}`),

@@ -16,11 +16,6 @@ export type RecordLine = Omit<RecordDetail["groups"][number], "serials"> & {
   isStruck: boolean;
 };
 
-/** By a manager's strike of this record, or of the other party's record of all its headsets. */
-export function isWhollyStruck({ strike, struckSerials, headsetCount }: RecordDetail): boolean {
-  return strike !== null || (headsetCount > 0 && struckSerials.length === headsetCount);
-}
-
 function rank({ dispute, isStruck, condition }: RecordLine): number {
   if (dispute || isStruck) return 0;
   if (condition === "damaged") return 1;
@@ -31,7 +26,7 @@ function rank({ dispute, isStruck, condition }: RecordLine): number {
 export const recordLines = memoize((record: RecordDetail): RecordLine[] => {
   const disputes = new Map(record.disputes.map(dispute => [dispute.serial, dispute]));
   const reports = new Map(record.reports.map(report => [report.serial, report]));
-  const struck = new Set(isWhollyStruck(record) ? [] : record.struckSerials);
+  const struck = new Set(record.struck ? [] : record.struckSerials);
 
   const lines = record.groups.flatMap(({ model, condition, fromCarton, serials }) =>
     serials.map(serial => ({

@@ -16,7 +16,7 @@ export const differenceHeadings: Record<DifferenceKind, string> = {
   over: "Too many",
 };
 
-export const outcomeWords: Record<Outcome, StatusLabel> = {
+const outcomeWords: Record<Outcome, StatusLabel> = {
   not_delivered: { label: "Not delivered", tone: "danger" },
   kept: { label: "Kept in stock", tone: "good" },
   scanned_in_error: { label: "Scanned in error", tone: "neutral" },
