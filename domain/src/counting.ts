@@ -5,7 +5,12 @@ export function formatCount(count: number): string {
   return countFormat.format(count);
 }
 
+/** "headset" for 1, and otherwise "headsets". */
+export function nounFor(count: number, noun: string): string {
+  return count === 1 ? noun : `${noun}s`;
+}
+
 /** "1 headset", "2,000 headsets". */
 export function countOf(count: number, noun: string): string {
-  return `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;
+  return `${formatCount(count)} ${nounFor(count, noun)}`;
 }

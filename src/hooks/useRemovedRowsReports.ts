@@ -1,4 +1,4 @@
-import { nameSerials } from "@baton/domain";
+import { nameSerials, nounFor } from "@baton/domain";
 import type { ReportDraft, ScanRow } from "../storage/draft";
 import { showQuestion } from "../store/question";
 import { useOwnOpenReports } from "./useOwnOpenReports";
@@ -9,7 +9,7 @@ import { useWorkspace } from "./useWorkspace";
 async function askAboutUnfinished(reports: ReportDraft[]): Promise<ReportDraft[] | null> {
   if (reports.length === 0) return [];
 
-  const noun = reports.length === 1 ? "report" : "reports";
+  const noun = nounFor(reports.length, "report");
   const answer = await showQuestion({
     title: `Discard the unfinished damage ${noun} too?`,
     message: `You began to report damage to ${nameSerials(reports.map(report => report.serial))}. What you keep can be finished from Home.`,

@@ -1,4 +1,4 @@
-import { nameSerials, type FleetReport } from "@baton/domain";
+import { nameSerials, nounFor, type FleetReport } from "@baton/domain";
 import { withdrawReportWork } from "../outbox/kinds/damage";
 import { showQuestion } from "../store/question";
 import { useWorkspace } from "./useWorkspace";
@@ -19,7 +19,7 @@ export function useWithdrawalQuestion(): (reports: FleetReport[]) => Promise<Out
   return async reports => {
     if (reports.length === 0) return "kept";
 
-    const noun = reports.length === 1 ? "report" : "reports";
+    const noun = nounFor(reports.length, "report");
     const answer = await showQuestion({
       title: `Withdraw the damage ${noun} too?`,
       message: `You reported damage to ${nameSerials(reports.map(report => report.serial))}. A withdrawn report stays on record, but no manager has to decide it.`,

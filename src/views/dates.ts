@@ -5,7 +5,7 @@ import { isSameYear } from "date-fns/isSameYear";
 import type { StatusLabel } from "../theme/labels";
 import { startOf } from "./days";
 
-type Time = string | number;
+export type Time = string | number | Date;
 
 // These take `today`. If they read the clock, React Compiler would keep their results past midnight.
 
@@ -23,7 +23,7 @@ export function formatDayAndTime(time: Time, today: Date): string {
   return `${formatDay(time, today)} ${format(time, "HH:mm")}`;
 }
 
-/** As `dayAndTime`, but today goes without saying. */
+/** As `formatDayAndTime`, but today goes without saying. */
 export function formatRecentTime(time: Time, today: Date): string {
   return daysUntil(time, today) === 0 ? format(time, "HH:mm") : formatDayAndTime(time, today);
 }
@@ -40,7 +40,7 @@ export function daysUntil(time: Time, today: Date): number {
 /** A task that is due on a whole day is due on that day in every time zone. */
 export function localDueTime(dueAt: Time): Time {
   const day = dayMeantBy(String(dueAt));
-  return day ? startOf(day).getTime() : dueAt;
+  return day ? startOf(day) : dueAt;
 }
 
 export function daysUntilDue(dueAt: Time, today: Date): number {

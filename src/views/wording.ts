@@ -1,15 +1,17 @@
-import type {
-  Condition,
-  Decision,
-  DecisionKind,
-  Flag,
-  HeadsetStatus,
-  MoveKind,
-  ParcelStatus,
-  Place,
-  Report,
-  Role,
-  ShipmentStatus,
+import {
+  countOf,
+  formatCount,
+  type Condition,
+  type Decision,
+  type DecisionKind,
+  type Flag,
+  type HeadsetStatus,
+  type MoveKind,
+  type ParcelStatus,
+  type Place,
+  type Report,
+  type Role,
+  type ShipmentStatus,
 } from "@baton/domain";
 import type { IconLabel, StatusLabel } from "../theme/labels";
 
@@ -102,6 +104,16 @@ const flagNames: Record<Flag, string> = {
 /** Joins the details that apply with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
+}
+
+/** Joins the sentences that apply. */
+export function joinSentences(...sentences: (string | false)[]): string {
+  return sentences.filter(Boolean).join(" ");
+}
+
+/** "25 HX-700A", or "25 headsets" for any model. */
+export function countOfModel({ count, model }: { count: number; model: string | null }): string {
+  return model ? `${formatCount(count)} ${model}` : countOf(count, "headset");
 }
 
 const LONGEST_UNWRAPPED_DETAIL = 20;

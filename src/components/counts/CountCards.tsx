@@ -5,7 +5,7 @@ import { useLocalDay } from "../../hooks/useLocalDay";
 import type { Tone } from "../../theme/theme";
 import { countLink } from "../../views/counts/count-links";
 import { sharesOf } from "../../views/counts/count-words";
-import { startOf } from "../../views/counts/site-counts";
+import { earliestStart } from "../../views/counts/site-counts";
 import { formatDayAndTime, formatRecentTime } from "../../views/dates";
 import { joinDetails } from "../../views/wording";
 import { Card } from "../ui/Card";
@@ -34,7 +34,7 @@ export function OpenCountCard({ siteId }: { siteId: string }): ReactNode {
   const today = useLocalDay();
   if (!open) return null;
 
-  const begun = `Begun ${formatRecentTime(startOf(open.parts), today)}`;
+  const begun = `Begun ${formatRecentTime(earliestStart(open.parts), today)}`;
 
   return (
     <CountCard

@@ -1,3 +1,4 @@
+import { nounFor } from "@baton/domain";
 import type { ReactNode } from "react";
 import { dark } from "../../theme/theme";
 import { categoryWords, notCountedWords } from "../../views/fleet/fleet-words";
@@ -23,7 +24,7 @@ export function FleetPanel({ model, totals, selected, onSelect }: Props): ReactN
     <Panel
       caption={joinDetails(model ?? "All models", notCountedWords({ retired: totals.retired }))}
       count={size}
-      unit={size === 1 ? "headset" : "headsets"}
+      unit={nounFor(size, "headset")}
       boxes={IN_SERVICE.map(category => ({
         label: categoryWords[category].label,
         count: totals[category],

@@ -1,3 +1,4 @@
+import { nounFor } from "@baton/domain";
 import type { ReactNode } from "react";
 import { notCountedWords } from "../../views/fleet/fleet-words";
 import type { HolderProfile } from "../../views/fleet/holder-profile";
@@ -21,7 +22,7 @@ export function HolderPanel({ holder, holdings, selected, onSelect }: Props): Re
     <Panel
       caption={joinDetails(holder.kindName, notCounted)}
       count={held.length}
-      unit={held.length === 1 ? "headset" : "headsets"}
+      unit={nounFor(held.length, "headset")}
       boxes={partsOf(holdings).map(({ title, serials }) => ({
         label: title,
         count: serials.length,

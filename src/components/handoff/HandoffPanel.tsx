@@ -1,8 +1,16 @@
-import { conditionSchema, formatCount, type Item, type Plan, type Sides } from "@baton/domain";
+import {
+  conditionSchema,
+  formatCount,
+  nounFor,
+  type Item,
+  type Plan,
+  type Sides,
+} from "@baton/domain";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { formatDay } from "../../views/dates";
 import { startOf } from "../../views/days";
+import { loanName } from "../../views/loans/loan-words";
 import { conditionWords, joinDetails } from "../../views/wording";
 import { Panel } from "../ui/Panel";
 
@@ -10,13 +18,10 @@ type Props = { sides: Sides; items: Item[]; planned?: number | null; loan?: Plan
 
 export function HandoffPanel({ sides, items, planned, loan }: Props): ReactNode {
   const today = useLocalDay();
-  const unit = items.length === 1 ? "headset" : "headsets";
+  const unit = nounFor(items.length, "headset");
 
   const caption = loan
-    ? joinDetails(
-        `Loan ${loan.number}`,
-        `due back ${formatDay(startOf(loan.dueBackOn).getTime(), today)}`,
-      )
+    ? joinDetails(loanName(loan), `due back ${formatDay(startOf(loan.dueBackOn), today)}`)
     : `From ${sides.from.name} to ${sides.to.name}`;
 
   return (

@@ -8,8 +8,9 @@ import { useLoanActions } from "../../hooks/useLoanActions";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { fixed } from "../../theme/theme";
-import { loanFigure, loanName, loanPill, whatIsLent } from "../../views/loans/loan-words";
+import { loanProgress, loanName, loanPill, countOfModel } from "../../views/loans/loan-words";
 import { hasMoreToDeliver } from "../../views/loans/step-words";
+import { countOfModel } from "../../views/wording";
 import { HeadsetRow } from "../headsets/HeadsetRow";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
@@ -49,12 +50,12 @@ function headsetSections({
 }
 
 function LoanPanel({ loan }: { loan: LoanDetail }): ReactNode {
-  const { done, total, verb } = loanFigure(loan);
+  const { done, total, verb } = loanProgress(loan);
   const origin = loan.warehouseName ? `from ${loan.warehouseName}` : "that were out already";
 
   return (
     <Panel
-      caption={`${whatIsLent(loan)} ${origin}`}
+      caption={`${countOfModel(loan)} ${origin}`}
       count={done}
       unit={`of ${formatCount(total)} ${verb}`}
     >

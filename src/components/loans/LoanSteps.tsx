@@ -2,9 +2,9 @@ import type { LoanDetail, OpenLoanStep } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
-import { formatDayAndTime } from "../../views/dates";
 import { doneStepWords, openStepWords } from "../../views/loans/step-words";
 import { recordLink } from "../../views/records/record-link";
+import { notMadeRemark } from "../../views/stops/stop-words";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Heading } from "../ui/Heading";
@@ -15,7 +15,7 @@ type Props = { loan: LoanDetail; onChangeCarrier: () => void };
 
 function OpenStepRow({ step, loan, onChangeCarrier }: Props & { step: OpenLoanStep }): ReactNode {
   const today = useLocalDay();
-  const { kind, notMade } = step;
+  const { kind } = step;
   const isCarriers = kind !== "parcel_to_send" && kind !== "parcel_under_way";
   const verb = loan.carrierId ? "Change" : "Choose";
 
@@ -23,14 +23,7 @@ function OpenStepRow({ step, loan, onChangeCarrier }: Props & { step: OpenLoanSt
     <Row
       {...openStepWords(step, loan, today)}
       lead={<Tile icon="clock" tone="warning" />}
-      remark={
-        notMade
-          ? {
-              label: `Not made ${formatDayAndTime(notMade.attemptedAt, today)}: ${notMade.reason}`,
-              tone: "warning",
-            }
-          : undefined
-      }
+      remark={notMadeRemark(step, today)}
       end={
         isCarriers && (
           <Button

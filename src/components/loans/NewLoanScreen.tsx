@@ -10,7 +10,8 @@ import { askToConfirm } from "../../store/question";
 import { showSuccess } from "../../store/toast";
 import { readLoanForm } from "../../views/loans/loan-form";
 import { loanLink } from "../../views/loans/loan-links";
-import { whatIsLent } from "../../views/loans/loan-words";
+import { countOfModel } from "../../views/loans/loan-words";
+import { countOfModel } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { ChooserList, type Option } from "../ui/ChooserList";
@@ -20,7 +21,7 @@ import { Screen } from "../ui/Screen";
 import { LoanFields } from "./LoanFields";
 
 function whatWillHappen({ count, model = null, carrierId }: LoanTerms): string {
-  const headsets = whatIsLent({ count, model });
+  const headsets = countOfModel({ count, model });
   return carrierId
     ? `Plans a pickup and a delivery of ${headsets}.`
     : `Asks the keepers to send ${headsets} by parcel.`;

@@ -8,6 +8,7 @@ import { useParcelDraft } from "../../hooks/useParcelDraft";
 import { useParcels } from "../../hooks/useParcels";
 import { useUser } from "../../hooks/useWorkspace";
 import type { ParcelDraft } from "../../storage/draft";
+import { loanName } from "../../views/loans/loan-words";
 import type { ParcelView } from "../../views/parcels/parcel-view";
 import { whyStranded } from "../../views/parcels/stranded";
 import { withPlan } from "../../views/plans/plan-rules";
@@ -85,11 +86,7 @@ function Packing({ draft, destination, plan, onBack }: PackingProps): ReactNode 
     <ScanStep
       draft={draft}
       rules={rules}
-      subtitle={joinDetails(
-        plan?.model,
-        plan?.loan && `Loan ${plan.loan.number}`,
-        destination.city,
-      )}
+      subtitle={joinDetails(plan?.model, plan?.loan && loanName(plan.loan), destination.city)}
       above={plan?.note && <PlanNote note={plan.note} />}
       nextLabel="Mark packed"
       onNext={markPacked}

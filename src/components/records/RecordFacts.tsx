@@ -6,6 +6,7 @@ import { useUser } from "../../hooks/useWorkspace";
 import { countLink } from "../../views/counts/count-links";
 import { formatDayAndTime } from "../../views/dates";
 import { holderLink } from "../../views/fleet/fleet-links";
+import { loanLink } from "../../views/loans/loan-links";
 import { placeWords } from "../../views/records/record-words";
 import { joinDetails } from "../../views/wording";
 import { SignatureDrawing } from "../signature/SignatureDrawing";
@@ -57,7 +58,7 @@ export function RecordFacts({ record }: { record: RecordDetail }): ReactNode {
             String(loan.number),
             loan.outCount > 0 && `${formatCount(loan.outCount)} still out`,
           )}
-          onPress={user.role === "manager" ? () => router.push(`/loans/${loan.id}`) : undefined}
+          onPress={user.role === "manager" ? () => router.push(loanLink(loan.id)) : undefined}
         />
       )}
       {strike && <Detail label="Struck" value={formatDayAndTime(strike.at, today)} />}

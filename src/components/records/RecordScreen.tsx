@@ -1,4 +1,4 @@
-import type { RecordDetail } from "@baton/domain";
+import { nounFor, type RecordDetail } from "@baton/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
@@ -63,7 +63,7 @@ function RecordPage({ record, query }: Props): ReactNode {
             <Panel
               caption={recordTitle(record)}
               count={record.headsetCount}
-              unit={record.headsetCount === 1 ? "headset" : "headsets"}
+              unit={nounFor(record.headsetCount, "headset")}
               boxes={conditionTotals(record)}
             />
             {record.flags.length > 0 && <RecordFlags record={record} />}

@@ -32,7 +32,7 @@ function overdueLoansLine({ runningLoans, fleet, today }: AttentionSources): Att
   if (!first) return null;
 
   const { name } = fleet.nameHolder({ type: "site", id: first.borrowerSiteId });
-  const days = daysSince(startOf(first.dueBackOn).getTime(), today);
+  const days = daysSince(startOf(first.dueBackOn), today);
 
   return {
     icon: "calendar",

@@ -1,6 +1,6 @@
 import { countOf, type Attention } from "@baton/domain";
 import type { IconName } from "../../theme/labels";
-import { daysUntil, formatDay } from "../dates";
+import { daysUntil, formatDay, type Time } from "../dates";
 import { startOf } from "../days";
 import { holderLink } from "../fleet/fleet-links";
 import type { FleetView } from "../headsets/fleet-view";
@@ -75,12 +75,12 @@ type ListEntry = {
   link: string;
 };
 
-export function daysSince(time: string | number, today: Date): string {
+export function daysSince(time: Time, today: Date): string {
   return countOf(-daysUntil(time, today), "day");
 }
 
 function loanEntry(loan: Attention["loansWithoutCarrier"][number], today: Date): ListEntry {
-  const due = `due ${formatDay(startOf(loan.dueBackOn).getTime(), today)}`;
+  const due = `due ${formatDay(startOf(loan.dueBackOn), today)}`;
 
   return {
     title: loan.borrowerName,

@@ -1,8 +1,8 @@
 import { countOf, type Concern, type OpenTask } from "@baton/domain";
 import { workKinds } from "../../outbox/kinds/table";
 import type { IconLabel, StatusLabel } from "../../theme/labels";
-import { formatDayAndTime } from "../dates";
 import { loanName } from "../loans/loan-words";
+import { notMadeRemark } from "../stops/stop-words";
 
 type ConcernWords = IconLabel & { onHome: (count: number) => string; whenListed: string };
 
@@ -45,11 +45,7 @@ export function assigneeNames({ assignees }: OpenTask): string {
 /** Why the task is stuck, if it is. */
 export function stuckWords(task: OpenTask, today: Date): StatusLabel | undefined {
   const obstacle = task.concern === "blocked" && task.assignees[0]?.obstacle;
-  if (obstacle) return { label: obstacle, tone: "warning" };
-  if (!task.notMade) return undefined;
-
-  const { attemptedAt, reason } = task.notMade;
-  return { label: `Not made ${formatDayAndTime(attemptedAt, today)}: ${reason}`, tone: "warning" };
+  return obstacle ? { label: obstacle, tone: "warning" } : notMadeRemark(task, today);
 }
 
 export function newDayWords({ loan, type }: OpenTask, day: string): string {

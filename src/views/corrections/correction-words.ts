@@ -1,7 +1,7 @@
 import { countOf, formatCount, type CorrectionKind, type Serial } from "@baton/domain";
 import type { IconLabel } from "../../theme/labels";
 import type { FleetView } from "../headsets/fleet-view";
-import { moveWords } from "../wording";
+import { joinSentences, moveWords } from "../wording";
 
 type CorrectionWords = IconLabel & {
   /** When to choose it. */
@@ -54,13 +54,11 @@ function consequenceOfMove(serials: Serial[], fleet: FleetView, holderName: stri
   const stayRetired = retiredAs.filter(reason => reason === "written_off").length;
   const comeBack = retiredAs.length - stayRetired;
 
-  return [
+  return joinSentences(
     `${holderName} becomes the holder, as of now.`,
     comeBack > 0 && `${formatCount(comeBack)} will no longer be retired.`,
     stayRetired > 0 && `${formatCount(stayRetired)} written off for damage will stay retired.`,
-  ]
-    .filter(Boolean)
-    .join(" ");
+  );
 }
 
 type Correction = { kind: CorrectionKind; serials: Serial[]; holderName?: string };

@@ -1,7 +1,7 @@
 import type { Serial } from "@baton/domain";
 import type { FleetView } from "../headsets/fleet-view";
 import type { HeadsetState } from "../headsets/pending-fleet";
-import { startOf, type KnownPart, type SiteCounts } from "./site-counts";
+import { earliestStart, type KnownPart, type SiteCounts } from "./site-counts";
 
 export type Standing = "expected" | "elsewhere" | "unknown" | "retired" | "in_parcel" | "moved";
 
@@ -41,7 +41,7 @@ export function viewCount(
   const earlierParts = isFinished
     ? [finishedPart(siteId, latest.startedAt, fleet)]
     : (open?.parts ?? []);
-  const startedAt = startOf([...earlierParts, { startedAt: partStartedAt }]);
+  const startedAt = earliestStart([...earlierParts, { startedAt: partStartedAt }]);
 
   function standingOf(headset: HeadsetState | undefined, scannedIn?: KnownPart): Standing {
     if (!headset) return "unknown";

@@ -18,7 +18,7 @@ export type SiteCounts = {
 
 export type CountSources = { counts: Counts | undefined; unsentWork: Work[]; userId: string };
 
-export function startOf(parts: { startedAt: string }[]): string {
+export function earliestStart(parts: { startedAt: string }[]): string {
   return parts.map(part => part.startedAt).reduce((one, other) => (one < other ? one : other));
 }
 
@@ -51,7 +51,7 @@ export function siteCounts(siteId: string, sources: CountSources): SiteCounts {
     if (moreToCome) {
       open = { id: open?.id ?? null, parts };
     } else {
-      latest = { id: null, startedAt: startOf(parts), endedAt: confirmedAt };
+      latest = { id: null, startedAt: earliestStart(parts), endedAt: confirmedAt };
       open = undefined;
     }
   }

@@ -1,20 +1,15 @@
-import { countOf, countToCollect, formatCount, type Day, type Loan } from "@baton/domain";
+import { countToCollect, formatCount, type Day, type Loan } from "@baton/domain";
 import type { StatusLabel } from "../../theme/labels";
 import { daysUntil, dueWords, formatDay } from "../dates";
 import { startOf } from "../days";
-import { joinDetails } from "../wording";
+import { countOfModel, joinDetails } from "../wording";
 
 export function loanName({ number }: Pick<Loan, "number">): string {
   return `Loan ${number}`;
 }
 
-/** "25 HX-700A", or "25 headsets" for any model. */
-export function whatIsLent({ count, model }: Pick<Loan, "count" | "model">): string {
-  return model ? `${formatCount(count)} ${model}` : countOf(count, "headset");
-}
-
 function dueBackWords(dueBackOn: Day, today: Date): StatusLabel {
-  const time = startOf(dueBackOn).getTime();
+  const time = startOf(dueBackOn);
 
   if (daysUntil(time, today) <= 0) return dueWords(time, today);
   return { label: `Due ${formatDay(time, today)}`, tone: "neutral" };
@@ -35,8 +30,8 @@ export function plannedLine(
   loan: Pick<Loan, "count" | "model" | "deliverOn">,
   today: Date,
 ): string {
-  const day = loan.deliverOn && formatDay(startOf(loan.deliverOn).getTime(), today);
-  return joinDetails(whatIsLent(loan), day && `for ${day}`);
+  const day = loan.deliverOn && formatDay(startOf(loan.deliverOn), today);
+  return joinDetails(countOfModel(loan), day && `for ${day}`);
 }
 
 /** A swap or an extra headset can put more out than the loan's number. */
@@ -48,7 +43,7 @@ export function outLine(outCount: number, count: number): string {
 
 export function progressLine(loan: Loan, today: Date): string {
   if (loan.status === "planned") return plannedLine(loan, today);
-  if (loan.status === "cancelled") return whatIsLent(loan);
+  if (loan.status === "cancelled") return countOfModel(loan);
   if (loan.status === "out") return outLine(countToCollect(loan), loan.count);
 
   return `${formatCount(loan.lentCount - loan.outCount)} of ${formatCount(loan.lentCount)} back`;
@@ -62,7 +57,7 @@ export function lossesLine({ missingCount, retiredCount }: Loan): string {
 }
 
 /** The large figure of a loan's page: what has gone out, and once any is back, what has come back. */
-export function loanFigure(loan: Loan): { done: number; total: number; verb: string } {
+export function loanProgress(loan: Loan): { done: number; total: number; verb: string } {
   const backCount = loan.lentCount - loan.outCount;
 
   if (backCount > 0 || loan.status === "returned") {

@@ -1,6 +1,6 @@
 import { countOf, formatCount, nameSerials, type Parcel, type Serial } from "@baton/domain";
 import type { IconLabel } from "../../theme/labels";
-import { parcelWords } from "../wording";
+import { joinSentences, parcelWords } from "../wording";
 
 const ARRIVED_SHORT: IconLabel = {
   label: "Arrived short",
@@ -48,11 +48,10 @@ export function describeChange(seen: Serial[], { serials }: Parcel): string {
   const added = notAmong(serials, seen);
   const removed = notAmong(seen, serials);
 
-  const sentences = [
+  return joinSentences(
     added.length > 0 && `It now also holds ${nameSerials(added)}.`,
     removed.length > 0 && `It no longer holds ${nameSerials(removed)}.`,
-  ];
-  return sentences.filter(Boolean).join(" ");
+  );
 }
 
 /** Why a parcel that was packed when the user last saw it can't be marked sent. */

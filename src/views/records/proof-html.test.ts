@@ -82,6 +82,7 @@ it("keeps names, notes and a signature as text or numbers", () => {
     performedByName: markup,
     acceptedBy: markup,
     siteName: markup,
+    struck: true,
     strike: { byName: markup, reason: markup },
     signature: [[[markup, 1]]],
     groups: [{ model: markup, condition: "good", serials: [A] }],

@@ -1,20 +1,21 @@
 import type { StopKind } from "@baton/domain";
 import type { IconName, StatusLabel } from "../../theme/labels";
 import { formatDayAndTime } from "../dates";
+import { loanName } from "../loans/loan-words";
 import { describeExpected } from "../plans/plan-words";
 import type { Stop } from "./stops";
 
-type Sort = Pick<Stop, "kind" | "direction">;
+type KindAndDirection = Pick<Stop, "kind" | "direction">;
 
 const takingVerbs: Partial<Record<StopKind, string>> = { pickup: "Pick up", collection: "Collect" };
 
-function verbOf({ kind, direction }: Sort): string {
+function verbOf({ kind, direction }: KindAndDirection): string {
   if (direction === "give") return kind === "delivery" ? "Deliver" : "Give";
   return takingVerbs[kind] ?? "Receive";
 }
 
 /** "Deliver to Foundry Museum". */
-export function stopTitle(stop: Sort & Pick<Stop, "counterpartName">): string {
+export function stopTitle(stop: KindAndDirection & Pick<Stop, "counterpartName">): string {
   return `${verbOf(stop)} ${stop.direction === "give" ? "to" : "from"} ${stop.counterpartName}`;
 }
 
@@ -23,15 +24,18 @@ export function whatToDo(stop: Stop): string {
   return `${verbOf(stop)} ${describeExpected(stop)}`;
 }
 
-export function stopIcon({ direction }: Sort): IconName {
+export function stopIcon({ direction }: KindAndDirection): IconName {
   return direction === "give" ? "log-out" : "log-in";
 }
 
 export function loanOfStop({ loan }: Stop): string | null {
-  return loan && `Loan ${loan.number}`;
+  return loan && loanName(loan);
 }
 
-export function notMadeRemark({ notMade }: Stop, today: Date): StatusLabel | undefined {
+export function notMadeRemark(
+  { notMade }: Pick<Stop, "notMade">,
+  today: Date,
+): StatusLabel | undefined {
   if (!notMade) return undefined;
 
   const when = formatDayAndTime(notMade.attemptedAt, today);
