@@ -1,5 +1,6 @@
 export * from "./counting";
 export * from "./group-by";
+export * from "./without";
 export * from "./limits";
 export * from "./rules/acceptance";
 export * from "./rules/differences";

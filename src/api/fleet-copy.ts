@@ -6,6 +6,7 @@ import {
   type FleetReport,
   type Serial,
 } from "@baton/domain";
+import { byId, sumOf } from "../lib/lists";
 import { memoize } from "../lib/memoize";
 
 /** The phone's copy of the fleet. A change replaces only `changes`, so `base` keeps its file and index. */
@@ -41,11 +42,6 @@ export function mergeGroups(older: FleetGroup[], newer: FleetGroup[]): FleetGrou
   return [...kept.filter(group => group.serials.length > 0), ...newer];
 }
 
-/** Of two with the same id, the later one stays. */
-export function byId<Thing extends { id: string }>(...lists: Thing[][]): Map<string, Thing> {
-  return new Map(lists.flat().map(thing => [thing.id, thing]));
-}
-
 export function isStanding(report: FleetReport): boolean {
   return STANDING_REPORT_STATUSES.includes(report.status);
 }
@@ -69,7 +65,7 @@ function merge<Older extends Fleet>(older: Older, newer: Fleet): Older {
 }
 
 function sizeOf({ groups, reports, parcels }: Fleet): number {
-  return groups.reduce((sum, group) => sum + group.serials.length, reports.length + parcels.length);
+  return sumOf(groups, group => group.serials.length) + reports.length + parcels.length;
 }
 
 function fold({ base, changes }: FleetCopy): FleetCopy {

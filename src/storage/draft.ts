@@ -8,6 +8,7 @@ import type {
   Serial,
   Signature,
 } from "@baton/domain";
+import { sumOf } from "../lib/lists";
 
 type Common = {
   /** The clientId that it will be sent with. */
@@ -82,7 +83,7 @@ export type Pages = readonly (readonly ScanRow[])[];
 export const NO_PAGES: Pages = [];
 
 export function countRows(pages: Pages): number {
-  return pages.reduce((count, page) => count + page.length, 0);
+  return sumOf(pages, page => page.length);
 }
 
 /** Whether deleting this draft would lose no scan, removal, photo or word. */

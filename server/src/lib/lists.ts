@@ -1,15 +1,10 @@
 import type { Serial } from "@baton/domain";
 
-export { groupBy } from "@baton/domain";
+export { groupBy, without } from "@baton/domain";
 
 /** Each value once, in order of first appearance, without the nulls. */
 export function distinct<Value>(values: (Value | null | undefined)[]): Value[] {
   return [...new Set(values)].filter(value => value !== null && value !== undefined);
-}
-
-export function without<Value>(values: Value[], unwanted: Value[]): Value[] {
-  const unwantedSet = new Set(unwanted);
-  return values.filter(value => !unwantedSet.has(value));
 }
 
 export function serialsOf(things: { serial: Serial | null }[]): Serial[] {

@@ -1,6 +1,7 @@
 import type { Serial } from "@baton/domain";
 import { useState, type ReactNode } from "react";
 import { useWorkspace } from "../../hooks/useWorkspace";
+import { sumOf } from "../../lib/lists";
 import type { SerialList } from "../../views/fleet/holdings";
 import { CardList, countedSection, type Section } from "../ui/CardList";
 
@@ -27,7 +28,7 @@ function firstRows(lists: SerialList[], limit: number): Section<Serial>[] {
 export function SerialLists({ lists, ...list }: Props): ReactNode {
   const { refresh } = useWorkspace();
   const [limit, setLimit] = useState(FIRST_ROWS);
-  const total = lists.reduce((sum, { serials }) => sum + serials.length, 0);
+  const total = sumOf(lists, ({ serials }) => serials.length);
 
   return (
     <CardList

@@ -8,7 +8,7 @@ import { useLoanActions } from "../../hooks/useLoanActions";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { fixed } from "../../theme/theme";
-import { loanProgress, loanName, loanPill, countOfModel } from "../../views/loans/loan-words";
+import { loanProgress, loanName, loanPill } from "../../views/loans/loan-words";
 import { hasMoreToDeliver } from "../../views/loans/step-words";
 import { countOfModel } from "../../views/wording";
 import { HeadsetRow } from "../headsets/HeadsetRow";

@@ -10,7 +10,6 @@ import { askToConfirm } from "../../store/question";
 import { showSuccess } from "../../store/toast";
 import { readLoanForm } from "../../views/loans/loan-form";
 import { loanLink } from "../../views/loans/loan-links";
-import { countOfModel } from "../../views/loans/loan-words";
 import { countOfModel } from "../../views/wording";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";

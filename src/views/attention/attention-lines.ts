@@ -6,6 +6,7 @@ import {
   type RunningLoan,
   type TasksReply,
 } from "@baton/domain";
+import { sumOf } from "../../lib/lists";
 import { dayOf, startOf } from "../days";
 import { MISSING_LINK } from "../fleet/fleet-links";
 import { formatFlags, joinDetails } from "../wording";
@@ -44,7 +45,7 @@ function overdueLoansLine({ runningLoans, fleet, today }: AttentionSources): Att
 }
 
 function total(parts: { count: number }[]): number {
-  return parts.reduce((sum, part) => sum + part.count, 0);
+  return sumOf(parts, part => part.count);
 }
 
 function missingLine({ findingsOf, counts }: AttentionSources): AttentionLine | null {

@@ -1,4 +1,5 @@
 import type { Serial } from "@baton/domain";
+import { sortedSerials } from "../fleet/totals";
 import type { FleetView } from "../headsets/fleet-view";
 import type { HeadsetState } from "../headsets/pending-fleet";
 import { earliestStart, type KnownPart, type SiteCounts } from "./site-counts";
@@ -63,7 +64,7 @@ export function viewCount(
     isFinished,
     earlierParts,
     countedIn: new Map(earlierParts.flatMap(part => part.serials.map(serial => [serial, part]))),
-    expected: onShelves.flatMap(group => group.serials).sort(),
+    expected: sortedSerials(onShelves),
     standingOf,
   };
 }

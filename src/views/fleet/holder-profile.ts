@@ -1,5 +1,5 @@
 import type { Directory, FleetParcel, Holder, NamedHolder, Site } from "@baton/domain";
-import { byId } from "../../api/fleet-copy";
+import { byId } from "../../lib/lists";
 import { memoize } from "../../lib/memoize";
 import type { FleetView } from "../headsets/fleet-view";
 import { roleNames } from "../wording";

@@ -2,12 +2,20 @@ import { formatCount, type FleetGroup, type Holder, type Serial } from "@baton/d
 import { memoize } from "../../lib/memoize";
 import type { FleetView } from "../headsets/fleet-view";
 import { joinDetails } from "../wording";
-import { byHolder, byModel, categoryOf, UNKNOWN_MODEL, type Category } from "./totals";
+import {
+  byHolder,
+  byModel,
+  categoryOf,
+  isOnHand,
+  sortedSerials,
+  UNKNOWN_MODEL,
+  type Category,
+} from "./totals";
 
 export type SerialList = { title: string; serials: Serial[] };
 
 export type Holdings = {
-  /** What the holder has to hand, so neither missing nor retired: the damaged, then by model. */
+  /** What the holder has on hand, so neither missing nor retired: the damaged, then by model. */
   held: Serial[];
   /** Those of `held`, the commonest model first. Empty when none has a known model. */
   models: SerialList[];
@@ -18,19 +26,18 @@ export type Holdings = {
   retired: Serial[];
 };
 
-function serialsOf(groups: FleetGroup[]): Serial[] {
-  return groups.flatMap(group => group.serials).sort();
-}
-
 function listHoldings(fleet: FleetView, groups: FleetGroup[]): Holdings {
   const within = (...categories: Category[]): FleetGroup[] =>
     groups.filter(group => categories.includes(categoryOf(group)));
 
-  const toHand = within("inStock", "atBorrowers", "onTheWay", "underRepair");
-  const models = [...byModel(toHand)].map(([title, each]) => ({ title, serials: serialsOf(each) }));
+  const onHand = groups.filter(isOnHand);
+  const models = [...byModel(onHand)].map(([title, each]) => ({
+    title,
+    serials: sortedSerials(each),
+  }));
   const serials = models.flatMap(model => model.serials);
 
-  const underRepair = new Set(serialsOf(within("underRepair")));
+  const underRepair = new Set(sortedSerials(within("underRepair")));
   const damaged = serials.filter(serial => fleet.hasOpenReport(serial) && !underRepair.has(serial));
   const first = new Set([...damaged, ...underRepair]);
 
@@ -39,17 +46,20 @@ function listHoldings(fleet: FleetView, groups: FleetGroup[]): Holdings {
     models: models.some(model => model.title !== UNKNOWN_MODEL) ? models : [],
     damaged,
     underRepair: [...underRepair],
-    missing: serialsOf(within("missing")),
-    retired: serialsOf(within("retired")),
+    missing: sortedSerials(within("missing")),
+    retired: sortedSerials(within("retired")),
   };
 }
 
-const holdingsIn = memoize((fleet: FleetView) =>
-  memoize((groups: FleetGroup[]) => listHoldings(fleet, groups)),
-);
+const holdingsByHolder = memoize<FleetView, Map<string, Holdings>>(() => new Map());
 
+/** Worked out once for each view of the fleet, since a warehouse's list takes long to sort. */
 export function holdingsOf(fleet: FleetView, { id }: Holder): Holdings {
-  return holdingsIn(fleet)(byHolder(fleet.groups()).get(id) ?? []);
+  const cache = holdingsByHolder(fleet);
+  const holdings = cache.get(id) ?? listHoldings(fleet, byHolder(fleet.groups()).get(id) ?? []);
+
+  cache.set(id, holdings);
+  return holdings;
 }
 
 /** "25 Vista 2 · 6 Nimbus". */

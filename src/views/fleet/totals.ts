@@ -1,4 +1,4 @@
-import { groupBy, type FleetGroup, type HeadsetStatus } from "@baton/domain";
+import { groupBy, type FleetGroup, type HeadsetStatus, type Serial } from "@baton/domain";
 import { memoize } from "../../lib/memoize";
 
 /** Every headset is in exactly one of these, so they always add up to the fleet. */
@@ -19,6 +19,15 @@ const categoryOfStatus: Record<HeadsetStatus, Category> = {
 export function categoryOf(headset: Pick<FleetGroup, "status" | "missingSince">): Category {
   const isMissing = headset.missingSince !== null && headset.status !== "retired";
   return isMissing ? "missing" : categoryOfStatus[headset.status];
+}
+
+/** Its holder could hand it over: it is neither missing nor retired. */
+export function isOnHand({ status, missingSince }: FleetGroup): boolean {
+  return missingSince === null && status !== "retired";
+}
+
+export function sortedSerials(groups: FleetGroup[]): Serial[] {
+  return groups.flatMap(group => group.serials).sort();
 }
 
 export const totalsOf = memoize((groups: FleetGroup[]): Totals => {

@@ -9,15 +9,16 @@ import type {
   Serial,
 } from "@baton/domain";
 import {
-  byId,
   copyOfWhole,
   indexGroups,
   isStanding,
   mergeGroups,
   type FleetCopy,
 } from "../../api/fleet-copy";
+import { byId } from "../../lib/lists";
 import { memoize } from "../../lib/memoize";
 import type { Work } from "../../outbox/work";
+import { sortedSerials } from "../fleet/totals";
 import { nameHolder } from "./holder-names";
 import { applyWork, type HeadsetState, type PendingFleet } from "./pending-fleet";
 
@@ -119,8 +120,7 @@ export function viewFleet({ copy = NO_COPY, directory, userId, unsentWork }: Sou
   }
 
   function heldBy({ id }: Holder): Serial[] {
-    const held = groups().filter(group => group.holderId === id);
-    return held.flatMap(group => group.serials).sort();
+    return sortedSerials(groups().filter(group => group.holderId === id));
   }
 
   function search(part: string, limit: number): Serial[] {

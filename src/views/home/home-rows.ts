@@ -1,4 +1,4 @@
-import type { PackingList, Task } from "@baton/domain";
+import { groupBy, type PackingList, type Task } from "@baton/domain";
 import { isStuck, isUnsent, type OutboxItem } from "../../outbox/item";
 import { closesTask, taskRefOf } from "../../outbox/kinds/table";
 import type { Work } from "../../outbox/work";
@@ -37,15 +37,8 @@ function shipmentOfReport({ subject }: Task): { id: string; reference: string } 
 
 /** Each task alone, except that the reports from one shipment stay together. */
 function groupTasks(tasks: Task[]): { first: Task; count: number }[] {
-  const groups = new Map<string, { first: Task; count: number }>();
-
-  for (const task of tasks) {
-    const key = shipmentOfReport(task)?.id ?? task.id;
-    const { first, count } = groups.get(key) ?? { first: task, count: 0 };
-    groups.set(key, { first, count: count + 1 });
-  }
-
-  return [...groups.values()];
+  const groups = groupBy(tasks, task => shipmentOfReport(task)?.id ?? task.id);
+  return [...groups.values()].map(group => ({ first: group[0], count: group.length }));
 }
 
 /** The server's tasks with this phone's drafts and outbox laid over them, soonest due first. */

@@ -1,11 +1,12 @@
 import { formatCount } from "@baton/domain";
+import { sumOf } from "../../lib/lists";
 import { daysUntilDue } from "../dates";
 import { SECTIONS, type HomeRow } from "./home-row";
 
 type HomeSection = { title: string; aside: string; items: HomeRow[] };
 
 export function countTasks(rows: HomeRow[]): number {
-  return rows.reduce((count, row) => count + row.taskCount, 0);
+  return sumOf(rows, row => row.taskCount);
 }
 
 export function isOverdueTask({ taskCount, dueAt }: HomeRow, today: Date): boolean {
@@ -19,7 +20,7 @@ export function isDueToday({ taskCount, dueAt }: HomeRow, today: Date): boolean 
 function byType(rows: HomeRow[]): HomeSection[] {
   return SECTIONS.flatMap(title => {
     const items = rows.filter(row => row.section === title);
-    const count = items.reduce((sum, row) => sum + Math.max(1, row.taskCount), 0);
+    const count = sumOf(items, row => Math.max(1, row.taskCount));
 
     return count > 0 ? [{ title, aside: formatCount(count), items }] : [];
   });

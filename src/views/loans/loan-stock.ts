@@ -1,5 +1,6 @@
 import { isOtherModel, type FleetGroup, type PromisedStock, type Serial } from "@baton/domain";
-import { byHolder, categoryOf } from "../fleet/totals";
+import { sumOf } from "../../lib/lists";
+import { byHolder, categoryOf, isOnHand, sortedSerials } from "../fleet/totals";
 import type { FleetView } from "../headsets/fleet-view";
 
 function groupsAt(fleet: FleetView, siteId: string): FleetGroup[] {
@@ -25,7 +26,7 @@ export function countFree(
     each => each.warehouseSiteId === warehouseId && isOfModel(model, each),
   );
 
-  const free = Math.max(onShelves.length - promises.reduce((sum, each) => sum + each.count, 0), 0);
+  const free = Math.max(onShelves.length - sumOf(promises, each => each.count), 0);
   // A promise of any model takes this one too, once the others run out.
   return model === null ? free : Math.min(free, countFree(fleet, promised, warehouseId, null));
 }
@@ -35,19 +36,15 @@ export function modelsToLend(fleet: FleetView): string[] {
   return [...new Set(inService.flatMap(group => group.model ?? []))].sort();
 }
 
-function isToCollect(group: FleetGroup): boolean {
-  return group.missingSince === null && group.status !== "retired";
-}
-
 /** What a borrower holds on no loan, and so with no due date. */
 export function undatedAt(fleet: FleetView, borrowerId: string): Serial[] {
   const undated = groupsAt(fleet, borrowerId).filter(
-    group => group.loanId === null && isToCollect(group),
+    group => group.loanId === null && isOnHand(group),
   );
-  return undated.flatMap(group => group.serials).sort();
+  return sortedSerials(undated);
 }
 
 export function countOutOn(fleet: FleetView, loanId: string): number {
-  const out = fleet.groups().filter(group => group.loanId === loanId && isToCollect(group));
-  return out.reduce((sum, group) => sum + group.serials.length, 0);
+  const out = fleet.groups().filter(group => group.loanId === loanId && isOnHand(group));
+  return sumOf(out, group => group.serials.length);
 }

@@ -1,4 +1,5 @@
 import { formatCount, type DoneLoanStep, type LoanDetail, type OpenLoanStep } from "@baton/domain";
+import { sumOf } from "../../lib/lists";
 import { formatDay, formatDayAndTime, localDueTime } from "../dates";
 import { joinDetails } from "../wording";
 
@@ -58,7 +59,7 @@ export function openStepWords(step: OpenLoanStep, loan: LoanDetail, today: Date)
 /** Picked up for the loan, and not delivered. */
 export function countUndelivered({ doneSteps, lentCount }: LoanDetail): number {
   const pickups = doneSteps.filter(step => step.kind === "picked_up");
-  return Math.max(pickups.reduce((sum, step) => sum + step.count, 0) - lentCount, 0);
+  return Math.max(sumOf(pickups, step => step.count) - lentCount, 0);
 }
 
 export function hasMoreToDeliver({ openSteps }: LoanDetail): boolean {

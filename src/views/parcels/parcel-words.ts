@@ -1,4 +1,11 @@
-import { countOf, formatCount, nameSerials, type Parcel, type Serial } from "@baton/domain";
+import {
+  countOf,
+  formatCount,
+  nameSerials,
+  without,
+  type Parcel,
+  type Serial,
+} from "@baton/domain";
 import type { IconLabel } from "../../theme/labels";
 import { joinSentences, parcelWords } from "../wording";
 
@@ -38,15 +45,10 @@ export function describeContents(parcel: Parcel): string {
   return `${formatCount(serials.length - notArrived.length)} of ${formatCount(serials.length)} arrived`;
 }
 
-function notAmong(serials: Serial[], others: Serial[]): Serial[] {
-  const known = new Set(others);
-  return serials.filter(serial => !known.has(serial));
-}
-
 /** How a parcel's contents differ from what the user saw. Empty when they don't. */
 export function describeChange(seen: Serial[], { serials }: Parcel): string {
-  const added = notAmong(serials, seen);
-  const removed = notAmong(seen, serials);
+  const added = without(serials, seen);
+  const removed = without(seen, serials);
 
   return joinSentences(
     added.length > 0 && `It now also holds ${nameSerials(added)}.`,

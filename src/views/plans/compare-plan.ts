@@ -1,4 +1,4 @@
-import { isOtherModel, type Plan, type Serial } from "@baton/domain";
+import { isOtherModel, without, type Plan, type Serial } from "@baton/domain";
 import type { FleetView } from "../headsets/fleet-view";
 
 /** What a planned handoff or parcel still asks for. */
@@ -18,11 +18,6 @@ export type PlanComparison = {
   unexpected: Serial[];
   otherModel: Serial[];
 };
-
-function without(serials: Serial[], others: Serial[]): Serial[] {
-  const unwanted = new Set(others);
-  return serials.filter(serial => !unwanted.has(serial));
-}
 
 export function comparePlan(plan: Expected, scanned: Serial[], fleet: FleetView): PlanComparison {
   const { expectedCount, expectedSerials, doneSerials = [] } = plan;

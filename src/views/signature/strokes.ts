@@ -1,4 +1,5 @@
 import { limits, SIGNATURE_BOX, type Signature, type SignaturePoint } from "@baton/domain";
+import { sumOf } from "../../lib/lists";
 
 export const SIGNATURE_VIEW_BOX = `0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}`;
 
@@ -17,7 +18,7 @@ export function toSignaturePoint(
 }
 
 export function isFull(strokes: Signature): boolean {
-  return strokes.reduce((count, stroke) => count + stroke.length, 0) >= limits.signaturePoints;
+  return sumOf(strokes, stroke => stroke.length) >= limits.signaturePoints;
 }
 
 export function startStroke(strokes: Signature, point: SignaturePoint): Signature {

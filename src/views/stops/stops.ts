@@ -1,6 +1,7 @@
 import type { Direction, Directory, Serial, Site, Task, TasksReply } from "@baton/domain";
 import { effectOf } from "../../outbox/kinds/table";
 import type { Work } from "../../outbox/work";
+import { isOnHand, sortedSerials } from "../fleet/totals";
 import { findParty } from "../handoff/parties";
 import type { FleetView } from "../headsets/fleet-view";
 import { planAfterWork, type PendingPlan } from "./pending-plan";
@@ -26,12 +27,11 @@ type Sources = {
 };
 
 function headsetsToCollect({ loan, otherHolderId }: Stop, fleet: FleetView): Serial[] {
-  return fleet
+  const out = fleet
     .groups()
-    .filter(group => (loan ? group.loanId === loan.id : group.holderId === otherHolderId))
-    .filter(group => group.status !== "retired" && group.missingSince === null)
-    .flatMap(group => group.serials)
-    .sort();
+    .filter(group => (loan ? group.loanId === loan.id : group.holderId === otherHolderId));
+
+  return sortedSerials(out.filter(isOnHand));
 }
 
 function hasLastReturn({ otherHolderId }: Stop, unsentWork: Work[]): boolean {
