@@ -11,10 +11,9 @@ const QUESTION = {
 
 /** It needs a connection, since a colleague may be finishing the count at that moment. */
 export function useAbandonCount(countId: string): () => Promise<void> {
-  const { api, refresh } = useWorkspace();
+  const { api, refreshAfter } = useWorkspace();
 
   return async () => {
-    if (await askToConfirm(QUESTION))
-      await abandonCount(api, countId).finally(() => void refresh());
+    if (await askToConfirm(QUESTION)) await refreshAfter(abandonCount(api, countId));
   };
 }

@@ -26,13 +26,12 @@ function whatCallingOffLeaves(loan: LoanDetail): string {
 }
 
 export function useLoanActions(loan: LoanDetail): LoanActions {
-  const { api, refresh } = useWorkspace();
+  const { api, refreshAfter } = useWorkspace();
   const queryClient = useQueryClient();
   const { id } = loan;
 
   async function save(write: Promise<unknown>, done: string): Promise<void> {
-    // A refusal may mean that someone else has changed the loan, so it needs the refresh too.
-    await write.finally(() => void refresh());
+    await refreshAfter(write);
     await queryClient.refetchQueries(loans.loanQuery(api, id));
     showSuccess(done);
   }

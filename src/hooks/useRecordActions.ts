@@ -11,11 +11,11 @@ import { useWorkspace } from "./useWorkspace";
 type RecordActions = { strike: () => Promise<void>; shareProof: () => Promise<void> };
 
 export function useRecordActions(record: RecordDetail): RecordActions {
-  const { api, refresh } = useWorkspace();
+  const { api, refreshAfter } = useWorkspace();
   const sharePdf = useSharePdf();
 
   async function sendStrike(reason: string): Promise<void> {
-    await strikeHandoff(api, record.id, reason).finally(() => void refresh());
+    await refreshAfter(strikeHandoff(api, record.id, reason));
     showSuccess("Handoff struck");
   }
 

@@ -1,14 +1,7 @@
-import type { CorrectionKind, Serial } from "@baton/domain";
+import type { Serial } from "@baton/domain";
 import { createStore } from "zustand/vanilla";
 
-type CorrectionSubject = {
-  serials: Serial[];
-  kind: CorrectionKind | null;
-  onCorrected?: () => void;
-};
+type CorrectionSubject = { serials: Serial[]; onCorrected?: () => void };
 
 /** What the correction screen opens with. A link can't carry thousands of serials. */
-export const correctionSubject = createStore<CorrectionSubject>(() => ({
-  serials: [],
-  kind: null,
-}));
+export const correctionSubject = createStore<CorrectionSubject>(() => ({ serials: [] }));

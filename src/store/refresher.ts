@@ -17,6 +17,8 @@ export type Refresher = {
   refresh: () => Promise<void>;
   /** Like `refresh`, but stops waiting after this long. The downloads carry on. */
   refreshWithin: (ms: number) => Promise<void>;
+  /** Refreshes once a write has ended, even if it was refused: a colleague may have acted first. */
+  refreshAfter: <Reply>(write: Promise<Reply>) => Promise<Reply>;
   /** A copy from before `startedAt` is one that the last refresh didn't bring, or not in time. */
   lastRefresh: StoreApi<{ startedAt: number }>;
   /** The user has seen which of a sent item's headsets are elsewhere, so it can leave the outbox. */
@@ -67,9 +69,10 @@ export function createRefresher(context: Context): Refresher {
         .items()
         .filter(item => item.state === "sent" && !isIncludedIn(item, name));
 
-      // An answer that is already on its way may be from before those were sent.
-      if (sent.length > 0 && queryClient.isFetching({ queryKey: query.queryKey }))
-        await fetch().catch(ignore);
+      // A fetch joins one that is under way, whose answer may be from before those items were sent.
+      // So that one is waited out first.
+      const isUnderWay = queryClient.isFetching({ queryKey: query.queryKey }) > 0;
+      if (sent.length > 0 && isUnderWay) await fetch().catch(ignore);
 
       await fetch();
       if (sent.length > 0 && query.meta?.keepOffline) await storeCache();
@@ -113,5 +116,9 @@ export function createRefresher(context: Context): Refresher {
     lastRefresh.setState({ startedAt });
   }
 
-  return { refresh, refreshWithin, lastRefresh, markChecked };
+  function refreshAfter<Reply>(write: Promise<Reply>): Promise<Reply> {
+    return write.finally(() => void refresh());
+  }
+
+  return { refresh, refreshWithin, refreshAfter, lastRefresh, markChecked };
 }

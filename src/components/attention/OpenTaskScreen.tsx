@@ -22,7 +22,7 @@ import { OpenTaskFacts } from "./OpenTaskFacts";
 
 /** A colleague's task, which a manager can give to someone else or move to another day. */
 export function OpenTaskScreen({ taskId }: { taskId: string }): ReactNode {
-  const { api, refresh } = useWorkspace();
+  const { api, refreshAfter } = useWorkspace();
   const query = useQuery(openTasksQuery(api));
   const navigation = useNavigation();
   const today = useLocalDay();
@@ -30,11 +30,7 @@ export function OpenTaskScreen({ taskId }: { taskId: string }): ReactNode {
   const [replaced, setReplaced] = useState<OpenTask["assignees"][number] | null>(null);
 
   async function save(change: Promise<Saved>, message: string): Promise<void> {
-    // A refusal may mean that a colleague has changed the task, so it needs the refresh too.
-    await change.finally(() => {
-      setReplaced(null);
-      void refresh();
-    });
+    await refreshAfter(change).finally(() => setReplaced(null));
 
     showSuccess(message);
     if (navigation.isFocused()) closeScreen();

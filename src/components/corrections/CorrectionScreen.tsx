@@ -17,16 +17,13 @@ import { ReasonStep } from "./ReasonStep";
 
 /** A manager's correction: which one, the holder if it needs one, and the reason. */
 export function CorrectionScreen(): ReactNode {
-  const { api, refresh } = useWorkspace();
+  const { api, refreshAfter } = useWorkspace();
   const fleet = useFleet();
-  const [{ serials: chosen, kind: givenKind, onCorrected }] = useState(correctionSubject.getState);
-  const [kind, setKind] = useState(givenKind);
+  const [{ serials: chosen, onCorrected }] = useState(correctionSubject.getState);
+  const [kind, setKind] = useState<CorrectionKind | null>(null);
   const [newHolder, setNewHolder] = useState<NewHolder | null>(null);
   const [reason, setReason] = useState("");
-  const neverMoved = useQuery({
-    ...neverMovedQuery(api, chosen),
-    enabled: givenKind === null || givenKind === "not_a_headset",
-  });
+  const neverMoved = useQuery(neverMovedQuery(api, chosen));
 
   const finish = useExitQuestion(reason.trim() !== "", () =>
     askToConfirm({ title: "Discard this correction?", label: "Discard", isDestructive: true }),
@@ -39,10 +36,7 @@ export function CorrectionScreen(): ReactNode {
     const serials = affectedBy(confirmed);
     const holder = newHolder ? { type: newHolder.type, id: newHolder.id } : undefined;
 
-    // A refusal may mean that a colleague has changed some of them, so it needs the refresh too.
-    await correctHeadsets(api, { kind: confirmed, serials, reason, holder }).finally(
-      () => void refresh(),
-    );
+    await refreshAfter(correctHeadsets(api, { kind: confirmed, serials, reason, holder }));
 
     showSuccess(`${chosenTitle(serials)} ${correctionWords[confirmed].done}`);
     onCorrected?.();
@@ -62,7 +56,7 @@ export function CorrectionScreen(): ReactNode {
     );
   }
 
-  const backToKinds = givenKind ? undefined : () => setKind(null);
+  const backToKinds = (): void => setKind(null);
 
   if (kind === "holder" && !newHolder) {
     return (

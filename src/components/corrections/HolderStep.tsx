@@ -6,6 +6,7 @@ import { ChooserList, type Option } from "../ui/ChooserList";
 import { Header } from "../ui/Header";
 import { Loaded } from "../ui/Loaded";
 import { Screen } from "../ui/Screen";
+import { siteOption } from "../ui/site-option";
 
 export type NewHolder = Counterpart & { name: string };
 
@@ -17,13 +18,9 @@ export function HolderStep({ subtitle, onChoose, onBack }: Props): ReactNode {
   function siteOptions({ sites }: Directory, kind: Site["kind"]): Option[] {
     return sites
       .filter(site => site.kind === kind)
-      .map(({ id, name, city }) => ({
-        id,
-        name,
-        about: city,
-        icon: kind === "warehouse" ? "home" : "briefcase",
-        choose: () => onChoose({ type: "site", id, name }),
-      }));
+      .map(site =>
+        siteOption(site, () => onChoose({ type: "site", id: site.id, name: site.name })),
+      );
   }
 
   // A keeper stands for their warehouse, and holds nothing in person.

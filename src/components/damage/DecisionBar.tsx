@@ -24,7 +24,7 @@ const buttons: Record<ManagerDecision, { label: string; look: "main" | "plain" |
 type Props = { report: ReportDetail; onDecided: (decision: ManagerDecision) => void };
 
 export function DecisionBar({ report, onDecided }: Props): ReactNode {
-  const { api, refresh } = useWorkspace();
+  const { api, refreshAfter } = useWorkspace();
   const isOffline = useIsOffline();
   const { id, serial, status } = report;
 
@@ -36,8 +36,7 @@ export function DecisionBar({ report, onDecided }: Props): ReactNode {
 
   async function send(decision: ManagerDecision, comment: string): Promise<void> {
     const request = { decision, seenStatus, comment: comment || undefined };
-    // After a refusal too: a colleague may have decided first, and the screen should show it.
-    const { headsetStatus } = await decideReport(api, id, request).finally(() => void refresh());
+    const { headsetStatus } = await refreshAfter(decideReport(api, id, request));
 
     showSuccess(describeOutcome(decision, serial, headsetStatus));
   }

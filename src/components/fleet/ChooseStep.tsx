@@ -1,6 +1,7 @@
-import { formatCount, tidySerial, type Serial } from "@baton/domain";
+import { formatCount, tidySerial } from "@baton/domain";
 import { useState, type ComponentType, type ReactNode } from "react";
 import { openCorrection } from "../../hooks/open-correction";
+import { useToggled } from "../../hooks/useToggled";
 import type { SerialList } from "../../views/fleet/holdings";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
@@ -21,7 +22,7 @@ type Props = {
 /** A manager picks some or all of a list's headsets, to correct them together. */
 export function ChooseStep({ subtitle, lists, ListRow, onClose }: Props): ReactNode {
   const [search, setSearch] = useState("");
-  const [ticked, setTicked] = useState<ReadonlySet<Serial>>(new Set());
+  const { toggled: ticked, setToggled: setTicked, toggle } = useToggled();
 
   const part = tidySerial(search);
   const matching = lists.map(list => ({
@@ -33,12 +34,6 @@ export function ChooseStep({ subtitle, lists, ListRow, onClose }: Props): ReactN
 
   // One that a colleague has moved or found since it was ticked is no longer in the lists.
   const chosen = lists.flatMap(list => list.serials.filter(serial => ticked.has(serial)));
-
-  function toggle(serial: Serial): void {
-    const next = new Set(ticked);
-    if (!next.delete(serial)) next.add(serial);
-    setTicked(next);
-  }
 
   return (
     <Screen>
@@ -76,7 +71,7 @@ export function ChooseStep({ subtitle, lists, ListRow, onClose }: Props): ReactN
           look="main"
           label={chosen.length > 0 ? `Correct ${formatCount(chosen.length)}` : "Correct"}
           disabled={chosen.length === 0}
-          onPress={() => openCorrection(chosen, null, onClose)}
+          onPress={() => openCorrection(chosen, onClose)}
         />
       </ActionBar>
     </Screen>

@@ -17,6 +17,7 @@ import { ChooserList, type Option } from "../ui/ChooserList";
 import { Header } from "../ui/Header";
 import { Loaded } from "../ui/Loaded";
 import { Screen } from "../ui/Screen";
+import { siteOption } from "../ui/site-option";
 import { LoanFields } from "./LoanFields";
 
 function whatWillHappen({ count, model = null, carrierId }: LoanTerms): string {
@@ -32,13 +33,7 @@ function BorrowerStep({ onChoose }: { onChoose: (id: string) => void }): ReactNo
   function optionsIn({ sites }: Directory): Option[] {
     return sites
       .filter(site => site.kind === "borrower")
-      .map(({ id, name, city }) => ({
-        id,
-        name,
-        about: city,
-        icon: "briefcase",
-        choose: () => onChoose(id),
-      }));
+      .map(site => siteOption(site, () => onChoose(site.id)));
   }
 
   return (

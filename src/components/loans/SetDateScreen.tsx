@@ -5,6 +5,7 @@ import { closeScreen } from "../../hooks/close-screen";
 import { useFleet } from "../../hooks/useFleet";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useSite } from "../../hooks/useSite";
+import { useToggled } from "../../hooks/useToggled";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { showSuccess } from "../../store/toast";
 import { dayOf, weeksAfter } from "../../views/days";
@@ -29,28 +30,21 @@ function hintFor(count: number, dueBackOn: Day | null): string {
 
 /** Gives a due date to headsets that a borrower holds on no loan. */
 export function SetDateScreen({ borrowerId }: { borrowerId: string }): ReactNode {
-  const { api, refresh } = useWorkspace();
+  const { api, refreshAfter } = useWorkspace();
   const today = dayOf(useLocalDay());
   const borrower = useSite(borrowerId);
   const [dueBackOn, setDueBackOn] = useState<Day | null>(null);
   const [carrierId, setCarrierId] = useState<string | null>(null);
-  const [leftOut, setLeftOut] = useState<string[]>([]);
+  const { toggled: leftOut, toggle } = useToggled();
 
   const undated = undatedAt(useFleet(), borrowerId).slice(0, limits.headsetsPerLoan);
-  const serials = undated.filter(serial => !leftOut.includes(serial));
-
-  function toggle(serial: string): void {
-    setLeftOut(
-      leftOut.includes(serial) ? leftOut.filter(each => each !== serial) : [...leftOut, serial],
-    );
-  }
+  const serials = undated.filter(serial => !leftOut.has(serial));
 
   async function save(): Promise<void> {
     if (!dueBackOn) return;
 
-    // A refusal means that the phone's copy is old, so it needs the refresh too.
-    await lendWhatIsOut(api, { borrowerSiteId: borrowerId, serials, dueBackOn, carrierId }).finally(
-      () => void refresh(),
+    await refreshAfter(
+      lendWhatIsOut(api, { borrowerSiteId: borrowerId, serials, dueBackOn, carrierId }),
     );
 
     showSuccess("Due date set.");
@@ -85,7 +79,7 @@ export function SetDateScreen({ borrowerId }: { borrowerId: string }): ReactNode
         renderRow={serial => (
           <HeadsetRow
             serial={serial}
-            checked={!leftOut.includes(serial)}
+            checked={!leftOut.has(serial)}
             onPress={() => toggle(serial)}
           />
         )}

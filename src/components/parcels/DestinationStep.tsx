@@ -5,6 +5,7 @@ import type { ParcelDraft } from "../../storage/draft";
 import { ChooserList, type Option } from "../ui/ChooserList";
 import { Header } from "../ui/Header";
 import { Screen } from "../ui/Screen";
+import { siteOption } from "../ui/site-option";
 
 type Props = { draft: ParcelDraft; sites: Site[]; onChosen: () => void };
 
@@ -22,13 +23,7 @@ export function DestinationStep({ draft, sites, onChosen }: Props): ReactNode {
   function optionsOf(kind: Site["kind"]): Option[] {
     return sites
       .filter(site => site.kind === kind && site.id !== siteId)
-      .map(site => ({
-        id: site.id,
-        name: site.name,
-        about: site.city,
-        icon: kind === "warehouse" ? "home" : "briefcase",
-        choose: () => choose(site),
-      }));
+      .map(site => siteOption(site, () => choose(site)));
   }
 
   return (

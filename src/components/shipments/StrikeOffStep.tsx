@@ -3,6 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { unmovedSerialsQuery } from "../../api/shipments";
 import { useStrikeOff } from "../../hooks/useStrikeOff";
+import { useToggled } from "../../hooks/useToggled";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { strikeOffSections } from "../../views/shipments/strike-off-sections";
 import { HeadsetRow } from "../headsets/HeadsetRow";
@@ -12,7 +13,6 @@ import { CardList } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { Field, noAutocorrect } from "../ui/Field";
 import { Header } from "../ui/Header";
-import { Icon } from "../ui/Icon";
 import { Loaded } from "../ui/Loaded";
 import { Pinned, Screen } from "../ui/Screen";
 
@@ -25,23 +25,20 @@ export function StrikeOffStep({ shipment, onBack }: Props): ReactNode {
   const query = useQuery(unmovedSerialsQuery(useWorkspace().api, shipment.id));
   const strikeOff = useStrikeOff(shipment.id);
   const [search, setSearch] = useState("");
-  const [tapped, setTapped] = useState<Serial[]>([]);
+  const { toggled, toggle } = useToggled();
 
   // A colleague may have moved one since it was tapped.
-  const chosen = tapped.filter(serial => query.data?.serials.includes(serial));
+  const chosen = query.data?.serials.filter(serial => toggled.has(serial)) ?? [];
 
   function renderRow(serial: Serial): ReactNode {
-    const isChosen = chosen.includes(serial);
-    const others = chosen.filter(each => each !== serial);
+    const isChosen = toggled.has(serial);
 
     return (
       <HeadsetRow
-        lead={
-          <Icon name={isChosen ? "check-square" : "square"} ink={isChosen ? "danger" : "neutral"} />
-        }
         serial={serial}
+        checked={isChosen}
         remark={isChosen ? CHOSEN : undefined}
-        onPress={() => setTapped(isChosen ? others : [...others, serial])}
+        onPress={() => toggle(serial)}
       />
     );
   }
