@@ -14,8 +14,8 @@ export function CountList({ title, serials, rowOf, onOpen }: Props): ReactNode {
   return (
     <FirstSerials
       title={title}
-      items={serials.map(serial => ({ serial }))}
-      renderRow={({ serial }) => <HeadsetRow key={serial} serial={serial} {...rowOf(serial)} />}
+      serials={serials}
+      renderRow={serial => <HeadsetRow key={serial} serial={serial} {...rowOf(serial)} />}
       onOpen={onOpen}
     />
   );

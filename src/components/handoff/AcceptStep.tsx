@@ -14,10 +14,9 @@ import type { Party } from "../../views/handoff/parties";
 import { whatBecomesOfRest } from "../../views/handoff/the-rest";
 import { standingSignature } from "../../views/signature/signed";
 import type { Stop } from "../../views/stops/stops";
-import { conditionWords } from "../../views/wording";
 import { LocationRow } from "../confirming/LocationRow";
+import { ConditionRow } from "../headsets/ConditionRow";
 import { CopyAge } from "../headsets/CopyAge";
-import { HeadsetRow } from "../headsets/HeadsetRow";
 import { SerialsStep, type SerialGroup } from "../headsets/SerialsStep";
 import { BorrowerSignature } from "../signature/BorrowerSignature";
 import { ActionBar } from "../ui/ActionBar";
@@ -174,9 +173,7 @@ export function AcceptStep({ draft, party, sides, stop, onBack }: Props): ReactN
         }
         sections={[countedSection("Headsets", items)]}
         keyOf={item => item.serial}
-        renderRow={item => (
-          <HeadsetRow serial={item.serial} onPress={null} pill={conditionWords[item.condition]} />
-        )}
+        renderRow={item => <ConditionRow item={item} />}
       />
 
       <ActionBar hint={hint()}>

@@ -41,8 +41,8 @@ export function PlanFindings(props: Props): ReactNode {
 
       <FirstSerials
         title="Not returned"
-        items={comparison.notScanned.map(serial => ({ serial }))}
-        renderRow={({ serial }) => (
+        serials={comparison.notScanned}
+        renderRow={serial => (
           <HeadsetRow key={serial} serial={serial} detail={outSince(serial)} onPress={null} />
         )}
         onOpen={onOpen}

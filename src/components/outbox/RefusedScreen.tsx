@@ -6,6 +6,7 @@ import { useWorkspace } from "../../hooks/useWorkspace";
 import { withoutSerials } from "../../outbox/corrections";
 import type { OutboxItem } from "../../outbox/item";
 import { itemsOf } from "../../outbox/kinds/table";
+import { draftOf } from "../../outbox/work";
 import { describeItem } from "../../views/outbox/item-words";
 import { overtakenSending, strandedPacking } from "../../views/parcels/stranded";
 import { strandedReceipt } from "../../views/receiving/move-targets";
@@ -61,7 +62,7 @@ export function RefusedScreen({ clientId }: { clientId: string }): ReactNode {
           <HeadsetRow
             serial={row.serial}
             onPress={null}
-            pill={"draft" in item.work ? conditionWords[row.condition] : undefined}
+            pill={draftOf(item.work) ? conditionWords[row.condition] : undefined}
           />
         )}
       />
@@ -76,8 +77,8 @@ type RemediesProps = { item: OutboxItem; named: string[]; onMove?: () => void };
 function Remedies({ item, named, onMove }: RemediesProps): ReactNode {
   const { submit } = useWorkspace();
   const actions = useOutboxActions();
-  const { work } = item;
-  const corrected = withoutSerials(work, named);
+  const draft = draftOf(item.work);
+  const corrected = withoutSerials(item.work, named);
   const packing = strandedPacking(item);
 
   const thenLeave = (isDone: boolean): void => (isDone ? closeScreen() : undefined);
@@ -87,9 +88,7 @@ function Remedies({ item, named, onMove }: RemediesProps): ReactNode {
       hint="Nothing of it is recorded yet. Resent, it keeps its original time and place."
       secondLine={
         <>
-          {"draft" in work && (
-            <Button label="Edit" onPress={() => actions.reopen(item, work.draft)} />
-          )}
+          {draft && <Button label="Edit" onPress={() => actions.reopen(item, draft)} />}
           <Button label="Retry" onPress={() => actions.retry(item).then(thenLeave)} />
           <Button
             look="danger"

@@ -9,8 +9,8 @@ import { useWorkspace } from "../../hooks/useWorkspace";
 import type { ParcelDraft } from "../../storage/draft";
 import { draftLink } from "../../views/links";
 import { describeContents, parcelState } from "../../views/parcels/parcel-words";
-import { conditionWords, joinDetails } from "../../views/wording";
-import { HeadsetRow } from "../headsets/HeadsetRow";
+import { joinDetails } from "../../views/wording";
+import { ConditionRow } from "../headsets/ConditionRow";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
@@ -81,9 +81,7 @@ export function StrandedParcelScans({ draft, parcel, reason }: Props): ReactNode
           ),
         ]}
         keyOf={row => row.serial}
-        renderRow={row => (
-          <HeadsetRow serial={row.serial} pill={conditionWords[row.condition]} onPress={null} />
-        )}
+        renderRow={row => <ConditionRow item={row} />}
       />
 
       {rows.length > 0 ? (

@@ -22,22 +22,6 @@ type Props = {
 export function ReviewFindings({ draft, summary, rules, onOpen }: Props): ReactNode {
   const { askToRemove } = useDraftEditing(draft);
 
-  function section(
-    title: string,
-    serials: Serial[],
-    renderRow: (serial: Serial) => ReactNode,
-  ): ReactNode {
-    const items = serials.map(serial => ({ serial }));
-    return (
-      <FirstSerials
-        title={title}
-        items={items}
-        renderRow={item => renderRow(item.serial)}
-        onOpen={onOpen}
-      />
-    );
-  }
-
   function missingRow(serial: Serial): ReactNode {
     return (
       <HeadsetRow
@@ -76,9 +60,24 @@ export function ReviewFindings({ draft, summary, rules, onOpen }: Props): ReactN
   return (
     <>
       <RowsToCheck draft={draft} rules={rules} onOpen={onOpen} />
-      {section("Missing", summary.missing, missingRow)}
-      {section("Unexpected", summary.unexpected, warnedRow)}
-      {section("Already in stock", summary.alreadyInStock, warnedRow)}
+      <FirstSerials
+        title="Missing"
+        serials={summary.missing}
+        renderRow={missingRow}
+        onOpen={onOpen}
+      />
+      <FirstSerials
+        title="Unexpected"
+        serials={summary.unexpected}
+        renderRow={warnedRow}
+        onOpen={onOpen}
+      />
+      <FirstSerials
+        title="Already in stock"
+        serials={summary.alreadyInStock}
+        renderRow={warnedRow}
+        onOpen={onOpen}
+      />
     </>
   );
 }

@@ -5,8 +5,7 @@ import { closeScreen } from "../../hooks/close-screen";
 import { useDiscardDraft } from "../../hooks/useDiscardDraft";
 import { usePages } from "../../hooks/useDraft";
 import type { ReceiptDraft } from "../../storage/draft";
-import { conditionWords } from "../../views/wording";
-import { HeadsetRow } from "../headsets/HeadsetRow";
+import { ConditionRow } from "../headsets/ConditionRow";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
@@ -43,9 +42,7 @@ export function StrandedScans({ draft, query }: Props): ReactNode {
         above={<Callout tone="warning" message={isCalledOff ? CALLED_OFF : NOT_LOADED} />}
         sections={[countedSection("Your scans", rows)]}
         keyOf={row => row.serial}
-        renderRow={row => (
-          <HeadsetRow serial={row.serial} onPress={null} pill={conditionWords[row.condition]} />
-        )}
+        renderRow={row => <ConditionRow item={row} />}
       />
 
       <ActionBar

@@ -1,3 +1,4 @@
+import type { Serial } from "@baton/domain";
 import { Fragment, type ReactNode } from "react";
 import { usePages } from "../../hooks/useDraft";
 import { useDraftEditing } from "../../hooks/useDraftEditing";
@@ -29,7 +30,10 @@ export function RowsToCheck({ draft, rules, onOpen }: Props): ReactNode {
     if (result?.kind === "invalid") showFailure(new Error(result.message));
   }
 
-  function renderRow(row: ScanRow): ReactNode {
+  function renderRow(serial: Serial): ReactNode {
+    const row = groups.flatMap(group => group.rows).find(each => each.serial === serial);
+    if (!row) return null;
+
     const remark = { label: warningFor(row, rules, tally), tone: "warning" } as const;
     return (
       <Row
@@ -49,7 +53,7 @@ export function RowsToCheck({ draft, rules, onOpen }: Props): ReactNode {
 
     return (
       <Fragment key={title}>
-        <FirstSerials title={title} items={rows} renderRow={renderRow} onOpen={onOpen} />
+        <FirstSerials title={title} serials={serials} renderRow={renderRow} onOpen={onOpen} />
         <Buttons>
           <Button
             small
