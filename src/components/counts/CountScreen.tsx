@@ -86,8 +86,8 @@ export function CountScreen({ countId }: { countId: string }): ReactNode {
               subtitle={joinDetails(
                 `${formatCount(part.scanCount)} scanned`,
                 formatDayAndTime(part.confirmedAt, today),
-                formatPlace(part),
               )}
+              remark={{ label: formatPlace(part), tone: "neutral" }}
             />
           ))}
         </Card>

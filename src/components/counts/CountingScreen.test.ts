@@ -61,6 +61,8 @@ it("resumes a count after a restart, and finishes it without signal", async () =
   await tap("Count stock");
   await scan(phone, A, D);
   await see("Scanned 2");
+  // The directory reaches the disk up to a second after it is fetched.
+  await eventually(() => expect([...phone.files.values()].join()).toContain("Canal Clinic"));
 
   phone.setSignal(false);
   launch(phone);
