@@ -1,6 +1,13 @@
 import { headingStem, isPlainSerialHeading, isWordySerialHeading } from "./headings";
 import { cellAt, columnsWhere, filledCells, type Row, type Sheet } from "./sheet";
-import { refuseColumnsOfRanges, serialHeadingsOf, severalColumnsError, type Table } from "./table";
+import { checkCodeCount } from "./size-limits";
+import {
+  countCodes,
+  refuseColumnsOfRanges,
+  serialHeadingsOf,
+  severalColumnsError,
+  type Table,
+} from "./table";
 import { looksLikeSerial, mentionsTotal, splitCell, valuesIn } from "./values";
 
 /** How far down a sheet its first heading may be. */
@@ -33,6 +40,8 @@ function countsLines(rows: Row[], column: number): boolean {
 
 function serialTablesUnder(sheet: Sheet, isHeading: (value: string) => boolean): Table[] {
   return tablesUnder(sheet, isHeading).flatMap(found => {
+    checkCodeCount(countCodes(found.rows, found.serialColumns));
+
     const serialColumns = found.serialColumns.filter(column => !countsLines(found.rows, column));
     const table = { ...found, serialColumns };
     refuseColumnsOfRanges([table]);

@@ -151,6 +151,17 @@ describe("a file is refused", () => {
     );
   });
 
+  it.each([
+    ["with", "SN1,SN2,SN3,SN4,SN5\n"],
+    ["without", ""],
+  ])("when it is a huge grid of serials, %s headings", async (_, headings) => {
+    const rows = manySerials(40_001).map(serial => [..."ABCDE"].map(column => serial + column));
+
+    await expect(readList(fileWith(headings + rows.join("\n")))).rejects.toThrow(
+      "Over 200,000 cells could be serials. A list can hold at most 20,000 headsets.",
+    );
+  });
+
   it("when it lists over 20,000 serials", async () => {
     await expect(readList(csv(...manySerials(20_001)))).rejects.toThrow("at most 20,000 headsets");
   });

@@ -7,6 +7,9 @@ const MEGABYTE = 1024 ** 2;
 export const MOST_ROWS = 50_000;
 const MOST_CELLS = 1_000_000;
 
+/** Room for nine other codes, such as the model and the carton, beside each serial. */
+const MOST_CODES = 10 * limits.serialsPerShipment;
+
 /** Reading a workbook takes about ten times the size of its XML in memory. */
 const MOST_XML_BYTES = 25 * MEGABYTE;
 
@@ -46,6 +49,15 @@ export function checkSheetSize(rows: unknown[][]): void {
 
   if (rows.reduce((count, row) => count + row.length, 0) > MOST_CELLS) {
     throw new Error(`It has over ${formatCount(MOST_CELLS)} cells. ${COPY_THE_LIST}`);
+  }
+}
+
+/** Telling serials from other codes takes seconds in a full sheet, so a rough count comes first. */
+export function checkCodeCount(count: number): void {
+  if (count > MOST_CODES) {
+    throw new Error(
+      `Over ${formatCount(MOST_CODES)} cells could be serials. ${TOO_MANY_HEADSETS} ${COPY_THE_LIST}`,
+    );
   }
 }
 

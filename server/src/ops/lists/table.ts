@@ -3,7 +3,7 @@ import { firstFew } from "./first-few";
 import { headsRangeStart } from "./headings";
 import { RANGE_ADVICE } from "./ranges";
 import { cellAt, quote, type Row } from "./sheet";
-import { valuesIn } from "./values";
+import { looksLikeSerial, valuesIn } from "./values";
 
 /** A run of rows with serials in the same columns. A sheet may hold several. */
 export type Table = { heading: Row | undefined; rows: Row[]; serialColumns: number[] };
@@ -18,6 +18,14 @@ export function nameColumn({ heading }: Table, column: number): string {
 
 export function serialHeadingsOf({ heading, serialColumns }: Table): string[] {
   return heading ? serialColumns.map(column => cellAt(heading, column).value) : [];
+}
+
+/** How many cells of these columns could be a serial. */
+export function countCodes(rows: Row[], columns: number[]): number {
+  const codesIn = (row: Row): number =>
+    columns.filter(column => looksLikeSerial(cellAt(row, column).value)).length;
+
+  return rows.reduce((count, row) => count + codesIn(row), 0);
 }
 
 export function refuseColumnsOfRanges(tables: Table[]): void {

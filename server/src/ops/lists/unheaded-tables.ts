@@ -1,6 +1,7 @@
 import { headsSomethingElse } from "./headings";
 import { cellAt, columnsOf, filledCells, type Row, type Sheet } from "./sheet";
-import { refuseColumnsOfRanges, severalColumnsError, type Table } from "./table";
+import { checkCodeCount } from "./size-limits";
+import { countCodes, refuseColumnsOfRanges, severalColumnsError, type Table } from "./table";
 import { isPlaceholder, looksLikeSerial, seriesOf, seriesPrefix, valuesIn } from "./values";
 
 /** Rows of one list have a model, a quantity or some other code in common. A heading has none. */
@@ -57,6 +58,8 @@ function isOneSeriesThroughout(sheet: Sheet): boolean {
 
 export function likeliestTable(sheet: Sheet): Table[] {
   const columns = columnsOf(sheet);
+  checkCodeCount(countCodes(sheet, columns));
+
   const possible = columns.flatMap(column =>
     tableInColumn(sheet, column).filter(table => mayHoldSerials(table, column)),
   );
