@@ -35,8 +35,8 @@ export function useConfirmReceipt(
     // The keeper may have gone on writing the note while the phone looked for its location.
     const latest = await drafts.latest(draft);
     const items = (await drafts.rowsOf(draft.id)).map(rowToItem);
-    const isCounted = (serial: Serial): boolean => rules.assess(serial).isCounted === true;
+    const addsNothing = (serial: Serial): boolean => rules.assess(serial).addsNothing === true;
 
-    await submit(receiptWork(latest, items, { ...shipment, isCounted }, confirmation));
+    await submit(receiptWork(latest, items, { ...shipment, addsNothing }, confirmation));
   };
 }

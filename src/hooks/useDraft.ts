@@ -18,23 +18,23 @@ export function useDraft<Kind extends Draft>(
 ): FlowDraft<Kind> {
   const { drafts, outbox } = useWorkspace();
   const stored = useStore(drafts.state, state => state.drafts.find(matches));
-  const [first] = useState(() => stored ?? makeBlank());
+  const [opened] = useState(() => stored ?? makeBlank());
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   useEffect(() => {
     return outbox.state.subscribe(() => {
-      if (outbox.find(first.id)?.state === "queued") setIsSubmitted(true);
+      if (outbox.find(opened.id)?.state === "queued") setIsSubmitted(true);
     });
-  }, [outbox, first.id]);
+  }, [outbox, opened.id]);
 
   useEffect(() => {
     return () => {
-      const left = drafts.find(first.id);
+      const left = drafts.find(opened.id);
       if (left && isEmpty(left, drafts.pagesOf(left.id))) drafts.remove(left.id).catch(ignore);
     };
-  }, [drafts, first.id]);
+  }, [drafts, opened.id]);
 
-  return { draft: stored ?? first, isStored: stored !== undefined, isSubmitted };
+  return { draft: stored ?? opened, isStored: stored !== undefined, isSubmitted };
 }
 
 export function usePages(draftId: string | null): Pages {

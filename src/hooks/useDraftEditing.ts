@@ -18,13 +18,8 @@ export function useDraftEditing(draft: ScanDraft): DraftEditing {
   async function removeRows(serials: Serial[]): Promise<boolean> {
     const chosen = new Set(serials);
     const rows = await drafts.rowsOf(draft.id);
-    if (
-      !(await askAboutReports(
-        draft.subjectId,
-        rows.filter(row => chosen.has(row.serial)),
-      ))
-    )
-      return false;
+    const removed = rows.filter(row => chosen.has(row.serial));
+    if (!(await askAboutReports(draft.subjectId, removed))) return false;
 
     await drafts.removeRows(draft.id, serials);
     return true;

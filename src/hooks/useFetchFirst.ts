@@ -1,5 +1,5 @@
 import { notifyManager } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { Action } from "./useAction";
 import { useWorkspace } from "./useWorkspace";
 
@@ -17,19 +17,32 @@ export function useIsFetchingFirst(): boolean {
   return isFetching;
 }
 
+/** Gives a function that waits until this component has rendered with the cache's latest data. */
+function useNextRender(): () => Promise<void> {
+  const [waiting, setWaiting] = useState<{ resolve: () => void } | null>(null);
+
+  useEffect(() => {
+    waiting?.resolve();
+  }, [waiting]);
+
+  // TanStack tells components of new data through this queue, so the render has to come behind that.
+  return () => new Promise(resolve => notifyManager.schedule(() => setWaiting({ resolve })));
+}
+
 /** The same action, run once the phone's copies have been refreshed, or after 2 seconds. */
 export function useFetchFirst(action: Action): Action {
   const { refreshWithin } = useWorkspace();
-  const [due, setDue] = useState<{ settle: (outcome: unknown) => void } | null>(null);
+  const nextRender = useNextRender();
+  // The action from the time of the tap would still see the old copies.
+  const latestAction = useRef(action);
 
-  // The action from the time of the tap holds the old copies, so the next render runs its own.
-  const runLatest = useEffectEvent(() => Promise.resolve().then(action));
-  useEffect(() => due?.settle(runLatest()), [due]);
+  useEffect(() => {
+    latestAction.current = action;
+  }, [action]);
 
   return async () => {
     await refreshWithin(LONGEST_WAIT_MS);
-
-    // Queued behind TanStack's own notices, so that this render has the new data.
-    await new Promise(settle => notifyManager.schedule(() => setDue({ settle })));
+    await nextRender();
+    await latestAction.current();
   };
 }

@@ -18,7 +18,7 @@ export function useFindHeadset(): Finding {
   const { api } = useWorkspace();
   const cache = useQueryClient();
   const fleet = useFleet();
-  const { outcome, signal } = useScanFeedback();
+  const { outcome, announce } = useScanFeedback();
 
   // A mutation calls back only for the latest scan, and only while the screen is open.
   const lookUp = useMutation({
@@ -30,7 +30,7 @@ export function useFindHeadset(): Finding {
   const isKnown = (serial: Serial): boolean => fleet.find(serial) !== undefined;
 
   function open(serial: Serial): void {
-    signal({ kind: "added", serial, message: "read", added: [] });
+    announce({ kind: "added", serial, message: "read", added: [] });
     router.replace(`/headset/${serial}?scanned=true`);
   }
 
@@ -39,7 +39,7 @@ export function useFindHeadset(): Finding {
       ? `No headset has the serial ${serial}.`
       : `This phone doesn't know ${serial}, and can't reach the server to ask.`;
 
-    signal(rejection(message));
+    announce(rejection(message));
     if (!suggestion) return;
 
     const question = { title: `Is it ${suggestion}?`, message, label: "Open it" };
@@ -50,9 +50,9 @@ export function useFindHeadset(): Finding {
     const reading = readLabel(text, { listed: null, isKnown });
     lookUp.reset();
 
-    if (reading.kind === "invalid") return signal(rejection(NOT_A_SERIAL));
+    if (reading.kind === "invalid") return announce(rejection(NOT_A_SERIAL));
     if (reading.kind === "carton") {
-      return signal(rejection("That is a carton's label. Scan one headset."));
+      return announce(rejection("That is a carton's label. Scan one headset."));
     }
 
     const { serial, doubt } = reading;

@@ -20,7 +20,7 @@ const DUPLICATE_BUZZ_MS = 300;
 
 export type ScanFeedback = {
   outcome: ScanOutcome | null;
-  signal: (outcome: ScanOutcome) => void;
+  announce: (outcome: ScanOutcome) => void;
 };
 
 /** Tells the user how a scan went, so that their eyes can stay on the boxes. */
@@ -28,7 +28,7 @@ export function useScanFeedback(): ScanFeedback {
   const { device, preferences } = useServices();
   const [outcome, setOutcome] = useState<ScanOutcome | null>(null);
 
-  function signal(next: ScanOutcome): void {
+  function announce(next: ScanOutcome): void {
     setOutcome(next);
     AccessibilityInfo.announceForAccessibility(`${next.serial ?? ""} ${next.message}`);
 
@@ -39,5 +39,5 @@ export function useScanFeedback(): ScanFeedback {
     if (preferences.state.getState().scanSound) device.playSound(next.kind);
   }
 
-  return { outcome, signal };
+  return { outcome, announce };
 }

@@ -39,17 +39,18 @@ export function useScanning(draft: ScanDraft, rules: ScanRules): Scanning {
   const { drafts } = useWorkspace();
   const { removeRows } = useDraftEditing(draft);
   const checkRow = useRowCheck(draft, rules);
-  const { outcome, signal } = useScanFeedback();
+  const { outcome, announce } = useScanFeedback();
 
   const isScanned = (serial: Serial): boolean => drafts.hasRow(draft.id, serial);
   const lastAdded = outcome?.added ?? [];
+  // The result line goes once the rows that it speaks of have been removed.
   const isUndone = useStore(drafts.state, () => lastAdded.length > 0 && !lastAdded.some(isScanned));
 
   async function add(rows: ScanRow[]): Promise<{ added: ScanRow[]; tally: Tally }> {
     const newRows = rows.filter(row => !isScanned(row.serial));
     const tally = tallyRows([...drafts.pagesOf(draft.id), newRows], rules);
 
-    // A count may have any number of parts, while a shipment's limit covers all of its receipts.
+    // A stock count's limit is on each part. Any other is also on the whole record, with earlier parts.
     const size = draft.kind === "count" ? tally.rows : Math.max(tally.count, tally.rows);
     if (size > rules.limit) {
       throw new Error(tooManyHeadsets(rules.record, rules.limit));
@@ -59,10 +60,10 @@ export function useScanning(draft: ScanDraft, rules: ScanRules): Scanning {
 
   async function addOne(row: ScanRow): Promise<void> {
     const { refusal } = rules.assess(row.serial);
-    if (refusal) return signal(rejection(refusal));
+    if (refusal) return announce(rejection(refusal));
 
     const { added, tally } = await add([row]);
-    signal(added.length > 0 ? serialOutcome(row, rules, tally) : duplicate(row.serial));
+    announce(added.length > 0 ? serialOutcome(row, rules, tally) : duplicate(row.serial));
   }
 
   async function addCarton(serials: Serial[], doubts?: Map<Serial, Doubt>): Promise<void> {
@@ -83,20 +84,20 @@ export function useScanning(draft: ScanDraft, rules: ScanRules): Scanning {
         fromCarton: true,
       })),
     );
-    signal(cartonOutcome(added, refusals, rules, tally));
+    announce(cartonOutcome(added, refusals, rules, tally));
   }
 
   async function read(text: string): Promise<void> {
     const reading = readLabel(text, { ...rules.labels, isScanned });
 
-    if (reading.kind === "invalid") return signal(rejection(NOT_A_SERIAL));
+    if (reading.kind === "invalid") return announce(rejection(NOT_A_SERIAL));
     if (reading.kind === "carton") return addCarton(reading.serials, reading.doubts);
     return addOne({ ...rules.startingRow(reading.serial), doubt: reading.doubt });
   }
 
   function scan(text: string): void {
     read(text).catch((error: unknown) => {
-      signal(rejection(messageOf(error)));
+      announce(rejection(messageOf(error)));
       // The next scan replaces the result line, and this one must not go unnoticed.
       showFailure(error);
     });
@@ -104,7 +105,7 @@ export function useScanning(draft: ScanDraft, rules: ScanRules): Scanning {
 
   async function check(row: ScanRow): Promise<void> {
     const result = await checkRow(row);
-    if (result) signal(result);
+    if (result) announce(result);
   }
 
   async function undo(): Promise<void> {

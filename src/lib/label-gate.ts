@@ -5,7 +5,7 @@ type Sighting = { lastSeenAt: number; reads: number; hasPassed: boolean };
 export type LabelGate = {
   /** Whether this read counts as a scan. The label must have been read `readsNeeded` times. */
   passes: (text: string, readsNeeded: number, now: number) => boolean;
-  /** For a read while scanning is paused: it counts for nothing, but its label stays in view. */
+  /** For a read while scanning is paused, so that a label that never left doesn't pass again. */
   keepInView: (text: string, now: number) => void;
 };
 

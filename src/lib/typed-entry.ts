@@ -17,7 +17,7 @@ export function createTypedEntry(): TypedEntry {
 
   return {
     changed(text) {
-      // The field can't be cleared once the next scan's keys have begun to arrive.
+      // A fast scanner starts the next serial before the field is cleared, so it follows the old text.
       if (hasEnded && text !== fieldText) leftOver = fieldText;
       if (!text.startsWith(leftOver)) leftOver = "";
 
@@ -29,7 +29,8 @@ export function createTypedEntry(): TypedEntry {
       // Android can report one Enter twice.
       if (hasEnded) return [];
 
-      // What is too short for a serial is the end of one that begins as the previous one did.
+      // If the rest is too short for a serial, nothing was left over: the field was cleared, and
+      // the new serial only begins like the last one.
       const rest = fieldText.slice(leftOver.length);
       const typed = rest.length >= SHORTEST_SERIAL ? rest : fieldText;
       hasEnded = true;

@@ -34,6 +34,12 @@ export type Drafts = {
   remove: (id: string) => Promise<void>;
 };
 
+function splitIntoPages(rows: ScanRow[]): ScanRow[][] {
+  return Array.from({ length: Math.ceil(rows.length / ROWS_PER_PAGE) }, (_, number) =>
+    rows.slice(number * ROWS_PER_PAGE, (number + 1) * ROWS_PER_PAGE),
+  );
+}
+
 export async function openDrafts(userId: string): Promise<Drafts> {
   const disk = draftDisk(userId);
   const mutex = new Mutex();
@@ -48,7 +54,7 @@ export async function openDrafts(userId: string): Promise<Drafts> {
   const pagesOf: Drafts["pagesOf"] = id => state.getState().pages[id] ?? NO_PAGES;
   const hasRow: Drafts["hasRow"] = (id, serial) => scanned.get(id)?.has(serial) ?? false;
 
-  function show(draft: Draft, pages: Pages): void {
+  function addToState(draft: Draft, pages: Pages): void {
     scanned.set(draft.id, new Set(pages.flat().map(row => row.serial)));
     state.setState(old => ({
       drafts: [...old.drafts, draft],
@@ -56,28 +62,27 @@ export async function openDrafts(userId: string): Promise<Drafts> {
     }));
   }
 
-  async function begin(draft: Draft, rows: ScanRow[] = []): Promise<void> {
+  async function createIfNew(draft: Draft, rows: ScanRow[] = []): Promise<void> {
     if (find(draft.id)) return;
 
-    const pages = Array.from({ length: Math.ceil(rows.length / ROWS_PER_PAGE) }, (_, number) =>
-      rows.slice(number * ROWS_PER_PAGE, (number + 1) * ROWS_PER_PAGE),
-    );
+    const pages = splitIntoPages(rows);
 
     await disk.create(draft, pages);
     damaged.forget(draft.id);
-    show(draft, pages);
+    addToState(draft, pages);
   }
 
   async function save<Kind extends Draft>(draft: Kind, changes?: Partial<Kind>): Promise<void> {
     const stored = find(draft.id);
+    // `draft` may be from an earlier render, so what is stored wins over it.
     const changed = { ...draft, ...stored, ...changes };
-    if (!stored) return begin(changed);
+    if (!stored) return createIfNew(changed);
 
     await disk.writeDraft(changed);
     state.setState(old => ({ drafts: old.drafts.map(each => (each === stored ? changed : each)) }));
   }
 
-  async function replacePage(id: string, number: number, rows: ScanRow[]): Promise<void> {
+  async function writePage(id: string, number: number, rows: ScanRow[]): Promise<void> {
     await disk.writePage(id, number, rows);
 
     const pages = [...pagesOf(id)];
@@ -90,15 +95,20 @@ export async function openDrafts(userId: string): Promise<Drafts> {
   }
 
   async function addRows(draft: ScanDraft, rows: ScanRow[]): Promise<ScanRow[]> {
-    await begin(draft);
+    await createIfNew(draft);
 
     const added = rows.filter(row => !hasRow(draft.id, row.serial));
-    const unwritten = [...added];
+    const pages = pagesOf(draft.id);
+    const lastPage = pages.at(-1);
+    const room = lastPage ? ROWS_PER_PAGE - lastPage.length : 0;
+    const fitting = added.slice(0, room);
 
-    for (let number = Math.max(0, pagesOf(draft.id).length - 1); unwritten.length > 0; number++) {
-      const page = pagesOf(draft.id)[number] ?? [];
-      const fitting = unwritten.splice(0, ROWS_PER_PAGE - page.length);
-      if (fitting.length > 0) await replacePage(draft.id, number, [...page, ...fitting]);
+    if (lastPage && fitting.length > 0) {
+      await writePage(draft.id, pages.length - 1, [...lastPage, ...fitting]);
+    }
+
+    for (const newPage of splitIntoPages(added.slice(room))) {
+      await writePage(draft.id, pagesOf(draft.id).length, newPage);
     }
 
     return added;
@@ -115,7 +125,7 @@ export async function openDrafts(userId: string): Promise<Drafts> {
       if (!page.some(row => chosen.has(row.serial))) continue;
 
       const rows = page.flatMap(row => (chosen.has(row.serial) ? rewrite(row) : [row]));
-      await replacePage(id, number, rows);
+      await writePage(id, number, rows);
     }
   }
 
@@ -133,7 +143,7 @@ export async function openDrafts(userId: string): Promise<Drafts> {
   }
 
   for (const { draft, pages, hasLostRows } of onDisk.opened) {
-    show(draft, pages);
+    addToState(draft, pages);
     if (hasLostRows) withLostRows.add(draft.id);
   }
 
@@ -147,7 +157,7 @@ export async function openDrafts(userId: string): Promise<Drafts> {
     latest: draft => mutex.runExclusive(() => ({ ...draft, ...find(draft.id) })),
     rowsOf: id => mutex.runExclusive(() => pagesOf(id).flat()),
     save: (draft, changes) => mutex.runExclusive(() => save(draft, changes)),
-    restore: (draft, rows) => mutex.runExclusive(() => begin(draft, rows)),
+    restore: (draft, rows) => mutex.runExclusive(() => createIfNew(draft, rows)),
     addRows: (draft, rows) => mutex.runExclusive(() => addRows(draft, rows)),
     changeRows: (id, serials, changes) =>
       mutex.runExclusive(() => rewriteRows(id, serials, row => [{ ...row, ...changes }])),

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useDraftEditing } from "../../hooks/useDraftEditing";
 import type { Pages, ScanDraft, ScanRow } from "../../storage/draft";
-import { listRows, type Filter, type ListEntry } from "../../views/scanning/listing";
+import { isNotScanned, listRows, type Filter, type ListEntry } from "../../views/scanning/listing";
 import { detailsOf, warningFor } from "../../views/scanning/row-words";
 import type { ScanRules } from "../../views/scanning/scan-rules";
 import { needsCheck, type Tally } from "../../views/scanning/tally";
@@ -11,7 +11,7 @@ import { EmptyState } from "../ui/EmptyState";
 import { ScannedRow } from "./ScannedRow";
 
 // The list is given its rows in batches, so a scan costs the same however many there are.
-const STRETCH = 20;
+const ROWS_PER_BATCH = 20;
 
 const emptyWords: Record<Filter | "search", { title: string; message: string }> = {
   scanned: { title: "Nothing scanned yet", message: "Each scan adds a row here, marked Good." },
@@ -44,11 +44,11 @@ export function ScanList({
   onCheck,
 }: Props): ReactNode {
   const { askToRemove } = useDraftEditing(draft);
-  const [limit, setLimit] = useState(STRETCH);
+  const [limit, setLimit] = useState(ROWS_PER_BATCH);
   const lines = listRows(pages, rules, tally, { filter, search, limit });
 
   function renderLine(line: ListEntry): ReactNode {
-    if (typeof line === "string") {
+    if (isNotScanned(line)) {
       return <HeadsetRow serial={line} detail="Not scanned" onPress={null} />;
     }
 
@@ -69,9 +69,9 @@ export function ScanList({
       leavesFocusAlone
       above={above}
       sections={[{ items: lines }]}
-      keyOf={line => (typeof line === "string" ? line : line.serial)}
+      keyOf={line => (isNotScanned(line) ? line : line.serial)}
       renderRow={renderLine}
-      onEndReached={() => setLimit(lines.length + STRETCH)}
+      onEndReached={() => setLimit(lines.length + ROWS_PER_BATCH)}
       empty={<EmptyState icon="maximize" {...emptyWords[search ? "search" : filter]} />}
     />
   );

@@ -20,7 +20,7 @@ export function SerialField({ onEntry }: Props): ReactNode {
   const input = useRef<TextInput>(null);
   const [entry] = useState(createTypedEntry);
   const [submitCount, setSubmitCount] = useState(0);
-  const { signal } = useScanFeedback();
+  const { announce } = useScanFeedback();
 
   // clear() is ignored unless TextInput has rendered since the last key, so it waits for a render.
   // By then the next scan may have begun, and its first keys must stay.
@@ -29,7 +29,7 @@ export function SerialField({ onEntry }: Props): ReactNode {
   }, [entry, submitCount]);
 
   function refuseScan(): void {
-    signal(rejection(REFUSAL));
+    announce(rejection(REFUSAL));
     warnInQuestion(REFUSAL);
   }
 

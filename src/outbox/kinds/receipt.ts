@@ -8,7 +8,7 @@ type Shipment = {
   siteId: string;
   siteName: string;
   /** On an earlier receipt, or in stock already. It is sent for its condition, and adds nothing. */
-  isCounted: (serial: Serial) => boolean;
+  addsNothing: (serial: Serial) => boolean;
 };
 
 export function receiptWork(
@@ -22,7 +22,7 @@ export function receiptWork(
     draft,
     subjectId: shipment.id,
     title: draft.title,
-    serials: items.map(item => item.serial).filter(serial => !shipment.isCounted(serial)),
+    serials: items.map(item => item.serial).filter(serial => !shipment.addsNothing(serial)),
     movesTo: siteAsHolder({ id: shipment.siteId, name: shipment.siteName, kind: "warehouse" }),
     payload: {
       ...confirmation,

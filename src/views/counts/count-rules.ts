@@ -6,7 +6,7 @@ import type { CountView, Standing } from "./count-view";
 import { onRecordWith } from "./count-words";
 
 const assessments: Record<Standing, Partial<Assessment>> = {
-  expected: { note: "Found", isCounted: false },
+  expected: { note: "Found", addsNothing: false },
   in_parcel: { note: "In a packed parcel" },
   moved: { note: "Moved during the count" },
   elsewhere: { isUnexpected: true },
@@ -24,7 +24,7 @@ export function countRules(count: CountView, partStartedAt: string, fleet: Fleet
       note: "",
       warning: "",
       needsOverride: false,
-      isCounted: true,
+      addsNothing: true,
       ...assessments[standing],
     };
 
@@ -32,7 +32,7 @@ export function countRules(count: CountView, partStartedAt: string, fleet: Fleet
     if (earlier) {
       return {
         ...usual,
-        isCounted: true,
+        addsNothing: true,
         warning: `Already counted by ${earlier.keeperName ?? "you"}`,
       };
     }

@@ -19,16 +19,16 @@ export function withPlan(
   function assess(serial: Serial): Assessment {
     const assessment = rules.assess(serial);
     const model = fleet.find(serial)?.model ?? null;
-    const isCounted = done.has(serial);
-    const isUnexpected = !isCounted && goal?.outstanding?.has(serial) === false;
+    const isDone = done.has(serial);
+    const isUnexpected = !isDone && goal?.outstanding?.has(serial) === false;
 
     const warning = joinDetails(
       isUnexpected && "Unexpected",
-      isCounted && "Counted in an earlier handoff",
+      isDone && "Counted in an earlier handoff",
       isOtherModel(plannedModel, model) && `${model}, not ${plannedModel}`,
       assessment.warning,
     );
-    return { ...assessment, warning, isCounted, isUnexpected };
+    return { ...assessment, warning, addsNothing: isDone, isUnexpected };
   }
 
   return { ...rules, assess, goal };

@@ -38,7 +38,7 @@ it("names the colleague who has received a serial already, and doesn't count it 
 
   expect(assess(A, { shipment })).toMatchObject({
     warning: "Already received by Bo",
-    isCounted: true,
+    addsNothing: true,
   });
 });
 

@@ -33,12 +33,12 @@ export function receiptRules(
     const receiver = receivedBy.get(serial);
     if (receiver) {
       const warning = `Already received by ${receiver}`;
-      return { note: "", warning, needsOverride: false, isCounted: true };
+      return { note: "", warning, needsOverride: false, addsNothing: true };
     }
 
     if (isAlreadyInStock(serial, shipment, fleet)) {
       const warning = "Already in stock, so not counted";
-      return { note: "", warning, needsOverride: false, isCounted: true };
+      return { note: "", warning, needsOverride: false, addsNothing: true };
     }
 
     const isListed = listed !== null && listEntryFor(serial, listed) !== undefined;

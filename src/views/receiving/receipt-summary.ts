@@ -28,7 +28,7 @@ export function summarizeReceipt(
 ): ReceiptSummary {
   const rows = pages.flat();
   const scanned = rows.map(row => row.serial).filter(serial => !shipment.receivedBy.has(serial));
-  const arrivals = scanned.filter(serial => !rules.assess(serial).isCounted);
+  const arrivals = scanned.filter(serial => !rules.assess(serial).addsNothing);
   const received = [...arrivals, ...shipment.receivedBy.keys()];
   const damagedNow = rows.filter(row => row.condition === "damaged").map(row => row.serial);
 
@@ -36,7 +36,7 @@ export function summarizeReceipt(
     ...compareWithExpected(shipment, received),
     received,
     damaged: [...new Set([...damagedNow, ...shipment.damagedSerials])],
-    alreadyInStock: scanned.filter(serial => rules.assess(serial).isCounted),
+    alreadyInStock: scanned.filter(serial => rules.assess(serial).addsNothing),
     rowsToCheck: tallyRows(pages, rules).doubtful,
     isLateCarton: shipment.status === "received",
     hasWholeList: hasWholeList(shipment, received),

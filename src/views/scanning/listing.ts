@@ -8,6 +8,10 @@ export type Filter = "scanned" | "not_scanned" | "unexpected" | "damaged" | "dou
 /** A row, or the serial of one that has not been scanned. */
 export type ListEntry = ScanRow | Serial;
 
+export function isNotScanned(entry: ListEntry): entry is Serial {
+  return typeof entry === "string";
+}
+
 type Wanted = { filter: Filter; search: string; limit: number };
 
 function fitsFilter(row: ScanRow, filter: Filter, rules: ScanRules, tally: Tally): boolean {

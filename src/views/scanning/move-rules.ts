@@ -38,7 +38,8 @@ export function moveRules({ record, from, to, destination, fleet, parcelId }: Mo
     if (!known) return { note: "", warning: "Not known to this phone", needsOverride: false };
 
     const isPacked = record === "parcel" && isInAnotherParcel(known);
-    const obstacle = obstacleToMove(known.status, destination) ?? (isPacked && "in_another_parcel");
+    const obstacle =
+      obstacleToMove(known.status, destination) ?? (isPacked ? "in_another_parcel" : null);
 
     // The other party may have recorded this handoff first, and then there is nothing to override.
     const isWithReceiver = to !== undefined && isSameHolder(known.holder, to);

@@ -12,8 +12,8 @@ export type Assessment = {
   /** The records show it with someone else, so moving it needs the user's override. */
   needsOverride: boolean;
   isUnexpected?: boolean;
-  /** It adds nothing to the count, having been counted before. */
-  isCounted?: boolean;
+  /** It doesn't raise the total: it was counted earlier, or isn't among what is being counted. */
+  addsNothing?: boolean;
 };
 
 type Expected = { expectedCount: number; expectedSerials: Serial[] | null };

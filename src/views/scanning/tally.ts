@@ -1,10 +1,12 @@
 import { listEntryFor, type Serial } from "@baton/domain";
+import { sumOf } from "../../lib/lists";
 import { memoize } from "../../lib/memoize";
 import type { Pages, ScanRow } from "../../storage/draft";
 import { addLengthCounts, commonestLength, countByLength, type LengthCounts } from "./lengths";
 import type { ScanRules } from "./scan-rules";
 
 export type Tally = {
+  /** This draft's own. */
   rows: number;
   /** The headsets on the whole record, with its earlier parts. */
   count: number;
@@ -12,6 +14,7 @@ export type Tally = {
   notScanned: number;
   unexpected: number;
   damaged: number;
+  /** Rows marked Check: the label reader had a doubt, or their length is odd. */
   doubtful: number;
   /** Null while no one length is the commonest. */
   usualLength: number | null;
@@ -25,19 +28,21 @@ type PageTally = {
   outstanding: number;
   unexpected: number;
   damaged: number;
-  doubted: number;
+  withDoubt: number;
+  /** Of the rows that decide the usual length. */
   lengths: LengthCounts;
-  unprovenLengths: LengthCounts;
+  /** Of the rows that are marked Check unless they have the usual length. */
+  judgedLengths: LengthCounts;
 };
 
 /** Nothing but its length says whether this row is a headset. */
-function isUnproven({ serial, doubt, isKept }: ScanRow, rules: ScanRules): boolean {
+function isJudgedByLength({ serial, doubt, isKept }: ScanRow, rules: ScanRules): boolean {
   if (!rules.comparesLengths || doubt || isKept) return false;
-  return !rules.labels.isKnown(serial) && !rules.assess(serial).isCounted;
+  return !rules.labels.isKnown(serial) && !rules.assess(serial).addsNothing;
 }
 
 export function hasOddLength(row: ScanRow, rules: ScanRules, tally: Tally): boolean {
-  return row.serial.length !== tally.usualLength && isUnproven(row, rules);
+  return row.serial.length !== tally.usualLength && isJudgedByLength(row, rules);
 }
 
 export function needsCheck(row: ScanRow, rules: ScanRules, tally: Tally): boolean {
@@ -50,7 +55,7 @@ function serialsOf(rows: Page): Serial[] {
 
 function tallyPage(page: Page, rules: ScanRules): PageTally {
   const outstanding = rules.goal?.outstanding;
-  const counted = page.filter(row => !rules.assess(row.serial).isCounted);
+  const counted = page.filter(row => !rules.assess(row.serial).addsNothing);
 
   return {
     rows: page.length,
@@ -58,9 +63,9 @@ function tallyPage(page: Page, rules: ScanRules): PageTally {
     outstanding: page.filter(row => outstanding && listEntryFor(row.serial, outstanding)).length,
     unexpected: page.filter(row => rules.assess(row.serial).isUnexpected).length,
     damaged: page.filter(row => row.condition === "damaged").length,
-    doubted: page.filter(row => row.doubt).length,
+    withDoubt: page.filter(row => row.doubt).length,
     lengths: countByLength(serialsOf(counted.filter(row => !row.doubt))),
-    unprovenLengths: countByLength(serialsOf(page.filter(row => isUnproven(row, rules)))),
+    judgedLengths: countByLength(serialsOf(page.filter(row => isJudgedByLength(row, rules)))),
   };
 }
 
@@ -78,19 +83,15 @@ function cachedPageTally(page: Page, rules: ScanRules): PageTally {
 
 const cachedLengthCounts = memoize(countByLength);
 
-function sum(numbers: number[]): number {
-  return numbers.reduce((total, number) => total + number, 0);
-}
-
 export function tallyRows(pages: Pages, rules: ScanRules): Tally {
   const tallies = pages.map(page => cachedPageTally(page, rules));
-  const total = (count: (tally: PageTally) => number): number => sum(tallies.map(count));
+  const total = (count: (tally: PageTally) => number): number => sumOf(tallies, count);
   const earlier = rules.goal?.scannedEarlier ?? [];
 
   const lengths = [cachedLengthCounts(earlier), ...tallies.map(page => page.lengths)];
   const usualLength = commonestLength(addLengthCounts(lengths));
-  const unproven = [...addLengthCounts(tallies.map(page => page.unprovenLengths))];
-  const oddRows = sum(unproven.map(([length, count]) => (length === usualLength ? 0 : count)));
+  const judged = [...addLengthCounts(tallies.map(page => page.judgedLengths))];
+  const oddRows = sumOf(judged, ([length, count]) => (length === usualLength ? 0 : count));
 
   return {
     rows: total(page => page.rows),
@@ -98,7 +99,7 @@ export function tallyRows(pages: Pages, rules: ScanRules): Tally {
     notScanned: (rules.goal?.outstanding?.size ?? 0) - total(page => page.outstanding),
     unexpected: total(page => page.unexpected),
     damaged: total(page => page.damaged),
-    doubtful: total(page => page.doubted) + oddRows,
+    doubtful: total(page => page.withDoubt) + oddRows,
     usualLength,
   };
 }
