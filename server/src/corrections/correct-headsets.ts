@@ -5,7 +5,7 @@ import {
   type Serial,
   type User,
 } from "@baton/domain";
-import { lockHeadsets, refuseBlocked } from "../custody/admission";
+import { isRetiredUnseen, lockHeadsets, refuseBlocked } from "../custody/admission";
 import {
   type Correction,
   findNeverMoved,
@@ -14,14 +14,14 @@ import {
   setHolder,
   writeOffAsLost,
 } from "../custody/corrections";
+import { lockReceiving } from "../custody/shipments/update-shipment";
 import type { Transaction } from "../db/store";
 import { requireManager } from "../directory/permissions";
 import { holderBehind } from "../handoffs/parties";
-import { distinct } from "../lib/lists";
+import { distinct, serialsOf } from "../lib/lists";
 import { refused } from "../lib/refusal";
 import { now } from "../lib/time";
-import { lockReceiving } from "../shipments/find-shipment";
-import { strikeOffShipments } from "../shipments/strike-off";
+import { putBackOnShipments, strikeOffShipments } from "../shipments/strike-off";
 
 function refuseAny(serials: Serial[], problem: string): void {
   if (serials.length === 0) return;
@@ -47,7 +47,7 @@ export async function correctHeadsets(
   { clientId: id, kind, reason, holder, ...request }: CorrectionRequest,
 ): Promise<Saved> {
   requireManager(user);
-  if (kind === "not_a_headset") await lockReceiving(tx);
+  if (kind === "not_a_headset" || kind === "holder") await lockReceiving(tx);
 
   const serials = distinct(request.serials);
   const headsets = await lockHeadsets(tx, serials);
@@ -61,7 +61,12 @@ export async function correctHeadsets(
   if (kind === "missing") await markMissing(tx, correction);
   if (kind === "lost") await writeOffAsLost(tx, correction);
   if (kind === "not_a_headset") await retireIfNeverMoved(tx, correction);
-  if (kind === "holder" && holder) await setHolder(tx, await holderBehind(tx, holder), correction);
+  if (kind === "holder" && holder) {
+    const broughtBack = serialsOf([...headsets.values()].filter(isRetiredUnseen));
+
+    await setHolder(tx, await holderBehind(tx, holder), correction);
+    await putBackOnShipments(tx, broughtBack, now());
+  }
 
   return { id };
 }

@@ -5,7 +5,7 @@ import type { Transaction } from "../db/store";
 import { requireKeeper, requireKeeperOf } from "../directory/permissions";
 import { distinct, serialsOf } from "../lib/lists";
 import { earliest, notInFuture } from "../lib/time";
-import { hasSomethingNoted } from "../parcels/parcel-items";
+import { hasSomethingNoted } from "../custody/noted-items";
 import { applyLatePart, applyOpenPart, finishCount } from "./apply-count";
 import { findCountToJoin, lockCounting } from "./join-count";
 

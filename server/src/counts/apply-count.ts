@@ -1,32 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { type Serial, siteAsHolder } from "@baton/domain";
+import type { Serial } from "@baton/domain";
 import { lockHeadsets } from "../custody/admission";
 import { markOfCount } from "../custody/count-marks";
-import type { Move } from "../custody/move";
+import { scansOf } from "../custody/count-scans";
 import { moveHeadsets, replayAndSave } from "../custody/move-headsets";
-import type { CountPartRow, CountRow, SiteRow } from "../db/schema";
+import type { CountPartRow, CountRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { requireSite } from "../directory/sites";
 import { distinct, idsOf, serialsOf } from "../lib/lists";
 import { now } from "../lib/time";
-import { itemsFor } from "../parcels/parcel-items";
-
-/** Each part is dated at its own start, which no other phone's sync can change. */
-function scansOf(part: CountPartRow, site: SiteRow): Move {
-  return {
-    id: part.id,
-    kind: "count",
-    items: itemsFor(part.serials, part.items),
-    to: siteAsHolder(site),
-    at: site,
-    fix: part,
-    confirmedAt: part.startedAt,
-    countedUntil: part.confirmedAt,
-    countId: part.countId,
-    performedBy: part.countedBy,
-    flags: part.hasDoubtfulTime ? ["doubtful_time"] : [],
-  };
-}
 
 async function recordScans(tx: Transaction, count: CountRow, parts: CountPartRow[]): Promise<void> {
   const site = await requireSite(tx, count.siteId);

@@ -72,9 +72,8 @@ export async function readResult(
   const scans = await db.moves.find({ countId: count.id, kind: "count" });
   const marks = await db.moves.find({ countId: count.id, kind: "missing" });
 
-  const unknownThen = without(scanned, await serialsIn(db, scans));
-  const doubtful = [...(await serialsIn(db, marks)), ...count.packedSerials, ...unknownThen];
-  const held = await findHeldAt(db, count.siteId, doubtful, until);
+  const markedOrPacked = [...(await serialsIn(db, marks)), ...count.packedSerials];
+  const held = await findHeldAt(db, count.siteId, markedOrPacked, until);
   const extra = await findExtra(db, count.id, scans);
 
   const missing = serialsOf(held.filter(headset => headset.missingSince !== null));
@@ -95,7 +94,7 @@ export async function readResult(
     extra,
     retired: list(count.retiredSerials),
     movedMeanwhile: list(await findMovedMeanwhile(db, count, until)),
-    unknown: list(without(unknownThen, serialsOf(held))),
+    unknown: list(without(scanned, await serialsIn(db, scans))),
     inParcels: list(packed),
     found: list(scanned),
     notFound: list(missing),

@@ -73,6 +73,16 @@ onBothStores(() => {
       expect(await missingSerials(company)).toEqual([]);
     });
 
+    it("leaves a scanned headset here if another warehouse received it earlier", async company => {
+      const shipment = await company.operations.expectShipment(company.farWarehouse, [X]);
+      const receive = () => company.farKeeper.confirm(shipment, [X], at("07:00"));
+
+      const { extra } = await countWith(company, [A, B, X], receive);
+
+      expect(extra).toEqual([{ serial: X, holderName: "Hill Depot" }]);
+      expect((await company.manager.headset(X)).holderName).toBe("Harbour Depot");
+    });
+
     it("leaves no mark on one that it received meanwhile", async company => {
       const receive = () => receiveEarly(company, [X], at("09:00"));
 

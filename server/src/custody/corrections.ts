@@ -3,7 +3,7 @@ import type { MoveKind, NamedHolder, Serial } from "@baton/domain";
 import type { HeadsetRow } from "../db/schema";
 import type { Reader, Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
-import { groupBy, serialsOf } from "../lib/lists";
+import { distinct, groupBy, serialsOf } from "../lib/lists";
 import { now } from "../lib/time";
 import { lockHeadsets } from "./admission";
 import { replayHeadsets } from "./history";
@@ -11,7 +11,7 @@ import { holderOf, type Move } from "./move";
 import { moveHeadsets } from "./move-headsets";
 
 export type Correction = {
-  /** The id of its record, or of the first when there is one for each holder. */
+  /** The id of its record, or of the first when it takes several. */
   id?: string;
   serials: Serial[];
   performedBy: string;
@@ -22,10 +22,18 @@ async function record(
   tx: Transaction,
   kind: MoveKind,
   { id = randomUUID(), serials, performedBy, reason }: Correction,
-  where: Pick<Move, "to" | "at" | "confirmedAt">,
+  where: Pick<Move, "to" | "at" | "confirmedAt" | "loanId">,
 ): Promise<void> {
   const items = serials.map(serial => ({ serial }));
   if (items.length > 0) await moveHeadsets(tx, { id, kind, items, performedBy, reason, ...where });
+}
+
+function partOf(correction: Correction, headsets: HeadsetRow[], index: number): Correction {
+  return {
+    ...correction,
+    id: index === 0 ? correction.id : undefined,
+    serials: serialsOf(headsets),
+  };
 }
 
 /** Makes one record for each holder of these headsets. */
@@ -40,10 +48,8 @@ async function recordWithHolders(
   const confirmedAt = now();
 
   for (const [index, held] of [...byHolder.values()].entries()) {
-    const part = { id: index === 0 ? correction.id : undefined, serials: serialsOf(held) };
     const to = names.holder(holderOf(held[0]));
-
-    await record(tx, kind, { ...correction, ...part }, { to, confirmedAt });
+    await record(tx, kind, partOf(correction, held, index), { to, confirmedAt });
   }
 }
 
@@ -84,13 +90,25 @@ export async function retireAsNotAHeadset(tx: Transaction, correction: Correctio
   await recordWithHolders(tx, "not_a_headset", correction);
 }
 
+/** A headset that is put where its parcel was taking it joins that parcel's loan, as on delivery. */
 export async function setHolder(
   tx: Transaction,
   holder: NamedHolder,
   correction: Correction,
 ): Promise<void> {
-  const site = await tx.sites.first({ id: holder.id });
-  await record(tx, "holder_set", correction, { to: holder, at: site, confirmedAt: now() });
+  const headsets = [...(await lockHeadsets(tx, correction.serials)).values()];
+  const parcels = await tx.parcels.pick(["id", "loanId"], {
+    id: distinct(headsets.map(headset => headset.holderId)),
+    destinationSiteId: holder.id,
+  });
+  const loanOfParcel = new Map(parcels.map(parcel => [parcel.id, parcel.loanId]));
+  const byLoan = groupBy(headsets, headset => loanOfParcel.get(headset.holderId) ?? null);
+
+  const where = { to: holder, at: await tx.sites.first({ id: holder.id }), confirmedAt: now() };
+
+  for (const [index, [loanId, ofLoan]] of [...byLoan].entries()) {
+    await record(tx, "holder_set", partOf(correction, ofLoan, index), { ...where, loanId });
+  }
 }
 
 /** For each record that is still where it began, the shipment that made it. Null for an import. */

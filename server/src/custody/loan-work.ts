@@ -96,8 +96,11 @@ export function isOpen(stop: LoanStop): boolean {
 }
 
 export function statusOf({ loan, counts, stops, parcels }: LoanWork): LoanStatus {
-  if (counts.lentCount === 0) return loan.calledOff ? "cancelled" : "planned";
+  const hasDelivered = counts.lentCount > 0;
+  if (loan.calledOff && !hasDelivered) return "cancelled";
 
   const hasWorkLeft = countToCollect(counts) > 0 || stops.some(isOpen) || parcels.length > 0;
-  return hasWorkLeft ? "out" : "returned";
+  if (!hasWorkLeft) return "returned";
+
+  return hasDelivered ? "out" : "planned";
 }

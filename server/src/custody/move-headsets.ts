@@ -4,6 +4,7 @@ import type { Transaction } from "../db/store";
 import { serialsOf } from "../lib/lists";
 import { admissionOf, isRetiredUnseen, lockHeadsets, obstacleAt, refuseBlocked } from "./admission";
 import { type Arrival, arrivalsIn, marksOfLaterCounts } from "./count-marks";
+import { scansOfLaterCounts } from "./count-scans";
 import { summarizeFlags } from "./flags";
 import { dateFoundInPlace } from "./found-in-place";
 import { toMoveEvent } from "./history";
@@ -130,6 +131,9 @@ export async function moveHeadsets(tx: Transaction, move: Move): Promise<MoveRes
 
   const outcomes = await outcomesOf(tx, row, sorted);
   await saveOutcomes(tx, outcomes, [row]);
+
+  const laterScans = await scansOfLaterCounts(tx, serialsOf(sorted.created), row.confirmedAt);
+  for (const scan of laterScans) await moveHeadsets(tx, scan);
 
   const arrival = { holderType: row.toType, holderId: row.toId, lastEventAt: row.confirmedAt };
   const newcomers = sorted.created.map(({ serial }) => ({ serial, ...arrival }));

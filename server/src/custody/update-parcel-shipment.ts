@@ -2,19 +2,8 @@ import { isDeepStrictEqual } from "node:util";
 import type { ParcelRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { askKeepersToReceive, closeTasks } from "../directory/assignments";
-import { without } from "../lib/lists";
 import { now } from "../lib/time";
-
-/** A late record has shown that these never were in the parcel. */
-async function stopMissing(tx: Transaction, shipmentId: string, serials: string[]): Promise<void> {
-  await tx.shipmentDifferences.update(
-    { shipmentId, kind: "missing", serial: serials, outcome: null },
-    { outcome: "no_longer_expected", settledAt: now() },
-  );
-
-  const stillOpen = await tx.shipmentDifferences.first({ shipmentId, outcome: null });
-  if (!stillOpen) await closeTasks(tx, "review_damage", shipmentId);
-}
+import { lockReceiving, refreshShipments } from "./shipments/update-shipment";
 
 /** A warehouse expects what its parcel really carries, and only while that is under way. */
 export async function updateParcelShipment(
@@ -33,7 +22,12 @@ export async function updateParcelShipment(
       { id: shipment.id },
       { expectedSerials: after.serials, expectedCount: after.serials.length },
     );
-    await stopMissing(tx, shipment.id, without(before.serials, after.serials));
+  }
+
+  // A late record or a strike has changed the list that its receipts were compared with.
+  if (hasOtherContents && shipment.status !== "expected") {
+    await lockReceiving(tx);
+    await refreshShipments(tx, [shipment.id], now());
   }
 
   if (shipment.status !== "expected" || before.status === after.status) return;

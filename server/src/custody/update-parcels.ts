@@ -1,4 +1,4 @@
-import type { Serial } from "@baton/domain";
+import { MOVING_KINDS, type Serial } from "@baton/domain";
 import type { ParcelRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { distinct, keyBy } from "../lib/lists";
@@ -34,7 +34,9 @@ function movedWith(
   return parcel.packedSerials.filter(serial => {
     const step = outcomes
       .get(serial)
-      ?.steps.find(({ event }) => event.kind !== "parcel_packed" && event[side]?.id === parcel.id);
+      ?.steps.find(
+        ({ event }) => MOVING_KINDS.includes(event.kind) && event[side]?.id === parcel.id,
+      );
     return step ? step.effect === "moved" : known.has(serial);
   });
 }
@@ -49,12 +51,15 @@ async function updateUnsent(tx: Transaction, parcel: ParcelRow, outcomes: Outcom
   await tx.parcels.update({ id: parcel.id }, { serials, status });
 }
 
-/** A parcel that nothing is left in is no longer under way, though nobody marked it delivered. */
+/** Even with no delivery, a parcel's journey ends once all of its headsets have left it or are lost. */
 async function isUnderWay(tx: Transaction, parcel: ParcelRow): Promise<boolean> {
   if (parcel.deliveredAt !== null) return false;
 
-  const inside = await tx.headsets.first({ serial: parcel.packedSerials, holderId: parcel.id });
-  return inside !== undefined;
+  const inside = await tx.headsets.pick(["retiredReason"], {
+    serial: parcel.packedSerials,
+    holderId: parcel.id,
+  });
+  return inside.some(headset => headset.retiredReason !== "lost");
 }
 
 async function updateSent(tx: Transaction, parcel: ParcelRow, outcomes: Outcomes): Promise<void> {

@@ -4,7 +4,6 @@ import {
   type DecisionRequest,
   type HeadsetStatus,
   type Saved,
-  type Serial,
   statusAfterDecisions,
   type User,
 } from "@baton/domain";
@@ -17,6 +16,7 @@ import { lookUpNames } from "../directory/names";
 import { forbidden, notFound, type Refusal, refused } from "../lib/refusal";
 import { now } from "../lib/time";
 import {
+  closeReportsIfWrittenOff,
   findLastDecision,
   lockReportsOn,
   type NewDecision,
@@ -83,17 +83,6 @@ async function followDecisions(tx: Transaction, headset: HeadsetRow): Promise<He
   return status;
 }
 
-async function writeOffRemainingReports(
-  tx: Transaction,
-  serial: Serial,
-  decidedBy: string,
-): Promise<void> {
-  const remaining = await tx.damageReports.find({ serial, status: ["open", "under_repair"] });
-
-  for (const report of remaining)
-    await recordDecision(tx, report, { kind: "write_off", decidedBy });
-}
-
 export async function decideReport(
   tx: Transaction,
   user: User,
@@ -125,7 +114,7 @@ export async function decideReport(
     decidedBy: user.id,
     comment: comment || null,
   });
-  if (kind === "write_off") await writeOffRemainingReports(tx, serial, user.id);
+  if (kind === "write_off") await closeReportsIfWrittenOff(tx, serial);
 
   return { ...saved, headsetStatus: headset && (await followDecisions(tx, headset)) };
 }

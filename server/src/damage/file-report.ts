@@ -4,7 +4,7 @@ import { distinct } from "../lib/lists";
 import { notInFuture, now } from "../lib/time";
 import { requireUploaded } from "../media/photos";
 import { askManagersToReview } from "../directory/assignments";
-import { lockReportsOn, recordDecision } from "./record-decision";
+import { closeReportsIfWrittenOff, lockReportsOn } from "./record-decision";
 
 export async function fileReport(
   tx: Transaction,
@@ -17,7 +17,7 @@ export async function fileReport(
   await requireUploaded(tx, photoUrls);
 
   await lockReportsOn(tx, content.serial);
-  const report = await tx.damageReports.create({
+  await tx.damageReports.insert({
     ...content,
     id,
     photoUrls,
@@ -26,10 +26,7 @@ export async function fileReport(
   });
 
   // A report that syncs after a write-off ends as it would have if it had come first.
-  const writtenOff = await tx.damageReports.first({ serial: report.serial, status: "written_off" });
-  if (writtenOff?.reviewedBy) {
-    return recordDecision(tx, report, { kind: "write_off", decidedBy: writtenOff.reviewedBy });
-  }
+  if (await closeReportsIfWrittenOff(tx, content.serial)) return { id, status: "written_off" };
 
   await askManagersToReview(tx, id);
   return { id, status: "open" };

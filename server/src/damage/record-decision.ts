@@ -1,4 +1,10 @@
-import { type DecisionKind, reportStatusAfter, type Saved, type Serial } from "@baton/domain";
+import {
+  type DecisionKind,
+  reportStatusAfter,
+  type Saved,
+  type Serial,
+  STANDING_REPORT_STATUSES,
+} from "@baton/domain";
 import type { ReportRow } from "../db/schema";
 import type { Reader, Transaction } from "../db/store";
 import { closeTasks } from "../directory/assignments";
@@ -29,4 +35,16 @@ export async function recordDecision(
   await closeTasks(tx, "review_damage", report.id);
 
   return { id: report.id, status };
+}
+
+/** A write-off closes all of a headset's reports, in its manager's name. Says whether there is one. */
+export async function closeReportsIfWrittenOff(tx: Transaction, serial: Serial): Promise<boolean> {
+  const decidedBy = (await tx.damageReports.first({ serial, status: "written_off" }))?.reviewedBy;
+  if (!decidedBy) return false;
+
+  for (const report of await tx.damageReports.find({ serial, status: STANDING_REPORT_STATUSES })) {
+    await recordDecision(tx, report, { kind: "write_off", decidedBy });
+  }
+
+  return true;
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
 import { A, B, confirmation, party, times } from "../../testing/inputs";
-import { onBothStores } from "../../testing/stores";
+import { onBothStores, onPostgres } from "../../testing/stores";
+import { withConnection } from "../db/connection";
 
 onBothStores(() => {
   it("stores a confirmation sent ten times at once only once", async ({
@@ -71,5 +72,43 @@ onBothStores(() => {
     const draft = await operations.draftHandoff(party(carrier), party(borrower), []);
 
     expect((await keeper.give(carrier, [A], { clientId: draft.id })).status).toBe(422);
+  });
+});
+
+onPostgres(() => {
+  it("refuses a clientId that is the id of one of the server's own records", async ({
+    stock,
+    keeper,
+    manager,
+  }) => {
+    await stock([A]);
+    await keeper.count([]);
+    const [mark] = (await manager.headset(A)).events;
+
+    const { body } = await manager.correct("lost", [A], { clientId: mark.id });
+
+    expect(body.code).toBe("client_id_reused");
+  });
+
+  it("runs a write again that PostgreSQL undid to end a deadlock", async company => {
+    const { keeper, borrower, sql } = company;
+    await company.stock([A]);
+    await keeper.pack(borrower, [A]);
+    const findWaiting = () =>
+      sql(
+        "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+      );
+
+    const reply = await withConnection(company.databaseUrl, async rival => {
+      await rival.query("begin; select from parcels for update");
+      const handoff = keeper.give(borrower, [A]);
+      await expect.poll(findWaiting, { timeout: 10_000 }).toHaveLength(1);
+
+      // Whoever has waited longer is undone, and that is the handoff.
+      await rival.query("select from headsets for update; commit");
+      return handoff;
+    });
+
+    expect(reply.status).toBe(200);
   });
 });

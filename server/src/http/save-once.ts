@@ -1,7 +1,10 @@
 import type { Saved, Write } from "@baton/domain";
 import type { FastifyRequest } from "fastify";
+import { isDeadlock, isIdTaken } from "../db/conflicts";
 import type { Reader, Transaction } from "../db/store";
 import { type Refusal, refused } from "../lib/refusal";
+
+const MOST_TRIES = 3;
 
 type Call = Pick<FastifyRequest, "method" | "url" | "user" | "server">;
 
@@ -27,8 +30,7 @@ export async function findStoredReply(
   return stored.reply;
 }
 
-/** Every write goes through here: its work and its reply are stored together, or neither is. */
-export function saveOnceAs(call: Call, clientId: string, save: Save): Promise<Saved> {
+function saveWithReply(call: Call, clientId: string, save: Save): Promise<Saved> {
   return call.server.store.transaction(async tx => {
     // A repeat that arrives while the first is still at work waits here, then finds its reply.
     await tx.advisoryLock(`write ${clientId}`);
@@ -40,6 +42,21 @@ export function saveOnceAs(call: Call, clientId: string, save: Save): Promise<Sa
     await tx.storedReplies.insert({ clientId, userId: call.user.id, call: nameOf(call), reply });
     return reply;
   });
+}
+
+/** Every write goes through here: its work and its reply are stored together, or neither is. */
+export async function saveOnceAs(call: Call, clientId: string, save: Save): Promise<Saved> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await saveWithReply(call, clientId, save);
+    } catch (error) {
+      // A new record takes its clientId as its id, which one of the server's own records may have.
+      if (isIdTaken(error)) throw clientIdReused();
+      // A move learns only midway which parcels and loans it changes, so two can lock them in
+      // opposite orders. PostgreSQL then undoes one, which can simply run again.
+      if (!isDeadlock(error) || tries === MOST_TRIES) throw error;
+    }
+  }
 }
 
 export function saveOnce(request: Call & { body: Write }, save: Save): Promise<Saved> {

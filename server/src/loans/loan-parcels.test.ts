@@ -1,5 +1,5 @@
 import { beforeEach, expect, it } from "vitest";
-import { A, B, C } from "../../testing/inputs";
+import { A, B, C, party } from "../../testing/inputs";
 import { planLoan, stopsOf } from "../../testing/loans";
 import { onBothStores } from "../../testing/stores";
 import { findLoansWithoutCarrier } from "./attention";
@@ -108,5 +108,32 @@ onBothStores(() => {
     expect(await company.keeper.tasks()).toMatchObject([
       { subject: { plan: { expectedCount: 1 } } },
     ]);
+  });
+
+  it("has a parcel's headset out once a manager sets the borrower as its holder", async company => {
+    const { loan, send } = await planByParcel(company, 1);
+    await send([A]);
+
+    await company.manager.correct("holder", [A, B], { holder: party(company.borrower) });
+
+    expect(await loan.read()).toMatchObject({ status: "out", outSerials: [A] });
+  });
+
+  it("finishes when a parcel that nobody marked delivered is collected", async company => {
+    const { loan, send } = await planByParcel(company, 1);
+    await send([A]);
+
+    await company.carrier.take(company.borrower, [A]);
+
+    expect((await loan.read()).status).toBe("returned");
+  });
+
+  it("finishes when its parcel is written off as lost", async company => {
+    const { loan, send } = await planByParcel(company, 1);
+    await send([A]);
+
+    await company.manager.correct("lost", [A]);
+
+    expect(await loan.read()).toMatchObject({ status: "returned", openSteps: [] });
   });
 });

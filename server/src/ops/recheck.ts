@@ -6,6 +6,7 @@ import { saveOutcomes } from "../custody/save-outcomes";
 import type { Store, Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { serialsOf } from "../lib/lists";
+import { closeLeftovers } from "./close-leftovers";
 import type { CommandOptions } from "./run-command";
 
 // Small enough that a phone's write never waits long for these headsets.
@@ -41,6 +42,8 @@ export async function recheck(store: Store, { dryRun = false }: CommandOptions):
     const some = serials.slice(start, start + HEADSETS_AT_A_TIME);
     lines.push(...(await store.transaction(tx => recheckSome(tx, some, dryRun))));
   }
+
+  if (!dryRun) await closeLeftovers(store);
 
   const total = `Of ${countOf(serials.length, "headset")}, ${formatCount(lines.length)} had the wrong holder.`;
   if (lines.length === 0) return [total];

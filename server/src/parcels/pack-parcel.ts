@@ -10,7 +10,7 @@ import { notInFuture, now } from "../lib/time";
 import { closeTasks } from "../directory/assignments";
 import { lockKnownParcel, lockParcel, wrongStep } from "./lock-parcel";
 import { refuseUnpackable } from "./packable";
-import { hasSomethingNoted, itemsFor } from "./parcel-items";
+import { hasSomethingNoted, itemsFor } from "../custody/noted-items";
 import { refuseIfForLoan } from "./planned-parcel";
 
 export async function packParcel(

@@ -10,7 +10,7 @@ import { refused } from "../lib/refusal";
 import { notInFuture } from "../lib/time";
 import { expectAtWarehouse } from "./expect-parcel";
 import { lockKnownParcel, wrongStep } from "./lock-parcel";
-import { itemsFor } from "./parcel-items";
+import { itemsFor } from "../custody/noted-items";
 import { continuePlanAfter, flagsForSending } from "./planned-parcel";
 
 /** Read under the headsets' locks, since a handoff may be taking some out at this moment. */

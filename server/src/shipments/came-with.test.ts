@@ -163,6 +163,21 @@ onBothStores(() => {
       { serial: X, cameWith: "CN-2" },
     ]);
   });
+
+  it("closes a missing serial that comes written off", async ({
+    stock,
+    receive,
+    keeper,
+    manager,
+  }) => {
+    await stock([X]);
+    await manager.decide(await keeper.report(X), "write_off");
+    const listing = await receive([A, X], [A]);
+
+    await receive([B], [B, X]);
+
+    expect((await manager.shipment(listing)).differences).toMatchObject([{ cameWith: "CN-3" }]);
+  });
 });
 
 onPostgres(() => {

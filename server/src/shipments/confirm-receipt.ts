@@ -14,11 +14,15 @@ import type { Transaction } from "../db/store";
 import { requireSite } from "../directory/sites";
 import { without } from "../lib/lists";
 import { tooLarge } from "../lib/refusal";
-import { readContents } from "./contents";
+import { readContents } from "../custody/shipments/contents";
 import { adoptReports } from "./damage-claimed";
-import { lockReceiving, readShipment } from "./find-shipment";
+import { readShipment } from "./find-shipment";
 import { tallyReceipt } from "./tally-receipt";
-import { updateShipment, updateShipmentsThatList } from "./update-shipment";
+import {
+  lockReceiving,
+  updateShipment,
+  updateShipmentsThatList,
+} from "../custody/shipments/update-shipment";
 
 async function moveInto(
   tx: Transaction,

@@ -5,7 +5,7 @@ import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, groupBy, idsOf, keyBy, serialsOf, without } from "../lib/lists";
 import { ago, DAY } from "../lib/time";
-import { type CameWith, findCameWithOthers } from "./came-with";
+import { type CameWith, findCameWithOthers } from "../custody/shipments/came-with";
 import { findStandingReports, reportsOnReceived } from "./damage-claimed";
 import { withoutEmptiedParcels } from "./emptied-parcels";
 import { readShipment } from "./find-shipment";

@@ -9,6 +9,7 @@ import {
 import { requireManager } from "../directory/permissions";
 import { lockHeadsets } from "../custody/admission";
 import { markMissingFrom, retireAsNotAHeadset } from "../custody/corrections";
+import { lockReceiving } from "../custody/shipments/update-shipment";
 import type { DifferenceRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
@@ -16,7 +17,7 @@ import { groupBy, idsOf, serialsOf } from "../lib/lists";
 import { refused } from "../lib/refusal";
 import { now } from "../lib/time";
 import { closeTasks } from "../directory/assignments";
-import { lockReceiving, readShipment } from "./find-shipment";
+import { readShipment } from "./find-shipment";
 import { findUnmoved, strikeOffShipments } from "./strike-off";
 
 type Choice = DifferenceRow & { settlement: Settlement };

@@ -10,7 +10,8 @@ import type { DifferenceRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, keyBy, serialsOf } from "../lib/lists";
-import { findListings } from "./listings";
+import { findStillRetired } from "../custody/shipments/contents";
+import { findListings } from "../custody/shipments/listings";
 import { readPackingList } from "./packing-lists";
 import { findUnmoved } from "./strike-off";
 
@@ -76,7 +77,7 @@ export async function readShipmentDetail(
   const findings = findDifferences(
     shipment,
     receipts.flatMap(receipt => receipt.serials),
-    receipts.flatMap(receipt => receipt.writtenOffSerials),
+    await findStillRetired(db, receipts),
   );
 
   return {

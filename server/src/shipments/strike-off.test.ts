@@ -1,6 +1,6 @@
 import { unmovedSerialsSchema } from "@baton/domain";
 import { expect, it } from "vitest";
-import { A, B, C, X } from "../../testing/inputs";
+import { A, B, C, party, X } from "../../testing/inputs";
 import { onBothStores } from "../../testing/stores";
 
 onBothStores(() => {
@@ -140,5 +140,21 @@ onBothStores(() => {
 
     expect(await keeper.tasks()).toMatchObject([{ subject: { receivedCount: 1 } }]);
     expect(await manager.tasks()).toEqual([]);
+  });
+
+  it("counts a struck-off scan again when a manager sets its holder", async ({
+    receive,
+    warehouse,
+    manager,
+  }) => {
+    const shipment = await receive(2, [A, X]);
+    await manager.correct("not_a_headset", [X]);
+
+    await manager.correct("holder", [X], { holder: party(warehouse) });
+
+    expect(await manager.shipment(shipment)).toMatchObject({
+      receivedCount: 2,
+      openDifferences: 0,
+    });
   });
 });

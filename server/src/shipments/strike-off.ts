@@ -3,10 +3,10 @@ import { findNeverMoved } from "../custody/corrections";
 import type { DifferenceRow } from "../db/schema";
 import type { Reader, Transaction } from "../db/store";
 import { requireManager } from "../directory/permissions";
-import { distinct, serialsOf, without } from "../lib/lists";
-import { readContents } from "./contents";
+import { distinct, groupBy, keyBy, serialsOf, without } from "../lib/lists";
+import { readContents } from "../custody/shipments/contents";
 import { readShipment } from "./find-shipment";
-import { updateShipment, updateShipmentsThatList } from "./update-shipment";
+import { updateShipment, updateShipmentsThatList } from "../custody/shipments/update-shipment";
 
 /** Who decided something, when and why. */
 type Decision = Pick<DifferenceRow, "note"> & { settledBy: string; settledAt: string };
@@ -66,4 +66,26 @@ export async function strikeOffShipments(
   }
 
   await updateShipmentsThatList(tx, serials, decision.settledAt);
+}
+
+/**
+ * Puts headsets that a manager has just brought back on the shipments that last received them.
+ * The caller has taken `lockReceiving`.
+ */
+export async function putBackOnShipments(
+  tx: Transaction,
+  serials: Serial[],
+  at: string,
+): Promise<void> {
+  const lastScans = keyBy(await tx.findReceiptScans(serials), scan => scan.serial);
+  const scansOf = groupBy([...lastScans.values()], scan => scan.shipmentId);
+
+  for (const stored of await tx.inboundShipments.find({ id: [...scansOf.keys()] })) {
+    const broughtBack = serialsOf(scansOf.get(stored.id) ?? []);
+    const shipment = { ...stored, struckOffSerials: without(stored.struckOffSerials, broughtBack) };
+
+    await updateShipment(tx, shipment, await readContents(tx, shipment), at);
+  }
+
+  await updateShipmentsThatList(tx, serials, at);
 }

@@ -1,12 +1,20 @@
 import { hasWholeList, type Serial, type ShipmentStatus } from "@baton/domain";
-import type { ShipmentRow } from "../db/schema";
-import type { Transaction } from "../db/store";
-import { closeTasks } from "../directory/assignments";
-import { distinct } from "../lib/lists";
+import type { ShipmentRow } from "../../db/schema";
+import type { Transaction } from "../../db/store";
+import { closeTasks } from "../../directory/assignments";
+import { distinct } from "../../lib/lists";
 import { findCameWithOthers } from "./came-with";
 import { type Contents, readContents } from "./contents";
 import { findListings } from "./listings";
 import { reviewDiscrepancy } from "./review-discrepancy";
+
+/**
+ * A receipt or a strike-off can change any shipment that lists its serials. So receipts, settlements
+ * and strike-offs run one at a time, and each takes this lock before any other.
+ */
+export function lockReceiving(tx: Transaction): Promise<void> {
+  return tx.advisoryLock("receiving");
+}
 
 /** A shipment keeps the time at which it first closed, whatever arrives later. */
 async function closeShipment(tx: Transaction, shipment: ShipmentRow, at: string): Promise<void> {
@@ -47,6 +55,12 @@ export async function updateShipment(
   return "received";
 }
 
+export async function refreshShipments(tx: Transaction, ids: string[], at: string): Promise<void> {
+  for (const shipment of await tx.inboundShipments.find({ id: ids })) {
+    await updateShipment(tx, shipment, await readContents(tx, shipment), at);
+  }
+}
+
 /** For serials that have come with, or been struck off, a shipment that doesn't list them. */
 export async function updateShipmentsThatList(
   tx: Transaction,
@@ -54,9 +68,5 @@ export async function updateShipmentsThatList(
   at: string,
 ): Promise<void> {
   const listings = await findListings(tx, serials);
-  const ids = distinct(listings.map(listing => listing.shipmentId));
-
-  for (const shipment of await tx.inboundShipments.find({ id: ids })) {
-    await updateShipment(tx, shipment, await readContents(tx, shipment), at);
-  }
+  await refreshShipments(tx, distinct(listings.map(listing => listing.shipmentId)), at);
 }

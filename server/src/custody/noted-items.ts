@@ -5,7 +5,7 @@ export function hasSomethingNoted({ condition, override, fromCarton }: Item): bo
   return condition !== "good" || override === true || fromCarton === true;
 }
 
-/** A parcel stores items only for the headsets with something noted. The others are Good. */
+/** Parcels and counts store items only for the headsets with something noted. The others are Good. */
 export function itemsFor(serials: Serial[], noted: Item[]): Item[] {
   const bySerial = keyBy(noted, item => item.serial);
   return serials.map(serial => bySerial.get(serial) ?? { serial, condition: "good" });

@@ -1,6 +1,6 @@
 import type { Serial } from "@baton/domain";
-import type { Reader } from "../db/store";
-import { distinct, idsOf } from "../lib/lists";
+import type { Reader } from "../../db/store";
+import { distinct, idsOf } from "../../lib/lists";
 
 type Listing = { serial: Serial; shipmentId: string; reference: string };
 

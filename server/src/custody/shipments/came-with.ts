@@ -1,8 +1,8 @@
 import type { Serial } from "@baton/domain";
-import type { ReceiptScan } from "../db/queries/receipt-scans";
-import type { ShipmentRow } from "../db/schema";
-import type { Reader } from "../db/store";
-import { groupBy, without } from "../lib/lists";
+import type { ReceiptScan } from "../../db/queries/receipt-scans";
+import type { ShipmentRow } from "../../db/schema";
+import type { Reader } from "../../db/store";
+import { groupBy, without } from "../../lib/lists";
 
 /** A serial that one shipment lists, and the other shipment that brought it. */
 export type CameWith = ReceiptScan & { reference: string };

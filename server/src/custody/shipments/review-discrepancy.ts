@@ -5,10 +5,10 @@ import {
   type Serial,
   updateDiscrepancy,
 } from "@baton/domain";
-import type { DifferenceRow, ShipmentRow } from "../db/schema";
-import type { Transaction } from "../db/store";
-import { askManagersToReview, closeTasks } from "../directory/assignments";
-import { groupBy, idsOf, keyBy } from "../lib/lists";
+import type { DifferenceRow, ShipmentRow } from "../../db/schema";
+import type { Transaction } from "../../db/store";
+import { askManagersToReview, closeTasks } from "../../directory/assignments";
+import { groupBy, idsOf, keyBy } from "../../lib/lists";
 import type { CameWith } from "./came-with";
 import type { Contents } from "./contents";
 
