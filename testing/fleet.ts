@@ -36,6 +36,6 @@ export function fleetOf(groups, { unsent = [], formerStaff = [], ...more } = {})
     copy: copyOfWhole(fleetReply(groups, more)),
     directory: { sites: [DEPOT, CLINIC], staff: [], formerStaff },
     userId: "me",
-    unsentWork: unsent,
+    pendingWork: unsent,
   });
 }

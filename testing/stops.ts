@@ -1,5 +1,5 @@
 // Planned handoffs as a phone sees them, for tests of the pure rules.
-import { pendingWork } from "../src/outbox/item";
+import { pendingWorkOf } from "../src/outbox/item";
 import { homeRows } from "../src/views/home/home-rows";
 import { carrierDay } from "../src/views/stops/carrier-day";
 import { viewStops } from "../src/views/stops/stops";
@@ -46,12 +46,12 @@ export function handoffFor({ refId, subject: { direction, counterpart } }, seria
 /** What a carrier's phone makes of these tasks and outbox items. */
 export function carriersView(tasks, items = [], { groups = [], doneStops = [] } = {}) {
   const reply = { tasks, offeredPlans: [], doneStops };
-  const unsentWork = pendingWork(items);
-  const fleet = fleetOf(groups, { unsent: unsentWork });
-  const stops = viewStops({ reply, unsentWork, fleet, directory: undefined });
+  const pendingWork = pendingWorkOf(items);
+  const fleet = fleetOf(groups, { unsent: pendingWork });
+  const stops = viewStops({ reply, pendingWork, fleet, directory: undefined });
 
   const nothingElse = { drafts: [], pages: {}, packingLists: [], parcels: [] };
-  const rows = homeRows({ ...nothingElse, tasks, items, unsentWork, fleet, stops, today: TODAY });
+  const rows = homeRows({ ...nothingElse, tasks, items, pendingWork, fleet, stops, today: TODAY });
 
   return { stops, rows, fleet, day: carrierDay({ rows, stops, reply, today: TODAY }) };
 }

@@ -4,20 +4,20 @@ import { showFailure } from "../store/toast";
 import { useOnForeground } from "./useOnForeground";
 import { useServices } from "./useServices";
 
-export type CameraState = {
+export type CameraAccess = {
   status: "asking" | "usable" | "forbidden" | "failed";
   reportFailure: () => void;
   /** Tries whatever may bring the camera back. */
   recover: () => Promise<void>;
 };
 
-function statusOf(permission: Permission | null, hasFailed: boolean): CameraState["status"] {
+function statusOf(permission: Permission | null, hasFailed: boolean): CameraAccess["status"] {
   if (permission === null) return "asking";
   if (permission !== "granted") return "forbidden";
   return hasFailed ? "failed" : "usable";
 }
 
-export function useCameraPermission(): CameraState {
+export function useCameraPermission(): CameraAccess {
   const { camera, openSettings } = useServices().device;
   const [permission, setPermission] = useState<Permission | null>(null);
   const [hasFailed, setHasFailed] = useState(false);

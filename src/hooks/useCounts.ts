@@ -6,10 +6,10 @@ import { useUser, useWorkspace } from "./useWorkspace";
 /** A flow passes its draft's id, so that edited work doesn't count the work behind it. */
 export function useCountSources(draftId?: string): CountSources {
   const { data } = useQuery(useWorkspace().copies.counts);
-  const unsentWork = usePendingWork("counts", draftId);
+  const pendingWork = usePendingWork("counts", draftId);
   const userId = useUser().id;
 
-  return { counts: data?.value, unsentWork, userId };
+  return { counts: data?.value, pendingWork, userId };
 }
 
 export function useSiteCounts(siteId: string, draftId?: string): SiteCounts {

@@ -11,9 +11,9 @@ export function useFleet(draftId?: string): FleetView {
   const { data: copy } = useQuery({ ...copies.fleet, refetchOnMount: false });
   const { data: directory } = useQuery({ ...copies.directory, refetchOnMount: false });
   const userId = useUser().id;
-  const unsentWork = usePendingWork("fleet", draftId);
+  const pendingWork = usePendingWork("fleet", draftId);
 
-  const sources = { copy, directory, userId, unsentWork };
+  const sources = { copy, directory, userId, pendingWork };
   return draftId ? viewFleet(sources) : sharedFleetView(sources);
 }
 

@@ -28,7 +28,7 @@ export function useHome(): Home {
   const drafts = useDraftsWhileFocused();
   const items = useItemsNotIn("tasks");
   const packingLists = usePackingLists();
-  const unsentWork = usePendingWork("packingLists");
+  const pendingWork = usePendingWork("packingLists");
   const { parcels } = useParcels();
   const fleet = useFleet();
   const stops = useStops();
@@ -40,7 +40,7 @@ export function useHome(): Home {
     tasks: reply?.tasks ?? [],
     items,
     packingLists,
-    unsentWork,
+    pendingWork,
     parcels,
     fleet,
     stops,

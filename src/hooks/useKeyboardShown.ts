@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from "react";
-import { isKeyboardShown, watchKeyboard } from "../lib/keyboard";
+import { isKeyboardShown, subscribeToKeyboard } from "../lib/keyboard";
 
 export function useKeyboardShown(): boolean {
-  return useSyncExternalStore(watchKeyboard, isKeyboardShown);
+  return useSyncExternalStore(subscribeToKeyboard, isKeyboardShown);
 }
 
 /** Android's back button hides the keyboard without a blur, so a field has no event for it. */

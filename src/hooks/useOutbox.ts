@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import type { CopyName } from "../api/copies";
 import { ignore } from "../lib/errors";
-import { isIncludedIn, needsChecking, pendingWork, type OutboxItem } from "../outbox/item";
+import { isIncludedIn, needsChecking, pendingWorkOf, type OutboxItem } from "../outbox/item";
 import type { Work } from "../outbox/work";
 import { useWorkspace } from "./useWorkspace";
 
@@ -32,7 +32,7 @@ function queuedBefore(clientId: string | undefined, items: OutboxItem[]): Outbox
 export function usePendingWork(copyName: CopyName, draftId?: string): Work[] {
   return useStore(
     useWorkspace().outbox.state,
-    useShallow(state => pendingWork(notIn(copyName, queuedBefore(draftId, state.items)))),
+    useShallow(state => pendingWorkOf(notIn(copyName, queuedBefore(draftId, state.items)))),
   );
 }
 

@@ -18,7 +18,7 @@ export function useOwnOpenReports(): (rows: ScanRow[]) => FleetReport[] {
       directory: undefined,
       userId,
       // Refused work is included: a refused report can be withdrawn too.
-      unsentWork: outbox.items().map(item => item.work),
+      pendingWork: outbox.items().map(item => item.work),
     });
 
     return rows

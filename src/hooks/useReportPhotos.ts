@@ -5,7 +5,7 @@ import { showFailure } from "../store/toast";
 import { useServices } from "./useServices";
 import { useWorkspace } from "./useWorkspace";
 
-export type ReportPhotos = {
+export type PhotoEditing = {
   isFull: boolean;
   /** Those whose file has gone from the phone. */
   missingIds: string[];
@@ -14,7 +14,7 @@ export type ReportPhotos = {
   remove: (id: string) => Promise<void>;
 };
 
-export function useReportPhotos(draft: ReportDraft): ReportPhotos {
+export function useReportPhotos(draft: ReportDraft): PhotoEditing {
   const { device, photos } = useServices();
   const { drafts } = useWorkspace();
   const [goneIds, setGoneIds] = useState<string[]>([]);

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import type { FocusEvent, ScrollViewProps } from "react-native";
-import { isKeyboardShown, watchKeyboard } from "../lib/keyboard";
+import { isKeyboardShown, subscribeToKeyboard } from "../lib/keyboard";
 
 // Enough to show a field's label above it, and the start of its error below.
 const MARGIN = 32;
@@ -36,7 +36,7 @@ export function useScrollToFocusedField(scrollTo: (offset: number) => void): Han
   }
 
   const onKeyboardChange = useEffectEvent(revealField);
-  useEffect(() => watchKeyboard(() => onKeyboardChange()), []);
+  useEffect(() => subscribeToKeyboard(() => onKeyboardChange()), []);
 
   return {
     // A field's focus and blur events bubble up to the view.

@@ -9,8 +9,8 @@ import { useWorkspace } from "./useWorkspace";
 export function useStops(draftId?: string): Stop[] {
   const { data: reply } = useQuery(useWorkspace().copies.tasks);
   const { data: directory } = useDirectory();
-  const unsentWork = usePendingWork("tasks", draftId);
+  const pendingWork = usePendingWork("tasks", draftId);
   const fleet = useFleet(draftId);
 
-  return viewStops({ reply, unsentWork, fleet, directory });
+  return viewStops({ reply, pendingWork, fleet, directory });
 }

@@ -8,7 +8,7 @@ export function isKeyboardShown(): boolean {
 }
 
 /** Returns a function that stops the watching. */
-export function watchKeyboard(onChange: () => void): () => void {
+export function subscribeToKeyboard(onChange: () => void): () => void {
   const shown = Keyboard.addListener("keyboardDidShow", onChange);
   const hidden = Keyboard.addListener("keyboardDidHide", onChange);
 

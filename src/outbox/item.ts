@@ -48,6 +48,6 @@ export function maySetAside({ state, serverFaults }: Progress): boolean {
 }
 
 /** What screens lay over the server's last answer, in the order in which it was done. */
-export function pendingWork(items: OutboxItem[]): Work[] {
+export function pendingWorkOf(items: OutboxItem[]): Work[] {
   return items.filter(item => item.state !== "refused").map(item => item.work);
 }

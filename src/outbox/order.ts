@@ -2,25 +2,28 @@ import { isStuck, isUnsent, type OutboxItem } from "./item";
 import { kindOf } from "./kinds/table";
 import type { Work } from "./work";
 
-function needs(work: Work): string[] {
+/** The record and the serials that a piece of work is about. */
+function keysOf(work: Work): string[] {
   return [work.subjectId, ...work.serials];
 }
 
-function holdsBack(work: Work): string[] {
-  return kindOf(work).holdsBackSerials ? needs(work) : [work.subjectId];
+function keysHeldBack(work: Work): string[] {
+  return kindOf(work).holdsBackSerials ? keysOf(work) : [work.subjectId];
 }
 
 /** For each queued item that shares a serial or a record with a stuck one, the item it waits for. */
 export function findBlockers(items: OutboxItem[]): Map<string, OutboxItem> {
-  const heldBy = new Map<string, OutboxItem>();
+  const blockerOfKey = new Map<string, OutboxItem>();
   const blockers = new Map<string, OutboxItem>();
 
   for (const item of items) {
-    const heldKey = needs(item.work).find(key => heldBy.has(key));
-    const blocker = item.state === "queued" && heldKey ? heldBy.get(heldKey) : undefined;
+    const blockedKey = keysOf(item.work).find(key => blockerOfKey.has(key));
+    const blocker =
+      item.state === "queued" && blockedKey ? blockerOfKey.get(blockedKey) : undefined;
 
     if (blocker) blockers.set(item.clientId, blocker);
-    if (blocker || isStuck(item)) holdsBack(item.work).forEach(key => heldBy.set(key, item));
+    if (blocker || isStuck(item))
+      keysHeldBack(item.work).forEach(key => blockerOfKey.set(key, item));
   }
 
   return blockers;

@@ -64,6 +64,7 @@ export async function openOutbox(userId: string): Promise<Outbox> {
 
   async function enqueue(work: Work): Promise<void> {
     const earlier = find(work.payload.clientId);
+    // A second Confirm changes nothing, since the server may have the first.
     if (!earlier || earlier.state === "refused") await write(work);
   }
 

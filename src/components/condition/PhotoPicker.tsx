@@ -1,7 +1,7 @@
 import { limits } from "@baton/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { ReportPhotos } from "../../hooks/useReportPhotos";
+import type { PhotoEditing } from "../../hooks/useReportPhotos";
 import { useServices } from "../../hooks/useServices";
 import { radius, space } from "../../theme/theme";
 import { Button, Buttons } from "../ui/Button";
@@ -13,7 +13,7 @@ import { Text } from "../ui/Text";
 
 type Props = {
   ids: string[];
-  photos: ReportPhotos;
+  photos: PhotoEditing;
   onCamera: (replacedId?: string) => void;
   onOpen: (id: string) => void;
 };

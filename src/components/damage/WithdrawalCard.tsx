@@ -2,7 +2,7 @@ import type { Report } from "@baton/domain";
 import type { ReactNode } from "react";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
-import { pendingWork } from "../../outbox/item";
+import { pendingWorkOf } from "../../outbox/item";
 import { withdrawReportWork } from "../../outbox/kinds/damage";
 import { effectOf } from "../../outbox/kinds/table";
 import { askToConfirm } from "../../store/question";
@@ -17,7 +17,7 @@ type Props = { report: Pick<Report, "id" | "serial" | "status" | "reportedBy"> }
 export function WithdrawalCard({ report }: Props): ReactNode {
   const { submit } = useWorkspace();
   const user = useUser();
-  const queued = pendingWork(useOutbox());
+  const queued = pendingWorkOf(useOutbox());
 
   if (report.status !== "open" || report.reportedBy !== user.id) return null;
 

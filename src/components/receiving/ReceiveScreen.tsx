@@ -42,10 +42,10 @@ function ReceiveFlow({ list, draftId }: { list: PackingList; draftId?: string })
     }),
   );
 
-  const unsentWork = usePendingWork("packingLists", draft.id);
+  const pendingWork = usePendingWork("packingLists", draft.id);
   const allLists = usePackingLists();
   const fleet = useFleet(draft.id);
-  const shipment = viewShipment(list, unsentWork);
+  const shipment = viewShipment(list, pendingWork);
   const rules = receiptRules(shipment, allLists, fleet);
 
   if (isSubmitted) return <ClosingStep clientId={draft.id} />;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { CameraState } from "../../hooks/useCameraPermission";
+import type { CameraAccess } from "../../hooks/useCameraPermission";
 import { space } from "../../theme/theme";
 import { Button, Buttons } from "../ui/Button";
 import { Text } from "../ui/Text";
@@ -15,7 +15,7 @@ export function CameraError({
   camera,
   instead,
 }: {
-  camera: CameraState;
+  camera: CameraAccess;
   instead: string;
 }): ReactNode {
   if (camera.status === "asking" || camera.status === "usable") return null;

@@ -16,12 +16,12 @@ import { Tile } from "../ui/Tile";
 export function OfflineShipments({ status }: { status: ShipmentStatus }): ReactNode {
   const { copies, refresh } = useWorkspace();
   const query = useQuery(copies.packingLists);
-  const unsentWork = usePendingWork("packingLists");
+  const pendingWork = usePendingWork("packingLists");
 
   return (
     <Loaded query={query}>
       {({ value }) => {
-        const shipments = value.packingLists.map(list => viewShipment(list, unsentWork));
+        const shipments = value.packingLists.map(list => viewShipment(list, pendingWork));
 
         return (
           <CardList

@@ -20,8 +20,8 @@ function unsentPart(serials, { outcome = null, startedAt = at("07:00") } = {}) {
   return countWork(draft, good(serials), { outcome }, confirmation);
 }
 
-function counting(fleet, scans, { counts = { latest: [], open: null }, unsentWork = [] } = {}) {
-  const known = siteCounts(DEPOT.id, { counts, unsentWork, userId: "me" });
+function counting(fleet, scans, { counts = { latest: [], open: null }, pendingWork = [] } = {}) {
+  const known = siteCounts(DEPOT.id, { counts, pendingWork, userId: "me" });
   const count = viewCount(DEPOT.id, START, known, fleet);
   const rules = countRules(count, START, fleet);
 
@@ -65,9 +65,9 @@ it("doesn't promise to mark what is missing already", () => {
 });
 
 it("adds an unsent earlier part, counting a repeated scan once", () => {
-  const unsentWork = [unsentPart([A, B])];
+  const pendingWork = [unsentPart([A, B])];
   const { tally, rules, notFound } = counting(fleetOf([held(DEPOT, [A, B, C, D])]), [B, C], {
-    unsentWork,
+    pendingWork,
   });
 
   expect([tally.count, notFound]).toEqual([3, [D]]);
@@ -76,9 +76,9 @@ it("adds an unsent earlier part, counting a repeated scan once", () => {
 
 it("starts afresh after an unsent finish", () => {
   const outcome = { startedAt: at("07:00"), notFound: [], extra: [] };
-  const unsentWork = [unsentPart([A], { outcome })];
+  const pendingWork = [unsentPart([A], { outcome })];
 
-  expect(counting(fleetOf([held(DEPOT, [A])]), [], { unsentWork }).notFound).toEqual([A]);
+  expect(counting(fleetOf([held(DEPOT, [A])]), [], { pendingWork }).notFound).toEqual([A]);
 });
 
 it("adds to a count that a colleague finished meanwhile", () => {

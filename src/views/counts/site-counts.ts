@@ -16,7 +16,7 @@ export type SiteCounts = {
   open: { id: string | null; parts: KnownPart[] } | undefined;
 };
 
-export type CountSources = { counts: Counts | undefined; unsentWork: Work[]; userId: string };
+export type CountSources = { counts: Counts | undefined; pendingWork: Work[]; userId: string };
 
 export function earliestStart(parts: { startedAt: string }[]): string {
   return parts.map(part => part.startedAt).reduce((one, other) => (one < other ? one : other));
@@ -37,7 +37,7 @@ function onServer(siteId: string, { counts, userId }: CountSources): SiteCounts 
 export function siteCounts(siteId: string, sources: CountSources): SiteCounts {
   let { latest, open } = onServer(siteId, sources);
 
-  for (const work of sources.unsentWork.filter(each => each.subjectId === siteId)) {
+  for (const work of sources.pendingWork.filter(each => each.subjectId === siteId)) {
     const { countPart } = effectOf(work);
     if (!countPart) continue;
 

@@ -51,7 +51,7 @@ type Sources = {
   directory: Directory | undefined;
   userId: string;
   /** In the order in which it was done. */
-  unsentWork: Work[];
+  pendingWork: Work[];
 };
 
 const NO_COPY = copyOfWhole({ cursor: "", isWhole: true, groups: [], reports: [], parcels: [] });
@@ -81,7 +81,7 @@ function firstMatches(
   return found.sort();
 }
 
-export function viewFleet({ copy = NO_COPY, directory, userId, unsentWork }: Sources): FleetView {
+export function viewFleet({ copy = NO_COPY, directory, userId, pendingWork }: Sources): FleetView {
   const { base, changes } = copy;
   const inCopy = (serial: Serial): HeadsetState | undefined =>
     indexGroups(changes.groups).get(serial) ?? indexGroups(base.groups).get(serial);
@@ -94,7 +94,7 @@ export function viewFleet({ copy = NO_COPY, directory, userId, unsentWork }: Sou
     reports: byId(base.reports, changes.reports),
     parcels: byId(base.parcels, changes.parcels),
   };
-  for (const work of unsentWork) applyWork(pending, work);
+  for (const work of pendingWork) applyWork(pending, work);
 
   const name = (holder: Holder): NamedHolder => nameHolder(holder, directory, pending.parcels);
   const reportsOn = (serial: Serial): FleetReport[] =>

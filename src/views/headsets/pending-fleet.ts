@@ -100,8 +100,11 @@ function applyToHeadsets(fleet: PendingFleet, work: Work, effect: Effect): void 
 
   for (const serial of work.serials) {
     const known = fleet.find(serial);
+    // Work that has no time, such as Unpack, counts as no older than the last move.
     const at = confirmedAt ?? known?.lastMovedAt;
-    const after = at && afterWork(known, work, effect, at);
+    if (!at) continue;
+
+    const after = afterWork(known, work, effect, at);
     if (!after) continue;
 
     const condition = conditions.get(serial);
@@ -142,7 +145,8 @@ function applyCount(fleet: PendingFleet, work: Work, part: NonNullable<Effect["c
   if (outcome) markNotFound(fleet, warehouse.id, outcome.notFound, outcome.startedAt);
 }
 
-function applyToLoans(fleet: PendingFleet, { handoff }: Effect): void {
+/** What a handoff says besides its move: which headsets weren't found, and the loan that the rest join. */
+function applyHandoffAnswers(fleet: PendingFleet, { handoff }: Effect): void {
   if (!handoff) return;
   const { items, loanId, notFound = [], counterpart, confirmedAt } = handoff;
 
@@ -186,7 +190,7 @@ export function applyWork(fleet: PendingFleet, work: Work): void {
   if (effect.countPart) return applyCount(fleet, work, effect.countPart);
 
   applyToHeadsets(fleet, work, effect);
-  applyToLoans(fleet, effect);
+  applyHandoffAnswers(fleet, effect);
   applyToParcel(fleet, work.subjectId, effect);
   applyToReports(fleet, effect);
 }

@@ -7,7 +7,7 @@ type Sources = Parameters<typeof viewFleet>[0];
 const latest = new WeakMap<FleetCopy, { sources: Sources; view: FleetView }>();
 
 function isSame(one: Sources, other: Sources): boolean {
-  return one.directory === other.directory && shallow(one.unsentWork, other.unsentWork);
+  return one.directory === other.directory && shallow(one.pendingWork, other.pendingWork);
 }
 
 /** One view for every screen and row until a source changes, so its totals are worked out once. */

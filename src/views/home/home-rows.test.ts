@@ -1,7 +1,7 @@
 import { fleetOf, held } from "../../../testing/fleet";
 import { A, B } from "../../../testing/inputs";
 import { DEPOT, handoff, queued } from "../../../testing/work";
-import { pendingWork } from "../../outbox/item";
+import { pendingWorkOf } from "../../outbox/item";
 import { canOpen } from "./home-row";
 import { homeRows, mostUrgent } from "./home-rows";
 
@@ -39,7 +39,7 @@ function rowsOf(sources) {
     drafts: [],
     pages: {},
     packingLists: [],
-    unsentWork: pendingWork(sources.items ?? []),
+    pendingWork: pendingWorkOf(sources.items ?? []),
     parcels: [],
     fleet: fleetOf([]),
     stops: [],

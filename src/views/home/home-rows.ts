@@ -18,7 +18,7 @@ type Sources = DraftsState & {
   items: OutboxItem[];
   packingLists: PackingList[];
   /** The work that the packing lists don't include yet. */
-  unsentWork: Work[];
+  pendingWork: Work[];
   parcels: ParcelView[];
   fleet: FleetView;
   stops: Stop[];
@@ -48,7 +48,7 @@ export function homeRows({
   drafts,
   pages,
   packingLists,
-  unsentWork,
+  pendingWork,
   parcels,
   fleet,
   stops,
@@ -77,7 +77,7 @@ export function homeRows({
     const row = taskRow(task, {
       draft,
       pages: draft && pages[draft.id],
-      unsentWork,
+      pendingWork,
       packingList: listsById.get(task.refId),
       parcel: parcelsById.get(task.refId),
       fleet,

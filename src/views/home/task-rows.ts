@@ -18,7 +18,7 @@ export type TaskContext = {
   draft: Draft | undefined;
   /** The rows of its draft, if it has one. */
   pages: Pages | undefined;
-  unsentWork: Work[];
+  pendingWork: Work[];
   packingList: PackingList | undefined;
   parcel: ParcelView | undefined;
   fleet: FleetView;
@@ -31,10 +31,10 @@ type Subject<Kind> = Extract<TaskSubject, { kind: Kind }>;
 type Particulars = Omit<HomeRow, "key" | "state" | "taskCount" | "dueAt">;
 
 function receivedSoFar(subject: Subject<"shipment">, context: TaskContext): number {
-  const { pages = [], packingList, unsentWork, fleet } = context;
+  const { pages = [], packingList, pendingWork, fleet } = context;
   if (!packingList) return subject.receivedCount + countRows(pages);
 
-  const { receivedBy } = viewShipment(packingList, unsentWork);
+  const { receivedBy } = viewShipment(packingList, pendingWork);
   const arrivals = pages
     .flat()
     .filter(

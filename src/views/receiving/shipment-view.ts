@@ -8,12 +8,15 @@ export type ShipmentView = Omit<PackingList, "receipts"> & {
   receivedBy: Map<Serial, string>;
 };
 
-export function viewShipment({ receipts, ...list }: PackingList, unsentWork: Work[]): ShipmentView {
+export function viewShipment(
+  { receipts, ...list }: PackingList,
+  pendingWork: Work[],
+): ShipmentView {
   const receivedBy = new Map<Serial, string>();
   const damaged = new Set(list.damagedSerials);
   let { status } = list;
 
-  for (const work of unsentWork) {
+  for (const work of pendingWork) {
     const { shipmentStatus, scanned = [] } = effectOf(work);
     if (!shipmentStatus || work.subjectId !== list.id) continue;
 
@@ -27,7 +30,7 @@ export function viewShipment({ receipts, ...list }: PackingList, unsentWork: Wor
   }
 
   // An unsent receipt that completes the list will close the shipment, even with More to come on.
-  const hasUnsent = unsentWork.some(work => work.subjectId === list.id);
+  const hasUnsent = pendingWork.some(work => work.subjectId === list.id);
   if (hasUnsent && hasWholeList(list, [...receivedBy.keys()])) status = "received";
 
   return { ...list, status, receivedBy, damagedSerials: [...damaged] };

@@ -24,10 +24,10 @@ function afterHandoff(plan: PendingPlan, handoff: HandoffRequest): PendingPlan {
 }
 
 /** Does to the phone's copy of a plan what the server will do once it has this work. */
-export function planAfterWork(refId: string, planned: StopPlan, unsentWork: Work[]): PendingPlan {
+export function planAfterWork(refId: string, planned: StopPlan, pendingWork: Work[]): PendingPlan {
   let plan = { ...planned, isDone: false };
 
-  for (const work of unsentWork.filter(each => taskRefOf(each) === refId)) {
+  for (const work of pendingWork.filter(each => taskRefOf(each) === refId)) {
     const { handoff, attempt } = effectOf(work);
 
     if (handoff) plan = afterHandoff(plan, handoff);

@@ -21,7 +21,7 @@ export type Stop = PendingPlan & {
 type Sources = {
   reply: Pick<TasksReply, "tasks" | "offeredPlans"> | undefined;
   /** The work that the reply doesn't include yet. */
-  unsentWork: Work[];
+  pendingWork: Work[];
   fleet: FleetView;
   directory: Directory | undefined;
 };
@@ -34,21 +34,21 @@ function headsetsToCollect({ loan, otherHolderId }: Stop, fleet: FleetView): Ser
   return sortedSerials(out.filter(isOnHand));
 }
 
-function hasLastReturn({ otherHolderId }: Stop, unsentWork: Work[]): boolean {
-  return unsentWork
+function hasLastReturn({ otherHolderId }: Stop, pendingWork: Work[]): boolean {
+  return pendingWork
     .flatMap(work => effectOf(work).handoff ?? [])
     .filter(handoff => handoff.direction === "receive" && handoff.rest !== "follows")
     .some(handoff => handoff.counterpart.id === otherHolderId);
 }
 
-function asCollection(stop: Stop, { fleet, unsentWork }: Sources): Stop {
+function asCollection(stop: Stop, { fleet, pendingWork }: Sources): Stop {
   const expectedSerials = headsetsToCollect(stop, fleet);
   const listed = { ...stop, expectedSerials, expectedCount: expectedSerials.length };
 
   if (stop.loan) {
     // A loan goes by what is out, whichever handoff brought a headset back.
     if (expectedSerials.length > 0) return { ...listed, doneSerials: [], isDone: false };
-    return { ...stop, isDone: hasLastReturn(stop, unsentWork) };
+    return { ...stop, isDone: hasLastReturn(stop, pendingWork) };
   }
 
   // A plan for 5 of the borrower's 20 doesn't say which 5.
@@ -67,7 +67,7 @@ function limitedByDelivery(stop: Stop, stops: Stop[]): Stop {
 
 function stopsOf(planned: Pick<Task, "refId" | "dueAt" | "subject">, sources: Sources): Stop[] {
   const { refId, dueAt, subject } = planned;
-  const { directory, unsentWork } = sources;
+  const { directory, pendingWork } = sources;
   if (subject.kind !== "handoff") return [];
 
   const { direction, counterpart, counterpartName, plan } = subject;
@@ -75,7 +75,7 @@ function stopsOf(planned: Pick<Task, "refId" | "dueAt" | "subject">, sources: So
   const otherHolderId = party?.holder.id ?? counterpart.id;
 
   const stop = {
-    ...planAfterWork(refId, plan, unsentWork),
+    ...planAfterWork(refId, plan, pendingWork),
     refId,
     dueAt,
     direction,
