@@ -40,6 +40,7 @@ function stepsOf<Event extends ReplayEvent>(events: Event[], struck: Set<Event>)
 function findStruck<Event extends ReplayEvent>(events: Event[]): Set<Event> {
   if (events.every(event => event.struckAt === null)) return new Set();
 
+  // Which two records are one handoff shows only in a replay with nothing struck.
   const steps = stepsOf(events, new Set());
   const handoffOf = new Map(
     events.map((event, index) => [event, firstRecordOf(event, steps.slice(0, index)) ?? event]),

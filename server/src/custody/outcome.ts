@@ -63,6 +63,7 @@ export function needsNoReplay(event: MoveEvent, headset: HeadsetRow): boolean {
   const isNewest = event.confirmedAt >= (headset.lastRecordAt ?? headset.lastEventAt);
   if (!isNewest || !isSameHolder(holderOf(headset), expectedHolder(event))) return false;
 
+  // What a packing or a first arrival does depends on earlier events, which only a replay has.
   if (event.kind === "parcel_sent") return headset.packedIn === event.to.id;
 
   const entersFleet = event.kind === "import" || (event.kind === "receipt" && event.from === null);

@@ -54,7 +54,7 @@ export async function confirmHandoff(
     from,
     to,
     confirmedAt: request.confirmedAt,
-    fix: request,
+    fix: { lat: request.lat, lng: request.lng, accuracyM: request.accuracyM },
     performedBy: user.id,
     acceptedBy,
     flags,
@@ -77,6 +77,7 @@ export async function confirmHandoff(
     accuracyM: recorded.accuracyM,
   };
 
+  // A handoff that finishes a plan outside any loan takes over that plan's row. Any other gets a new one.
   if (filledDraftId === null) await tx.handoffs.insert(handoff);
   else await tx.handoffs.update({ id: filledDraftId }, handoff);
 

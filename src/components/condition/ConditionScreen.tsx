@@ -15,7 +15,7 @@ import { CameraStep } from "./CameraStep";
 import { ConditionChoice } from "./ConditionChoice";
 import { DamageNote } from "./DamageNote";
 import { PhotoPicker } from "./PhotoPicker";
-import { SavedReport } from "./SavedReport";
+import { FiledReport } from "./FiledReport";
 
 type Step =
   { name: "form" } | { name: "camera"; replacedId?: string } | { name: "photo"; id: string };
@@ -95,7 +95,7 @@ export function ConditionScreen(subject: ReportSubject): ReactNode {
           />
         )}
         {isReporting && <DamageNote note={note} onChange={writeNote} />}
-        {row && damage.kind === "known" && <SavedReport id={damage.reportId} row={row} />}
+        {row && damage.kind === "known" && <FiledReport id={damage.reportId} row={row} />}
       </Body>
 
       <ActionBar hint={missing}>

@@ -16,7 +16,7 @@ import { Heading } from "../ui/Heading";
 import { Quote } from "../ui/Quote";
 
 /** A row's report, from the outbox or the server. Without signal, the fleet's copy has its note. */
-export function SavedReport({ id, row }: { id: string; row: ScanRow }): ReactNode {
+export function FiledReport({ id, row }: { id: string; row: ScanRow }): ReactNode {
   const { uriOf } = useServices().device.photos;
   const { api } = useWorkspace();
   const user = useUser();
