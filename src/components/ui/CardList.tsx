@@ -1,6 +1,6 @@
 import { formatCount } from "@baton/domain";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useRef, type ReactNode } from "react";
+import { useLayoutEffect, useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAction, type Action } from "../../hooks/useAction";
@@ -9,6 +9,7 @@ import { ignore } from "../../lib/errors";
 import { GUTTER, space } from "../../theme/theme";
 import { CardSlice } from "./Card";
 import { Heading } from "./Heading";
+import { ListCell, ListLengthContext } from "./ListCell";
 
 export type Section<Item> = { title?: string; aside?: string; items: readonly Item[] };
 
@@ -62,36 +63,45 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
     list.current?.scrollToOffset({ offset }),
   );
 
+  const entries = sections.flatMap(section => entriesOf(section, keyOf));
+  const length = useRef(entries.length);
+  useLayoutEffect(() => {
+    length.current = entries.length;
+  });
+
   return (
-    <FlashList
-      {...fieldScrolling}
-      ref={list}
-      data={sections.flatMap(section => entriesOf(section, keyOf))}
-      keyExtractor={entry => entry.key}
-      getItemType={entry => entry.kind}
-      renderItem={({ item: entry }) =>
-        entry.kind === "heading" ? (
-          <View style={styles.block}>
-            <Heading title={entry.title} aside={entry.aside} />
-          </View>
-        ) : (
-          <View style={entry.isLast ? styles.block : styles.row}>
-            <CardSlice isFirst={entry.isFirst} isLast={entry.isLast}>
-              {renderRow(entry.item)}
-            </CardSlice>
-          </View>
-        )
-      }
-      ListHeaderComponent={above ? <View style={styles.block}>{above}</View> : null}
-      ListFooterComponent={below ? <View style={styles.block}>{below}</View> : null}
-      ListEmptyComponent={<>{empty}</>}
-      onRefresh={onRefresh && refresh.run}
-      refreshing={refresh.isBusy}
-      onEndReached={onEndReached}
-      maintainVisibleContentPosition={SHOW_NEW_FIRST_ROWS}
-      keyboardShouldPersistTaps={props.leavesFocusAlone ? "always" : "handled"}
-      contentContainerStyle={{ paddingBottom }}
-    />
+    <ListLengthContext value={length}>
+      <FlashList
+        {...fieldScrolling}
+        ref={list}
+        data={entries}
+        CellRendererComponent={ListCell}
+        keyExtractor={entry => entry.key}
+        getItemType={entry => entry.kind}
+        renderItem={({ item: entry }) =>
+          entry.kind === "heading" ? (
+            <View style={styles.block}>
+              <Heading title={entry.title} aside={entry.aside} />
+            </View>
+          ) : (
+            <View style={entry.isLast ? styles.block : styles.row}>
+              <CardSlice isFirst={entry.isFirst} isLast={entry.isLast}>
+                {renderRow(entry.item)}
+              </CardSlice>
+            </View>
+          )
+        }
+        ListHeaderComponent={above ? <View style={styles.block}>{above}</View> : null}
+        ListFooterComponent={below ? <View style={styles.block}>{below}</View> : null}
+        ListEmptyComponent={<>{empty}</>}
+        onRefresh={onRefresh && refresh.run}
+        refreshing={refresh.isBusy}
+        onEndReached={onEndReached}
+        maintainVisibleContentPosition={SHOW_NEW_FIRST_ROWS}
+        keyboardShouldPersistTaps={props.leavesFocusAlone ? "always" : "handled"}
+        contentContainerStyle={{ paddingBottom }}
+      />
+    </ListLengthContext>
   );
 }
 
