@@ -3,7 +3,11 @@ import { createMemoryStore } from "../../dev/server/memory-store";
 import { withConnection } from "../src/db/connection";
 import { createPostgresStore, type Store } from "../src/db/store";
 import { type Company, openCompany } from "./company";
-import { createThrowawayDatabase, type ThrowawayDatabase } from "./throwaway-database";
+import {
+  createThrowawayDatabase,
+  emptyDatabase,
+  type ThrowawayDatabase,
+} from "./throwaway-database";
 
 declare module "vitest" {
   interface TestContext extends Company {
@@ -12,17 +16,6 @@ declare module "vitest" {
     sql: (statement: string, values?: unknown[]) => Promise<Record<string, unknown>[]>;
   }
 }
-
-// Much quicker than a new database for each test. As one statement, it breaks no foreign key.
-const EMPTY_EVERY_TABLE = `
-  do $$
-  declare
-    tables text[] := array(select tablename from pg_tables where schemaname = 'public');
-  begin
-    execute (select string_agg(format('alter table %I disable trigger user', t), ';') from unnest(tables) t);
-    execute (select 'with ' || string_agg(format('no_%1$s as (delete from %1$I)', t), ',') || ' select' from unnest(tables) t);
-    execute (select string_agg(format('alter table %I enable trigger user', t), ';') from unnest(tables) t);
-  end $$`;
 
 function giveEachTestACompany(openStore: () => Store): void {
   beforeEach(async context => {
@@ -54,7 +47,7 @@ export function onPostgres(defineTests: () => void): void {
           return (await client.query<Record<string, unknown>>(statement, values)).rows;
         });
 
-      await context.sql(EMPTY_EVERY_TABLE);
+      await emptyDatabase(database.url);
     });
 
     giveEachTestACompany(() => createPostgresStore(database.url));

@@ -71,3 +71,19 @@ export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
 
   return database;
 }
+
+// As one statement, it breaks no foreign key.
+const EMPTY_EVERY_TABLE = `
+  do $$
+  declare
+    tables text[] := array(select tablename from pg_tables where schemaname = 'public');
+  begin
+    execute (select string_agg(format('alter table %I disable trigger user', t), ';') from unnest(tables) t);
+    execute (select 'with ' || string_agg(format('no_%1$s as (delete from %1$I)', t), ',') || ' select' from unnest(tables) t);
+    execute (select string_agg(format('alter table %I enable trigger user', t), ';') from unnest(tables) t);
+  end $$`;
+
+/** Much quicker than a new database for each test. */
+export async function emptyDatabase(url: string): Promise<void> {
+  await withConnection(url, client => client.query(EMPTY_EVERY_TABLE));
+}

@@ -6,12 +6,17 @@ import { withConnection } from "../../server/src/db/connection";
 import { createPostgresStore } from "../../server/src/db/store";
 import { Mailbox } from "../../server/testing/mailbox";
 import { setup as requirePostgres } from "../../server/testing/require-postgres";
-import { createThrowawayDatabase } from "../../server/testing/throwaway-database";
+import {
+  createThrowawayDatabase,
+  emptyDatabase,
+  type ThrowawayDatabase,
+} from "../../server/testing/throwaway-database";
 
 const running = new Map<string, () => Promise<void>>();
+const emptied: ThrowawayDatabase[] = [];
 
 async function startServer() {
-  const database = await createThrowawayDatabase();
+  const database = emptied.pop() ?? (await createThrowawayDatabase());
   const store = createPostgresStore(database.url);
   const mailer = new Mailbox();
 
@@ -38,7 +43,8 @@ async function startServer() {
     app.server.closeAllConnections();
     await app.close();
     await store.close();
-    await database.drop();
+    await emptyDatabase(database.url);
+    emptied.push(database);
   });
   return { url };
 }
@@ -56,5 +62,6 @@ process.send?.(await host.listen({ host: "127.0.0.1", port: 0 }));
 
 process.once("disconnect", async () => {
   await Promise.all([...running.values()].map(stop => stop()));
+  await Promise.all(emptied.map(database => database.drop()));
   await host.close();
 });

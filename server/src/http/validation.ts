@@ -1,6 +1,7 @@
 import { limits, NOT_A_SERIAL } from "@baton/domain";
 import type { FastifySchemaCompiler } from "fastify";
 import { z } from "zod";
+import { compileSchema } from "./compile-schema";
 import { malformed, type Refusal, tooLarge } from "../lib/refusal";
 
 const LONGEST_LIST = 2 * limits.serialsPerShipment;
@@ -51,7 +52,7 @@ function refusalFor(issues: Issue[]): Refusal {
 }
 
 export const validateWithZod: FastifySchemaCompiler<z.ZodType> = ({ schema }) => {
-  const compiled = z.compile(schema);
+  const compiled = compileSchema(schema);
 
   return (input: unknown) => {
     truncateLongLists(input);
