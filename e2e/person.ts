@@ -2,6 +2,10 @@ import { expect, test, type Page } from "@playwright/test";
 
 const TAP_GAP_MS = 400;
 
+export async function expectNoPageErrors({ page }: { page: Page }) {
+  expect(await page.pageErrors()).toEqual([]);
+}
+
 /** Signs one of the demo's staff in, and gives what they can do on the page. */
 export async function signInAs(page: Page, email: string) {
   const api = process.env.WALK_API;
@@ -37,6 +41,16 @@ export async function signInAs(page: Page, email: string) {
     await type("Six-digit code", (await reply.json()).code);
   }
 
+  async function sign() {
+    const pad = page.getByLabel(/^Signature pad/);
+
+    await pad.hover({ position: { x: 40, y: 80 } });
+    await page.mouse.down();
+    await pad.hover({ position: { x: 120, y: 20 } });
+    await pad.hover({ position: { x: 240, y: 90 } });
+    await page.mouse.up();
+  }
+
   /** `npm run screenshots` puts these in the docs. */
   async function picture(name: string) {
     const folder = process.env.SCREENSHOTS ?? test.info().outputDir;
@@ -60,5 +74,5 @@ export async function signInAs(page: Page, email: string) {
   await typeCodeSentTo(email);
   await see(/^(tasks? waiting|of \d+ done)$/);
 
-  return { tap, type, see, scan, typeCodeSentTo, picture, flip };
+  return { tap, type, see, scan, typeCodeSentTo, sign, picture, flip };
 }

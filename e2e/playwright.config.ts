@@ -14,7 +14,7 @@ if (!executablePath) {
 export default defineConfig({
   globalSetup: "./start-preview.ts",
   outputDir: "../test-results",
-  // The three days share one company, and follow each other.
+  // The tests share one company, and follow each other.
   workers: 1,
   timeout: 120_000,
   expect: { timeout: 20_000 },
