@@ -2,7 +2,9 @@ import { z } from "zod";
 import { idSchema, nextCursorSchema, pageQuerySchema, timeSchema } from "./basics";
 import { conditionSchema, namedHolderSchema, storedSerialsSchema } from "./custody";
 import { reportSchema } from "./damage";
+import { restSchema } from "./handoffs";
 import { disputeSchema, recordSchema } from "./headsets";
+import { planSchema } from "./plans";
 import { signatureSchema } from "./signature";
 
 export const recordsQuerySchema = pageQuerySchema.extend({ holderId: idSchema });
@@ -19,7 +21,12 @@ export const recordDetailSchema = recordSchema.extend({
   from: namedHolderSchema.nullable(),
   to: namedHolderSchema,
   shipmentId: idSchema.nullable(),
-  /** The loan that it was made for. */
+  /** All that its plan asked for, and what its recorder said of the rest. */
+  plan: planSchema
+    .pick({ expectedCount: true, model: true })
+    .extend({ rest: restSchema.nullable() })
+    .nullable(),
+  /** The loan that it was made for. The count leaves out the missing and the retired. */
   loan: z.object({ id: idSchema, number: z.number(), outCount: z.number() }).nullable(),
   awaitsManager: z.boolean(),
   seen: z.object({ at: timeSchema, byName: z.string() }).nullable(),

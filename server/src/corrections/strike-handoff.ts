@@ -1,10 +1,11 @@
 import type { Saved, StrikeRequest, User } from "@baton/domain";
 import { lockHeadsets } from "../custody/admission";
 import { replayAndSave } from "../custody/move-headsets";
+import type { MoveRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { requireManager } from "../directory/permissions";
-import { serialsOf } from "../lib/lists";
+import { idsOf, serialsOf } from "../lib/lists";
 import { notFound, refused } from "../lib/refusal";
 import { now } from "../lib/time";
 
@@ -17,6 +18,14 @@ async function refuseStruck(tx: Transaction, id: string): Promise<void> {
     "already_struck",
     `${names.person(move.struckBy)} has already struck this handoff.`,
   );
+}
+
+/** "They can't be found" marks headsets missing from the borrower, as of the collection itself. */
+async function findMarksMadeWith(tx: Transaction, handoff: MoveRow): Promise<MoveRow[]> {
+  const { planRest, fromId, confirmedAt, performedBy } = handoff;
+  if (planRest !== "not_found" || fromId === null) return [];
+
+  return tx.moves.find({ kind: "missing", toId: fromId, confirmedAt, performedBy });
 }
 
 export async function strikeHandoff(
@@ -33,13 +42,17 @@ export async function strikeHandoff(
     throw refused("not_a_handoff", "Only a handoff can be struck. Set the holder instead.");
   }
 
+  const struck = [move, ...(await findMarksMadeWith(tx, move))];
+
   // Headsets are locked before moves everywhere, so that no two writes can deadlock.
-  const events = await tx.custodyEvents.pick(["serial"], { moveNumber: move.number });
+  const events = await tx.custodyEvents.pick(["serial"], {
+    moveNumber: struck.map(each => each.number),
+  });
   const headsets = await lockHeadsets(tx, serialsOf(events));
   await refuseStruck(tx, id);
 
   await tx.moves.update(
-    { id },
+    { id: idsOf(struck) },
     { struckAt: now(), struckBy: user.id, strikeReason: reason, awaitsManager: false },
   );
   await replayAndSave(tx, [...headsets.values()]);

@@ -74,6 +74,16 @@ onBothStores(() => {
     expect(await stopsOf(company.carrier)).toEqual([]);
   });
 
+  it("asks for everything again when the collection that couldn't find some is struck", async company => {
+    const loan = await lend(company, [A, B]);
+    const collection = await loan.collect([A], { rest: "not_found", notFound: [B] });
+
+    await company.manager.strike(collection.body);
+
+    expect(await loan.read()).toMatchObject({ status: "out", missingSerials: [] });
+    expect(await stopsOf(company.carrier)).toMatchObject([{ expectedCount: 2 }]);
+  });
+
   it("opens the collection again when a missing headset turns up at the borrower", async company => {
     const { manager, borrower, carrier } = company;
     const loan = await lend(company, [A]);

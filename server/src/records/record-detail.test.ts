@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { recordDetailSchema } from "@baton/domain";
 import { beforeEach, expect, it } from "vitest";
-import { A, B, C, FIX, hoursAgo, letTimePass } from "../../testing/inputs";
+import { A, B, C, D, FIX, hoursAgo, letTimePass, X } from "../../testing/inputs";
+import { lend, planLoan } from "../../testing/loans";
 import { onBothStores } from "../../testing/stores";
 import { DAY } from "../lib/time";
 
@@ -118,6 +119,24 @@ onBothStores(() => {
       id: loan.id,
       outCount: 0,
     });
+  });
+
+  it("gives what a short delivery's plan asked for", async company => {
+    const loan = await planLoan(company, 3);
+    await loan.pickUp([A]);
+
+    const delivery = await loan.deliver([A], { rest: "that_is_all" });
+
+    const { plan } = await open(company.manager, delivery.body);
+    expect(plan).toEqual({ expectedCount: 3, model: null, rest: "that_is_all" });
+  });
+
+  it("doesn't count a loan's missing headsets as still out", async company => {
+    const loan = await lend(company, [D, X]);
+
+    const collection = await loan.collect([D], { rest: "not_found", notFound: [X] });
+
+    expect((await open(company.manager, collection.body)).loan.outCount).toBe(0);
   });
 
   it("answers 404 for a record that doesn't exist", async ({ keeper }) => {

@@ -11,6 +11,7 @@ import { lookUpNames } from "../directory/names";
 import { findDisputes } from "../flags/disputes";
 import { distinct } from "../lib/lists";
 import { notFound } from "../lib/refusal";
+import { findPlanAndLoan } from "./record-plan";
 
 async function findReports(db: Reader, groups: EventGroup[]): Promise<Report[]> {
   const ids = distinct(groups.map(group => group.damageReportId));
@@ -30,16 +31,6 @@ async function findAllDisputes(
   return disputes.get(move.id) ?? [];
 }
 
-async function findLoan(db: Reader, { loanId, planId }: MoveRow): Promise<RecordDetail["loan"]> {
-  const plan = planId ? await db.handoffs.first({ id: planId }) : undefined;
-  const id = loanId ?? plan?.loanId;
-  const loan = id && (await db.loans.first({ id }));
-  if (!loan) return null;
-
-  const [counts] = await db.countLent([loan.id]);
-  return { id: loan.id, number: loan.number, outCount: counts?.outCount ?? 0 };
-}
-
 export async function readRecord(db: Reader, id: string): Promise<RecordDetail> {
   const move = await db.moves.first({ id });
   if (!move) throw notFound("That record doesn't exist.");
@@ -57,7 +48,7 @@ export async function readRecord(db: Reader, id: string): Promise<RecordDetail> 
     from: from && names.holder(from),
     to: names.holder(to),
     shipmentId,
-    loan: await findLoan(db, move),
+    ...(await findPlanAndLoan(db, move)),
     awaitsManager,
     seen: seenBy && seenAt ? { at: seenAt, byName: names.person(seenBy) } : null,
     signature: signature?.strokes ?? null,

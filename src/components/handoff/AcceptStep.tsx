@@ -111,7 +111,7 @@ export function AcceptStep({ draft, party, sides, stop, onBack }: Props): ReactN
             <HandoffPanel
               sides={sides}
               items={items}
-              planned={comparison?.total}
+              planned={comparison?.repeated.length === 0 ? stop?.expectedCount : null}
               loan={stop?.loan}
             />
 

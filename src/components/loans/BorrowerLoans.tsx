@@ -6,7 +6,7 @@ import { useFleet } from "../../hooks/useFleet";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { countOutOn, undatedAt } from "../../views/loans/loan-stock";
-import { loanName, outLine, plannedLine } from "../../views/loans/loan-words";
+import { loanName, plannedLine } from "../../views/loans/loan-words";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Heading } from "../ui/Heading";
@@ -38,7 +38,7 @@ export function BorrowerLoans({ borrowerId }: { borrowerId: string }): ReactNode
             title={loanName(loan)}
             subtitle={
               loan.status === "out"
-                ? outLine(countOutOn(fleet, loan.id), loan.count)
+                ? `${formatCount(countOutOn(fleet, loan.id))} still out`
                 : plannedLine(loan, today)
             }
           />

@@ -99,7 +99,7 @@ it("sets a due date on a borrower's page, which a headset's page then shows with
   await tap("Set date");
   await tap("2 weeks");
   await tap("Set due date");
-  await see("3 of 3 out");
+  await see("3 still out");
   await seeNo(/with no due date/);
 
   const carriers = await openAs(company, company.carrier);

@@ -7,7 +7,7 @@ import { countLink } from "../../views/counts/count-links";
 import { formatDayAndTime } from "../../views/dates";
 import { holderLink } from "../../views/fleet/fleet-links";
 import { loanLink } from "../../views/loans/loan-links";
-import { placeWords } from "../../views/records/record-words";
+import { placeWords, plannedWords } from "../../views/records/record-words";
 import { joinDetails } from "../../views/wording";
 import { SignatureDrawing } from "../signature/SignatureDrawing";
 import { Card } from "../ui/Card";
@@ -22,6 +22,7 @@ export function RecordFacts({ record }: { record: RecordDetail }): ReactNode {
   const { shipmentId, countId, loan } = record;
 
   const seesShipment = user.role === "manager" || (user.role === "keeper" && user.siteId === to.id);
+  const planned = plannedWords(record);
   const showsPlace = record.lat !== null || record.flags.includes("no_location");
 
   return (
@@ -51,6 +52,7 @@ export function RecordFacts({ record }: { record: RecordDetail }): ReactNode {
       />
       <Detail label="Recorded by" value={performedByName ?? "Operations"} />
       {showsPlace && <Detail label="Place" value={placeWords(record.siteName, record)} />}
+      {planned ? <Detail label="Plan" value={planned} /> : null}
       {loan && (
         <Detail
           label="Loan"

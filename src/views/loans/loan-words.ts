@@ -35,16 +35,19 @@ export function plannedLine(
 }
 
 /** A swap or an extra headset can put more out than the loan's number. */
-export function outLine(outCount: number, count: number): string {
-  return outCount > count
+function outLine(loan: Loan): string {
+  const outCount = countToCollect(loan);
+  const { total } = loanProgress(loan);
+
+  return outCount > total
     ? `${formatCount(outCount)} out`
-    : `${formatCount(outCount)} of ${formatCount(count)} out`;
+    : `${formatCount(outCount)} of ${formatCount(total)} out`;
 }
 
 export function progressLine(loan: Loan, today: Date): string {
   if (loan.status === "planned") return plannedLine(loan, today);
   if (loan.status === "cancelled") return countOfModel(loan);
-  if (loan.status === "out") return outLine(countToCollect(loan), loan.count);
+  if (loan.status === "out") return outLine(loan);
 
   return `${formatCount(loan.lentCount - loan.outCount)} of ${formatCount(loan.lentCount)} back`;
 }

@@ -18,10 +18,10 @@ it.each([
   ["nothing of a model that isn't on record", { model: "VR-5" }, [C], ""],
   ["a headset off the list", { expectedSerials: [A] }, [B], `Not expected: ${B}.`],
   [
-    "fewer when a scan was in an earlier part",
+    "that a scan was in an earlier part, and adds nothing",
     { expectedCount: 1, doneSerials: [A] },
     [A],
-    "1 fewer than planned.",
+    `Counted in an earlier handoff: ${A}. 1 fewer than planned.`,
   ],
 ])("says %s", (_name, asked, scanned, words) => {
   const plan = { expectedCount: null, model: null, ...asked };

@@ -10,8 +10,8 @@ export type Expected = Pick<Plan, "expectedCount" | "model"> & {
 };
 
 export type PlanComparison = {
-  /** How many the scans should come to. Null when the plan doesn't say. */
-  total: number | null;
+  /** Those that an earlier handoff under this plan has recorded. They add nothing. */
+  repeated: Serial[];
   shortBy: number;
   overBy: number;
   notScanned: Serial[];
@@ -22,7 +22,7 @@ export type PlanComparison = {
 export function comparePlan(plan: Expected, scanned: Serial[], fleet: FleetView): PlanComparison {
   const { expectedCount, expectedSerials, doneSerials = [] } = plan;
   const added = without(scanned, doneSerials);
-  const total = expectedCount === null ? null : expectedCount + scanned.length - added.length;
+  const repeated = without(scanned, added);
   const otherModel = added.filter(serial =>
     isOtherModel(plan.model, fleet.find(serial)?.model ?? null),
   );
@@ -30,11 +30,11 @@ export function comparePlan(plan: Expected, scanned: Serial[], fleet: FleetView)
   if (expectedSerials) {
     const notScanned = without(expectedSerials, scanned);
     const unexpected = without(added, expectedSerials);
-    return { total, shortBy: notScanned.length, overBy: 0, notScanned, unexpected, otherModel };
+    return { repeated, shortBy: notScanned.length, overBy: 0, notScanned, unexpected, otherModel };
   }
 
   const wanted = expectedCount ?? added.length;
   const shortBy = Math.max(wanted - added.length, 0);
   const overBy = Math.max(added.length - wanted, 0);
-  return { total, shortBy, overBy, notScanned: [], unexpected: [], otherModel };
+  return { repeated, shortBy, overBy, notScanned: [], unexpected: [], otherModel };
 }

@@ -10,9 +10,10 @@ export function describeExpected({ expectedCount, model }: Expected): string {
 
 /** How the scans differ from their plan, in sentences. Empty when they don't. */
 export function describeDifferences({ model }: Expected, comparison: PlanComparison): string {
-  const { shortBy, overBy, notScanned, unexpected, otherModel } = comparison;
+  const { repeated, shortBy, overBy, notScanned, unexpected, otherModel } = comparison;
 
   return joinSentences(
+    repeated.length > 0 && `Counted in an earlier handoff: ${nameSerials(repeated)}.`,
     // Those that are known by serial get a list of their own.
     shortBy > notScanned.length && `${formatCount(shortBy)} fewer than planned.`,
     overBy > 0 && `${formatCount(overBy)} more than planned.`,

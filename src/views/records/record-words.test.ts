@@ -1,5 +1,5 @@
 import { A, B, C, D, FIX, X } from "../../../testing/inputs";
-import { disputeNotes, historyNotes, placeWords, recordTitle } from "./record-words";
+import { disputeNotes, historyNotes, placeWords, plannedWords, recordTitle } from "./record-words";
 
 const event = { kind: "handoff", flags: [], reason: null, strike: null, performedByName: "Mira" };
 const notesOn = changes => historyNotes({ ...event, ...changes }).map(note => note.label);
@@ -70,4 +70,10 @@ it("names overridden headsets by who held them", () => {
     `Was on record with Cas: ${X}`,
     `Was on record with West Depot: ${A}, ${B}, ${C} and more`,
   ]);
+});
+
+it("says what was planned, and what became of the rest", () => {
+  const plan = { expectedCount: 25, model: "VR-5", rest: "that_is_all" };
+
+  expect(plannedWords({ plan })).toBe("25 VR-5 · No more to follow");
 });

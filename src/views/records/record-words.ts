@@ -5,8 +5,11 @@ import type {
   MoveKind,
   MoveSummary,
   Place,
+  RecordDetail,
+  Rest,
 } from "@baton/domain";
 import type { StatusLabel } from "../../theme/labels";
+import { describeExpected } from "../plans/plan-words";
 import { formatFlags, formatPlace, joinDetails } from "../wording";
 
 /** Who a record is about. A parcel's name already says where it goes. */
@@ -37,6 +40,20 @@ export function recordTitle({ kind, fromName, toName }: MoveSummary): string {
 /** The point, under the site's name only if the point is there. */
 export function placeWords(siteName: string | null, place: Place): string {
   return siteName ? `${siteName}\n${formatPlace(place)}` : formatPlace(place);
+}
+
+const restWords: Record<Rest, string> = {
+  follows: "The rest to follow",
+  that_is_all: "No more to follow",
+  not_found: "The rest couldn't be found",
+};
+
+/** "25 HX-700A · No more to follow". Empty when the plan named nothing and left nothing over. */
+export function plannedWords({ plan }: Pick<RecordDetail, "plan">): string {
+  if (!plan) return "";
+
+  const namesAnything = plan.expectedCount !== null || plan.model !== null;
+  return joinDetails(namesAnything && describeExpected(plan), plan.rest && restWords[plan.rest]);
 }
 
 const passedOverWords: Partial<Record<MoveKind, string>> = {
