@@ -26,6 +26,7 @@ export type { Doubt } from "./labels/doubts";
 export * from "./labels/listed-serials";
 export * from "./labels/read-label";
 export * from "./labels/tidy";
+export { hasNoHolderYet } from "./custody/effect";
 export * from "./custody/event";
 export * from "./custody/replay";
 export { nextStep } from "./custody/step";

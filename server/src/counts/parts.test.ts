@@ -137,4 +137,12 @@ onBothStores(() => {
 
     expect((await keeper.write(`/counts/${count.id}/abandon`)).body.code).toBe("count_finished");
   });
+
+  it("marks nothing that a later count has scanned, though that one is still open", async company => {
+    await colleague.count([C], { ...between("14:00", "15:00"), moreToCome: true });
+
+    await company.keeper.count([A], LAST_PART);
+
+    expect(await missingSerials(company)).toEqual([B]);
+  });
 });

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Serial } from "@baton/domain";
 import type { CountRow, HeadsetRow } from "../db/schema";
 import type { Reader } from "../db/store";
-import { distinct, serialsOf, without } from "../lib/lists";
+import { distinct, idsOf, serialsOf, without } from "../lib/lists";
 import { earliest } from "../lib/time";
 import type { Move } from "./move";
 import type { Outcome } from "./outcome";
@@ -24,7 +24,12 @@ export async function markOfCount(
   count: CountRow,
   candidates: Serial[],
 ): Promise<Move | null> {
-  const parts = await db.countParts.pick(["serials"], { countId: count.id });
+  // A later count's scans matter too, and those of an unfinished one are in no history yet.
+  const sinceItsStart = await db.stockCounts.pick(["id"], {
+    siteId: count.siteId,
+    startedAt: { atLeast: count.startedAt },
+  });
+  const parts = await db.countParts.pick(["serials"], { countId: idsOf(sinceItsStart) });
   const accountedFor = [...count.packedSerials, ...parts.flatMap(part => part.serials)];
   const unseen = await db.headsets.pick(
     ["serial", "status", "packedIn", "lastEventAt", "lastScannedAt"],

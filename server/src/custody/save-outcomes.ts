@@ -5,7 +5,9 @@ import { updateMismatches } from "./flags";
 import type { Outcome } from "./outcome";
 import { updateLoans } from "./update-loans";
 import { updateParcels } from "./update-parcels";
-import { findLoanIdsOf, updatePlans, updateStruck } from "./update-plans";
+import { findLoanIdsOf, updatePlans } from "./update-plans";
+import { updateReceipts } from "./update-receipts";
+import { updateStruck } from "./update-struck";
 
 function changesRow({ before, after }: Outcome): boolean {
   const columns = Object.keys(after) as (keyof HeadsetChange)[];
@@ -19,6 +21,7 @@ export async function saveOutcomes(
   added: MoveRow[] = [],
 ): Promise<void> {
   await tx.changeHeadsets(outcomes.filter(changesRow).map(outcome => outcome.after));
+  await updateReceipts(tx, outcomes);
   const loansOfParcels = await updateParcels(tx, outcomes);
   await updateMismatches(tx, outcomes);
 

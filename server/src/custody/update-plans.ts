@@ -1,26 +1,7 @@
 import type { MoveRow } from "../db/schema";
 import type { Transaction } from "../db/store";
-import { distinct, groupBy, idsOf } from "../lib/lists";
-import type { Outcome } from "./outcome";
+import { distinct, idsOf } from "../lib/lists";
 import { closePlan, isFinished, lookUpProgress } from "./plans";
-
-/** Gives the moves that a strike has newly reached, or no longer reaches. */
-export async function updateStruck(tx: Transaction, outcomes: Outcome[]): Promise<MoveRow[]> {
-  const changed = outcomes
-    .flatMap(outcome => outcome.steps)
-    .filter(({ effect, event }) => (effect === "struck") !== event.row.struck)
-    .map(step => step.event);
-  const changedIn = groupBy(changed, event => event.move);
-
-  for (const [{ number: moveNumber }, events] of changedIn) {
-    for (const [struck, alike] of groupBy(events, event => !event.row.struck)) {
-      const serial = alike.map(event => event.row.serial);
-      await tx.custodyEvents.update({ moveNumber, serial }, { struck });
-    }
-  }
-
-  return [...changedIn.keys()];
-}
 
 function planIdsOf(moves: MoveRow[]): string[] {
   return distinct(moves.map(move => move.planId));

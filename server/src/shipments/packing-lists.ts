@@ -6,6 +6,7 @@ import { lookUpNames } from "../directory/names";
 import { distinct, groupBy, idsOf, keyBy, serialsOf, without } from "../lib/lists";
 import { ago, DAY } from "../lib/time";
 import { type CameWith, findCameWithOthers } from "../custody/shipments/came-with";
+import { uncountedOn } from "../custody/shipments/contents";
 import { findStandingReports, reportsOnReceived } from "./damage-claimed";
 import { withoutEmptiedParcels } from "./emptied-parcels";
 import { readShipment } from "./find-shipment";
@@ -71,7 +72,7 @@ async function describeShipment(
 ): Promise<DescribedShipment> {
   const receipts = (receiptsOf.get(shipment.id) ?? []).map(receipt => ({
     ...receipt,
-    serials: without(receipt.serials, shipment.struckOffSerials),
+    serials: without(receipt.serials, uncountedOn(shipment)),
   }));
   const received = receipts.flatMap(receipt => receipt.serials);
   const reports = reportsOnReceived(reportsOf.get(shipment.id) ?? [], received);

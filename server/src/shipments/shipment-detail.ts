@@ -10,21 +10,21 @@ import type { DifferenceRow } from "../db/schema";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, keyBy, serialsOf } from "../lib/lists";
-import { findStillRetired } from "../custody/shipments/contents";
+import { findStillRetired, UNCOUNTED_COLUMNS, uncountedOn } from "../custody/shipments/contents";
 import { findListings } from "../custody/shipments/listings";
 import { readPackingList } from "./packing-lists";
 import { findUnmoved } from "./strike-off";
 
-/** "Came with" stops being true when that scan is struck off, and a new line then takes its place. */
+/** "Came with" stops being true when that scan no longer counts, and a new line then takes its place. */
 async function withoutDisproved(db: Reader, lines: DifferenceRow[]): Promise<DifferenceRow[]> {
-  const others = await db.inboundShipments.pick(["id", "struckOffSerials"], {
+  const others = await db.inboundShipments.pick(["id", ...UNCOUNTED_COLUMNS], {
     id: distinct(lines.map(line => line.cameWithShipmentId)),
   });
-  const struckOff = new Map(others.map(other => [other.id, new Set(other.struckOffSerials)]));
+  const uncounted = new Map(others.map(other => [other.id, new Set(uncountedOn(other))]));
 
   return lines.filter(
     ({ serial, cameWithShipmentId: otherId }) =>
-      !(serial && otherId && struckOff.get(otherId)?.has(serial)),
+      !(serial && otherId && uncounted.get(otherId)?.has(serial)),
   );
 }
 
@@ -83,7 +83,10 @@ export async function readShipmentDetail(
   return {
     ...shipment,
     receivedByNames: distinct(receipts.map(receipt => receipt.receivedByName)),
-    alreadyInStockSerials: distinct(receipts.flatMap(receipt => receipt.alreadyInStockSerials)),
+    alreadyInStockSerials: distinct([
+      ...receipts.flatMap(receipt => receipt.alreadyInStockSerials),
+      ...shipment.wasInStockSerials,
+    ]),
     differences,
     openDifferences: differences.filter(difference => difference.outcome === null).length,
     missingCount: status === "received" ? countHeadsets(findings, ["missing", "short"]) : 0,

@@ -87,13 +87,13 @@ export async function tallyReceipt(
   receivedEarlier: Serial[],
   receipt: ReceiptRequest,
 ): Promise<Tally> {
-  const received = new Set(receivedEarlier);
+  const onReceipts = new Set([...receivedEarlier, ...shipment.wasInStockSerials]);
   const struckOff = new Set(shipment.struckOffSerials);
 
   const scanned = oncePerSerial(receipt.items);
-  const repeated = scanned.filter(({ serial }) => received.has(serial));
+  const repeated = scanned.filter(({ serial }) => onReceipts.has(serial));
   const struck = scanned.filter(({ serial }) => struckOff.has(serial));
-  const fresh = scanned.filter(({ serial }) => !received.has(serial) && !struckOff.has(serial));
+  const fresh = scanned.filter(({ serial }) => !onReceipts.has(serial) && !struckOff.has(serial));
 
   const time = notInFuture(receipt.confirmedAt);
   const inStock = await findInStock(db, shipment, fresh, time);

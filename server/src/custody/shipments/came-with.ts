@@ -3,6 +3,7 @@ import type { ReceiptScan } from "../../db/queries/receipt-scans";
 import type { ShipmentRow } from "../../db/schema";
 import type { Reader } from "../../db/store";
 import { groupBy, without } from "../../lib/lists";
+import { UNCOUNTED_COLUMNS, uncountedOn } from "./contents";
 
 /** A serial that one shipment lists, and the other shipment that brought it. */
 export type CameWith = ReceiptScan & { reference: string };
@@ -16,14 +17,14 @@ async function findUnlisted(
 
   const receipt = await db.receipts.first({ id: receiptId });
   const [shipment] = await db.inboundShipments.pick(
-    ["reference", "expectedSerials", "struckOffSerials"],
+    ["reference", "expectedSerials", ...UNCOUNTED_COLUMNS],
     { id: shipmentId },
   );
   if (!receipt || !shipment) return [];
 
-  const { reference, expectedSerials, struckOffSerials } = shipment;
+  const { reference, expectedSerials } = shipment;
   const unlisted = new Set(
-    without(receipt.serials, struckOffSerials.concat(expectedSerials ?? [])),
+    without(receipt.serials, uncountedOn(shipment).concat(expectedSerials ?? [])),
   );
 
   return scans.filter(scan => unlisted.has(scan.serial)).map(scan => ({ ...scan, reference }));

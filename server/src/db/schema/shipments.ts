@@ -43,6 +43,8 @@ export const inboundShipments = pgTable(
     receivedCount: integer().notNull().default(0),
     /** On a receipt, but found by a manager to have been scanned in error. */
     struckOffSerials: text().array().notNull().default([]),
+    /** On a receipt, but shown by a record that synced later to have been in stock already. */
+    wasInStockSerials: text().array().notNull().default([]),
     status: shipmentStatus().notNull().default("expected"),
     receivedAt: instant(),
     parcelId: uuid().references(() => parcels.id),

@@ -1,0 +1,1 @@
+ALTER TABLE "inbound_shipments" ADD COLUMN "was_in_stock_serials" text[] DEFAULT '{}' NOT NULL;
