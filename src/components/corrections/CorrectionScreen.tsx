@@ -9,7 +9,11 @@ import { correctionSubject } from "../../store/correction";
 import { askToConfirm } from "../../store/question";
 import { showSuccess } from "../../store/toast";
 import { affectedSerials } from "../../views/corrections/affected-serials";
-import { chosenTitle, correctionWords } from "../../views/corrections/correction-words";
+import {
+  chosenTitle,
+  correctionWords,
+  describeSeenSince,
+} from "../../views/corrections/correction-words";
 import { GoneScreen } from "../ui/Loaded";
 import { HolderStep, type NewHolder } from "./HolderStep";
 import { KindStep } from "./KindStep";
@@ -19,6 +23,7 @@ import { ReasonStep } from "./ReasonStep";
 export function CorrectionScreen(): ReactNode {
   const { api, refreshAfter } = useWorkspace();
   const fleet = useFleet();
+  const [fleetWhenChosen] = useState(fleet);
   const [{ serials: chosen, onCorrected }] = useState(correctionSubject.getState);
   const [kind, setKind] = useState<CorrectionKind | null>(null);
   const [newHolder, setNewHolder] = useState<NewHolder | null>(null);
@@ -69,6 +74,7 @@ export function CorrectionScreen(): ReactNode {
       kind={kind}
       chosen={chosen}
       serials={affectedBy(kind)}
+      warning={describeSeenSince(affectedBy(kind), fleetWhenChosen, fleet)}
       holderName={newHolder?.name}
       reason={reason}
       onChangeReason={setReason}

@@ -23,6 +23,8 @@ type Props = {
   chosen: Serial[];
   /** Those of the chosen that the correction changes. */
   serials: Serial[];
+  /** What has happened to them meanwhile. Empty if nothing has. */
+  warning: string;
   holderName?: string;
   reason: string;
   onChangeReason: (reason: string) => void;
@@ -31,7 +33,8 @@ type Props = {
 };
 
 export function ReasonStep(props: Props): ReactNode {
-  const { kind, chosen, serials, holderName, reason, onChangeReason, onConfirm, onBack } = props;
+  const { kind, chosen, serials, warning, holderName, reason, onChangeReason, onConfirm, onBack } =
+    props;
   const fleet = useFleet();
   const words = correctionWords[kind];
 
@@ -56,6 +59,7 @@ export function ReasonStep(props: Props): ReactNode {
       <CardList
         above={
           <>
+            {warning ? <Callout tone="warning" message={warning} /> : null}
             {serials.length > 0 && (
               <Callout tone="info" message={consequenceOf({ kind, serials, holderName }, fleet)} />
             )}

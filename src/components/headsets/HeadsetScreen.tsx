@@ -6,6 +6,7 @@ import { headsetQuery } from "../../api/headsets";
 import { openCorrection } from "../../hooks/open-correction";
 import { useFleet, useFleetCheckedAt } from "../../hooks/useFleet";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
+import { categoryWords } from "../../views/fleet/fleet-words";
 import { headsetNow } from "../../views/headsets/headset-now";
 import { newReportLink } from "../../views/links";
 import { statusWords } from "../../views/wording";
@@ -66,7 +67,7 @@ export function HeadsetScreen({ serial, shipmentId, wasScanned }: Props): ReactN
         title={serial}
         mono="title"
         subtitle={headset?.model ?? known?.model ?? "Headset"}
-        pill={statusWords[now.status]}
+        pill={now.missingSince ? categoryWords.missing : statusWords[now.status]}
       />
 
       <CardList

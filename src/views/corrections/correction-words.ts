@@ -1,4 +1,4 @@
-import { countOf, formatCount, type CorrectionKind, type Serial } from "@baton/domain";
+import { countOf, formatCount, nameSerials, type CorrectionKind, type Serial } from "@baton/domain";
 import type { IconLabel } from "../../theme/labels";
 import type { FleetView } from "../headsets/fleet-view";
 import { joinSentences, moveWords } from "../wording";
@@ -80,4 +80,20 @@ export function consequenceOf(
     case "not_a_headset":
       return `${countOf(serials.length, "serial")} will be retired. A later receipt or import brings one back.`;
   }
+}
+
+/** Names those that someone has had in their hands since the manager chose them. Empty if none. */
+export function describeSeenSince(
+  serials: Serial[],
+  whenChosen: FleetView,
+  now: FleetView,
+): string {
+  const seen = serials.filter(serial => {
+    const [before, after] = [whenChosen.find(serial), now.find(serial)];
+    if (!before || !after) return false;
+
+    return after.lastScannedAt !== before.lastScannedAt || after.lastMovedAt !== before.lastMovedAt;
+  });
+
+  return seen.length > 0 ? `Scanned or moved since you began: ${nameSerials(seen)}.` : "";
 }
