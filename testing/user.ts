@@ -27,12 +27,23 @@ function found(elements, what) {
   return elements.at(-1);
 }
 
+/** What shows this text. A line of details counts as one text, though it is drawn in pieces. */
+export function showing(text: string | RegExp) {
+  const texts = screen.queryAllByText(text);
+  if (texts.length > 0) return texts;
+
+  return screen.queryAllByTestId("details").filter(details => {
+    const line = textOf(details).replaceAll("·", " · ");
+    return typeof text === "string" ? line === text : text.test(line);
+  });
+}
+
 export function see(text: string | RegExp) {
-  return eventually(() => found(screen.queryAllByText(text), text));
+  return eventually(() => found(showing(text), text));
 }
 
 export function seeNo(text: string | RegExp) {
-  return eventually(() => expect(screen.queryAllByText(text).length).toBe(0));
+  return eventually(() => expect(showing(text).length).toBe(0));
 }
 
 /** The control with this name. Of several, the lowest on the screen. */

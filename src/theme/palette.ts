@@ -51,7 +51,7 @@ export const dark: Palette = {
   cardShadow: "#00000000",
   cardOutline: "#2C363A",
   neutral: "#A2B1B6",
-  accent: "#F2C65A",
+  accent: "#8AD4DE",
   good: "#52D99A",
   warning: "#F0B545",
   danger: "#FF9090",

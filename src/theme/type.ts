@@ -23,9 +23,9 @@ function face(fontFamily: keyof typeof fonts, fontSize: number, lineHeight: numb
 const tabular: TextStyle = { fontVariant: ["tabular-nums"] };
 
 export const type = StyleSheet.create({
-  bigNumber: { ...face("Manrope_800ExtraBold", 33, 41), ...tabular },
+  bigNumber: face("Manrope_800ExtraBold", 33, 41),
   tabTitle: { ...face("Manrope_800ExtraBold", 28, 36), ...tabular },
-  mediumNumber: { ...face("Manrope_800ExtraBold", 22, 28), ...tabular },
+  mediumNumber: face("Manrope_800ExtraBold", 22, 28),
   title: face("Manrope_700Bold", 20, 26),
   heading: face("Manrope_700Bold", 17, 23),
   button: face("Manrope_700Bold", 16, 22),

@@ -101,9 +101,11 @@ const flagNames: Record<Flag, string> = {
   unlike_plan: "Not as planned",
 };
 
+const DOT = " · ";
+
 /** Joins the details that apply with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
+  return parts.filter(Boolean).join(DOT);
 }
 
 /** Joins the sentences that apply. */
@@ -116,16 +118,8 @@ export function countOfModel({ count, model }: { count: number; model: string | 
   return model ? `${formatCount(count)} ${model}` : countOf(count, "headset");
 }
 
-const LONGEST_UNWRAPPED_DETAIL = 20;
-
-/** Makes a line of details wrap between them rather than inside a short one. */
-export function wrapBetweenDetails(line: string): string {
-  const parts = line.split(" · ");
-  return joinDetails(
-    ...parts.map(detail =>
-      detail.length > LONGEST_UNWRAPPED_DETAIL ? detail : detail.replaceAll(" ", "\u00A0"),
-    ),
-  );
+export function splitDetails(line: string): string[] {
+  return line.split(DOT);
 }
 
 export function formatFlags(flags: Flag[]): string {

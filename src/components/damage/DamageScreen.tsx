@@ -53,7 +53,9 @@ export function DamageScreen({ shipmentId }: { shipmentId?: string }): ReactNode
         key={stage}
         query={reportsQuery(api, stage, shipmentId)}
         itemsOf={page => page.reports}
-        renderRow={report => <ReportRow report={report} shipmentId={shipmentId} />}
+        renderRow={report => (
+          <ReportRow report={report} shipmentId={shipmentId} hidesState={stage === "open"} />
+        )}
         empty={<EmptyState icon="tool" title={words[stage].title} message={words[stage].message} />}
       />
     </Screen>

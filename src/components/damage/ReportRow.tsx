@@ -6,9 +6,9 @@ import { useLocalDay } from "../../hooks/useLocalDay";
 import { formatDayAndTime } from "../../views/dates";
 import { reportLink } from "../../views/links";
 import { joinDetails, reportWords } from "../../views/wording";
+import { DetailsLine } from "../ui/DetailsLine";
 import { Thumbnail } from "../ui/Photo";
 import { Row } from "../ui/Row";
-import { Text } from "../ui/Text";
 
 type Props = {
   report: Report;
@@ -16,9 +16,11 @@ type Props = {
   title?: string;
   /** Deciding the report then leads on to the next one from this shipment. */
   shipmentId?: string;
+  /** For a list whose reports are all in one state. */
+  hidesState?: boolean;
 };
 
-export function ReportRow({ report, title, shipmentId }: Props): ReactNode {
+export function ReportRow({ report, title, shipmentId, hidesState }: Props): ReactNode {
   const model = useFleet().find(report.serial)?.model;
   const today = useLocalDay();
 
@@ -29,16 +31,17 @@ export function ReportRow({ report, title, shipmentId }: Props): ReactNode {
       title={title ?? report.serial}
       subtitle={report.note}
       maxSubtitleLines={2}
-      pill={reportWords(report)}
+      pill={hidesState ? undefined : reportWords(report)}
+      chevron={hidesState}
       onPress={() => router.navigate(reportLink(report.id, shipmentId))}
     >
-      <Text variant="label" ink="neutral">
-        {joinDetails(
+      <DetailsLine
+        text={joinDetails(
           !title && model,
           report.reportedByName,
           formatDayAndTime(report.createdAt, today),
         )}
-      </Text>
+      />
     </Row>
   );
 }

@@ -10,7 +10,12 @@ export function HolderHeader({ holder: { name, site } }: { holder: HolderProfile
   const phoneNumber = site?.contactPhone;
 
   return (
-    <Header title={name} subtitle={site && addressAndContact(site)} lines={3}>
+    <Header
+      title={name}
+      subtitle={site && addressAndContact(site)}
+      titleLines={3}
+      subtitleLines={4}
+    >
       {phoneNumber ? (
         <IconButton
           icon="phone"

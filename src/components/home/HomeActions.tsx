@@ -27,6 +27,7 @@ export function HomeActions({ pressing }: { pressing: HomeRow | undefined }): Re
         {role !== "manager" && (
           <Button
             small
+            stacked={role === "keeper"}
             icon="repeat"
             label="New handoff"
             onPress={() => router.navigate("/handoff/new")}
@@ -35,6 +36,7 @@ export function HomeActions({ pressing }: { pressing: HomeRow | undefined }): Re
         {role === "keeper" && (
           <Button
             small
+            stacked
             icon="package"
             label="New parcel"
             onPress={() => router.navigate("/pack/new")}
@@ -43,6 +45,7 @@ export function HomeActions({ pressing }: { pressing: HomeRow | undefined }): Re
         {role === "keeper" && siteId !== null && (
           <Button
             small
+            stacked
             icon="check-square"
             label="Count stock"
             onPress={() => router.navigate(countingLink(siteId))}

@@ -1,16 +1,16 @@
 import { countOf } from "@baton/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useDamagedWork } from "../../hooks/useDamagedWork";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useOutbox } from "../../hooks/useOutbox";
 import { isStuck, needsChecking } from "../../outbox/item";
 import { space, tint, usePalette } from "../../theme/theme";
 import { joinDetails } from "../../views/wording";
+import { DetailsLine } from "../ui/DetailsLine";
 import { Icon } from "../ui/Icon";
 import { Tap } from "../ui/Tap";
-import { Text } from "../ui/Text";
 
 export function SyncBanner(): ReactNode {
   const palette = usePalette();
@@ -34,14 +34,18 @@ export function SyncBanner(): ReactNode {
       style={[styles.banner, { backgroundColor }]}
     >
       <Icon name={isOffline ? "wifi-off" : "upload-cloud"} ink={tone} size={15} />
-      <Text variant="strongLabel" aria-live="polite" style={styles.words}>
-        {joinDetails(
-          isOffline && "Offline",
-          queued.length > 0 && countOf(queued.length, "queued item"),
-          stuck > 0 && `${countOf(stuck, "item")} to fix`,
-          toCheck > 0 && `${countOf(toCheck, "sent item")} to check`,
-        )}
-      </Text>
+      <View aria-live="polite" style={styles.words}>
+        <DetailsLine
+          variant="strongLabel"
+          ink="text"
+          text={joinDetails(
+            isOffline && "Offline",
+            queued.length > 0 && countOf(queued.length, "queued item"),
+            stuck > 0 && `${countOf(stuck, "item")} to fix`,
+            toCheck > 0 && `${countOf(toCheck, "sent item")} to check`,
+          )}
+        />
+      </View>
       <Icon name="chevron-right" size={15} />
     </Tap>
   );

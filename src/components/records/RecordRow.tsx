@@ -8,8 +8,8 @@ import { formatDayAndTime } from "../../views/dates";
 import { recordLink } from "../../views/records/record-link";
 import { recordTitle } from "../../views/records/record-words";
 import { joinDetails, moveWords } from "../../views/wording";
+import { DetailsLine } from "../ui/DetailsLine";
 import { Row } from "../ui/Row";
-import { Text } from "../ui/Text";
 import { Tile } from "../ui/Tile";
 
 type Props = {
@@ -46,9 +46,7 @@ export function RecordRow({ record, notes = [], pill, buttons }: Props): ReactNo
       onPress={() => router.push(link)}
     >
       {notes.map(({ label, tone }) => (
-        <Text key={label} variant="strongLabel" ink={tone} numberOfLines={4}>
-          {label}
-        </Text>
+        <DetailsLine key={label} text={label} variant="strongLabel" ink={tone} numberOfLines={4} />
       ))}
     </Row>
   );

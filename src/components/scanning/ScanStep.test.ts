@@ -13,6 +13,7 @@ import {
   scan,
   scannedRows,
   see,
+  showing,
   showLabel,
   tap,
   type,
@@ -102,7 +103,7 @@ it("asks once for a carton label, and marks its rows", async () => {
 
   await tap("Add all 2");
 
-  await eventually(() => expect(screen.getAllByText("Expected · Carton label")).toHaveLength(2));
+  await eventually(() => expect(showing("Expected · Carton label")).toHaveLength(2));
 });
 
 it("signals a failure, and adds no row, when the disk is full", async () => {

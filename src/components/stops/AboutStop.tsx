@@ -5,7 +5,7 @@ import { countRows } from "../../storage/draft";
 import { addressAndContact } from "../../views/fleet/site-words";
 import type { Stop } from "../../views/stops/stops";
 import { PlanNote } from "../plans/PlanNote";
-import { Text } from "../ui/Text";
+import { DetailsLine } from "../ui/DetailsLine";
 import { StopButtons } from "./StopButtons";
 
 /** Above a planned handoff's rows. All but the note makes room once scanning begins. */
@@ -15,11 +15,7 @@ export function AboutStop({ stop, draftId }: { stop: Stop; draftId: string }): R
   return (
     <>
       {stop.note ? <PlanNote note={stop.note} /> : null}
-      {!hasBegun && stop.site && (
-        <Text variant="label" ink="neutral" selectable>
-          {addressAndContact(stop.site)}
-        </Text>
-      )}
+      {!hasBegun && stop.site && <DetailsLine selectable text={addressAndContact(stop.site)} />}
       {!hasBegun && <StopButtons stop={stop} onNotMade={closeScreen} />}
     </>
   );

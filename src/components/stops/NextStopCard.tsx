@@ -10,6 +10,7 @@ import { joinDetails } from "../../views/wording";
 import { PlanNote } from "../plans/PlanNote";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
+import { DetailsLine } from "../ui/DetailsLine";
 import { Pill } from "../ui/Pill";
 import { Text } from "../ui/Text";
 import { Tile } from "../ui/Tile";
@@ -35,25 +36,27 @@ export function NextStopCard({ row, look, onOpen }: Props): ReactNode {
     <Card>
       <View style={styles.card}>
         <View style={styles.line}>
-          <Text variant="label" ink="neutral" role="heading" style={styles.words}>
-            {joinDetails("Next stop", loanOfStop(stop))}
-          </Text>
+          <View accessible role="heading" style={styles.words}>
+            <DetailsLine text={joinDetails("Next stop", loanOfStop(stop))} />
+          </View>
           {dueAt && <Pill {...dueWords(dueAt, today)} />}
         </View>
 
         <View accessible style={styles.line}>
           <Tile {...row.tile} />
           <View style={styles.words}>
-            <Text variant="heading">{stop.counterpartName}</Text>
+            <Text variant="heading" numberOfLines={2}>
+              {stop.counterpartName}
+            </Text>
             {stop.site && (
-              <Text variant="label" ink="neutral" selectable>
-                {addressAndContact(stop.site)}
-              </Text>
+              <DetailsLine selectable text={addressAndContact(stop.site)} numberOfLines={4} />
             )}
           </View>
         </View>
 
-        <Text variant="rowTitle">{whatToDo(stop)}</Text>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {whatToDo(stop)}
+        </Text>
         {remark && (
           <Text variant="strongLabel" ink={remark.tone} numberOfLines={2}>
             {remark.label}

@@ -21,6 +21,8 @@ type Props = {
   /** Disables it without dimming it. */
   ignoresTaps?: boolean;
   small?: boolean;
+  /** Puts the icon above the label, so that three fit on a line. */
+  stacked?: boolean;
   /** What a screen reader says, when the label alone doesn't tell one row's button from another's. */
   spokenLabel?: string;
 };
@@ -40,7 +42,13 @@ export function Button(props: Props): ReactNode {
       disabled={disabled || props.ignoresTaps}
       aria-label={spokenLabel ?? label}
       aria-busy={isBusy}
-      style={[styles.button, styles[look], small && styles.small, disabled && styles.off]}
+      style={[
+        styles.button,
+        styles[look],
+        small && styles.small,
+        props.stacked && styles.stacked,
+        disabled && styles.off,
+      ]}
     >
       {isBusy && <ActivityIndicator color={color} />}
       {!isBusy && icon && <Icon name={icon} ink={ink} />}
@@ -76,6 +84,7 @@ const useStyles = themedStyles(palette => ({
   danger: { backgroundColor: tint(palette.danger) },
   link: { flexGrow: 0, flexShrink: 0, minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
   small: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md, borderRadius: radius.input },
+  stacked: { flexDirection: "column", gap: space.xs, paddingHorizontal: space.xs },
   off: { opacity: 0.45 },
   label: { flexShrink: 1, textAlign: "center" },
 }));

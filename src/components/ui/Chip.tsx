@@ -48,14 +48,22 @@ export function ChipCloud({ children }: { children: ReactNode }): ReactNode {
   return <View style={useStyles().cloud}>{children}</View>;
 }
 
+// Fits between the gutters of the narrowest phones, so a long name wraps within its chip.
+const WIDEST_CHIP = 288;
+
 const useStyles = themedStyles(palette => ({
-  target: { minHeight: TOUCH_TARGET, justifyContent: "center" },
+  target: {
+    maxWidth: WIDEST_CHIP,
+    minHeight: TOUCH_TARGET,
+    justifyContent: "center",
+    paddingVertical: space.xs,
+  },
   chip: {
     paddingHorizontal: 14,
     paddingVertical: space.sm,
     borderWidth: 1,
     borderColor: palette.divider,
-    borderRadius: radius.round,
+    borderRadius: radius.panel,
     backgroundColor: palette.card,
   },
   selected: { backgroundColor: palette.accent, borderColor: palette.accent },

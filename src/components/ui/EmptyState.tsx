@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import type { IconName } from "../../theme/labels";
 import { space, type Tone } from "../../theme/theme";
+import { splitDetails } from "../../views/wording";
 import { Buttons } from "./Button";
 import { Text } from "./Text";
 import { Tile } from "./Tile";
@@ -19,7 +20,7 @@ export function EmptyState({ icon, tone = "accent", title, message, children }: 
           {title}
         </Text>
         <Text ink="neutral" style={styles.centred}>
-          {message}
+          {splitDetails(message).join("\n")}
         </Text>
       </View>
 

@@ -4,6 +4,7 @@ import { closeScreen } from "../../hooks/close-screen";
 import { useStepBack } from "../../hooks/useStepBack";
 import type { StatusLabel } from "../../theme/labels";
 import { GUTTER, space } from "../../theme/theme";
+import { DetailsLine } from "./DetailsLine";
 import { IconButton } from "./IconButton";
 import { Pill } from "./Pill";
 import { Text } from "./Text";
@@ -16,14 +17,15 @@ type Props = {
   /** Goes one step back within a flow, for Android's back button too. Without it, back leaves. */
   onBack?: () => void;
   isModal?: boolean;
-  /** How many lines the title and the subtitle may each take. */
-  lines?: number;
+  titleLines?: number;
+  subtitleLines?: number;
   pill?: StatusLabel;
   children?: ReactNode;
 };
 
 export function Header(props: Props): ReactNode {
-  const { title, subtitle, mono, onBack, isModal, lines = 2, pill, children } = props;
+  const { title, subtitle, mono, onBack, isModal, pill, children } = props;
+  const { titleLines = 2, subtitleLines = 2 } = props;
   useStepBack(onBack);
 
   return (
@@ -40,14 +42,12 @@ export function Header(props: Props): ReactNode {
           <Text
             variant={subtitle ? "heading" : "title"}
             mono={mono === "title"}
-            numberOfLines={lines}
+            numberOfLines={titleLines}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="label" ink="neutral" mono={mono === "subtitle"} numberOfLines={lines}>
-              {subtitle}
-            </Text>
+            <DetailsLine text={subtitle} mono={mono === "subtitle"} numberOfLines={subtitleLines} />
           ) : null}
         </View>
 

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { fixed, radius, space, themedStyles } from "../../theme/theme";
+import { DetailsLine } from "./DetailsLine";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
 
@@ -31,9 +32,7 @@ export function Panel({ caption, count, unit, onPress, boxes = [], children }: P
   return (
     <Animated.View entering={FadeIn.duration(200)} style={styles.panel}>
       <Part look="head" spoken={`${caption}: ${formatCount(count)} ${unit}`} onPress={onPress}>
-        <Text variant="label" ink="onDarkQuiet">
-          {caption}
-        </Text>
+        <DetailsLine text={caption} ink="onDarkQuiet" />
         <View style={styles.bigNumber}>
           <Text variant="bigNumber" ink="onDark">
             {formatCount(count)}
@@ -51,7 +50,7 @@ export function Panel({ caption, count, unit, onPress, boxes = [], children }: P
           {boxes.map(box => (
             <Part
               key={box.label}
-              look="box"
+              look={boxes.length === 4 ? "half" : "third"}
               spoken={`${box.label}: ${box.count === null ? "not known" : formatCount(box.count)}`}
               onPress={box.onPress}
               selected={box.selected}
@@ -71,14 +70,14 @@ export function Panel({ caption, count, unit, onPress, boxes = [], children }: P
 }
 
 type PartProps = Pick<Box, "onPress" | "selected"> & {
-  look: "head" | "box";
+  look: "head" | "half" | "third";
   spoken: string;
   children: ReactNode;
 };
 
 function Part({ look, spoken, onPress, selected, children }: PartProps): ReactNode {
   const styles = useStyles();
-  const style = [styles[look], selected && styles.selected];
+  const style = [look !== "head" && styles.box, styles[look], selected && styles.selected];
 
   return onPress ? (
     <Tap shrinks onPress={onPress} aria-label={spoken} aria-selected={selected} style={style}>
@@ -109,7 +108,7 @@ const useStyles = themedStyles(palette => ({
   boxes: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   box: {
     flexGrow: 1,
-    minWidth: "30%",
+    maxWidth: "100%",
     paddingHorizontal: 9,
     paddingVertical: 6,
     borderWidth: 2,
@@ -117,5 +116,7 @@ const useStyles = themedStyles(palette => ({
     borderRadius: radius.button,
     backgroundColor: fixed.panelBox,
   },
+  half: { minWidth: "45%" },
+  third: { minWidth: "30%" },
   selected: { borderColor: palette.action },
 }));

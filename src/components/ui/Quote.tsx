@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../theme/theme";
+import { DetailsLine } from "./DetailsLine";
 import { Text } from "./Text";
 
 /** Someone's own words and who said them, as a row of a card. */
@@ -10,9 +11,7 @@ export function Quote({ text, source }: { text: string; source: string }): React
       <Text variant="rowTitle" selectable>
         {text}
       </Text>
-      <Text variant="label" ink="neutral">
-        {source}
-      </Text>
+      <DetailsLine text={source} />
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { formatCount } from "@baton/domain";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Action } from "../../hooks/useAction";
 import type { StatusLabel } from "../../theme/labels";
 import { space } from "../../theme/theme";
-import { wrapBetweenDetails } from "../../views/wording";
 import { Buttons } from "./Button";
+import { DetailsLine } from "./DetailsLine";
 import { Icon } from "./Icon";
 import { Pill } from "./Pill";
 import { Tap } from "./Tap";
@@ -42,6 +42,7 @@ type Props = {
 export function Row(props: Props): ReactNode {
   const { title, mono, subtitle, remark, lead, pill, chevron, onPress, end, buttons } = props;
   const { checked, count } = props;
+  const { fontScale } = useWindowDimensions();
 
   const content = (
     <>
@@ -50,28 +51,24 @@ export function Row(props: Props): ReactNode {
       )}
       {lead}
 
-      <View style={styles.words}>
-        <Text
-          variant={props.titleVariant ?? "rowTitle"}
-          mono={mono}
-          style={props.isStruck && styles.struck}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="label" ink="neutral" numberOfLines={props.maxSubtitleLines}>
-            {wrapBetweenDetails(subtitle)}
+      <View style={styles.wordsAndPill}>
+        <View style={[styles.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
+          <Text
+            variant={props.titleVariant ?? "rowTitle"}
+            mono={mono}
+            style={props.isStruck && styles.struck}
+          >
+            {title}
           </Text>
-        ) : null}
-        {remark?.label ? (
-          <Text variant="strongLabel" ink={remark.tone}>
-            {remark.label}
-          </Text>
-        ) : null}
-        {props.children}
+          {subtitle ? <DetailsLine text={subtitle} numberOfLines={props.maxSubtitleLines} /> : null}
+          {remark?.label ? (
+            <DetailsLine text={remark.label} variant="strongLabel" ink={remark.tone} />
+          ) : null}
+          {props.children}
+        </View>
+        {pill && <Pill {...pill} />}
       </View>
 
-      {pill && <Pill {...pill} />}
       {count !== undefined && <Text variant="button">{formatCount(count)}</Text>}
       {chevron && <Icon name="chevron-right" ink="neutral" />}
     </>
@@ -108,6 +105,9 @@ export function Row(props: Props): ReactNode {
 
 export const ROW_HEIGHT = 62;
 
+// A pill that would leave the words less room than this goes under them.
+const NARROWEST_WORDS = 112;
+
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center" },
   main: {
@@ -120,7 +120,15 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   struck: { textDecorationLine: "line-through" },
-  words: { flex: 1, gap: 1 },
+  wordsAndPill: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, gap: 1 },
   end: {
     flexDirection: "row",
     alignItems: "center",
