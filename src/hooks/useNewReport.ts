@@ -1,4 +1,4 @@
-import type { Occasion, Serial } from "@baton/domain";
+import type { MadeDuring, Serial } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
 import { damageReportWork } from "../outbox/kinds/damage";
 import { confirmationOf } from "../outbox/kinds/table";
@@ -15,7 +15,7 @@ export type ReportSubject = {
   shipmentId?: string;
 };
 
-function occasionOf(scanDraft: Draft | undefined): Occasion {
+function madeDuringDraft(scanDraft: Draft | undefined): MadeDuring {
   if (scanDraft?.kind === "receipt") return { shipmentId: scanDraft.subjectId };
   if (scanDraft?.kind === "handoff") return { handoffId: scanDraft.subjectId };
   if (scanDraft?.kind === "parcel") return { parcelId: scanDraft.subjectId };
@@ -32,7 +32,7 @@ export function useNewReport({ serial, scanDraftId, shipmentId }: ReportSubject)
   function blank(): ReportDraft {
     const id = randomUUID();
     const scanDraft = scanDraftId ? drafts.find(scanDraftId) : undefined;
-    const occasion = shipmentId ? { shipmentId } : occasionOf(scanDraft);
+    const occasion = shipmentId ? { shipmentId } : madeDuringDraft(scanDraft);
 
     return {
       kind: "report",

@@ -4,7 +4,7 @@ import type {
   Direction,
   Doubt,
   Item,
-  Occasion,
+  MadeDuring,
   Serial,
   Signature,
 } from "@baton/domain";
@@ -62,7 +62,8 @@ export type ReportDraft = Common & {
   photoIds: string[];
   /** The gallery was open for this report, so picks that outlive the app belong here. */
   isPicking?: boolean;
-  occasion: Occasion;
+  /** The work during which it was made. Drafts are stored with this name for it. */
+  occasion: MadeDuring;
   /** The draft whose row this report is about, unless it was begun on the headset's page. */
   scanDraftId: string | null;
 };

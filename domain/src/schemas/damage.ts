@@ -23,12 +23,12 @@ export function thumbnailUrl(photoUrl: string): string {
 const damageNoteSchema = typedText("The note", limits.shortestDamageNote, limits.noteLength);
 
 /** The work during which a report was made. That record may not have reached the server yet. */
-const occasionSchema = z.object({
+const madeDuringSchema = z.object({
   shipmentId: idSchema.optional(),
   handoffId: idSchema.optional(),
   parcelId: idSchema.optional(),
 });
-export type Occasion = z.infer<typeof occasionSchema>;
+export type MadeDuring = z.infer<typeof madeDuringSchema>;
 
 /** POST /damage-reports. POST /damage-reports/:id/withdraw takes only a clientId. */
 export const reportRequestSchema = writeSchema.extend({
@@ -39,7 +39,7 @@ export const reportRequestSchema = writeSchema.extend({
     .min(1, "A report needs at least one photo.")
     .max(limits.photosPerReport, `A report can have at most ${limits.photosPerReport} photos.`),
   createdAt: phoneTimeSchema.optional(),
-  ...occasionSchema.shape,
+  ...madeDuringSchema.shape,
 });
 export type ReportRequest = z.infer<typeof reportRequestSchema>;
 

@@ -7,7 +7,7 @@ import {
   retiredReasonSchema,
   storedSerialsSchema,
 } from "./custody";
-import { reportSchema, type Occasion, type ReportStatus } from "./damage";
+import { reportSchema, type MadeDuring, type ReportStatus } from "./damage";
 import { parcelSchema } from "./parcels";
 
 /** Headsets that are alike in all but their serials. Ids and times go unchecked, being so many. */
@@ -76,6 +76,8 @@ export function parcelIdsOf(groups: FleetGroup[]): string[] {
   ];
 }
 
-export function occasionId(report: Partial<Record<keyof Occasion, string | null>>): string | null {
+export function madeDuringId(
+  report: Partial<Record<keyof MadeDuring, string | null>>,
+): string | null {
   return report.shipmentId ?? report.handoffId ?? report.parcelId ?? null;
 }

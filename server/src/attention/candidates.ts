@@ -3,15 +3,15 @@ import type { Reader } from "../db/store";
 import { requireManager } from "../directory/permissions";
 import { findUsers } from "../directory/staff";
 import { obstacleToHandoff, type PlannedParties, type PlannedParty } from "../tasks/obstacles";
-import { requireOpenTask, type TaskWithWork } from "./find-task";
+import { requireOpenTask, type TaskWithTarget } from "./find-task";
 
 type Side = keyof PlannedParties;
 
 const SIDES: Side[] = ["giver", "receiver"];
 
 /** The side of a planned handoff that this person would take over along with the task, if any. */
-export function sideTakenOver(person: User, { task, work }: TaskWithWork): Side | undefined {
-  const { handoff } = work;
+export function sideTakenOver(person: User, { task, target }: TaskWithTarget): Side | undefined {
+  const { handoff } = target;
   if (!handoff || person.role !== "carrier") return undefined;
   if ([handoff.draft.fromId, handoff.draft.toId].includes(person.id)) return undefined;
 
@@ -24,7 +24,7 @@ export function sideTakenOver(person: User, { task, work }: TaskWithWork): Side 
   if (!side || handoff[side].holder.type === "staff") return side;
 
   // A side that names a keeper is their warehouse and stays, unless it was planned for a carrier.
-  const wasCarrier = Boolean(work.loanId) || isSameHolder(giver.holder, receiver.holder);
+  const wasCarrier = Boolean(target.loanId) || isSameHolder(giver.holder, receiver.holder);
   return wasCarrier ? side : undefined;
 }
 
@@ -39,8 +39,8 @@ function asParty(carrier: User): PlannedParty {
 }
 
 /** Why this person couldn't do the task if it were given to them. Null when they could. */
-export function obstacleToTaking(person: User, found: TaskWithWork): string | null {
-  const { handoff, loanId, obstacleFor } = found.work;
+export function obstacleToTaking(person: User, found: TaskWithTarget): string | null {
+  const { handoff, loanId, obstacleFor } = found.target;
   if (handoff && loanId && person.role !== "carrier") return "A loan's stops need a carrier.";
 
   const side = sideTakenOver(person, found);

@@ -7,10 +7,10 @@ import { findUsers } from "../directory/staff";
 import { refused } from "../lib/refusal";
 import { changeCarrier, changeDeliveryDay, changeDueDate } from "../loans/change-loan";
 import { obstacleToTaking, sideTakenOver } from "./candidates";
-import { lockOpenTask, type TaskWithWork } from "./find-task";
-import { isCollection } from "./task-work";
+import { lockOpenTask, type TaskWithTarget } from "./find-task";
+import { isCollection } from "./task-target";
 
-async function passOn(tx: Transaction, found: TaskWithWork, person: User): Promise<void> {
+async function passOn(tx: Transaction, found: TaskWithTarget, person: User): Promise<void> {
   const { id, type, assigneeId } = found.task;
   const refId = await draftToChange(tx, found.task.refId);
 
@@ -36,7 +36,7 @@ export async function reassignTask(
   requireManager(user);
 
   const found = await lockOpenTask(tx, id);
-  const { task, work } = found;
+  const { task, target } = found;
   if (task.assigneeId === assigneeId) return { id };
   if (task.assigneeId !== seenAssigneeId) {
     const name = (await lookUpNames(tx, [task.assigneeId])).person(task.assigneeId);
@@ -49,7 +49,7 @@ export async function reassignTask(
   const obstacle = obstacleToTaking(person, found);
   if (obstacle) throw refused("cannot_do_task", obstacle);
 
-  if (work.handoff && work.loanId) await changeCarrier(tx, user, work.loanId, person.id);
+  if (target.handoff && target.loanId) await changeCarrier(tx, user, target.loanId, person.id);
   else await passOn(tx, found, person);
 
   return { id };
@@ -64,12 +64,12 @@ export async function changeTaskDay(
 ): Promise<Saved> {
   requireManager(user);
 
-  const { task, work } = await lockOpenTask(tx, id);
+  const { task, target } = await lockOpenTask(tx, id);
   const { type, refId } = task;
 
-  if (work.loanId) {
-    const changeLoan = isCollection(work) ? changeDueDate : changeDeliveryDay;
-    await changeLoan(tx, user, work.loanId, dueOn);
+  if (target.loanId) {
+    const changeLoan = isCollection(target) ? changeDueDate : changeDeliveryDay;
+    await changeLoan(tx, user, target.loanId, dueOn);
   } else {
     await tx.tasks.update({ type, refId, status: "open" }, { dueAt: dueAtOn(dueOn) });
     await settleStopsNotMade(tx, [refId]);

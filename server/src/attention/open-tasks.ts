@@ -6,7 +6,7 @@ import { findUsers } from "../directory/staff";
 import { distinct, groupBy, idsOf, keyBy } from "../lib/lists";
 import { findStopsNotMade } from "../loans/attention";
 import { accountIsDeactivated } from "../tasks/obstacles";
-import { isCollection, lookUpWork, type TaskWork, workKey } from "./task-work";
+import { isCollection, lookUpTargets, type TaskTarget, targetKey } from "./task-target";
 
 function isPastDue(dueAt: string, { today, startedAt }: LocalDay): boolean {
   const day = dayMeantBy(dueAt);
@@ -24,12 +24,12 @@ function concernOf(task: Omit<OpenTask, "concern">, day: LocalDay): Concern | nu
 async function lookUpAssignees(
   db: Reader,
   tasks: Assignment[],
-): Promise<(shared: Assignment[], work: TaskWork) => OpenTask["assignees"]> {
+): Promise<(shared: Assignment[], target: TaskTarget) => OpenTask["assignees"]> {
   const id = distinct(tasks.map(task => task.assigneeId));
   const people = keyBy(await findUsers(db, { id }), person => person.id);
   const deactivated = new Set(idsOf(await db.staffUsers.pick(["id"], { id, active: false })));
 
-  return (shared, work) =>
+  return (shared, target) =>
     shared.flatMap(({ id: taskId, assigneeId }) => {
       const person = people.get(assigneeId);
       if (!person) return [];
@@ -37,7 +37,7 @@ async function lookUpAssignees(
       const name = person.displayName;
       const obstacle = deactivated.has(person.id)
         ? accountIsDeactivated(name)
-        : work.obstacleFor(person);
+        : target.obstacleFor(person);
 
       return [{ taskId, id: person.id, name, obstacle }];
     });
@@ -49,24 +49,24 @@ export async function listOpenTasks(db: Reader, user: User, day: LocalDay): Prom
 
   // Work that the manager shares, as managers share every review, is on their Home already.
   const tasks = await db.findTasksNotSharedWith(user.id);
-  const works = await lookUpWork(db, tasks);
+  const targets = await lookUpTargets(db, tasks);
   const assigneesOf = await lookUpAssignees(db, tasks);
   const attempts = keyBy(await findStopsNotMade(db), attempt => attempt.planId);
 
-  const loanIds = distinct([...works.values()].map(work => work.loanId));
+  const loanIds = distinct([...targets.values()].map(target => target.loanId));
   const loans = keyBy(await db.loans.pick(["id", "number"], { id: loanIds }), loan => loan.id);
 
-  return [...groupBy(tasks, workKey)].flatMap(([key, shared]) => {
-    const work = works.get(key);
-    if (!work) return [];
+  return [...groupBy(tasks, targetKey)].flatMap(([key, shared]) => {
+    const target = targets.get(key);
+    if (!target) return [];
 
-    const loan = work.loanId ? loans.get(work.loanId) : undefined;
+    const loan = target.loanId ? loans.get(target.loanId) : undefined;
     const task = {
       ...shared[0],
-      title: work.title,
-      assignees: assigneesOf(shared, work),
-      notMade: attempts.get(work.refId) ?? null,
-      loan: loan ? { ...loan, isCollection: isCollection(work) } : null,
+      title: target.title,
+      assignees: assigneesOf(shared, target),
+      notMade: attempts.get(target.refId) ?? null,
+      loan: loan ? { ...loan, isCollection: isCollection(target) } : null,
     };
 
     return [{ ...task, concern: concernOf(task, day) }];

@@ -3,7 +3,7 @@ import type { LoanRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { distinct } from "../lib/lists";
 import { now } from "../lib/time";
-import { isOpen, type LoanStop, readLoanWork, statusOf } from "./loan-work";
+import { isOpen, type LoanStop, readLoanStates, statusOf } from "./loan-state";
 import { closePlan } from "./plans";
 
 async function askCarrier(
@@ -28,22 +28,22 @@ async function askCarrier(
 export async function updateLoans(tx: Transaction, ids: (string | null)[]): Promise<void> {
   // Of two writes on one loan, the second waits here and then reads what the first did.
   const loans = await tx.loans.lock({ id: distinct(ids) }, { by: ["id"] });
-  const works = await readLoanWork(tx, loans);
+  const states = await readLoanStates(tx, loans);
 
-  const planIds = works.flatMap(work => work.stops).map(stop => stop.planId);
+  const planIds = states.flatMap(state => state.stops).map(stop => stop.planId);
   const assigned = await tx.tasks.countBy("refId", { refId: planIds, status: "open" });
 
-  for (const work of works) {
-    for (const stop of work.stops) {
+  for (const state of states) {
+    for (const stop of state.stops) {
       if (isOpen(stop) === assigned.has(stop.planId)) continue;
 
-      if (isOpen(stop)) await askCarrier(tx, work.loan, stop);
+      if (isOpen(stop)) await askCarrier(tx, state.loan, stop);
       else await closePlan(tx, stop.planId, stop.progress);
     }
 
-    const status = statusOf(work);
-    if (status !== work.loan.status) {
-      await tx.loans.update({ id: work.loan.id }, { status, statusSince: now() });
+    const status = statusOf(state);
+    if (status !== state.loan.status) {
+      await tx.loans.update({ id: state.loan.id }, { status, statusSince: now() });
     }
   }
 }

@@ -3,6 +3,7 @@ import type { ParcelRow } from "../db/schema";
 import type { Transaction } from "../db/store";
 import { distinct, keyBy } from "../lib/lists";
 import type { Outcome } from "./outcome";
+import { makeUpForLoan } from "./rest-of-parcel";
 import { updateParcelShipment } from "./update-parcel-shipment";
 
 /** Only the headsets that are changing. For the others, a parcel's own lists are still right. */
@@ -70,7 +71,10 @@ async function updateSent(tx: Transaction, parcel: ParcelRow, outcomes: Outcomes
   } as const;
 
   await tx.parcels.update({ id: parcel.id }, changes);
-  await updateParcelShipment(tx, parcel, { ...parcel, ...changes });
+
+  const updated = { ...parcel, ...changes };
+  await updateParcelShipment(tx, parcel, updated);
+  await makeUpForLoan(tx, parcel, updated);
 }
 
 /** What a parcel holds, carried and delivered follows from its headsets. Gives the parcels' loans. */

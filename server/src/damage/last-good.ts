@@ -1,12 +1,12 @@
 import { isSameHolder, isScan, type Report, type ReportDetail } from "@baton/domain";
 import type { ReplayedHistory } from "../custody/history";
 import type { Names } from "../directory/names";
+import { stillStands } from "./list-reports";
 
-/** A report that was dismissed or withdrawn never showed any damage. */
-function showsDamageAt(time: string, { createdAt, decisions }: Report): boolean {
-  const last = decisions.at(-1);
+function showsDamageAt(time: string, report: Report): boolean {
+  if (time <= report.createdAt || !stillStands(report)) return false;
 
-  if (time <= createdAt || last?.kind === "dismiss" || last?.kind === "withdraw") return false;
+  const last = report.decisions.at(-1);
   return last?.kind === "return_to_service" ? time < last.decidedAt : true;
 }
 

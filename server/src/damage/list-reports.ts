@@ -61,6 +61,11 @@ export async function describeReports(
   }));
 }
 
+/** A finished repair also leaves its report `dismissed`, but that headset really was damaged. */
+export function stillStands({ decisions }: Report): boolean {
+  return decisions.every(({ kind }) => kind !== "dismiss" && kind !== "withdraw");
+}
+
 /** Newest first. */
 export async function reportsOn(db: Reader, serial: Serial): Promise<Report[]> {
   const reports = await db.damageReports.find(

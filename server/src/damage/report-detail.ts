@@ -24,7 +24,7 @@ async function nameRecord(db: Reader, id: string): Promise<string | null> {
   return record?.name ?? null;
 }
 
-async function occasionOf(db: Reader, report: ReportRow): Promise<ReportDetail["during"]> {
+async function describeDuring(db: Reader, report: ReportRow): Promise<ReportDetail["during"]> {
   const { shipmentId, handoffId, parcelId } = report;
 
   if (shipmentId) return { kind: "shipment", name: await nameRecord(db, shipmentId) };
@@ -40,7 +40,7 @@ export async function readReport(db: Reader, id: string): Promise<ReportDetail> 
   const [found, reports, during] = await Promise.all([
     db.findHeadsetWithHistory(report.serial),
     reportsOn(db, report.serial),
-    occasionOf(db, report),
+    describeDuring(db, report),
   ]);
   const headset = found?.headset;
   const replay = replayHistory(found?.history ?? []);

@@ -7,7 +7,7 @@ import { notFound } from "../lib/refusal";
 import { now } from "../lib/time";
 import { findDisputes } from "./disputes";
 
-export async function summariseFlags(db: Reader, user: User): Promise<TasksReply["flagged"]> {
+export async function countFlagged(db: Reader, user: User): Promise<TasksReply["flagged"]> {
   if (user.role !== "manager") return { count: 0, flags: [] };
 
   const counts = await db.moves.countBy("flags", { awaitsManager: true });

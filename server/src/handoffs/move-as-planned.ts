@@ -55,6 +55,12 @@ async function fillsDraft(
   return stillThere !== undefined;
 }
 
+/** The other party's record of a pickup that the manager knew of, or struck, is nothing new. */
+async function isNewWork(tx: Transaction, moveId: string, added: Serial[]): Promise<boolean> {
+  const moveNumber = (await tx.moves.pick(["number"], { id: moveId })).map(move => move.number);
+  return (await tx.custodyEvents.first({ moveNumber, serial: added, struck: false })) !== undefined;
+}
+
 /** Makes a handoff's move, under the plan or the loan that it names, if any. */
 export async function moveAsPlanned(
   tx: Transaction,
@@ -85,8 +91,9 @@ export async function moveAsPlanned(
     performedBy: user.id,
     reason: NOT_FOUND_REASON,
   });
-  // The other party's record of a pickup that the manager knew of is no reason to undo a cancellation.
-  if (loan?.status === "cancelled" && added.length > 0) await reviveLoan(tx, loan.id);
+  if (loan?.status === "cancelled" && (await isNewWork(tx, move.id, added))) {
+    await reviveLoan(tx, loan.id);
+  }
   if (!plan) return { ...result, filledDraftId: null };
 
   await settleAttemptsBefore(tx, plan.draft.id, confirmedAt);

@@ -1,5 +1,5 @@
 import { type Sides, stopKindOf, type User } from "@baton/domain";
-import { kindOfLoanStop } from "../custody/loan-work";
+import { kindOfLoanStop } from "../custody/loan-state";
 import { lookUpProgress, type Progress } from "../custody/plans";
 import type { HandoffRow, LoanRow } from "../db/schema";
 import type { Reader, Transaction } from "../db/store";

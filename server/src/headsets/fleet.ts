@@ -1,7 +1,7 @@
 import {
   type Fleet,
   type FleetReport,
-  occasionId,
+  madeDuringId,
   parcelIdsOf,
   type Serial,
   STANDING_REPORT_STATUSES,
@@ -34,7 +34,7 @@ async function serialsChangedSince(db: Reader, cursor: string): Promise<Serial[]
 }
 
 function toFleetReport(report: ReportRow): FleetReport {
-  return { ...report, madeDuring: occasionId(report) };
+  return { ...report, madeDuring: madeDuringId(report) };
 }
 
 /** `db` is one snapshot, so the cursor stands for exactly the changes that the reply shows. */

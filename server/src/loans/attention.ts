@@ -31,8 +31,3 @@ export async function findStopsNotMade(db: Reader): Promise<(NotMadeRow & { task
     return task ? [{ ...attempt, task }] : [];
   });
 }
-
-/** Every loan as it stands, by number. */
-export async function findLoansToExport(db: Reader): Promise<Loan[]> {
-  return describeLoans(db, await db.loans.find({}, { by: ["number"] }));
-}

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
-import { A, B } from "../../testing/inputs";
+import { A, B, hoursAgo } from "../../testing/inputs";
 import { DUE_BACK_ON, lend, loanTerms, planLoan, planOf, stopsOf } from "../../testing/loans";
 import { onBothStores, onPostgres } from "../../testing/stores";
 import { now } from "../lib/time";
@@ -118,6 +118,19 @@ onBothStores(() => {
     });
     expect(await stopsOf(carrier)).toMatchObject([{ kind: "collection", expectedCount: 1 }]);
     expect(again.body).toMatchObject({ code: "not_undated", serials: [A] });
+  });
+
+  it("stays cancelled when the second record of a struck pickup arrives", async company => {
+    const { carrier, keeper, manager, stock } = company;
+    await stock([A]);
+    const loan = await planLoan(company, 1);
+    const pickup = { ...(await planOf(carrier, "pickup")), ...hoursAgo(1) };
+    await manager.strike((await loan.pickUp([A], pickup)).body);
+    await loan.change("cancel");
+
+    await keeper.give(carrier, [A], pickup);
+
+    expect((await loan.read()).status).toBe("cancelled");
   });
 });
 

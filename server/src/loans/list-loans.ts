@@ -9,7 +9,7 @@ import {
   type RunningLoans,
   type User,
 } from "@baton/domain";
-import { lookUpLoanCounts } from "../custody/loan-work";
+import { lookUpLoanCounts } from "../custody/loan-state";
 import type { LoanCounts } from "../db/queries/loans";
 import type { LoanRow } from "../db/schema";
 import type { Reader } from "../db/store";

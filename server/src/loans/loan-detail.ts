@@ -7,7 +7,7 @@ import {
   type User,
 } from "@baton/domain";
 import { replayHeadsets } from "../custody/history";
-import { isOpen, type LoanWork, readLoanWork } from "../custody/loan-work";
+import { isOpen, type LoanState, readLoanStates } from "../custody/loan-state";
 import type { Reader } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { requireManager } from "../directory/permissions";
@@ -23,7 +23,7 @@ export function noSuchLoan(): Refusal {
 
 async function findOpenSteps(
   db: Reader,
-  { loan, counts, stops, parcels }: LoanWork,
+  { loan, counts, stops, parcels }: LoanState,
 ): Promise<OpenLoanStep[]> {
   const planIds = stops.filter(isOpen).map(stop => stop.planId);
   const attempts = await findLatestAttempts(db, planIds);
@@ -67,11 +67,11 @@ async function findPickedUpOrDelivered(
 export async function readLoan(db: Reader, user: User, id: string): Promise<LoanDetail> {
   requireManager(user);
 
-  const [work] = await readLoanWork(db, await db.loans.find({ id }));
-  if (!work) throw noSuchLoan();
+  const [state] = await readLoanStates(db, await db.loans.find({ id }));
+  if (!state) throw noSuchLoan();
 
   const parcels = await db.parcels.pick(["id", "serials"], { loanId: id });
-  const pickupIds = work.stops.filter(stop => stop.kind === "pickup").map(stop => stop.planId);
+  const pickupIds = state.stops.filter(stop => stop.kind === "pickup").map(stop => stop.planId);
   const ids = { loanId: id, pickupIds, parcelIds: idsOf(parcels) };
 
   const serials = distinct([
@@ -82,14 +82,14 @@ export async function readLoan(db: Reader, user: User, id: string): Promise<Loan
   const moves = findMovesOfLoan([...(await replayHeadsets(db, serials)).values()], ids);
 
   const recorders = moves.map(({ move }) => move.performedBy);
-  const names = await lookUpNames(db, [...idsNamedByLoan(work.loan), ...recorders]);
+  const names = await lookUpNames(db, [...idsNamedByLoan(state.loan), ...recorders]);
 
   return {
-    ...describeLoan(work.loan, work.counts, names),
+    ...describeLoan(state.loan, state.counts, names),
     outSerials: serialsOf(out),
     missingSerials: serialsOf(out.filter(headset => headset.missingSince !== null)),
     retiredSerials: serialsOf(out.filter(headset => headset.status === "retired")),
     doneSteps: moves.map(move => describeDoneStep(move, names)),
-    openSteps: await findOpenSteps(db, work),
+    openSteps: await findOpenSteps(db, state),
   };
 }

@@ -1,5 +1,5 @@
 import { beforeEach, expect, it } from "vitest";
-import { A, B, C, party } from "../../testing/inputs";
+import { A, B, C, hoursAgo, party } from "../../testing/inputs";
 import { planLoan, stopsOf } from "../../testing/loans";
 import { onBothStores } from "../../testing/stores";
 import { findLoansWithoutCarrier } from "./attention";
@@ -136,4 +136,22 @@ onBothStores(() => {
 
     expect(await loan.read()).toMatchObject({ status: "returned", openSteps: [] });
   });
+
+  it.for(["before", "after"])(
+    "asks for one more when a handoff took one out, and synced %s Mark sent",
+    async (order, company) => {
+      const { keeper, carrier, borrower } = company;
+      const { parcel } = await planByParcel(company, 2);
+      await keeper.pack(borrower, [A, B], {
+        draftId: parcel.id,
+        packedAt: hoursAgo(3).confirmedAt,
+      });
+
+      if (order === "before") await keeper.give(carrier, [B], hoursAgo(2));
+      await keeper.markSent(parcel, hoursAgo(1));
+      if (order === "after") await keeper.give(carrier, [B], hoursAgo(2));
+
+      expect(await keeper.tasks()).toMatchObject([{ subject: { plan: { expectedCount: 1 } } }]);
+    },
+  );
 });

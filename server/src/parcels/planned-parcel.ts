@@ -1,4 +1,5 @@
 import type { Flag, Plan, Serial } from "@baton/domain";
+import { countToFollow, draftTheRest } from "../custody/rest-of-parcel";
 import { flagIfUnlikePlan } from "../custody/unlike-plan";
 import { reviveLoan } from "../custody/update-loans";
 import type { LoanRow, ParcelRow } from "../db/schema";
@@ -42,22 +43,12 @@ export function flagsForSending(db: Reader, parcel: ParcelRow, serials: Serial[]
 }
 
 /** A sent parcel takes no more, so its tasks pass to a new draft. */
-async function draftTheRest(tx: Transaction, sent: ParcelRow): Promise<void> {
-  const { originSiteId, destinationSiteId, model, note, loanId } = sent;
-  const expectedCount = (sent.expectedCount ?? 0) - sent.serials.length;
-  if (expectedCount <= 0 || !sent.restFollows) return;
-
+async function passTasksOn(tx: Transaction, sent: ParcelRow): Promise<void> {
+  const count = countToFollow(sent);
   const tasks = { type: "pack_parcel", refId: sent.id, status: "open" } as const;
-  if (!(await tx.tasks.first(tasks))) return;
+  if (count === 0 || !(await tx.tasks.first(tasks))) return;
 
-  const rest = await tx.parcels.create({
-    originSiteId,
-    destinationSiteId,
-    expectedCount,
-    model,
-    note,
-    loanId,
-  });
+  const rest = await draftTheRest(tx, sent, count);
   await tx.tasks.update(tasks, { refId: rest.id });
 }
 
@@ -68,5 +59,5 @@ export async function continuePlanAfter(tx: Transaction, sent: ParcelRow): Promi
     await tx.tasks.update({ type: "pack_parcel", refId: sent.id }, { status: "open" });
     await reviveLoan(tx, loan.id);
   }
-  await draftTheRest(tx, sent);
+  await passTasksOn(tx, sent);
 }

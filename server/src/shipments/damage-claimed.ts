@@ -1,13 +1,8 @@
 import type { Item, Report, Serial } from "@baton/domain";
-import { describeReports } from "../damage/list-reports";
+import { describeReports, stillStands } from "../damage/list-reports";
 import type { ReportRow, ShipmentRow } from "../db/schema";
 import type { Reader, Transaction } from "../db/store";
 import { distinct, idsOf, without } from "../lib/lists";
-
-/** A finished repair also leaves its report `dismissed`, but that headset did arrive damaged. */
-export function stillStands({ decisions }: Report): boolean {
-  return decisions.every(({ kind }) => kind !== "dismiss" && kind !== "withdraw");
-}
 
 /** The reports made on these shipments that nobody has dismissed or withdrawn, oldest first. */
 export async function findStandingReports(

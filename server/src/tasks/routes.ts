@@ -1,5 +1,5 @@
 import { tasksReplySchema } from "@baton/domain";
-import { summariseFlags } from "../flags/flagged-records";
+import { countFlagged } from "../flags/flagged-records";
 import type { Api } from "../http/api";
 import { listTasks } from "./list-tasks";
 import { listDoneStops, listOfferedPlans } from "./other-stops";
@@ -14,7 +14,7 @@ export function taskRoutes(api: Api): void {
       tasks,
       offeredPlans: await listOfferedPlans(db, user, tasks),
       doneStops: await listDoneStops(db, user),
-      flagged: await summariseFlags(db, user),
+      flagged: await countFlagged(db, user),
     };
   });
 }

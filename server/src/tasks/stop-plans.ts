@@ -1,5 +1,5 @@
 import type { StopPlan } from "@baton/domain";
-import { isOpen, type LoanWork, readLoanWork } from "../custody/loan-work";
+import { isOpen, type LoanState, readLoanStates } from "../custody/loan-state";
 import { lookUpProgress, type Progress, stillExpected } from "../custody/plans";
 import type { HandoffRow } from "../db/schema";
 import type { Reader } from "../db/store";
@@ -21,7 +21,7 @@ function leftOfDraft({ expectedCount }: HandoffRow, progress: Progress): WhatIsL
   };
 }
 
-function leftOfLoan(draft: HandoffRow, { loan, stops }: LoanWork): WhatIsLeft {
+function leftOfLoan(draft: HandoffRow, { loan, stops }: LoanState): WhatIsLeft {
   const stop = stops.find(each => each.planId === draft.id);
   const pickup = stops.find(each => each.kind === "pickup" && isOpen(each));
 
@@ -41,14 +41,14 @@ export async function lookUpStopPlans(
   drafts: HandoffRow[],
 ): Promise<(draft: HandoffRow) => Omit<StopPlan, "kind">> {
   const loans = await db.loans.find({ id: distinct(drafts.map(draft => draft.loanId)) });
-  const works = keyBy(await readLoanWork(db, loans), work => work.loan.id);
+  const states = keyBy(await readLoanStates(db, loans), state => state.loan.id);
 
   const progressOf = await lookUpProgress(db, idsOf(drafts.filter(draft => draft.loanId === null)));
   const attempts = await findLatestAttempts(db, idsOf(drafts));
 
   return draft => {
-    const work = draft.loanId === null ? undefined : works.get(draft.loanId);
-    const left = work ? leftOfLoan(draft, work) : leftOfDraft(draft, progressOf(draft.id));
+    const state = draft.loanId === null ? undefined : states.get(draft.loanId);
+    const left = state ? leftOfLoan(draft, state) : leftOfDraft(draft, progressOf(draft.id));
 
     return {
       model: draft.model,

@@ -13,12 +13,12 @@ import { DecisionRow } from "./DecisionRow";
 import { ReportRow } from "./ReportRow";
 import { WithdrawalCard } from "./WithdrawalCard";
 
-function nameOccasion({ during }: ReportDetail): string | null {
+function describeDuring({ during }: ReportDetail): string | null {
   if (!during) return null;
   if (during.kind === "shipment") return `while receiving ${during.name ?? "a shipment"}`;
 
-  const occasion = during.kind === "handoff" ? "during a handoff" : "while packing a parcel";
-  return during.name ? `${occasion} (${during.name})` : occasion;
+  const when = during.kind === "handoff" ? "during a handoff" : "while packing a parcel";
+  return during.name ? `${when} (${during.name})` : when;
 }
 
 function OtherReports({ title, reports }: { title: string; reports: Report[] }): ReactNode {
@@ -50,7 +50,7 @@ export function Evidence({ report }: { report: ReportDetail }): ReactNode {
           source={joinDetails(
             `Reported by ${report.reportedByName}`,
             formatDayAndTime(report.createdAt, today),
-            nameOccasion(report),
+            describeDuring(report),
           )}
         />
         {report.decisions.map(decision => (

@@ -32,7 +32,7 @@ function PlanDetails({ plan }: { plan: Plan }): ReactNode {
 function Shortfall({ parcel }: { parcel: ParcelView }): ReactNode {
   if (wasEmptied(parcel)) {
     const message =
-      "Other records have taken every headset out of it, so nobody is waiting for it.";
+      "Every headset has left it or been written off as lost, so nobody is waiting for it.";
     return <Callout tone="info" message={message} />;
   }
 

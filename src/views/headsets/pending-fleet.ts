@@ -1,5 +1,5 @@
 import {
-  occasionId,
+  madeDuringId,
   siteAsHolder,
   statusAfterMove,
   type Condition,
@@ -178,7 +178,7 @@ function applyToReports({ reports, userId }: PendingFleet, effect: Effect): void
   // After a lost reply the copy has the report already, perhaps with a manager's decision.
   if (filedReport && !reports.has(filedReport.clientId)) {
     const { clientId: id, serial, note } = filedReport;
-    const madeDuring = occasionId(filedReport);
+    const madeDuring = madeDuringId(filedReport);
     reports.set(id, { id, serial, note, madeDuring, status: "open", reportedBy: userId });
   }
 }

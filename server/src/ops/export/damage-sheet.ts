@@ -1,9 +1,8 @@
 import type { ReportStatus } from "@baton/domain";
-import { describeReports } from "../../damage/list-reports";
+import { describeReports, stillStands } from "../../damage/list-reports";
 import type { Reader } from "../../db/store";
 import { lookUpNames } from "../../directory/names";
 import { idsOf, keyBy, serialsOf } from "../../lib/lists";
-import { stillStands } from "../../shipments/damage-claimed";
 import type { Month } from "./month";
 import { type ExportSheet, sheetOf, text, time } from "./sheet";
 

@@ -1,7 +1,7 @@
 import { countOf } from "@baton/domain";
 import type { Reader, Store } from "../../db/store";
 import { now, utcDayOf } from "../../lib/time";
-import { findLoansToExport } from "../../loans/attention";
+import { describeLoans } from "../../loans/list-loans";
 import { damageSheet } from "./damage-sheet";
 import { lossesSheet, movesSheet } from "./event-sheets";
 import { loansSheet } from "./loans-sheet";
@@ -19,7 +19,7 @@ async function readSheets(db: Reader, month: Month): Promise<ExportSheet[]> {
 
   const fleet = await readFleet(db);
   const stock = fleet.filter(({ state }) => state.status !== "retired");
-  const loans = await findLoansToExport(db);
+  const loans = await describeLoans(db, await db.loans.find({}, { by: ["number"] }));
   const { moves, losses } = await readMonthEvents(db, fleet, month);
 
   return [

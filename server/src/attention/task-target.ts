@@ -12,7 +12,7 @@ import {
 import { lookUpParties } from "../tasks/planned-parties";
 
 /** What a task points at, as someone sees it who isn't asked to do it. */
-export type TaskWork = {
+export type TaskTarget = {
   refId: string;
   title: string;
   obstacleFor: (person: User) => string | null;
@@ -20,7 +20,7 @@ export type TaskWork = {
   handoff?: PlannedParties & { draft: HandoffRow };
 };
 
-async function shipments(db: Reader, ids: string[]): Promise<TaskWork[]> {
+async function shipments(db: Reader, ids: string[]): Promise<TaskTarget[]> {
   const found = await db.inboundShipments.pick(["id", "reference", "siteId"], { id: ids });
   const names = await lookUpNames(db, distinct(found.map(shipment => shipment.siteId)));
 
@@ -32,7 +32,7 @@ async function shipments(db: Reader, ids: string[]): Promise<TaskWork[]> {
   }));
 }
 
-async function parcels(db: Reader, ids: string[]): Promise<TaskWork[]> {
+async function parcels(db: Reader, ids: string[]): Promise<TaskTarget[]> {
   const found = await db.parcels.pick(["id", "originSiteId", "destinationSiteId", "loanId"], {
     id: ids,
   });
@@ -58,7 +58,7 @@ function handoffTitle({ giver, receiver }: PlannedParties): string {
   return titles[stopKindOf(giver.holder.kind, receiver.holder.kind)];
 }
 
-async function handoffs(db: Reader, ids: string[]): Promise<TaskWork[]> {
+async function handoffs(db: Reader, ids: string[]): Promise<TaskTarget[]> {
   const drafts = await db.handoffs.find({ id: ids });
   const partiesOf = await lookUpParties(db, drafts);
 
@@ -71,7 +71,7 @@ async function handoffs(db: Reader, ids: string[]): Promise<TaskWork[]> {
   }));
 }
 
-async function reviews(db: Reader, ids: string[]): Promise<TaskWork[]> {
+async function reviews(db: Reader, ids: string[]): Promise<TaskTarget[]> {
   const reports = await db.damageReports.pick(["id", "serial"], { id: ids });
   const discrepancies = await db.inboundShipments.pick(["id", "reference"], { id: ids });
 
@@ -91,22 +91,25 @@ const finders = {
 type Pointer = Pick<TaskRow, "type" | "refId">;
 
 /** The same for everyone's tasks for one piece of work. */
-export function workKey({ type, refId }: Pointer): string {
+export function targetKey({ type, refId }: Pointer): string {
   return `${type} ${refId}`;
 }
 
-/** By `workKey`. */
-export async function lookUpWork(db: Reader, tasks: Pointer[]): Promise<Map<string, TaskWork>> {
-  const works = new Map<string, TaskWork>();
+/** By `targetKey`. */
+export async function lookUpTargets(
+  db: Reader,
+  tasks: Pointer[],
+): Promise<Map<string, TaskTarget>> {
+  const targets = new Map<string, TaskTarget>();
 
   for (const [type, ofType] of groupBy(tasks, task => task.type)) {
     const found = await finders[type](db, distinct(ofType.map(task => task.refId)));
-    for (const work of found) works.set(workKey({ type, refId: work.refId }), work);
+    for (const target of found) targets.set(targetKey({ type, refId: target.refId }), target);
   }
 
-  return works;
+  return targets;
 }
 
-export function isCollection({ handoff }: TaskWork): boolean {
+export function isCollection({ handoff }: TaskTarget): boolean {
   return handoff?.giver.holder.kind === "borrower";
 }

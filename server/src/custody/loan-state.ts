@@ -16,7 +16,7 @@ export type LoanStop = {
 };
 
 /** Where a loan stands, going by its headsets and by what was recorded under its plans. */
-export type LoanWork = {
+export type LoanState = {
   loan: LoanRow;
   counts: LoanCounts;
   /** In the order in which they happen. */
@@ -60,7 +60,7 @@ function stopsOf(
   return stops;
 }
 
-export async function readLoanWork(db: Reader, loans: LoanRow[]): Promise<LoanWork[]> {
+export async function readLoanStates(db: Reader, loans: LoanRow[]): Promise<LoanState[]> {
   const loanId = idsOf(loans);
   const countsOf = await lookUpLoanCounts(db, loans);
 
@@ -95,7 +95,7 @@ export function isOpen(stop: LoanStop): boolean {
   return stop.expectedCount > 0;
 }
 
-export function statusOf({ loan, counts, stops, parcels }: LoanWork): LoanStatus {
+export function statusOf({ loan, counts, stops, parcels }: LoanState): LoanStatus {
   const hasDelivered = counts.lentCount > 0;
   if (loan.calledOff && !hasDelivered) return "cancelled";
 
