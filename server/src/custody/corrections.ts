@@ -5,7 +5,6 @@ import type { Reader, Transaction } from "../db/store";
 import { lookUpNames } from "../directory/names";
 import { distinct, groupBy, serialsOf } from "../lib/lists";
 import { now } from "../lib/time";
-import { lockHeadsets } from "./admission";
 import { replayHeadsets } from "./history";
 import { holderOf, type Move } from "./move";
 import { moveHeadsets } from "./move-headsets";
@@ -13,10 +12,17 @@ import { moveHeadsets } from "./move-headsets";
 export type Correction = {
   /** The id of its record, or of the first when it takes several. */
   id?: string;
+  /** The caller has locked them, to check that the correction is allowed. */
   serials: Serial[];
   performedBy: string;
   reason: string | null;
 };
+
+type HeldHeadset = Pick<HeadsetRow, "serial" | "holderType" | "holderId">;
+
+function readHolders(db: Reader, serial: Serial[]): Promise<HeldHeadset[]> {
+  return db.headsets.pick(["serial", "holderType", "holderId"], { serial }, { by: ["serial"] });
+}
 
 async function record(
   tx: Transaction,
@@ -28,7 +34,7 @@ async function record(
   if (items.length > 0) await moveHeadsets(tx, { id, kind, items, performedBy, reason, ...where });
 }
 
-function partOf(correction: Correction, headsets: HeadsetRow[], index: number): Correction {
+function partOf(correction: Correction, headsets: HeldHeadset[], index: number): Correction {
   return {
     ...correction,
     id: index === 0 ? correction.id : undefined,
@@ -42,7 +48,7 @@ async function recordWithHolders(
   kind: MoveKind,
   correction: Correction,
 ): Promise<void> {
-  const headsets = [...(await lockHeadsets(tx, correction.serials)).values()];
+  const headsets = await readHolders(tx, correction.serials);
   const byHolder = groupBy(headsets, headset => headset.holderId);
   const names = await lookUpNames(tx, [...byHolder.keys()]);
   const confirmedAt = now();
@@ -73,7 +79,6 @@ async function retire(
   serials: Serial[],
   retiredReason: HeadsetRow["retiredReason"],
 ): Promise<void> {
-  await lockHeadsets(tx, serials);
   await tx.headsets.update(
     { serial: serials },
     { status: "retired", retiredReason, outOfServiceSince: now() },
@@ -96,7 +101,7 @@ export async function setHolder(
   holder: NamedHolder,
   correction: Correction,
 ): Promise<void> {
-  const headsets = [...(await lockHeadsets(tx, correction.serials)).values()];
+  const headsets = await readHolders(tx, correction.serials);
   const parcels = await tx.parcels.pick(["id", "loanId"], {
     id: distinct(headsets.map(headset => headset.holderId)),
     destinationSiteId: holder.id,
