@@ -6,7 +6,7 @@ const PETROL = "#0B4755";
 const DARK_PETROL = "#12343D";
 
 /** Both stores want a higher number with each upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 const reasons = {
   camera: "Baton uses the camera to scan headset serials and to photograph damage.",
