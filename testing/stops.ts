@@ -2,6 +2,7 @@
 import { pendingWorkOf } from "../src/outbox/item";
 import { homeRows } from "../src/views/home/home-rows";
 import { carrierDay } from "../src/views/stops/carrier-day";
+import { withPendingCollections } from "../src/views/stops/pending-collections";
 import { viewStops } from "../src/views/stops/stops";
 import { fleetOf } from "./fleet";
 import { CLINIC, DEPOT, handoff } from "./work";
@@ -24,6 +25,7 @@ export function stopTask(refId, kind, { dueAt = dueOn(10), ...more } = {}) {
     doneSerials: [],
     lastHandoffAt: null,
     comesAfter: null,
+    opens: null,
     notMade: null,
     ...more,
   };
@@ -44,9 +46,13 @@ export function handoffFor({ refId, subject: { direction, counterpart } }, seria
 }
 
 /** What a carrier's phone makes of these tasks and outbox items. */
-export function carriersView(tasks, items = [], { groups = [], doneStops = [] } = {}) {
-  const reply = { tasks, offeredPlans: [], doneStops };
+export function carriersView(fetched, items = [], { groups = [], doneStops = [] } = {}) {
   const pendingWork = pendingWorkOf(items);
+  const reply = withPendingCollections(
+    { tasks: fetched, offeredPlans: [], doneStops },
+    pendingWork,
+  );
+  const { tasks } = reply;
   const fleet = fleetOf(groups, { unsent: pendingWork });
   const stops = viewStops({ reply, pendingWork, fleet, directory: undefined });
 

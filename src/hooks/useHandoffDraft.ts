@@ -1,17 +1,14 @@
-import type { TasksReply } from "@baton/domain";
 import { randomUUID } from "expo-crypto";
-import { tasksQuery } from "../api/tasks";
 import type { HandoffDraft } from "../storage/draft";
 import { stopTitle } from "../views/stops/stop-words";
 import { useDraft, type FlowDraft } from "./useDraft";
-import { useWorkspace } from "./useWorkspace";
+import { useTasks } from "./useTasks";
 
 /** A handoff's draft, with all that its task knows filled in. */
 export function useHandoffDraft(handoffId: string): FlowDraft<HandoffDraft> {
-  const { api, queryClient } = useWorkspace();
+  const { reply } = useTasks();
 
   function blank(): HandoffDraft {
-    const reply = queryClient.getQueryData<TasksReply>(tasksQuery(api).queryKey);
     const subject = reply?.tasks.find(task => task.refId === handoffId)?.subject;
     const common = { kind: "handoff", subjectId: handoffId, acceptance: null } as const;
 

@@ -1,7 +1,5 @@
 import type { TasksReply } from "@baton/domain";
-import { useQuery } from "@tanstack/react-query";
 import type { QueryResult } from "../api/query";
-import { tasksQuery } from "../api/tasks";
 import type { HomeRow } from "../views/home/home-row";
 import { homeRows } from "../views/home/home-rows";
 import { carrierDay, type CarrierDay } from "../views/stops/carrier-day";
@@ -12,7 +10,8 @@ import { useItemsNotIn, usePendingWork } from "./useOutbox";
 import { usePackingLists } from "./usePackingLists";
 import { useParcels } from "./useParcels";
 import { useStops } from "./useStops";
-import { useUser, useWorkspace } from "./useWorkspace";
+import { useTasks } from "./useTasks";
+import { useUser } from "./useWorkspace";
 
 type Home = {
   query: QueryResult<TasksReply>;
@@ -22,9 +21,8 @@ type Home = {
 };
 
 export function useHome(): Home {
-  const { api } = useWorkspace();
   const { role } = useUser();
-  const query = useQuery(tasksQuery(api));
+  const { query, reply } = useTasks();
   const drafts = useDraftsWhileFocused();
   const items = useItemsNotIn("tasks");
   const packingLists = usePackingLists();
@@ -34,7 +32,6 @@ export function useHome(): Home {
   const stops = useStops();
   const today = useLocalDay();
 
-  const reply = query.data;
   const rows = homeRows({
     ...drafts,
     tasks: reply?.tasks ?? [],

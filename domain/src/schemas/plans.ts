@@ -26,6 +26,8 @@ export const stopPlanSchema = planSchema.extend({
   lastHandoffAt: timeSchema.nullable(),
   /** For a loan's delivery, the `refId` of its pickup while that is open. */
   comesAfter: idSchema.nullable(),
+  /** For a loan's delivery, the `refId` of the collection that opens once something is out. */
+  opens: idSchema.nullable(),
   /** The latest "Couldn't do it", until a handoff follows or a manager plans the stop anew. */
   notMade: notMadeSchema.nullable(),
 });

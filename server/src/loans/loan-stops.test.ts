@@ -61,6 +61,17 @@ onBothStores(() => {
     ]);
   });
 
+  it("names on a delivery the collection that it will open", async company => {
+    await company.stock([A]);
+    const loan = await planLoan(company, 1);
+    await loan.pickUp([A]);
+    const [delivery] = await stopsOf(company.carrier);
+
+    await loan.deliver([A]);
+
+    expect(await stopsOf(company.carrier)).toMatchObject([{ refId: delivery.opens }]);
+  });
+
   it("finishes when the rest can't be found, and still names them", async company => {
     const loan = await lend(company, [A, B]);
 

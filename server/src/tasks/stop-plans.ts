@@ -8,7 +8,7 @@ import { distinct, idsOf, keyBy } from "../lib/lists";
 
 type WhatIsLeft = Pick<
   StopPlan,
-  "expectedCount" | "doneSerials" | "lastHandoffAt" | "loan" | "comesAfter"
+  "expectedCount" | "doneSerials" | "lastHandoffAt" | "loan" | "comesAfter" | "opens"
 >;
 
 function leftOfDraft({ expectedCount }: HandoffRow, progress: Progress): WhatIsLeft {
@@ -18,12 +18,14 @@ function leftOfDraft({ expectedCount }: HandoffRow, progress: Progress): WhatIsL
     lastHandoffAt: progress.lastConfirmedAt,
     loan: null,
     comesAfter: null,
+    opens: null,
   };
 }
 
 function leftOfLoan(draft: HandoffRow, { loan, stops }: LoanState): WhatIsLeft {
   const stop = stops.find(each => each.planId === draft.id);
   const pickup = stops.find(each => each.kind === "pickup" && isOpen(each));
+  const collection = stops.find(each => each.kind === "collection");
 
   return {
     expectedCount: stop?.expectedCount ?? null,
@@ -32,6 +34,7 @@ function leftOfLoan(draft: HandoffRow, { loan, stops }: LoanState): WhatIsLeft {
     lastHandoffAt: stop?.progress.lastConfirmedAt ?? null,
     loan,
     comesAfter: pickup && stop?.kind === "delivery" ? pickup.planId : null,
+    opens: collection && stop?.kind === "delivery" ? collection.planId : null,
   };
 }
 

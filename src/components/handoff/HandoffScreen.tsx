@@ -4,6 +4,7 @@ import { useBatchQuestions } from "../../hooks/useBatchQuestions";
 import { useDirectory } from "../../hooks/useDirectory";
 import { useFleet } from "../../hooks/useFleet";
 import { useHandoffDraft } from "../../hooks/useHandoffDraft";
+import { useIsNewRecord } from "../../hooks/useRouteId";
 import { useStops } from "../../hooks/useStops";
 import { useUser } from "../../hooks/useWorkspace";
 import { wasOpenedFromTask, type HandoffDraft } from "../../storage/draft";
@@ -15,7 +16,7 @@ import { joinDetails } from "../../views/wording";
 import { ScanStep } from "../scanning/ScanStep";
 import { AboutStop } from "../stops/AboutStop";
 import { FetchFirst } from "../ui/FetchFirst";
-import { NotLoadedScreen } from "../ui/Loaded";
+import { GoneScreen, NotLoadedScreen } from "../ui/Loaded";
 import { AcceptStep } from "./AcceptStep";
 import { CounterpartStep } from "./CounterpartStep";
 import { HandoffClosing } from "./HandoffClosing";
@@ -30,10 +31,16 @@ export function HandoffScreen({ handoffId }: { handoffId: string }): ReactNode {
 
 function HandoffFlow({ handoffId }: { handoffId: string }): ReactNode {
   const directory = useDirectory();
-  const { draft, isSubmitted } = useHandoffDraft(handoffId);
+  const isNew = useIsNewRecord();
+  const { draft, isStored, isSubmitted } = useHandoffDraft(handoffId);
+  const [wasGone] = useState(!isNew && !isStored && draft.serverDraftId === null);
   const [isChoosing, setIsChoosing] = useState(false);
 
   if (isSubmitted) return <HandoffClosing clientId={draft.id} />;
+  if (wasGone)
+    return (
+      <GoneScreen title="Handoff" message="This stop has been recorded, cancelled or passed on." />
+    );
   if (!directory.data) return <NotLoadedScreen title="Handoff" query={directory} />;
 
   const party = findParty(directory.data, draft.counterpart);

@@ -6,6 +6,7 @@ import { useFleet } from "../../hooks/useFleet";
 import { useMarkPacked } from "../../hooks/useMarkPacked";
 import { useParcelDraft } from "../../hooks/useParcelDraft";
 import { useParcels } from "../../hooks/useParcels";
+import { useIsNewRecord } from "../../hooks/useRouteId";
 import { useUser } from "../../hooks/useWorkspace";
 import type { ParcelDraft } from "../../storage/draft";
 import { loanName } from "../../views/loans/loan-words";
@@ -17,7 +18,7 @@ import { joinDetails } from "../../views/wording";
 import { PlanNote } from "../plans/PlanNote";
 import { ScanStep } from "../scanning/ScanStep";
 import { FetchFirst } from "../ui/FetchFirst";
-import { NotLoadedScreen } from "../ui/Loaded";
+import { GoneScreen, NotLoadedScreen } from "../ui/Loaded";
 import { DestinationStep } from "./DestinationStep";
 import { StrandedParcelScans } from "./StrandedParcelScans";
 
@@ -39,12 +40,16 @@ type FlowProps = { parcelId: string; parcels: ParcelView[]; sites: Site[] };
 
 function PackFlow({ parcelId, parcels, sites }: FlowProps): ReactNode {
   const known = parcels.find(parcel => parcel.id === parcelId);
-  const { draft, isSubmitted } = useParcelDraft(parcelId, known, sites);
+  const isNew = useIsNewRecord();
+  const { draft, isStored, isSubmitted } = useParcelDraft(parcelId, known, sites);
+  const [wasGone] = useState(!isNew && !isStored && !known);
   const [isChoosing, setIsChoosing] = useState(false);
   const destination = sites.find(site => site.id === draft.destinationSiteId);
   const stranded = whyStranded(draft, known);
 
   if (isSubmitted) return <Redirect href={`/parcel/${parcelId}`} />;
+  if (wasGone)
+    return <GoneScreen title="Pack parcel" message="This parcel was deleted or called off." />;
   if (stranded) return <StrandedParcelScans draft={draft} parcel={known} reason={stranded} />;
 
   if (!destination || isChoosing) {

@@ -218,3 +218,14 @@ it("does a pickup, two deliveries and a collection without signal, and syncs the
   expect((await company.manager.get(`/loans/${loan.id}`)).outSerials).toEqual([A, B, C]);
   expect((await company.headsets()).at(-1)).toMatchObject({ serial: D, status: "with_carrier" });
 }, 180_000);
+
+it("says that a stop is gone when it was cancelled just before it was opened", async () => {
+  const loan = await lend(2);
+  await openAs(company, company.carrier);
+  await see("Pick up 2 headsets");
+
+  await company.manager.post(`/loans/${loan.id}/cancel`, {});
+  await tap("Scan and take");
+
+  await see("This stop has been recorded, cancelled or passed on.");
+});

@@ -73,16 +73,13 @@ export function NotLoadedScreen(props: { title: string; query: QueryResult<unkno
   );
 }
 
-export function GoneScreen({ title }: { title: string }): ReactNode {
+type GoneProps = { title: string; message?: string };
+
+export function GoneScreen({ title, message = "It may have been deleted." }: GoneProps): ReactNode {
   return (
     <Screen>
       <Header title={title} />
-      <EmptyState
-        icon="slash"
-        tone="neutral"
-        title="No longer here"
-        message="It may have been deleted."
-      />
+      <EmptyState icon="slash" tone="neutral" title="No longer here" message={message} />
     </Screen>
   );
 }

@@ -1,5 +1,14 @@
+import { held } from "../../../testing/fleet";
 import { A, B } from "../../../testing/inputs";
-import { carriersView, dueOn, handoffFor, stopTask, todayAt } from "../../../testing/stops";
+import {
+  carriersView,
+  dueOn,
+  handoffFor,
+  LOAN,
+  ME,
+  stopTask,
+  todayAt,
+} from "../../../testing/stops";
 import { queued } from "../../../testing/work";
 import { stopNotMadeWork } from "../../outbox/kinds/stop-not-made";
 
@@ -66,4 +75,13 @@ it("doesn't count a refused handoff as done, or offer its stop as next", () => {
   const { day } = carriersView([other], [queued(handoffFor(other, [A, B]), refusal)]);
 
   expect(day).toEqual({ done: 0, total: 1, next: undefined });
+});
+
+it("brings up a loan's collection while its delivery is still unsent", () => {
+  const lending = stopTask("lend", "delivery", { expectedCount: 2, loan: LOAN, opens: "collect" });
+  const delivered = queued(handoffFor(lending, [A, B], { loanId: LOAN.id }));
+
+  const { day } = carriersView([lending], [delivered], { groups: [held(ME, [A, B])] });
+
+  expect(day.next.stop).toMatchObject({ refId: "collect", expectedSerials: [A, B] });
 });
