@@ -123,5 +123,5 @@ test("a carrier reads the notice, collects with the keeper's code and delivers",
 
   await tap("Scan to find");
   await scan("HX6C000101");
-  await see("Marco Silva to Foundry Museum");
+  await see("Handed to Foundry Museum");
 });

@@ -11,7 +11,7 @@ const ANOTHER_REASON = { label: "Another reason", icon: "edit-3" } as const;
 async function askWhy(stop: Stop): Promise<string | undefined> {
   const question = {
     title: "Why couldn't you do it?",
-    message: `${stopTitle(stop)} stays on your list, and the managers are told why.`,
+    message: "The stop stays on your list, and the managers are told why.",
   };
 
   const answer = await showQuestion({

@@ -1,9 +1,8 @@
 import { countOf, dayMeantBy } from "@baton/domain";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
-import { isSameYear } from "date-fns/isSameYear";
 import type { StatusLabel } from "../theme/labels";
-import { startOf } from "./days";
+import { needsYear, startOf } from "./days";
 
 export type Time = string | number | Date;
 
@@ -15,7 +14,7 @@ export function formatDay(time: Time, today: Date): string {
 
   if (days === 0) return "today";
   if (days === -1) return "yesterday";
-  return format(time, isSameYear(time, today) ? "d MMM" : "d MMM yyyy");
+  return format(time, needsYear(time, today) ? "d MMM yyyy" : "d MMM");
 }
 
 /** "today 09:41" or "14 Dec 09:41". */

@@ -1,7 +1,7 @@
 import { countOf, type Day } from "@baton/domain";
 import { addDays } from "date-fns/addDays";
+import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
 import { format } from "date-fns/format";
-import { isSameYear } from "date-fns/isSameYear";
 import { parseISO } from "date-fns/parseISO";
 
 /** The day that a time falls on, in the phone's time zone. */
@@ -18,9 +18,16 @@ export function daysAfter(day: Day, days: number): Day {
   return dayOf(addDays(startOf(day), days));
 }
 
-/** "Mon 22 Mar", with the year if it is another. */
+const MONTHS_WITHOUT_YEAR = 5;
+
+/** A date without a year is the nearest such day: in January, "14 Dec" is last month. */
+export function needsYear(time: string | number | Date, today: Date): boolean {
+  return Math.abs(differenceInCalendarMonths(time, today)) > MONTHS_WITHOUT_YEAR;
+}
+
+/** "Mon 22 Mar" or "Mon 22 Mar 2025". */
 export function formatWithWeekday(day: Day, today: Date): string {
-  return format(startOf(day), isSameYear(startOf(day), today) ? "EEE d MMM" : "EEE d MMM yyyy");
+  return format(startOf(day), needsYear(startOf(day), today) ? "EEE d MMM yyyy" : "EEE d MMM");
 }
 
 export type SuggestedDay = { label: string; day: Day };

@@ -18,10 +18,14 @@ type Props = { task: OpenTask; onReplace: (assignee: OpenTask["assignees"][numbe
 export function OpenTaskFacts({ task, onReplace }: Props): ReactNode {
   const stuck = stuckWords(task, useLocalDay());
   const { loan } = task;
+  const obstacles = new Set(task.assignees.flatMap(assignee => assignee.obstacle ?? []));
 
   return (
     <>
       {task.concern === "not_made" && stuck && <Callout tone={stuck.tone} message={stuck.label} />}
+      {[...obstacles].map(obstacle => (
+        <Callout key={obstacle} tone="warning" message={obstacle} />
+      ))}
       {loan && (
         <Card>
           <Detail
@@ -39,7 +43,7 @@ export function OpenTaskFacts({ task, onReplace }: Props): ReactNode {
             key={assignee.taskId}
             lead={<Tile icon="user" tone={assignee.obstacle ? "warning" : "info"} />}
             title={assignee.name}
-            remark={assignee.obstacle ? { label: assignee.obstacle, tone: "warning" } : undefined}
+            remark={assignee.obstacle ? { label: "Can't do it", tone: "warning" } : undefined}
             end={
               <Button
                 small

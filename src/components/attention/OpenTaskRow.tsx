@@ -3,7 +3,6 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { assigneeNames, stuckWords, taskTiles } from "../../views/attention/task-words";
-import { dueWords } from "../../views/dates";
 import { loanName } from "../../views/loans/loan-words";
 import { joinDetails } from "../../views/wording";
 import { Row } from "../ui/Row";
@@ -18,8 +17,7 @@ export function OpenTaskRow({ task }: { task: OpenTask }): ReactNode {
       title={task.title}
       subtitle={joinDetails(assigneeNames(task), task.loan && loanName(task.loan))}
       remark={stuckWords(task, today)}
-      pill={task.dueAt ? dueWords(task.dueAt, today) : undefined}
-      chevron={!task.dueAt}
+      chevron
       onPress={() => router.navigate(`/open-tasks/${task.id}`)}
     />
   );

@@ -73,7 +73,11 @@ export function OpenTaskScreen({ taskId }: { taskId: string }): ReactNode {
 
   return (
     <Screen>
-      <Header title={task.title} pill={task.dueAt ? dueWords(task.dueAt, today) : undefined} />
+      <Header
+        title={task.title}
+        subtitle="Task"
+        pill={task.dueAt ? dueWords(task.dueAt, today) : undefined}
+      />
       <StaleDataWarning query={query} />
 
       <Body>

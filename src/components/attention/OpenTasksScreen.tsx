@@ -2,8 +2,9 @@ import { concernSchema, type Concern } from "@baton/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { openTasksQuery } from "../../api/attention";
+import { useLocalDay } from "../../hooks/useLocalDay";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { concernWords } from "../../views/attention/task-words";
+import { byDueDay, concernWords } from "../../views/attention/task-words";
 import { CardList } from "../ui/CardList";
 import { Chip, ChipLine } from "../ui/Chip";
 import { EmptyState } from "../ui/EmptyState";
@@ -14,6 +15,7 @@ import { OpenTaskRow } from "./OpenTaskRow";
 
 export function OpenTasksScreen(props: { concern?: Concern }): ReactNode {
   const query = useQuery(openTasksQuery(useWorkspace().api));
+  const today = useLocalDay();
   const [concern, setConcern] = useState(props.concern);
 
   const whenListed = concern
@@ -40,7 +42,10 @@ export function OpenTasksScreen(props: { concern?: Concern }): ReactNode {
         {({ tasks }) => (
           <CardList
             key={concern}
-            sections={[{ items: tasks.filter(task => !concern || task.concern === concern) }]}
+            sections={byDueDay(
+              tasks.filter(task => !concern || task.concern === concern),
+              today,
+            )}
             keyOf={task => task.id}
             renderRow={task => <OpenTaskRow task={task} />}
             empty={<EmptyState icon="check" tone="good" title="None now" message={whenListed} />}

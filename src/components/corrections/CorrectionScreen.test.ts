@@ -65,7 +65,7 @@ it("strikes a delivery to the wrong borrower, and puts it right", async () => {
   });
   await findAs(company.manager, A);
 
-  await tap("East Depot to Canal Clinic");
+  await tap("Handed to Canal Clinic");
   await tap("Strike");
   await type("Reason", "Wrong borrower chosen");
   await tap("Strike handoff");
@@ -80,7 +80,7 @@ it("strikes a delivery to the wrong borrower, and puts it right", async () => {
   await tap("Back");
 
   await see("Moved to Dune School");
-  expect(await see("East Depot to Canal Clinic")).toHaveStyle({
+  expect(await see("Handed to Canal Clinic")).toHaveStyle({
     textDecorationLine: "line-through",
   });
   await tap("Holder");
@@ -95,7 +95,7 @@ it("offers each correction only for the headsets that it can apply to", async ()
   await Promise.all([A, B, C].map(markMissing));
   await findAs(company.manager, C);
 
-  await tap("CN-0 to East Depot");
+  await tap("Received at East Depot");
   await see("Recorded by");
   await tap("Correct");
 

@@ -44,7 +44,7 @@ export function CodeAcceptance(props: Props): ReactNode {
       {emailCode.sentTo ? (
         <>
           <Callout tone="info" message={`We sent a code to ${emailCode.sentTo}.`} />
-          <CodeForm emailCode={emailCode} submitLabel="Accept">
+          <CodeForm emailCode={emailCode} submitLabel="Accept" submitLook="plain">
             {party.acceptors.length > 1 && (
               <Button look="link" label="Ask someone else" onPress={emailCode.startOver} />
             )}

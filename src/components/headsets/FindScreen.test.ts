@@ -19,7 +19,7 @@ it("stays ready for another scan when no headset has the serial", async () => {
 
   await enterSerial(A);
 
-  await see("CN-0 to East Depot");
+  await see("Received at East Depot");
 });
 
 it("offers the headset that a typo was meant for", async () => {
@@ -27,7 +27,7 @@ it("offers the headset that a typo was meant for", async () => {
 
   await tap("Open it");
 
-  await see("CN-0 to East Depot");
+  await see("Received at East Depot");
 });
 
 it("finds a headset that is newer than the phone's copy", async () => {
@@ -35,7 +35,7 @@ it("finds a headset that is newer than the phone's copy", async () => {
 
   await enterSerial(B);
 
-  await see("CN-1 to East Depot");
+  await see("From CN-1");
 });
 
 it("doesn't say that there is no such headset when it can't ask", async () => {

@@ -25,7 +25,7 @@ it("shows one timeline of moves, reports and decisions, with flags in words", as
 
   await lookUp();
 
-  await see("East Depot to Canal Clinic");
+  await see("Handed to Canal Clinic");
   await see("No location");
   await see("Damage reported");
   await see(/^Mira Smit/);
@@ -48,7 +48,7 @@ it("finds a headset by scanning it", async () => {
   await tap("Scan to find");
   await scan(phone, A);
 
-  await see("CN-0 to East Depot");
+  await see("Received at East Depot");
 });
 
 it("reports damage from the headset's page", async () => {
@@ -74,13 +74,13 @@ it("gives as the last place the site where the fix was, with the point", async (
 it("leads from a history line to its record, and from there to a party's records", async () => {
   launch(await phoneOf(company, company.carrier), `/headset/${X}`);
 
-  await tap("East Depot to Canal Clinic");
+  await tap("Handed to Canal Clinic");
   await see("Dana Reyes");
   await seeNo("Strike");
   await tap("From");
   await tap("Records");
 
-  await see("CN-0 to East Depot");
+  await see("Received at East Depot");
 });
 
 it("leads from a count's missing mark to that count", async () => {

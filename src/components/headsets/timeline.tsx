@@ -1,6 +1,7 @@
 import type { CustodyEvent, HeadsetDetail, Report } from "@baton/domain";
 import type { ReactNode } from "react";
 import { historyNotes } from "../../views/records/record-words";
+import { historyRowWords } from "../../views/records/row-words";
 import { conditionWords } from "../../views/wording";
 import { DecisionRow } from "../damage/DecisionRow";
 import { ReportRow } from "../damage/ReportRow";
@@ -9,12 +10,20 @@ import { RecordRow } from "../records/RecordRow";
 type Moment = { key: string; at: string; row: ReactNode };
 
 function eventMoment(event: CustodyEvent): Moment {
-  const pill = event.condition && !event.struck ? conditionWords[event.condition] : undefined;
+  const { condition, struck } = event;
+  const pill = condition && condition !== "good" && !struck ? conditionWords[condition] : undefined;
 
   return {
     key: event.id,
     at: event.confirmedAt,
-    row: <RecordRow record={event} notes={historyNotes(event)} pill={pill} />,
+    row: (
+      <RecordRow
+        record={event}
+        words={historyRowWords(event)}
+        notes={historyNotes(event)}
+        pill={pill}
+      />
+    ),
   };
 }
 

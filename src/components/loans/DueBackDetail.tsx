@@ -6,7 +6,6 @@ import { useUser } from "../../hooks/useWorkspace";
 import { dayOf, formatWithWeekday } from "../../views/days";
 import { loanLink } from "../../views/loans/loan-links";
 import { loanName } from "../../views/loans/loan-words";
-import { joinDetails } from "../../views/wording";
 import { Detail } from "../ui/Detail";
 
 export function DueBackDetail({ loan }: { loan: RunningLoan }): ReactNode {
@@ -16,7 +15,7 @@ export function DueBackDetail({ loan }: { loan: RunningLoan }): ReactNode {
   return (
     <Detail
       label={loan.dueBackOn < dayOf(today) ? "Was due back" : "Due back"}
-      value={joinDetails(formatWithWeekday(loan.dueBackOn, today), loanName(loan))}
+      value={`${formatWithWeekday(loan.dueBackOn, today)}\n${loanName(loan)}`}
       onPress={isManager ? () => router.navigate(loanLink(loan.id)) : undefined}
     />
   );

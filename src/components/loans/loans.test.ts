@@ -107,5 +107,5 @@ it("sets a due date on a borrower's page, which a headset's page then shows with
   await tap("Headsets");
   await type("Serial, holder or model", A);
   await tap(new RegExp(`^${A}`));
-  await see(/ · Loan 1$/);
+  await see(/ Loan 1$/);
 });

@@ -7,8 +7,8 @@ import { countLink } from "../../views/counts/count-links";
 import { formatDayAndTime } from "../../views/dates";
 import { holderLink } from "../../views/fleet/fleet-links";
 import { loanLink } from "../../views/loans/loan-links";
+import { loanName } from "../../views/loans/loan-words";
 import { placeWords, plannedWords } from "../../views/records/record-words";
-import { joinDetails } from "../../views/wording";
 import { SignatureDrawing } from "../signature/SignatureDrawing";
 import { Card } from "../ui/Card";
 import { Detail } from "../ui/Detail";
@@ -55,11 +55,12 @@ export function RecordFacts({ record }: { record: RecordDetail }): ReactNode {
       {planned ? <Detail label="Plan" value={planned} /> : null}
       {loan && (
         <Detail
-          label="Loan"
-          value={joinDetails(
-            String(loan.number),
-            loan.outCount > 0 && `${formatCount(loan.outCount)} still out`,
-          )}
+          label="Part of"
+          value={
+            loan.outCount > 0
+              ? `${loanName(loan)}\n${formatCount(loan.outCount)} still out`
+              : loanName(loan)
+          }
           onPress={user.role === "manager" ? () => router.push(loanLink(loan.id)) : undefined}
         />
       )}

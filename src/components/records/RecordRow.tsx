@@ -6,7 +6,7 @@ import type { StatusLabel } from "../../theme/labels";
 import { countLink } from "../../views/counts/count-links";
 import { formatDayAndTime } from "../../views/dates";
 import { recordLink } from "../../views/records/record-link";
-import { recordTitle } from "../../views/records/record-words";
+import { recordRowWords, type RowWords } from "../../views/records/row-words";
 import { joinDetails, moveWords } from "../../views/wording";
 import { DetailsLine } from "../ui/DetailsLine";
 import { Row } from "../ui/Row";
@@ -14,6 +14,7 @@ import { Tile } from "../ui/Tile";
 
 type Props = {
   record: CustodyEvent | RecordSummary;
+  words?: RowWords;
   /** Further lines, for what is out of the ordinary. */
   notes?: StatusLabel[];
   pill?: StatusLabel;
@@ -21,9 +22,10 @@ type Props = {
 };
 
 /** One confirmed record in two lines. It opens that record's page. */
-export function RecordRow({ record, notes = [], pill, buttons }: Props): ReactNode {
+export function RecordRow({ record, words, notes = [], pill, buttons }: Props): ReactNode {
   const today = useLocalDay();
-  const words = moveWords[record.kind];
+  const { title, detail } = words ?? recordRowWords(record);
+  const tile = moveWords[record.kind];
   const isStruck = record.struck;
 
   // A count's own page says more than any of its records, except about their flags.
@@ -32,11 +34,11 @@ export function RecordRow({ record, notes = [], pill, buttons }: Props): ReactNo
 
   return (
     <Row
-      lead={<Tile icon={words.icon} tone={isStruck ? "neutral" : words.tone} />}
-      title={recordTitle(record)}
+      lead={<Tile icon={tile.icon} tone={isStruck ? "neutral" : tile.tone} />}
+      title={title}
       isStruck={isStruck}
       subtitle={joinDetails(
-        isStruck ? "Struck handoff" : words.label,
+        detail,
         formatDayAndTime(record.confirmedAt, today),
         "headsetCount" in record && countOf(record.headsetCount, "headset"),
       )}

@@ -4,6 +4,7 @@ import type { Action } from "../../hooks/useAction";
 import type { IconName } from "../../theme/labels";
 import { dark, fixed, radius, space, TOUCH_TARGET } from "../../theme/theme";
 import type { ScanOutcome } from "../../views/scanning/outcome";
+import { splitDetails } from "../../views/wording";
 import { Icon } from "../ui/Icon";
 import { Tap } from "../ui/Tap";
 import { Text } from "../ui/Text";
@@ -45,7 +46,7 @@ export function OutcomeLine({ outcome, hint, onUndo }: Props): ReactNode {
             {outcome.serial}{" "}
           </Text>
         )}
-        {outcome.message}
+        {splitDetails(outcome.message).join(". ")}
       </Text>
 
       {onUndo && outcome.added.length > 0 && (

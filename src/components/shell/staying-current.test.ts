@@ -83,7 +83,7 @@ it("shows the new holder offline, on a page that was last loaded before the move
   await tap("Headsets");
   await type("Serial, holder or model", X);
   await tap(X);
-  await see("CN-0 to East Depot");
+  await see("Received at East Depot");
   await tap("Back");
   await carrierCollects(company.east);
   await returnToApp();

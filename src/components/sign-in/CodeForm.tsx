@@ -6,9 +6,14 @@ import { showSuccess } from "../../store/toast";
 import { Button, Buttons } from "../ui/Button";
 import { Field } from "../ui/Field";
 
-type Props = { emailCode: EmailCode; submitLabel: string; children?: ReactNode };
+type Props = {
+  emailCode: EmailCode;
+  submitLabel: string;
+  submitLook: "main" | "plain";
+  children?: ReactNode;
+};
 
-export function CodeForm({ emailCode, submitLabel, children }: Props): ReactNode {
+export function CodeForm({ emailCode, submitLabel, submitLook, children }: Props): ReactNode {
   const { code, setCode } = emailCode;
 
   function type(text: string): void {
@@ -37,7 +42,7 @@ export function CodeForm({ emailCode, submitLabel, children }: Props): ReactNode
 
       <Buttons>
         <Button
-          look="main"
+          look={submitLook}
           label={emailCode.isServerAway && code !== "" ? "Try again" : submitLabel}
           busy={emailCode.isBusy}
           onPress={() => emailCode.verify(code)}

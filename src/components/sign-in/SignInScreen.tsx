@@ -35,7 +35,7 @@ export function SignInScreen(): ReactNode {
 
         <View style={[styles.form, { paddingBottom }]}>
           {sentTo ? (
-            <CodeForm emailCode={emailCode} submitLabel="Sign in">
+            <CodeForm emailCode={emailCode} submitLabel="Sign in" submitLook="main">
               <Button look="link" label="Use another e-mail" onPress={emailCode.startOver} />
             </CodeForm>
           ) : (

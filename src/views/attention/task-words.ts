@@ -1,6 +1,7 @@
 import { countOf, type Concern, type OpenTask } from "@baton/domain";
 import { workKinds } from "../../outbox/kinds/table";
 import type { IconLabel, StatusLabel } from "../../theme/labels";
+import { dueWords } from "../dates";
 import { loanName } from "../loans/loan-words";
 import { notMadeRemark } from "../stops/stop-words";
 
@@ -36,6 +37,18 @@ export const taskTiles: Record<OpenTask["type"], Pick<IconLabel, "icon" | "tone"
   pack_parcel: workKinds.pack_parcel.words,
   review_damage: workKinds.damage_report.words,
 };
+
+type DaySection = { title: string; items: OpenTask[] };
+
+/** Tasks that are in due order, under a heading for each day. */
+export function byDueDay(tasks: OpenTask[], today: Date): DaySection[] {
+  const titles = tasks.map(({ dueAt }) => (dueAt ? dueWords(dueAt, today).label : "No due date"));
+
+  return [...new Set(titles)].map(title => ({
+    title,
+    items: tasks.filter((_, index) => titles[index] === title),
+  }));
+}
 
 export function assigneeNames({ assignees }: OpenTask): string {
   const names = assignees.map(assignee => assignee.name);
