@@ -7,7 +7,6 @@ import { openCorrection } from "../../hooks/open-correction";
 import { useFleet, useFleetCheckedAt } from "../../hooks/useFleet";
 import { useUser, useWorkspace } from "../../hooks/useWorkspace";
 import { categoryWords } from "../../views/fleet/fleet-words";
-import { categoryWords } from "../../views/fleet/fleet-words";
 import { headsetNow } from "../../views/headsets/headset-now";
 import { newReportLink } from "../../views/links";
 import { statusWords } from "../../views/wording";

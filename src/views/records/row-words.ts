@@ -1,4 +1,4 @@
-import type { MoveKind, MoveSummary } from "@baton/domain";
+import type { CustodyEvent, MoveKind, RecordSummary } from "@baton/domain";
 import { moveWords } from "../wording";
 import { recordTitle } from "./record-words";
 
@@ -12,18 +12,18 @@ const otherKindNames: Partial<Record<MoveKind, string>> = {
   lost: "Written off",
 };
 
-function kindName({ kind, countId, struck }: MoveSummary): string {
+function kindName({ kind, countId, struck }: CustodyEvent | RecordSummary): string {
   if (struck) return "Struck handoff";
   if (kind === "missing") return countId ? "Stock count" : "Not found";
   return otherKindNames[kind] ?? moveWords[kind].label;
 }
 
-export function recordRowWords(record: MoveSummary): RowWords {
+export function recordRowWords(record: CustodyEvent | RecordSummary): RowWords {
   return { title: recordTitle(record), detail: kindName(record) };
 }
 
 /** In a headset's history a title names only the new holder, so that it fits on one line. */
-export function historyRowWords(event: MoveSummary): RowWords {
+export function historyRowWords(event: CustodyEvent): RowWords {
   const { kind, fromName, toName } = event;
 
   switch (kind) {
