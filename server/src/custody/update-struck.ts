@@ -16,6 +16,10 @@ export async function updateStruck(tx: Transaction, outcomes: Outcome[]): Promis
       const serial = alike.map(event => event.row.serial);
       await tx.custodyEvents.update({ moveNumber, serial }, { struck });
     }
+
+    // The other party's record of a struck handoff leaves the managers' list with it.
+    const standing = await tx.custodyEvents.first({ moveNumber, struck: false });
+    if (!standing) await tx.moves.update({ number: moveNumber }, { awaitsManager: false });
   }
 
   return [...changedIn.keys()];
