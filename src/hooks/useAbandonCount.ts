@@ -1,5 +1,6 @@
 import { abandonCount } from "../api/counts";
 import { askToConfirm } from "../store/question";
+import { showSuccess } from "../store/toast";
 import { useWorkspace } from "./useWorkspace";
 
 const QUESTION = {
@@ -14,6 +15,9 @@ export function useAbandonCount(countId: string): () => Promise<void> {
   const { api, refreshAfter } = useWorkspace();
 
   return async () => {
-    if (await askToConfirm(QUESTION)) await refreshAfter(abandonCount(api, countId));
+    if (!(await askToConfirm(QUESTION))) return;
+
+    await refreshAfter(abandonCount(api, countId));
+    showSuccess("Count abandoned.");
   };
 }

@@ -1,12 +1,12 @@
 import type { HandoffRequest, Item, Rest } from "@baton/domain";
 import { useState } from "react";
-import { effectOf } from "../outbox/kinds/table";
 import type { HandoffDraft } from "../storage/draft";
+import { showFailure } from "../store/toast";
 import { restChoices } from "../views/handoff/the-rest";
 import { comparePlan, type PlanComparison } from "../views/plans/compare-plan";
 import type { Stop } from "../views/stops/stops";
-import { useCorrectedWork } from "./useCorrectedWork";
 import { useFleet } from "./useFleet";
+import { useWorkspace } from "./useWorkspace";
 
 type PlanCheck = {
   comparison: PlanComparison | undefined;
@@ -22,8 +22,14 @@ export function usePlanCheck(
   items: Item[],
 ): PlanCheck {
   const fleet = useFleet(draft.id);
-  const corrected = useCorrectedWork(draft);
-  const [chosen, chooseRest] = useState(corrected && effectOf(corrected).handoff?.rest);
+  const { drafts } = useWorkspace();
+  const [chosen, setChosen] = useState(draft.rest);
+
+  function chooseRest(rest: Rest): void {
+    setChosen(rest);
+    drafts.save(draft, { rest }).catch(showFailure);
+  }
+
   if (!stop) return { comparison: undefined, answer: {}, chooseRest };
 
   const serials = items.map(item => item.serial);

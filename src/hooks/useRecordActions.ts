@@ -4,7 +4,7 @@ import { strikeHandoff } from "../api/corrections";
 import { showQuestion } from "../store/question";
 import { showSuccess } from "../store/toast";
 import { proofHtml } from "../views/records/proof-html";
-import { recordTitle } from "../views/records/record-words";
+import { consequenceOfStrike, recordTitle } from "../views/records/record-words";
 import { useSharePdf } from "./useSharePdf";
 import { useWorkspace } from "./useWorkspace";
 
@@ -22,8 +22,7 @@ export function useRecordActions(record: RecordDetail): RecordActions {
   async function strike(): Promise<void> {
     await showQuestion({
       title: `Strike this handoff of ${countOf(record.headsetCount, "headset")}?`,
-      message:
-        "It stays in the history, struck through. Each headset goes back to its earlier holder, unless it has moved since. This can't be undone.",
+      message: consequenceOfStrike(record),
       field: { label: "Reason", schema: reasonSchema },
       choices: [{ label: "Strike handoff", isDestructive: true }],
       send: (_choice, reason) => sendStrike(reason),

@@ -5,6 +5,7 @@ import type {
   Doubt,
   Item,
   MadeDuring,
+  Rest,
   Serial,
   Signature,
 } from "@baton/domain";
@@ -37,6 +38,8 @@ export type HandoffDraft = Common &
     counterpart: Counterpart | null;
     /** The loan that a delivery's headsets join. */
     loanId?: string;
+    /** What the user has said of the headsets that its plan still asks for. */
+    rest?: Rest;
     /** The last code that was e-mailed, and what it asks the counterpart to accept. */
     sentCode?: AcceptanceTerms & { email: string };
     /** A counterpart's code, once verified. It covers these serials or fewer, in these conditions. */

@@ -50,6 +50,7 @@ export function CounterpartStep({ draft, directory, onChosen }: Props): ReactNod
       title: stop ? stopTitle({ ...stop, counterpartName: name }) : handoffTitle(direction, name),
       serverDraftId: stop?.refId ?? null,
       loanId: stop?.kind === "delivery" ? stop.loan?.id : loanId,
+      rest: undefined,
       ...(!hasSameSides && { acceptance: null, sentCode: undefined, typedName: undefined }),
     });
     onChosen();

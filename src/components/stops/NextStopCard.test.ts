@@ -229,3 +229,17 @@ it("says that a stop is gone when it was cancelled just before it was opened", a
 
   await see("This stop has been recorded, cancelled or passed on.");
 });
+
+it("keeps what was said of the rest through a look back at the scans", async () => {
+  await lendAndPickUp([A, B]);
+  const phone = await openAs(company, company.carrier);
+  await tap("Scan and hand over");
+  await scan(phone, A);
+  await tap("Review and confirm");
+  await tap("That is all");
+
+  await tap("Back");
+  await tap("Review and confirm");
+
+  await see(/The task closes without the other 1/);
+});

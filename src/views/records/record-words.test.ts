@@ -1,5 +1,12 @@
 import { A, B, C, D, FIX, X } from "../../../testing/inputs";
-import { disputeNotes, historyNotes, placeWords, plannedWords, recordTitle } from "./record-words";
+import {
+  consequenceOfStrike,
+  disputeNotes,
+  historyNotes,
+  placeWords,
+  plannedWords,
+  recordTitle,
+} from "./record-words";
 
 const event = { kind: "handoff", flags: [], reason: null, strike: null, performedByName: "Mira" };
 const notesOn = changes => historyNotes({ ...event, ...changes }).map(note => note.label);
@@ -76,4 +83,9 @@ it("says what was planned, and what became of the rest", () => {
   const plan = { expectedCount: 25, model: "VR-5", rest: "that_is_all" };
 
   expect(plannedWords({ plan })).toBe("25 VR-5 · No more to follow");
+});
+
+it("mentions a task before a strike only if the handoff was planned", () => {
+  expect(consequenceOfStrike({ plan: { rest: null } })).toMatch("task, which may open again");
+  expect(consequenceOfStrike({ plan: null })).not.toMatch("task");
 });

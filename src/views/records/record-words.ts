@@ -10,7 +10,7 @@ import type {
 } from "@baton/domain";
 import type { StatusLabel } from "../../theme/labels";
 import { describeExpected } from "../plans/plan-words";
-import { formatFlags, formatPlace, joinDetails } from "../wording";
+import { formatFlags, formatPlace, joinDetails, joinSentences } from "../wording";
 
 /** Who a record is about. A parcel's name already says where it goes. */
 export function recordTitle({ kind, fromName, toName }: MoveSummary): string {
@@ -65,6 +65,16 @@ const passedOverWords: Partial<Record<MoveKind, string>> = {
 
 function quote(name: string | null, words: string): string {
   return name ? `${name}: ${words}` : words;
+}
+
+export function consequenceOfStrike({ plan }: Pick<RecordDetail, "plan">): string {
+  return joinSentences(
+    "It stays in the history, struck through.",
+    "Each headset goes back to its earlier holder, unless it has moved since.",
+    plan?.rest === "not_found" && "Its marks on those that couldn't be found are struck too.",
+    plan !== null && "It no longer counts towards its task, which may open again.",
+    "This can't be undone.",
+  );
 }
 
 export function strikeNote({ strike }: MoveSummary): StatusLabel {
