@@ -14,7 +14,7 @@ export function HolderHeader({ holder: { name, site } }: { holder: HolderProfile
       title={name}
       subtitle={site && addressAndContact(site)}
       titleLines={3}
-      subtitleLines={4}
+      subtitleLines={8}
     >
       {phoneNumber ? (
         <IconButton

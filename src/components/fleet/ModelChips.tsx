@@ -19,7 +19,7 @@ export function ModelChips({ model, onChoose }: Props): ReactNode {
         {models.map(({ title, count }) => (
           <Chip
             key={title}
-            label={`${title} · ${formatCount(count)}`}
+            label={`${title} (${formatCount(count)})`}
             selected={title === model}
             onPress={() => onChoose(title)}
           />

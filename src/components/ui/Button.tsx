@@ -52,7 +52,12 @@ export function Button(props: Props): ReactNode {
     >
       {isBusy && <ActivityIndicator color={color} />}
       {!isBusy && icon && <Icon name={icon} ink={ink} />}
-      <Text variant={look === "main" ? "button" : "rowTitle"} ink={ink} style={styles.label}>
+      <Text
+        variant={look === "main" ? "button" : "rowTitle"}
+        ink={ink}
+        numberOfLines={3}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Tap>

@@ -7,15 +7,15 @@ import { Text } from "./Text";
 
 type Props = { label: string; value: string; mono?: boolean; onPress?: () => void };
 
-/** A label and its value, as a row of a card. */
+/** A label and its value, as a row of a card. A value that doesn't fit goes under the label. */
 export function Detail({ label, value, mono, onPress }: Props): ReactNode {
   const words = (
-    <>
+    <View style={styles.words}>
       <Text ink="neutral">{label}</Text>
       <Text variant="rowTitle" mono={mono} selectable={!onPress} style={styles.value}>
         {value}
       </Text>
-    </>
+    </View>
   );
 
   return onPress ? (
@@ -34,10 +34,17 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: space.lg,
+    gap: space.sm,
     minHeight: 50,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  value: { flex: 1, textAlign: "right" },
+  words: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.lg,
+  },
+  value: { flexGrow: 1, maxWidth: "100%", textAlign: "right" },
 });

@@ -43,6 +43,8 @@ export function Row(props: Props): ReactNode {
   const { title, mono, subtitle, remark, lead, pill, chevron, onPress, end, buttons } = props;
   const { checked, count } = props;
   const { fontScale } = useWindowDimensions();
+  // A pill that would leave the words less room than this goes under them.
+  const flexBasis = title.length > LONG_TITLE ? "100%" : NARROWEST_WORDS * fontScale;
 
   const content = (
     <>
@@ -52,7 +54,7 @@ export function Row(props: Props): ReactNode {
       {lead}
 
       <View style={styles.wordsAndPill}>
-        <View style={[styles.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
+        <View style={[styles.words, { flexBasis }]}>
           <Text
             variant={props.titleVariant ?? "rowTitle"}
             mono={mono}
@@ -105,7 +107,7 @@ export function Row(props: Props): ReactNode {
 
 export const ROW_HEIGHT = 62;
 
-// A pill that would leave the words less room than this goes under them.
+const LONG_TITLE = 48;
 const NARROWEST_WORDS = 112;
 
 const styles = StyleSheet.create({
