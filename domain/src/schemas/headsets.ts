@@ -33,7 +33,7 @@ export const headsetsQuerySchema = z.object({
 export const headsetsReplySchema = z.object({ headsets: z.array(headsetSchema) });
 
 /** One confirmed record in headsets' histories: a move, a count or a correction. */
-export const moveSchema = placeSchema.extend({
+const moveSchema = placeSchema.extend({
   id: idSchema,
   kind: moveKindSchema,
   /** The earlier holder, or a receipt's shipment reference. Null for an import. */
