@@ -13,12 +13,16 @@ onBothStores(() => {
   it("marks a headset missing without changing its holder or status", async ({ manager }) => {
     await manager.correct("missing", [A]);
 
-    expect((await manager.read(`/headsets?serial=${A}`, headsetsReplySchema)).headsets).toMatchObject([
-      { status: "in_warehouse", holderName: "Harbour Depot", missingSince: now() },
-    ]);
+    expect(
+      (await manager.read(`/headsets?serial=${A}`, headsetsReplySchema)).headsets,
+    ).toMatchObject([{ status: "in_warehouse", holderName: "Harbour Depot", missingSince: now() }]);
   });
 
-  it("marks each of several headsets missing from its own holder", async ({ borrower, keeper, manager }) => {
+  it("marks each of several headsets missing from its own holder", async ({
+    borrower,
+    keeper,
+    manager,
+  }) => {
     await keeper.give(borrower, [B]);
 
     await manager.correct("missing", [A, B]);
@@ -31,14 +35,22 @@ onBothStores(() => {
     });
   });
 
-  it("ends the mark with a later handoff, and says so in the history", async ({ borrower, keeper, manager }) => {
+  it("ends the mark with a later handoff, and says so in the history", async ({
+    borrower,
+    keeper,
+    manager,
+  }) => {
     await manager.correct("missing", [A]);
 
     await keeper.give(borrower, [A]);
 
     expect(await keeper.headset(A)).toMatchObject({
       missingSince: null,
-      events: [{ kind: "handoff", endsMissingMark: true }, { kind: "missing" }, { kind: "receipt" }],
+      events: [
+        { kind: "handoff", endsMissingMark: true },
+        { kind: "missing" },
+        { kind: "receipt" },
+      ],
     });
   });
 
@@ -52,7 +64,11 @@ onBothStores(() => {
     expect(events[0]).toMatchObject({ kind: "parcel_packed", endsMissingMark: true });
   });
 
-  it("keeps the mark when an earlier scan at the same holder syncs late", async ({ borrower, keeper, manager }) => {
+  it("keeps the mark when an earlier scan at the same holder syncs late", async ({
+    borrower,
+    keeper,
+    manager,
+  }) => {
     await manager.correct("missing", [A]);
 
     await keeper.pack(borrower, [A], { packedAt: hoursAgo(1).confirmedAt });
@@ -60,15 +76,26 @@ onBothStores(() => {
     expect((await keeper.headset(A)).missingSince).toBe(now());
   });
 
-  it("drops the mark when a late record shows that someone else had it", async ({ borrower, keeper, manager }) => {
+  it("drops the mark when a late record shows that someone else had it", async ({
+    borrower,
+    keeper,
+    manager,
+  }) => {
     await manager.correct("missing", [A]);
 
     await keeper.give(borrower, [A], hoursAgo(1));
 
-    expect(await keeper.headset(A)).toMatchObject({ holderName: "Orbit Arcade", missingSince: null });
+    expect(await keeper.headset(A)).toMatchObject({
+      holderName: "Orbit Arcade",
+      missingSince: null,
+    });
   });
 
-  it("lets one that is missing from a parcel under way be packed again", async ({ borrower, keeper, manager }) => {
+  it("lets one that is missing from a parcel under way be packed again", async ({
+    borrower,
+    keeper,
+    manager,
+  }) => {
     await keeper.packAndSend(borrower, [A]);
     await manager.correct("missing", [A]);
 

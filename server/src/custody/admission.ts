@@ -39,7 +39,8 @@ export function admissionOf({ kind, confirmedAt }: RecordedMove, headset: Headse
 
   if (kind === "import") return wasNotAHeadset ? "brought_back" : "left_out";
   if (kind === "holder_set") return isRetiredUnseen(headset) ? "brought_back" : "included";
-  if (kind !== "receipt" || obstacleAt(confirmedAt, headset, "warehouse") === null) return "included";
+  if (kind !== "receipt" || obstacleAt(confirmedAt, headset, "warehouse") === null)
+    return "included";
 
   return wasNotAHeadset ? "brought_back" : "left_out";
 }

@@ -32,7 +32,11 @@ onPostgres(() => {
     await expectAsManyStatements(serials => keeper.give(borrower, serials));
   });
 
-  it("replays 300 histories for a late record in as many statements as 2", async ({ stock, borrower, keeper }) => {
+  it("replays 300 histories for a late record in as many statements as 2", async ({
+    stock,
+    borrower,
+    keeper,
+  }) => {
     await stock([...few, ...many]);
     letTimePass(DAY);
     await keeper.take(borrower, [...few, ...many]);

@@ -17,7 +17,9 @@ export async function findDisputes(db: Reader, moves: MoveRow[]): Promise<Map<st
   const serials = events.filter(event => ownFlagsOf(event).length > 0).map(event => event.serial);
 
   const histories = await replayHeadsets(db, distinct(serials));
-  const steps = [...histories.values()].flat().filter(step => ownFlagsOf(step.event.row).length > 0);
+  const steps = [...histories.values()]
+    .flat()
+    .filter(step => ownFlagsOf(step.event.row).length > 0);
   const holderIds = steps.map(step => step.before.holder.id);
   const names = await lookUpNames(db, holderIds);
 

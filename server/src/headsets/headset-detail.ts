@@ -21,7 +21,8 @@ function hasLineInHistory(step: Step): boolean {
   const { kind } = step.event;
 
   if (step.effect === "overtaken") return SHOWN_WHEN_OVERTAKEN.includes(kind);
-  if (SHOWN_WHEN_THEY_MATTER.includes(kind)) return step.effect === "moved" || endsMissingMark(step);
+  if (SHOWN_WHEN_THEY_MATTER.includes(kind))
+    return step.effect === "moved" || endsMissingMark(step);
   return true;
 }
 

@@ -39,4 +39,3 @@ export async function expectAtWarehouse(
   });
   await askKeepersToReceive(tx, shipment, null);
 }
-

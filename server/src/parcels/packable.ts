@@ -15,7 +15,12 @@ async function movedSince(
   const histories = await replayHeadsets(tx, recent);
 
   return new Set(
-    recent.filter(serial => histories.get(serial)?.slice(1).some(step => step.effect === "moved")),
+    recent.filter(serial =>
+      histories
+        .get(serial)
+        ?.slice(1)
+        .some(step => step.effect === "moved"),
+    ),
   );
 }
 
