@@ -2,6 +2,7 @@ import type { Confirmation, Item } from "@baton/domain";
 import type { CountDraft } from "../../storage/draft";
 import type { CountOutcome, Work } from "../work";
 import { pickConfirmation, type KindDefinition } from "./definition";
+import { summarizeCount } from "./summaries";
 
 type Count = { earlierPartId: string | undefined; outcome: CountOutcome | null };
 
@@ -27,6 +28,7 @@ export function countWork(
 export const count: KindDefinition<"count"> = {
   words: { label: "Stock count", icon: "check-square", tone: "accent" },
   isTitledBySerial: false,
+  summary: summarizeCount,
   path: () => "/counts",
   photoIds: () => [],
   confirmation: pickConfirmation,

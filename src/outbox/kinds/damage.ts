@@ -20,6 +20,7 @@ export function damageReportWork(draft: ReportDraft, createdAt: string): Work {
 export const damageReport: KindDefinition<"damage_report"> = {
   words: { label: "Damage report", icon: "camera", tone: "danger" },
   isTitledBySerial: true,
+  summary: null,
   path: () => "/damage-reports",
   photoIds: work => work.draft.photoIds,
   confirmation: ({ payload: { clientId, createdAt } }) =>
@@ -46,6 +47,7 @@ export function withdrawReportWork(reportId: string, serial: Serial): Work {
 export const withdrawReport: KindDefinition<"withdraw_report"> = {
   words: { label: "Report withdrawn", icon: "corner-up-left", tone: "neutral" },
   isTitledBySerial: true,
+  summary: null,
   path: work => `/damage-reports/${work.subjectId}/withdraw`,
   photoIds: () => [],
   confirmation: () => null,

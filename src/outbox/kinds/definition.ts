@@ -29,10 +29,15 @@ export type Effect = {
   noticeRead?: NoticeRead & { noticeId: string };
 };
 
+/** A detail that doesn't apply is false or undefined. */
+export type Summary = { title: string; details: (string | false | undefined)[] };
+
 /** All that depends on the kind of work. Nothing is optional, so a new kind has to answer it all. */
 export type KindDefinition<Kind extends WorkKind> = {
   words: IconLabel;
   isTitledBySerial: boolean;
+  /** What its closing screen says was recorded. Null for a kind that has no such screen. */
+  summary: ((work: Work<Kind>) => Summary) | null;
   path: (work: Work<Kind>) => string;
   /** These are uploaded first, and the request names them in `photoUrls`. */
   photoIds: (work: Work<Kind>) => string[];

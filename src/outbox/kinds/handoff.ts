@@ -10,6 +10,7 @@ import type {
 import type { HandoffDraft } from "../../storage/draft";
 import type { Work } from "../work";
 import { pickConfirmation, type KindDefinition } from "./definition";
+import { summarizeHandoff } from "./summaries";
 
 type ConfirmedHandoff = {
   user: User;
@@ -53,6 +54,7 @@ export function handoffWork(draft: HandoffDraft, confirmed: ConfirmedHandoff): W
 export const handoff: KindDefinition<"handoff"> = {
   words: { label: "Handoff", icon: "repeat", tone: "info" },
   isTitledBySerial: false,
+  summary: summarizeHandoff,
   path: () => "/handoffs",
   photoIds: () => [],
   confirmation: pickConfirmation,

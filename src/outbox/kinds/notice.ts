@@ -16,6 +16,7 @@ export function readNoticeWork(notice: Pick<Notice, "id" | "title" | "editedAt">
 export const readNotice: KindDefinition<"read_notice"> = {
   words: { label: "Notice read", icon: "bell", tone: "neutral" },
   isTitledBySerial: false,
+  summary: null,
   path: work => `/notices/${work.subjectId}/read`,
   photoIds: () => [],
   confirmation: () => null,

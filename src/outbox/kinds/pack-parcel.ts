@@ -44,6 +44,7 @@ export function packParcelWork(
 export const packParcel: KindDefinition<"pack_parcel"> = {
   words: { label: "Parcel packed", icon: "package", tone: "warning" },
   isTitledBySerial: false,
+  summary: null,
   path: () => "/parcels",
   photoIds: () => [],
   confirmation: ({ payload: { clientId, packedAt } }) =>

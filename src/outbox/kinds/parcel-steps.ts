@@ -24,6 +24,7 @@ function stepOn(parcel: ShownParcel): Pick<Work, "subjectId" | "title" | "serial
 
 const anyStep = {
   isTitledBySerial: false,
+  summary: null,
   photoIds: (): string[] => [],
   holdsBackSerials: true,
   discardsLaterSteps: true,

@@ -2,6 +2,7 @@ import { siteAsHolder, type Confirmation, type Item, type Serial } from "@baton/
 import type { ReceiptDraft } from "../../storage/draft";
 import type { Work } from "../work";
 import { pickConfirmation, type KindDefinition } from "./definition";
+import { summarizeReceipt } from "./summaries";
 
 type Shipment = {
   id: string;
@@ -36,6 +37,7 @@ export function receiptWork(
 export const receipt: KindDefinition<"receipt"> = {
   words: { label: "Receipt", icon: "download", tone: "accent" },
   isTitledBySerial: false,
+  summary: summarizeReceipt,
   path: work => `/shipments/${work.subjectId}/confirm`,
   photoIds: () => [],
   confirmation: pickConfirmation,

@@ -20,6 +20,7 @@ export function stopNotMadeWork(
 export const stopNotMade: KindDefinition<"stop_not_made"> = {
   words: { label: "Stop not made", icon: "x-circle", tone: "warning" },
   isTitledBySerial: false,
+  summary: null,
   path: work => `/stops/${work.subjectId}/not-made`,
   photoIds: () => [],
   confirmation: () => null,
