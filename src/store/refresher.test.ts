@@ -1,3 +1,5 @@
+import { QueryObserver } from "@tanstack/react-query";
+import { waitFor } from "@testing-library/react-native";
 import { startCompany } from "../../testing/company";
 import { problem } from "../../testing/faults";
 import { A } from "../../testing/inputs";
@@ -77,4 +79,19 @@ it("doesn't take an answer that was asked for before an item was sent to include
   await Promise.all([app.refresh(), answer()]);
 
   expect(app.outbox.items()[0].includedIn).not.toContain("tasks");
+});
+
+it("fetches a page again after a write, even if it was being fetched at the time", async () => {
+  let answerLate;
+  const queryFn = jest
+    .fn(async () => "after")
+    .mockReturnValueOnce(new Promise(resolve => (answerLate = resolve)));
+  const page = new QueryObserver(app.queryClient, { queryKey: ["page"], queryFn });
+  const leave = page.subscribe(() => {});
+
+  await app.refreshAfter(Promise.resolve());
+  answerLate("before");
+
+  await waitFor(() => expect(page.getCurrentResult().data).toBe("after"), { timeout: 20_000 });
+  leave();
 });

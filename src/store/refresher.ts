@@ -116,8 +116,14 @@ export function createRefresher(context: Context): Refresher {
     lastRefresh.setState({ startedAt });
   }
 
+  /** A refresh joins the fetches that are under way, whose answers may be from before a write. */
+  async function refreshAnew(): Promise<void> {
+    if (queryClient.isFetching() > 0) await refresh();
+    await refresh();
+  }
+
   function refreshAfter<Reply>(write: Promise<Reply>): Promise<Reply> {
-    return write.finally(() => void refresh());
+    return write.finally(() => void refreshAnew());
   }
 
   return { refresh, refreshWithin, refreshAfter, lastRefresh, markChecked };

@@ -53,3 +53,14 @@ it("says more and another model, and packs them as scanned", async () => {
 
   await expectParcels(company, [{ status: "packed", serials: [A, B] }]);
 });
+
+it("says that a task's parcel is gone when it was deleted just before it was opened", async () => {
+  const parcel = await assignAParcel(company);
+  await openAs(company, company.keeper);
+  await see("To West Depot");
+
+  await company.keeper.post(`/parcels/${parcel.id}/delete`, {});
+  await tap("To West Depot");
+
+  await see(/^This parcel was deleted or called off/);
+});
