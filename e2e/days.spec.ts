@@ -49,7 +49,7 @@ test("a keeper receives a carton without signal, reports damage and sends a parc
   await tap("Damaged");
   await tap("Camera");
   await tap("Take photo");
-  await tap("Crushed box");
+  await tap("Cracked lens");
   await picture("damage");
   await tap("Save");
   await scan("HX7A000977", "HX7A000141");

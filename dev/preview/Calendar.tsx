@@ -5,6 +5,7 @@ import { dayOf, startOf } from "../../src/views/days";
 export function Calendar({ value, earliest, onPick }: CalendarProps): ReactElement {
   return (
     <input
+      className="preview-calendar"
       type="date"
       aria-label="Calendar"
       defaultValue={dayOf(value)}

@@ -1,25 +1,14 @@
-import { useImperativeHandle, useState, type ReactElement } from "react";
+import { useImperativeHandle, type ReactElement } from "react";
 
 import type { PhotoCameraProps } from "../../src/device/device";
-import { drawHeadset, PHOTO_SIZE } from "./draw-headset";
-import { drawJpeg } from "./jpeg";
+import { headsetSvg } from "../server/demo/headset-drawing";
 import { useCameraFailure } from "./useCameraFailure";
 
+const SCENE = `data:image/svg+xml;base64,${btoa(headsetSvg("cracked_lens"))}`;
+
 export function PhotoCamera({ ref, onReady, onFailure }: PhotoCameraProps): ReactElement {
-  const [scene, setScene] = useState(newScene);
-
   useCameraFailure(onFailure);
+  useImperativeHandle(ref, () => ({ takePhoto: () => Promise.resolve(SCENE) }));
 
-  useImperativeHandle(ref, () => ({
-    takePhoto: () => {
-      setScene(newScene());
-      return Promise.resolve(scene);
-    },
-  }));
-
-  return <img className="preview-camera" src={scene} alt="" onLoad={onReady} />;
-}
-
-function newScene(): string {
-  return drawJpeg(PHOTO_SIZE, drawHeadset);
+  return <img className="preview-camera" src={SCENE} alt="" onLoad={onReady} />;
 }

@@ -1,18 +1,7 @@
-type Size = { width: number; height: number };
-
 // Smaller than on a phone, because a browser gives the whole preview about 5 MB of storage.
 const LONG_SIDE = 1000;
 
 /** Gives a data URI. */
-export function drawJpeg(size: Size, draw: (pen: CanvasRenderingContext2D) => void): string {
-  const canvas = Object.assign(document.createElement("canvas"), size);
-  const pen = canvas.getContext("2d");
-  if (!pen) throw new Error("This browser can't draw on a canvas.");
-
-  draw(pen);
-  return canvas.toDataURL("image/jpeg", 0.7);
-}
-
 export async function shrinkToJpeg(uri: string): Promise<string> {
   const image = new Image();
   image.src = uri;
@@ -20,5 +9,10 @@ export async function shrinkToJpeg(uri: string): Promise<string> {
 
   const scale = Math.min(1, LONG_SIDE / Math.max(image.width, image.height));
   const size = { width: image.width * scale, height: image.height * scale };
-  return drawJpeg(size, pen => pen.drawImage(image, 0, 0, size.width, size.height));
+  const canvas = Object.assign(document.createElement("canvas"), size);
+  const pen = canvas.getContext("2d");
+  if (!pen) throw new Error("This browser can't draw on a canvas.");
+
+  pen.drawImage(image, 0, 0, size.width, size.height);
+  return canvas.toDataURL("image/jpeg", 0.7);
 }

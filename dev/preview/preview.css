@@ -84,6 +84,14 @@ body {
   cursor: pointer;
 }
 
+.preview-calendar {
+  padding: 14px 16px;
+  border: 1px solid #7c8f95;
+  border-radius: 12px;
+  color-scheme: light dark;
+  font: 16px Manrope_500Medium;
+}
+
 /* The app marks the focused field itself. */
 input,
 textarea {

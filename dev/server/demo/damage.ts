@@ -3,7 +3,8 @@ import { ago, HOUR } from "../../../server/src/lib/time";
 import type { DemoUser } from "./demo-user";
 import { onDay } from "./calendar";
 import type { Company } from "./company";
-import { photosOf, type Damage } from "./photos";
+import type { Damage } from "./headset-drawing";
+import { photosOf } from "./photos";
 import { serialOf, STOCK } from "./serials";
 
 /** Gives the report's id. */

@@ -7,7 +7,7 @@ import { at } from "./demo-user";
 import { endOfDay, onDay } from "./calendar";
 import type { Company } from "./company";
 import { reportDamage } from "./damage";
-import type { Damage } from "./photos";
+import type { Damage } from "./headset-drawing";
 import { inGoodCondition, serialOf, serialRange, STOCK } from "./serials";
 
 const NOTICE_GIVEN = 14 * DAY;

@@ -80,7 +80,7 @@ it("leads from a history line to its record, and from there to a party's records
   await tap("From");
   await tap("Records");
 
-  await see("Received at East Depot");
+  await see("CN-0 to East Depot");
 });
 
 it("leads from a count's missing mark to that count", async () => {

@@ -41,6 +41,7 @@ export function DueDateStep({ loan, onSave, onBack }: Props): ReactNode {
           value={day}
           onChange={setDay}
           suggestions={suggestions}
+          opensAt={isPast ? dayOf(today) : loan.dueBackOn}
           earliest={loan.deliverOn ?? undefined}
         />
       </Body>

@@ -12,10 +12,13 @@ type Props = {
   onChange: (day: Day) => void;
   suggestions: SuggestedDay[];
   earliest?: Day;
+  /** Where the calendar opens while no day is chosen, if not at the earliest. */
+  opensAt?: Day;
 };
 
 /** A heading with the chosen day, a chip for each likely one, and the phone's calendar for the rest. */
-export function DayPicker({ label, value, onChange, suggestions, earliest }: Props): ReactNode {
+export function DayPicker(props: Props): ReactNode {
+  const { label, value, onChange, suggestions, earliest, opensAt } = props;
   const { Calendar } = useServices().device;
   const today = useLocalDay();
   const [showsCalendar, setShowsCalendar] = useState(false);
@@ -48,7 +51,7 @@ export function DayPicker({ label, value, onChange, suggestions, earliest }: Pro
 
       {showsCalendar && (
         <Calendar
-          value={startOf(value ?? earliest ?? dayOf(today))}
+          value={startOf(value ?? opensAt ?? earliest ?? dayOf(today))}
           earliest={earliest ? startOf(earliest) : undefined}
           onPick={date => onChange(dayOf(date))}
           onClose={() => setShowsCalendar(false)}
