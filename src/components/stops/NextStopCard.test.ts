@@ -240,6 +240,7 @@ it("keeps what was said of the rest through a look back at the scans", async () 
 
   await tap("Back");
   await tap("Review and confirm");
+  await type("Contact's name", "Ann Smit");
 
   await see(/The task closes without the other 1/);
 });
