@@ -81,6 +81,7 @@ const EMPTY_EVERY_TABLE = `
     execute (select string_agg(format('alter table %I disable trigger user', t), ';') from unnest(tables) t);
     execute (select 'with ' || string_agg(format('no_%1$s as (delete from %1$I)', t), ',') || ' select' from unnest(tables) t);
     execute (select string_agg(format('alter table %I enable trigger user', t), ';') from unnest(tables) t);
+    perform setval(sequencename::text, 1, false) from pg_sequences where schemaname = 'public';
   end $$`;
 
 /** Much quicker than a new database for each test. */
