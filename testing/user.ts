@@ -30,7 +30,7 @@ function found(elements, what) {
 /** What shows this text. A line of details counts as one text, though it is drawn in pieces. */
 export function showing(text: string | RegExp) {
   const texts = screen.queryAllByText(text);
-  if (texts.length > 0) return texts;
+  if (texts.length > 0 || !String(text).includes("·")) return texts;
 
   return screen.queryAllByTestId("details").filter(details => {
     const line = textOf(details).replaceAll("·", " · ");

@@ -47,7 +47,7 @@ it("turns 161 on the books and 158 on the shelf into 158 in stock and 3 missing"
   await openAs(company, company.manager);
   await tap("Headsets");
   await seeFigure("In stock: 158");
-  await see(/Counted.today.*\+3.missing/);
+  await see("Counted today · +3 missing");
   await tap(/East Depot/);
   await tap(/Last stock count/);
   await seeFigure("Not found: 3");
@@ -74,7 +74,7 @@ it("resumes a count after a restart, and finishes it without signal", async () =
   await see("Saved on this phone");
   await tap("Done");
   await tap("Headsets");
-  await see(/Counted.today.*\+1.missing/);
+  await see("Counted today · +1 missing");
   await seeFigure("In stock: 3");
 
   phone.setSignal(true);
