@@ -22,5 +22,7 @@ module.exports = {
   globalSetup: "<rootDir>/testing/start-server-host.ts",
   // A screen test spends half of its time waiting for the server, so this suits two cores.
   maxWorkers: 3,
+  // Each test file leaves its copy of the app in memory, and a swollen worker is slow, even to exit.
+  workerIdleMemoryLimit: "700MB",
   testTimeout: 120_000,
 };

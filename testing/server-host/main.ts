@@ -12,6 +12,9 @@ import {
   type ThrowawayDatabase,
 } from "../../server/testing/throwaway-database";
 
+// Compiling the app can hold a test up for minutes, in which it wouldn't notice a closed connection.
+const KEEP_ALIVE_MS = 600_000;
+
 const running = new Map<string, () => Promise<void>>();
 const emptied: ThrowawayDatabase[] = [];
 
@@ -36,6 +39,7 @@ async function startServer() {
     },
   });
 
+  app.server.keepAliveTimeout = KEEP_ALIVE_MS;
   const url = await app.listen({ host: "127.0.0.1", port: 0 });
 
   running.set(url, async () => {
@@ -51,7 +55,7 @@ async function startServer() {
 
 await requirePostgres();
 
-const host = Fastify({ forceCloseConnections: true });
+const host = Fastify({ forceCloseConnections: true, keepAliveTimeout: KEEP_ALIVE_MS });
 host.post("/start", startServer);
 host.post<{ Body: { url: string } }>("/stop", async ({ body }) => {
   await running.get(body.url)?.();
