@@ -31,6 +31,7 @@ onBothStores(() => {
       flags: ["override"],
       fromCarton: false,
       passedOver: false,
+      countId: null,
       reason: null,
       strike: null,
       struck: false,

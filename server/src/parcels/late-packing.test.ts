@@ -52,6 +52,20 @@ onBothStores(() => {
     },
   );
 
+  it("leaves a headset in the parcel that a colleague packed it into afterwards", async ({
+    borrower,
+    keeper,
+  }) => {
+    await keeper.pack(borrower, [A], packedHoursAgo(1));
+
+    const { body: earlier } = await keeper.pack(borrower, [A, B], packedHoursAgo(2));
+
+    expect((await keeper.parcels()).find(parcel => parcel.id === earlier.id)).toMatchObject({
+      serials: [B],
+      takenOut: [A],
+    });
+  });
+
   it("leaves a draft when all that was packed has been taken since", async ({
     warehouse,
     borrower,

@@ -35,9 +35,11 @@ export async function packParcel(
   refuseRepeats(serials);
   refuseRepeats(serialsOf(items));
 
+  // The lock comes first, so that a packing without a time is dated after any that it waited for.
+  const headsets = await lockHeadsets(tx, serials);
   const packedAt = notInFuture(request.packedAt ?? now());
   const destination = await requireSite(tx, destinationSiteId);
-  await refuseUnpackable(tx, serials, packedAt, destination.kind);
+  await refuseUnpackable(tx, headsets, { serials, packedAt, destination: destination.kind });
 
   const scanned = itemsFor(serials, items);
   const packed = {

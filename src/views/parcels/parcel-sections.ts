@@ -12,9 +12,10 @@ export function parcelSections(
   fleet: FleetView,
 ): { title: string; rows: ParcelRow[] }[] {
   function whereItIs(serial: Serial): string | undefined {
-    const holder = fleet.find(serial)?.holder;
+    const { holder, packedIn } = fleet.find(serial) ?? {};
 
     if (fleet.isMissing(serial)) return "Missing";
+    if (packedIn) return "Packed in another parcel";
     if (holder?.id === parcel.id) return "Not scanned on arrival";
     return holder && `Held by ${holder.name}`;
   }
