@@ -53,9 +53,7 @@ export function DamageScreen({ shipmentId }: { shipmentId?: string }): ReactNode
         key={stage}
         query={reportsQuery(api, stage, shipmentId)}
         itemsOf={page => page.reports}
-        renderRow={report => (
-          <ReportRow report={report} shipmentId={shipmentId} hidesState={stage === "open"} />
-        )}
+        renderRow={report => <ReportRow report={report} shipmentId={shipmentId} />}
         empty={<EmptyState icon="tool" title={words[stage].title} message={words[stage].message} />}
       />
     </Screen>

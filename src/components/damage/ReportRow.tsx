@@ -16,11 +16,9 @@ type Props = {
   title?: string;
   /** Deciding the report then leads on to the next one from this shipment. */
   shipmentId?: string;
-  /** For a list whose reports are all in one state. */
-  hidesState?: boolean;
 };
 
-export function ReportRow({ report, title, shipmentId, hidesState }: Props): ReactNode {
+export function ReportRow({ report, title, shipmentId }: Props): ReactNode {
   const model = useFleet().find(report.serial)?.model;
   const today = useLocalDay();
 
@@ -31,8 +29,7 @@ export function ReportRow({ report, title, shipmentId, hidesState }: Props): Rea
       title={title ?? report.serial}
       subtitle={report.note}
       maxSubtitleLines={2}
-      pill={hidesState ? undefined : reportWords(report)}
-      chevron={hidesState}
+      pill={reportWords(report)}
       onPress={() => router.navigate(reportLink(report.id, shipmentId))}
     >
       <DetailsLine
