@@ -15,7 +15,7 @@ export function obstacleToMove(
   return null;
 }
 
-const reasons: Record<Obstacle, string> = {
+export const obstacleReasons: Record<Obstacle, string> = {
   never_received: "Never received",
   retired: "Retired, so can't be handed off or packed",
   under_repair: "Under repair, so can only go to a warehouse",
@@ -39,7 +39,7 @@ export function refusalOf(blocked: Blocked[]): Problem {
 
   const sentences = [...obstacles].map(obstacle => {
     const serials = blocked.filter(each => each.obstacle === obstacle).map(each => each.serial);
-    return `${reasons[obstacle]}: ${nameSerials(serials)}.`;
+    return `${obstacleReasons[obstacle]}: ${nameSerials(serials)}.`;
   });
 
   return {

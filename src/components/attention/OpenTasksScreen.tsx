@@ -6,11 +6,11 @@ import { useLocalDay } from "../../hooks/useLocalDay";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { byDueDay, concernWords } from "../../views/attention/task-words";
 import { CardList } from "../ui/CardList";
-import { Chip, ChipLine } from "../ui/Chip";
+import { Chip, ChipCloud } from "../ui/Chip";
 import { EmptyState } from "../ui/EmptyState";
 import { Header } from "../ui/Header";
 import { Loaded } from "../ui/Loaded";
-import { Screen } from "../ui/Screen";
+import { Pinned, Screen } from "../ui/Screen";
 import { OpenTaskRow } from "./OpenTaskRow";
 
 export function OpenTasksScreen(props: { concern?: Concern }): ReactNode {
@@ -26,17 +26,19 @@ export function OpenTasksScreen(props: { concern?: Concern }): ReactNode {
     <Screen>
       <Header title="Team's tasks" />
 
-      <ChipLine>
-        <Chip label="All" selected={!concern} onPress={() => setConcern(undefined)} />
-        {concernSchema.options.map(each => (
-          <Chip
-            key={each}
-            label={concernWords[each].label}
-            selected={each === concern}
-            onPress={() => setConcern(each)}
-          />
-        ))}
-      </ChipLine>
+      <Pinned>
+        <ChipCloud>
+          <Chip label="All" selected={!concern} onPress={() => setConcern(undefined)} />
+          {concernSchema.options.map(each => (
+            <Chip
+              key={each}
+              label={concernWords[each].label}
+              selected={each === concern}
+              onPress={() => setConcern(each)}
+            />
+          ))}
+        </ChipCloud>
+      </Pinned>
 
       <Loaded query={query}>
         {({ tasks }) => (

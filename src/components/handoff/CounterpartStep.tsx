@@ -107,7 +107,7 @@ export function CounterpartStep({ draft, directory, onChosen }: Props): ReactNod
       </ChipLine>
 
       <ChooserList
-        searchLabel="Search staff and borrowers"
+        searchLabel="Staff or borrower"
         groups={[
           { title: "Staff", options: optionsOf("staff") },
           { title: "Borrowers", options: optionsOf("site") },

@@ -60,7 +60,7 @@ it("finds a keeper by their warehouse's name, without signal", async () => {
   phone.setSignal(false);
   await tap("New handoff");
 
-  await type("Search staff and borrowers", "east dep");
+  await type("Staff or borrower", "east dep");
 
   await see("Kim Bakker");
   await seeNo("Canal Clinic");

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useHome } from "../../hooks/useHome";
+import { useIsShortOfRoom } from "../../hooks/useIsShortOfRoom";
 import { useLocalDay } from "../../hooks/useLocalDay";
 import { useUnreadCount } from "../../hooks/useNotices";
 import { useOnReturn } from "../../hooks/useOnReturn";
@@ -38,6 +39,7 @@ export function HomeScreen(): ReactNode {
   const { query, rows, day } = useHome();
   const unread = useUnreadCount();
   const today = useLocalDay();
+  const isShortOfRoom = useIsShortOfRoom();
   const [chosenFilter, setFilter] = useState<DueFilter | null>(null);
   const [showsLater, setShowsLater] = useState(false);
 
@@ -62,6 +64,9 @@ export function HomeScreen(): ReactNode {
     ? homeSections(due[filter], today)
     : [...homeSections(current, today, next), countedSection("Later", showsLater ? later : [])];
 
+  // Where room is short it goes below the next stop, which must be whole without scrolling.
+  const dayPanel = hasStopsToday && <DayPanel day={day} updated={updated} />;
+
   const openNotices = (): void => router.navigate("/notices");
 
   const dueBoxes = (["Overdue", "Due today"] as const).map(label => ({
@@ -85,7 +90,7 @@ export function HomeScreen(): ReactNode {
       <CardList
         above={
           <>
-            {hasStopsToday && <DayPanel day={day} updated={updated} />}
+            {!isShortOfRoom && dayPanel}
             {query.data && !hasStopsToday && (
               <Panel
                 caption={joinDetails(user.siteName ?? roleNames[user.role], updated)}
@@ -101,6 +106,7 @@ export function HomeScreen(): ReactNode {
                 onOpen={link => router.navigate(link)}
               />
             )}
+            {isShortOfRoom && dayPanel}
             <HomeActions pressing={pressing} />
             {user.role === "carrier" && !next && <HeldCard />}
           </>

@@ -26,7 +26,10 @@ export function LoanFacts({
         onPress={() => router.navigate(holderLink({ type: "site", id: loan.borrowerSiteId }))}
       />
       <Detail label="Carrier" value={loan.carrierName ?? "None"} onPress={onChangeCarrier} />
-      <Detail label="Due back" value={formatWithWeekday(dueBackOn, today)} />
+      <Detail
+        label={loan.status === "cancelled" ? "Was planned until" : "Due back"}
+        value={formatWithWeekday(dueBackOn, today)}
+      />
       {firstDueBackOn !== dueBackOn && (
         <Detail label="First due" value={formatWithWeekday(firstDueBackOn, today)} />
       )}

@@ -74,6 +74,20 @@ it("extends an overdue loan to a day from the calendar, and passes it to another
   expect(await noor.tasks()).toMatchObject([{ dueAt: `${inDays(5)}T12:00:00.000Z` }]);
 });
 
+it("doesn't say that a cancelled loan is due back", async () => {
+  const company = await stockedCompany();
+  const { id } = await planLoan(company, 2, 10);
+  await company.manager.post(`/loans/${id}/cancel`, {});
+  await openAs(company, company.manager);
+
+  await tap("Loans");
+  await tap("Finished");
+  await tap(/^Canal Clinic/);
+
+  await see("Was planned until");
+  await seeNo("Due back");
+});
+
 it("says why a loan that was delivered meanwhile can't be cancelled", async () => {
   const company = await stockedCompany();
   await planLoan(company, 2, 10);

@@ -190,7 +190,7 @@ it("finds a parcel by its tracking number", async () => {
   await tap("Parcels");
   await see("SC-1111");
 
-  await type("Tracking number or destination", "sc22");
+  await type("Tracking or destination", "sc22");
 
   await seeNo("SC-1111");
   await see("SC-2222");

@@ -77,7 +77,7 @@ export function ParcelsScreen(): ReactNode {
       <Pinned>
         <Field
           icon="search"
-          label="Tracking number or destination"
+          label="Tracking or destination"
           autoCorrect={false}
           returnKeyType="search"
           onChangeText={setSearch}

@@ -1,10 +1,11 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Barcode, Zoom } from "../../device/device";
 import type { Action } from "../../hooks/useAction";
 import { useCameraPermission } from "../../hooks/useCameraPermission";
+import { useIsShortOfRoom } from "../../hooks/useIsShortOfRoom";
 import { useKeyboardShown } from "../../hooks/useKeyboardShown";
 import { useServices } from "../../hooks/useServices";
 import { createLabelGate } from "../../lib/label-gate";
@@ -17,8 +18,6 @@ import { CameraError } from "./CameraError";
 import { OutcomeLine, outcomeLooks } from "./OutcomeLine";
 
 const NEXT_ZOOM: Record<Zoom, Zoom> = { none: "medium", medium: "close", close: "none" };
-
-const ROOMY_HEIGHT = 720;
 
 type Props = {
   outcome: ScanOutcome | null;
@@ -35,8 +34,7 @@ export function Viewfinder({ outcome, onScan, onUndo }: Props): ReactNode {
   // On Android a second camera view stops the first for good, so a covered screen unmounts its own.
   const isFocused = useIsFocused();
   const isTyping = useKeyboardShown();
-  const { height, fontScale } = useWindowDimensions();
-  const isShortOfRoom = height / fontScale < ROOMY_HEIGHT;
+  const isShortOfRoom = useIsShortOfRoom();
   const isUsable = camera.status === "usable";
   const isZoomedIn = zoom === "close";
 

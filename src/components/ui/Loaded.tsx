@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { isFailure } from "../../api/failure";
 import type { QueryResult } from "../../api/query";
 import { useLocalDay } from "../../hooks/useLocalDay";
+import { messageOf } from "../../lib/errors";
 import { formatDayAndTime } from "../../views/dates";
 import { Button } from "./Button";
 import { Callout } from "./Callout";
@@ -51,12 +52,15 @@ export function NotLoaded({
     );
   }
 
+  const hasAnswered = isFailure(error, "try_later");
+  const reason = hasAnswered ? messageOf(error) : "The connection to the server failed.";
+
   return (
     <EmptyState
-      icon="wifi-off"
+      icon={hasAnswered ? "alert-triangle" : "wifi-off"}
       tone="warning"
       title="Couldn't load this"
-      message="The connection to the server failed. That doesn't mean that there is nothing here."
+      message={`${reason} That doesn't mean that there is nothing here.`}
     >
       <Button label="Retry" icon="refresh-cw" onPress={refetch} />
     </EmptyState>

@@ -23,11 +23,12 @@ function doneTitle({ kind, moveKind, count }: DoneLoanStep): string {
 
 export function doneStepWords(step: DoneLoanStep, today: Date): StepWords {
   const wasAccepted = step.kind === "delivered" && step.acceptedBy !== null;
+  const recordedBy = step.performedByName && `Recorded by ${step.performedByName}`;
 
   return {
     title: doneTitle(step),
     subtitle: joinDetails(
-      wasAccepted ? `Accepted by ${step.acceptedBy}` : step.performedByName,
+      wasAccepted ? `Accepted by ${step.acceptedBy}` : recordedBy,
       step.damagedCount > 0 && `${formatCount(step.damagedCount)} damaged`,
       formatDayAndTime(step.confirmedAt, today),
     ),

@@ -16,6 +16,10 @@ it("refuses a headset under repair for a carrier", () => {
   expect(assess(B).refusal).toMatch("can only go to a warehouse");
 });
 
+it("gives a refused headset's row the reason, without repeating its serial", () => {
+  expect(assess(B).warning).toBe("Under repair, so can only go to a warehouse");
+});
+
 it("lets a headset under repair go to a warehouse", () => {
   expect(assess(B, { destination: "warehouse" }).refusal).toBeUndefined();
 });

@@ -1,6 +1,7 @@
 import {
   isSameHolder,
   limits,
+  obstacleReasons,
   obstacleToMove,
   refusalOf,
   type HolderKind,
@@ -48,11 +49,15 @@ export function moveRules({ record, from, to, destination, fleet, parcelId }: Mo
     return {
       refusal: obstacle ? refusalOf([{ serial, obstacle }]).message : undefined,
       note: statusWords[known.status].label,
-      warning: joinDetails(
-        needsOverride && `Held by ${known.holder.name}`,
-        isWithReceiver && `Already with ${known.holder.name}`,
-        record === "handoff" && known.packedIn !== null && "Packed in a parcel. This takes it out.",
-      ),
+      warning: obstacle
+        ? obstacleReasons[obstacle]
+        : joinDetails(
+            needsOverride && `Held by ${known.holder.name}`,
+            isWithReceiver && `Already with ${known.holder.name}`,
+            record === "handoff" &&
+              known.packedIn !== null &&
+              "Packed in a parcel. This takes it out.",
+          ),
       needsOverride,
     };
   }

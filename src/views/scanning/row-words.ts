@@ -26,10 +26,12 @@ export function warningFor(row: ScanRow, rules: ScanRules, tally: Tally): string
   if (hasOddLength(row, rules, tally)) return "Not the same length as the other serials";
 
   const { refusal, warning } = rules.assess(row.serial);
+  if (refusal) return warning;
+
   const wasReportedBefore = !row.report && rules.hasOpenReport(row.serial);
   const found = rules.isMissing(row.serial) && "Was missing, now found";
 
-  return refusal ?? joinDetails(found, warning, wasReportedBefore && "Damage already reported");
+  return joinDetails(found, warning, wasReportedBefore && "Damage already reported");
 }
 
 export function detailsOf(row: ScanRow, rules: ScanRules): string {
