@@ -4,7 +4,6 @@ import { DrizzleQueryError } from "drizzle-orm";
 import { migrateDatabase } from "../db/migrate";
 import { readDatabaseUrl } from "../settings";
 import { parseDueDate, parseMonth, parseReference, parseWorkbookName } from "./arguments";
-import { exportWorkbook } from "./export/export-workbook";
 import { monthOf } from "./export/month";
 import { importHeadsets, type HeadsetsOptions } from "./import-headsets";
 import { importShipment, type ShipmentOptions } from "./import-shipment";
@@ -78,6 +77,8 @@ program
   .argument("<file>", "the .xlsx file to write", parseWorkbookName)
   .option("--month <month>", "such as 2027-03; this month if left out", parseMonth)
   .action(async (file: string, options: { month?: Date }) => {
+    // Its library takes half a second to load, which no other command should wait for.
+    const { exportWorkbook } = await import("./export/export-workbook");
     const month = monthOf(options.month ?? new Date());
     const lines = await withStore(readDatabaseUrl(process.env), store =>
       exportWorkbook(store, file, month),
