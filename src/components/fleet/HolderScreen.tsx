@@ -86,7 +86,7 @@ export function HolderScreen({ holder, model }: Props): ReactNode {
                 onPress={() => setView("records")}
               />
             </ChipCloud>
-            {view === "records" && <LatestRecords holderId={holder.id} />}
+            {view === "records" && <LatestRecords holder={holder} />}
           </>
         }
         lists={view === "headsets" ? lists : []}

@@ -1,3 +1,4 @@
+import type { Holder } from "@baton/domain";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { router, useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
@@ -11,10 +12,10 @@ import { RecordRow } from "./RecordRow";
 const SHOWN = 10;
 
 /** A holder's last few records, for a page that otherwise needs no signal. */
-export function LatestRecords({ holderId }: { holderId: string }): ReactNode {
+export function LatestRecords({ holder }: { holder: Holder }): ReactNode {
   const { api } = useWorkspace();
   const query = useInfiniteQuery({
-    ...holderRecordsQuery(api, holderId),
+    ...holderRecordsQuery(api, holder.id),
     subscribed: useIsFocused(),
   });
   const records = query.data?.pages[0]?.records;
@@ -30,7 +31,11 @@ export function LatestRecords({ holderId }: { holderId: string }): ReactNode {
           <RecordRow key={record.id} record={record} />
         ))}
         {records && records.length > SHOWN && (
-          <Row chevron title="All records" onPress={() => router.push(`/records/${holderId}`)} />
+          <Row
+            chevron
+            title="All records"
+            onPress={() => router.push(`/records/${holder.id}?type=${holder.type}`)}
+          />
         )}
         {query.isError && (
           <Row

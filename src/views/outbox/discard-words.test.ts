@@ -14,7 +14,7 @@ function discarding(stuck, ...laterWork) {
 
 it("says that the server has no record of what it refused", () => {
   expect(discarding(queued(handoff([A]), REFUSED))).toBe(
-    "Handoff · 1 headset. It will be deleted from this phone. The server has no record of it.",
+    "Handoff · 1 headset. It will be deleted from this phone. The server has not recorded this work.",
   );
 });
 

@@ -5,7 +5,7 @@ import { describeItem } from "./item-words";
 /** Once an item has been tried, only a refusal proves that it wasn't recorded. */
 export function whatTheServerHas({ refusal, attempts }: OutboxItem): string {
   return refusal || attempts === 0
-    ? "The server has no record of it."
+    ? "The server has not recorded this work."
     : "The server never confirmed it, but may have recorded it. If so, that record stays.";
 }
 
