@@ -13,8 +13,8 @@ export function HolderHeader({ holder: { name, site } }: { holder: HolderProfile
     <Header
       title={name}
       subtitle={site && addressAndContact(site)}
-      titleLines={3}
-      subtitleLines={8}
+      maxTitleLines={3}
+      maxSubtitleLines={8}
     >
       {phoneNumber ? (
         <IconButton

@@ -63,7 +63,7 @@ export function ScanStep(props: Props): ReactNode {
 
   return (
     <Screen>
-      <Header title={draft.title} subtitle={subtitle} subtitleLines={1} onBack={onBack}>
+      <Header title={draft.title} subtitle={subtitle} maxSubtitleLines={1} onBack={onBack}>
         <Text variant="rowTitle" ink="neutral" maxFontSizeMultiplier={1.3} style={styles.count}>
           <Text variant="tabTitle" maxFontSizeMultiplier={1.3}>
             {formatCount(tally.count)}

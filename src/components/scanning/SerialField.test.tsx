@@ -26,7 +26,8 @@ let entries;
 const press = keys => act(() => nativeField.press(keys));
 const moveFocusAway = () => act(() => nativeField.blur());
 const wait = () => act(() => jest.advanceTimersByTimeAsync(100));
-const ask = extras => act(() => void showQuestion({ title: "Add all?", choices: [], ...extras }));
+const openQuestion = extras =>
+  act(() => void showQuestion({ title: "Add all?", choices: [], ...extras }));
 
 async function tap(label) {
   pressControl(screen.getByLabelText(label));
@@ -99,7 +100,7 @@ describe("a scanner that ends with Tab", () => {
 
 describe("while a question is open", () => {
   it("refuses a scan aloud and in words", () => {
-    ask();
+    openQuestion();
 
     press(`${A}\n`);
 
@@ -108,7 +109,7 @@ describe("while a question is open", () => {
   });
 
   it("takes the refused serial when it is scanned again after the answer", () => {
-    ask();
+    openQuestion();
     press(`${A}\n`);
     act(cancelQuestion);
 
@@ -118,7 +119,7 @@ describe("while a question is open", () => {
   });
 
   it("lends the focus to the question's own field until it is answered", async () => {
-    ask({ field: { label: "Reason", schema: z.string() } });
+    openQuestion({ field: { label: "Reason", schema: z.string() } });
 
     moveFocusAway();
     await wait();

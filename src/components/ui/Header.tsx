@@ -17,15 +17,15 @@ type Props = {
   /** Goes one step back within a flow, for Android's back button too. Without it, back leaves. */
   onBack?: () => void;
   isModal?: boolean;
-  titleLines?: number;
-  subtitleLines?: number;
+  maxTitleLines?: number;
+  maxSubtitleLines?: number;
   pill?: StatusLabel;
   children?: ReactNode;
 };
 
 export function Header(props: Props): ReactNode {
   const { title, subtitle, mono, onBack, isModal, pill, children } = props;
-  const { titleLines = 2, subtitleLines = 2 } = props;
+  const { maxTitleLines = 2, maxSubtitleLines = 2 } = props;
   useStepBack(onBack);
 
   return (
@@ -42,12 +42,16 @@ export function Header(props: Props): ReactNode {
           <Text
             variant={subtitle ? "heading" : "title"}
             mono={mono === "title"}
-            numberOfLines={titleLines}
+            numberOfLines={maxTitleLines}
           >
             {title}
           </Text>
           {subtitle ? (
-            <DetailsLine text={subtitle} mono={mono === "subtitle"} numberOfLines={subtitleLines} />
+            <DetailsLine
+              text={subtitle}
+              mono={mono === "subtitle"}
+              numberOfLines={maxSubtitleLines}
+            />
           ) : null}
         </View>
 
